@@ -1,0 +1,14 @@
+require("react-native-reanimated").setUpTests();
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest")
+);
+// gesture-handler 3 calls getUIRuntimeHolder() on import, which throws under the worklets Jest resolver. The web variant is a no-op.
+jest.mock(
+  "react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings",
+  () =>
+    require("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings.web")
+);
