@@ -1,0 +1,4 @@
+export * from "./clock";
+export * from "./logger";
+export * from "./observable";
+export * from "./task-queue";

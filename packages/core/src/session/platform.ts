@@ -1,0 +1,33 @@
+import type { MediaStore } from "../media";
+import type { Clock, Logger, Observable } from "../runtime";
+import type { DatabaseProvider } from "../storage";
+
+/** The platform keystore. */
+export interface SecretStore {
+  /** Null only if the secret does not exist. A keystore that cannot be read rejects. */
+  getSecret(name: string): Promise<string | null>;
+  setSecret(name: string, value: string): Promise<void>;
+  deleteSecret(name: string): Promise<void>;
+}
+
+/** The device capabilities that the core uses. */
+export interface CorePlatform {
+  databases: DatabaseProvider;
+  secretStore: SecretStore;
+  mediaStore: MediaStore;
+  /** Whether the device has a network connection. */
+  connectivity: Observable<boolean>;
+  clock: Clock;
+  logger: Logger;
+  /** Cryptographically secure random bytes as hexadecimal digits. */
+  createRandomHex(byteCount: number): string;
+  /** The model name shown in the account's device list, such as "Pixel 9". */
+  getDeviceName(): string;
+  /**
+   * Opens `url` in the system browser. Resolves with the callback URL, which
+   * starts with `ssoRedirectUrl`, or with null if the user closes the browser.
+   */
+  openAuthSession(url: string): Promise<string | null>;
+  /** Has no query string. */
+  ssoRedirectUrl: string;
+}

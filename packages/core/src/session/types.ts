@@ -1,0 +1,70 @@
+import type { MediaService } from "../media";
+import type { TimelineService } from "../messages";
+import type { OutboxService } from "../outbox";
+import type { Observable, Subscribable } from "../runtime";
+import type { ChangeSet } from "../storage";
+import type { SyncService } from "../sync";
+import type { ThreadService } from "../threads";
+
+export interface Homeserver {
+  /** The address to show, such as "example.org". */
+  name: string;
+  baseUrl: string;
+  supportsPassword: boolean;
+  supportsSso: boolean;
+}
+
+export interface Account {
+  homeserver: Homeserver;
+  userId: string;
+  deviceId: string;
+}
+
+export interface Profile {
+  displayName: string | null;
+  avatarUrl: string | null;
+}
+
+export interface Session {
+  account: Account;
+  /** Emits after each committed write. */
+  changes: Subscribable<ChangeSet>;
+  sync: SyncService;
+  threads: ThreadService;
+  timeline: TimelineService;
+  outbox: OutboxService;
+  media: MediaService;
+  fetchOwnProfile(): Promise<Profile>;
+}
+
+export type SessionState =
+  | { status: "loading" }
+  /** The keystore or database could not be opened. Nothing was deleted; call `restoreSession` again. */
+  | { status: "unavailable" }
+  | { status: "signedOut" }
+  /** The homeserver rejected the access token. Unsent messages wait for the same user. */
+  | { status: "expired"; account: Account }
+  | { status: "signedIn"; session: Session };
+
+export interface SessionManager {
+  state: Observable<SessionState>;
+  /** Opens the stored session without waiting for the network. Never rejects. */
+  restoreSession(): Promise<void>;
+  /** Rejects with `DiscoveryError`. */
+  discoverHomeserver(
+    address: string,
+    options?: { allowPlainHttp: boolean }
+  ): Promise<Homeserver>;
+  /** Rejects with `SignInError`. */
+  signInWithPassword(
+    homeserver: Homeserver,
+    username: string,
+    password: string
+  ): Promise<void>;
+  /** Rejects with `SignInError`. */
+  signInWithSso(homeserver: Homeserver): Promise<void>;
+  /** Wipes the database, media and secrets, in any state and also when offline. */
+  signOut(): Promise<void>;
+  /** Stops background work and closes the database, keeping all data. */
+  closeSession(): Promise<void>;
+}

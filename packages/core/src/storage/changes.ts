@@ -1,0 +1,8 @@
+/**
+ * What a committed write can change. `thread` changes carry an ID: one for
+ * each room of the thread, since any of them can serve as its thread ID.
+ */
+export type ChangeTopic = "inbox" | "thread" | "bridges";
+
+/** The changed topics, each with its changed IDs. An empty set means the whole topic. */
+export type ChangeSet = ReadonlyMap<ChangeTopic, ReadonlySet<string>>;
