@@ -1,0 +1,18 @@
+export const app = {
+  tabs: {
+    inbox: "Inbox",
+    inboxUnread_one: "Inbox, {{count}} unread chat",
+    inboxUnread_other: "Inbox, {{count}} unread chats",
+    settings: "Settings"
+  },
+  crash: {
+    title: "Something went wrong",
+    description: "Sheaf couldn't show this screen. Your messages are safe.",
+    action: "Try again"
+  },
+  unavailable: {
+    title: "Can't open your chats",
+    description:
+      "Sheaf couldn't read its secure storage. Nothing was deleted. Unlock or restart this device, then try again."
+  }
+} as const;

@@ -1,0 +1,12 @@
+export const common = {
+  appName: "Sheaf",
+  retry: "Retry",
+  cancel: "Cancel",
+  back: "Back",
+  close: "Close",
+  details: "Details",
+  loading: "Loading",
+  today: "Today",
+  yesterday: "Yesterday",
+  list: "{{leadingItems}} and {{lastItem}}"
+} as const;

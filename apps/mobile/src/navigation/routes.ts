@@ -1,0 +1,41 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Homeserver } from "@sheaf/core/session";
+
+export type AuthParamList = {
+  ServerSetup: undefined;
+  SignIn: { homeserver: Homeserver };
+};
+
+export type TabParamList = {
+  Inbox: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Thread: { threadId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthParamList> =
+  NativeStackScreenProps<AuthParamList, Name>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    RootScreenProps<"Tabs">
+  >;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation types useNavigation() through this declaration. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
