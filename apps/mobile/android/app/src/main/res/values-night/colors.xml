@@ -1,0 +1,3 @@
+<resources>
+    <color name="screen_background">#111B21</color>
+</resources>
