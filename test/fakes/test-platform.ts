@@ -1,0 +1,58 @@
+import { randomBytes } from "node:crypto";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import {
+  createLogger,
+  createObservable,
+  type LogEntry,
+  type MutableObservable
+} from "@sheaf/core/runtime";
+import type { CorePlatform } from "@sheaf/core/session";
+import {
+  createAdjustableClock,
+  type AdjustableClock
+} from "./adjustable-clock";
+import {
+  createMemoryMediaStore,
+  type MemoryMediaStore
+} from "./memory-media-store";
+import {
+  createMemorySecretStore,
+  type MemorySecretStore
+} from "./memory-secret-store";
+import { createNodeDatabaseProvider } from "./node-databases";
+
+/** One device. Reuse it with a second session manager to simulate a restart. */
+export interface TestPlatform extends CorePlatform {
+  secretStore: MemorySecretStore;
+  mediaStore: MemoryMediaStore;
+  connectivity: MutableObservable<boolean>;
+  clock: AdjustableClock;
+  logEntries: LogEntry[];
+  dataDirectory: string;
+  deleteDataDirectory(): void;
+}
+
+export function createTestPlatform(): TestPlatform {
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), "sheaf-device-"));
+  const clock = createAdjustableClock();
+  const logEntries: LogEntry[] = [];
+  return {
+    databases: createNodeDatabaseProvider(dataDirectory),
+    secretStore: createMemorySecretStore(),
+    mediaStore: createMemoryMediaStore(),
+    connectivity: createObservable(true),
+    clock,
+    logger: createLogger(entry => logEntries.push(entry), clock),
+    createRandomHex: byteCount => randomBytes(byteCount).toString("hex"),
+    getDeviceName: () => "Test phone",
+    openAuthSession: () =>
+      Promise.reject(new Error("The test did not configure openAuthSession")),
+    ssoRedirectUrl: "sheaf://sso",
+    logEntries,
+    dataDirectory,
+    deleteDataDirectory: () =>
+      rmSync(dataDirectory, { recursive: true, force: true })
+  };
+}
