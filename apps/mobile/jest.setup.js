@@ -12,3 +12,5 @@ jest.mock(
   () =>
     require("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings.web")
 );
+// The real sheet opens and closes only after layout events, which the test renderer does not send.
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));

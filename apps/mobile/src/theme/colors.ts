@@ -15,6 +15,7 @@ export const lightColors = {
   /** For decoration only: too faint for text. */
   brandColor: "#00A884",
   brandBackground: "#00A884",
+  brandInset: "#2EB89A",
   onBrand: "#FFFFFF",
   onAvatar: "#FFFFFF",
   primary: "#007A64",
@@ -52,6 +53,7 @@ export const darkColors: Colors = {
   outgoingLink: "#7CF0CF",
   brandColor: "#00A884",
   brandBackground: "#066651",
+  brandInset: "#1F7F69",
   onBrand: "#FFFFFF",
   onAvatar: "#FFFFFF",
   primary: "#00A884",

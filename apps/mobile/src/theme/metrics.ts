@@ -70,6 +70,7 @@ export const iconSizes = {
   row: 20,
   bar: 24,
   tile: 26,
+  back: 28,
   large: 32
 };
 

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCurrentTime, useSession, useSyncStatus } from "../app/hooks";
+import { spacing } from "../theme";
+import { Banner } from "./ui";
+
+/** Says why messages are not syncing, and renders nothing while they are. */
+export function ConnectionBanner({
+  offlineMessage
+}: {
+  offlineMessage?: string;
+}) {
+  const { t } = useTranslation();
+  const { sync } = useSession();
+  const status = useSyncStatus();
+  const retryAction = {
+    label: t("common.retry"),
+    onPress: () => void sync.syncNow()
+  };
+
+  function renderBanner() {
+    switch (status.phase) {
+      case "initial":
+      case "updating":
+      case "live":
+        return null;
+      case "offline":
+        return (
+          <Banner
+            tone="neutral"
+            icon="cloud-offline-outline"
+            message={offlineMessage ?? t("connection.offline")}
+          />
+        );
+      case "unreachable":
+        return (
+          <Banner
+            tone="warning"
+            icon="cloud-offline-outline"
+            message={t("connection.unreachable")}
+            action={retryAction}
+          />
+        );
+      case "rateLimited":
+        return <RateLimitBanner retryTs={status.retryTs} />;
+      case "storageFailed":
+      case "accountLocked":
+        return (
+          <Banner
+            tone="error"
+            icon="alert-circle-outline"
+            message={t(`connection.${status.phase}`)}
+            action={retryAction}
+          />
+        );
+    }
+  }
+
+  const banner = renderBanner();
+  return banner && <View style={styles.container}>{banner}</View>;
+}
+
+function RateLimitBanner({ retryTs }: { retryTs: number }) {
+  const { t } = useTranslation();
+  const nowTs = useCurrentTime(1000);
+  const seconds = Math.max(1, Math.ceil((retryTs - nowTs) / 1000));
+  return (
+    <Banner
+      tone="neutral"
+      icon="hourglass-outline"
+      message={t("connection.rateLimited", { seconds })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
+import { Button } from "./Button";
+import { ModalSheet } from "./ModalSheet";
+import { Text } from "./Text";
+
+interface ConfirmationSheetProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  busy?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmationSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  destructive,
+  busy,
+  onConfirm,
+  onClose
+}: ConfirmationSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <ModalSheet visible={visible} title={title} onClose={onClose}>
+      <Text variant="field" align="center" style={styles.message}>
+        {message}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={destructive ? "destructive" : "primary"}
+          busy={busy}
+          onPress={onConfirm}
+        />
+        <Button
+          label={t("common.cancel")}
+          variant="secondary"
+          disabled={busy}
+          onPress={onClose}
+        />
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginHorizontal: spacing.lg, marginBottom: spacing.xxl },
+  buttons: { gap: spacing.md }
+});

@@ -1,0 +1,36 @@
+import { Pressable, StyleSheet } from "react-native";
+import { MIN_TOUCH_TARGET, type ColorToken } from "../../theme";
+import type { Action } from "./action";
+import { Text } from "./Text";
+
+interface InlineButtonProps extends Action {
+  color?: ColorToken;
+}
+
+/** A text button without padding, which lines up with the text beside or above it. */
+export function InlineButton({
+  label,
+  onPress,
+  color = "linkText"
+}: InlineButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      <Text variant="footnote" weight="700" color={color}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: "center"
+  },
+  pressed: { opacity: 0.6 }
+});

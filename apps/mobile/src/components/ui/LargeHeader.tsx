@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
+import { Text } from "./Text";
+
+interface LargeHeaderProps {
+  title: string;
+  /** Shown beside the title. */
+  accessory?: ReactNode;
+}
+
+/** The header of a tab's root screen. */
+export function LargeHeader({ title, accessory }: LargeHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm
+  }
+});

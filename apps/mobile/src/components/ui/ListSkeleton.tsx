@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { avatarSizes, createThemedStyles, radii, spacing } from "../../theme";
+import { SkeletonPulse } from "./SkeletonPulse";
+
+const ROW_COUNT = 7;
+
+/** Placeholder rows with the geometry of inbox rows. */
+export function ListSkeleton() {
+  const styles = useStyles();
+  return (
+    <SkeletonPulse>
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <View style={[styles.shape, styles.avatar]} />
+          <View style={styles.lines}>
+            <View style={[styles.shape, styles.title]} />
+            <View style={[styles.shape, styles.snippet]} />
+          </View>
+        </View>
+      ))}
+    </SkeletonPulse>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    height: 66,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  shape: {
+    borderRadius: radii.full,
+    backgroundColor: colors.controlBackground
+  },
+  avatar: { width: avatarSizes.inbox, height: avatarSizes.inbox },
+  title: { width: "60%", height: 14 },
+  snippet: { width: "78%", height: 12 }
+}));

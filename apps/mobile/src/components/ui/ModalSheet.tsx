@@ -1,0 +1,154 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps
+} from "@gorhom/bottom-sheet";
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode
+} from "react";
+import { useTranslation } from "react-i18next";
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  createThemedStyles,
+  MAX_CONTENT_WIDTH,
+  radii,
+  spacing
+} from "../../theme";
+import { Text } from "./Text";
+
+interface ModalSheetProps {
+  visible: boolean;
+  /** Called when the user dismisses the sheet. Must set `visible` to false. */
+  onClose: () => void;
+  title: string;
+  /** Rendered in a portal: the session and theme are available, the screen's own contexts are not. */
+  children: ReactNode;
+}
+
+/** A bottom sheet as high as its content. */
+export function ModalSheet({ visible, ...sheetProps }: ModalSheetProps) {
+  // BottomSheetModal plays its closing animation when it is unmounted.
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  children
+}: Omit<ModalSheetProps, "visible">) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        onClose();
+        return true;
+      }
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleDismiss() {
+    // Also fires after an unmount, when `onClose` could close the caller's next sheet.
+    if (sheetRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={handleDismiss}
+      // By default, VoiceOver treats the whole sheet as one element.
+      accessible={false}
+      topInset={insets.top + spacing.lg}
+      containerComponent={SheetContainer}
+      backdropComponent={SheetBackdrop}
+      style={{ marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView alwaysBounceVertical={false}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.xxl }
+          ]}
+        >
+          <Text
+            role="heading"
+            variant="footnote"
+            weight="700"
+            color="textSecondary"
+            align="center"
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetContainer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t("common.close")}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { pointerEvents: "box-none" },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: radii.group,
+    backgroundColor: colors.cardBackground
+  },
+  handle: { width: 40, height: 4, backgroundColor: colors.listSeparator },
+  content: { paddingHorizontal: spacing.lg },
+  title: { marginBottom: spacing.md }
+}));

@@ -1,0 +1,107 @@
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  createThemedStyles,
+  durationsMs,
+  MAX_CONTENT_WIDTH,
+  radii,
+  shadows,
+  spacing
+} from "../../theme";
+import type { Action } from "./action";
+import { InlineButton } from "./InlineButton";
+import { Text } from "./Text";
+
+const DURATION_MS = 3000;
+const DURATION_WITH_ACTION_MS = 6000;
+/** Clears the tab bar and the composer. */
+const BOTTOM_OFFSET = 104;
+
+interface SnackbarContent {
+  message: string;
+  action?: Action;
+}
+
+type ShowSnackbar = (content: SnackbarContent) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+/** Returns a stable function that shows a snackbar in place of the current one. */
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = use(SnackbarContext);
+  if (!showSnackbar)
+    throw new Error("useSnackbar was called outside <SnackbarProvider>");
+  return showSnackbar;
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+
+  useEffect(() => {
+    if (!content) return;
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timer = setTimeout(
+      () => setContent(null),
+      content.action ? DURATION_WITH_ACTION_MS : DURATION_MS
+    );
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  function runAction() {
+    setContent(null);
+    content?.action?.onPress();
+  }
+
+  return (
+    <SnackbarContext value={setContent}>
+      {children}
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      >
+        {content && (
+          <Animated.View
+            entering={FadeIn.duration(durationsMs.fade)}
+            exiting={FadeOut.duration(durationsMs.fade)}
+            style={styles.snackbar}
+          >
+            <Text variant="snippet" weight="500" style={styles.message}>
+              {content.message}
+            </Text>
+            {content.action && (
+              <InlineButton label={content.action.label} onPress={runAction} />
+            )}
+          </Animated.View>
+        )}
+      </KeyboardStickyView>
+    </SnackbarContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  anchor: {
+    position: "absolute",
+    left: spacing.xxl,
+    right: spacing.xxl,
+    alignItems: "center",
+    pointerEvents: "box-none"
+  },
+  snackbar: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.cardBackground,
+    boxShadow: shadows.toast
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.smPlus }
+}));

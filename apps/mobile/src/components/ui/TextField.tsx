@@ -1,0 +1,114 @@
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactNode
+} from "react";
+import { AccessibilityInfo, TextInput, View } from "react-native";
+import {
+  createThemedStyles,
+  iconSizes,
+  radii,
+  spacing,
+  typography,
+  useTheme
+} from "../../theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+interface TextFieldProps extends Omit<
+  ComponentProps<typeof TextInput>,
+  "style" | "onFocus" | "onBlur"
+> {
+  /** Shown above the field, and read by screen readers. */
+  label: string;
+  icon: IconName;
+  error?: string;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  icon,
+  error,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  return (
+    <View style={styles.field}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid
+        ]}
+      >
+        <Icon name={icon} />
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textTertiary}
+          selectionColor={colors.brandColor}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, inputProps.readOnly && styles.readOnly]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <Icon name="alert-circle" size={iconSizes.small} color="error" />
+          <Text
+            variant="footnote"
+            weight="600"
+            color="error"
+            style={styles.errorText}
+          >
+            {error}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.xsPlus },
+  box: {
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.mdPlus,
+    paddingRight: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    borderColor: colors.controlBackground,
+    backgroundColor: colors.controlBackground
+  },
+  focused: { borderColor: colors.linkText },
+  invalid: { borderColor: colors.error },
+  // No line height: on iOS it pushes the text of a single-line input off centre.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: "stretch",
+    padding: spacing.smPlus,
+    fontSize: typography.field.fontSize,
+    color: colors.textPrimary
+  },
+  readOnly: { color: colors.textSecondary },
+  error: { flexDirection: "row", alignItems: "center", gap: spacing.xsPlus },
+  errorText: { flex: 1 }
+}));
