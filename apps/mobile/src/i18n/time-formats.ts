@@ -57,3 +57,8 @@ export function formatDayLabel(ts: number, nowTs: number): string {
     otherYear: "LL"
   });
 }
+
+/** "a few seconds", "a minute" or "5 minutes". */
+export function formatDuration(durationMs: number): string {
+  return moment.duration(durationMs).humanize();
+}

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from "react-native";
+import { Platform, type TextStyle, type ViewStyle } from "react-native";
 
 export const typography = {
   display: {
@@ -30,6 +30,8 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MONOSPACE_FONT = Platform.OS === "ios" ? "Menlo" : "monospace";
 
 export const spacing = {
   xxs: 2,

@@ -7,7 +7,7 @@ import { useObservable } from "./useObservable";
 export function useSession(): Session {
   const session = use(SessionContext);
   if (!session)
-    throw new Error("useSession was called outside <SessionProvider>");
+    throw new Error("useSession was called without a signed-in session");
   return session;
 }
 

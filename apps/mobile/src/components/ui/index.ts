@@ -5,6 +5,7 @@ export * from "./Button";
 export * from "./Chip";
 export * from "./ConfirmationSheet";
 export * from "./CountBadge";
+export * from "./DetailsDisclosure";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./IconTile";

@@ -9,10 +9,5 @@ export const app = {
     title: "Something went wrong",
     description: "Sheaf couldn't show this screen. Your messages are safe.",
     action: "Try again"
-  },
-  unavailable: {
-    title: "Can't open your chats",
-    description:
-      "Sheaf couldn't read its secure storage. Nothing was deleted. Unlock or restart this device, then try again."
   }
 } as const;

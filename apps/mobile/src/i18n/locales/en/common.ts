@@ -5,6 +5,7 @@ export const common = {
   back: "Back",
   close: "Close",
   details: "Details",
+  hideDetails: "Hide details",
   loading: "Loading",
   today: "Today",
   yesterday: "Yesterday",

@@ -1,7 +1,9 @@
 export { app } from "./app";
+export { auth } from "./auth";
 export { common } from "./common";
 export { composer } from "./composer";
 export { connection } from "./connection";
 export { inbox } from "./inbox";
 export { networks } from "./networks";
+export { settings } from "./settings";
 export { thread } from "./thread";

@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import type { Session } from "@sheaf/core/session";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState, type ReactNode } from "react";
+import { SessionContext } from "./contexts";
+import { useForegroundEffect, usePlatform } from "./hooks";
+import { createQueryClient, invalidateChangedQueries } from "./query-client";
+
+interface SessionProviderProps {
+  /** Null on the screens before sign-in. */
+  session: Session | null;
+  children: ReactNode;
+}
+
+/** Provides `session`, a query cache that follows its changes, and the host of bottom sheets. */
+export function SessionProvider({ session, children }: SessionProviderProps) {
+  const { logger } = usePlatform();
+  const [queryClient] = useState(() => createQueryClient(logger));
+
+  useEffect(
+    () =>
+      session?.changes.subscribe(
+        changes => void invalidateChangedQueries(queryClient, changes)
+      ),
+    [session, queryClient]
+  );
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useForegroundEffect(() => void session?.sync.syncNow());
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queryClient}>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, ConfirmationSheet } from "../../components/ui";
+import { useSignOut } from "./useSignOut";
+
+interface SignOutButtonProps {
+  label: string;
+  variant: "destructive" | "text";
+}
+
+/** Signs out after a confirmation. */
+export function SignOutButton({ label, variant }: SignOutButtonProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const signOut = useSignOut();
+  return (
+    <>
+      <Button
+        label={label}
+        variant={variant}
+        busy={signOut.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        visible={isConfirming}
+        title={t("auth.signOut.title")}
+        message={t("auth.signOut.message")}
+        confirmLabel={t("auth.signOut.confirm")}
+        destructive
+        busy={signOut.isPending}
+        onConfirm={() => signOut.mutate()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

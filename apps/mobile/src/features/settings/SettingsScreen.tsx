@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { usePlatform, useSession } from "../../app/hooks";
+import {
+  IconTile,
+  LargeHeader,
+  Screen,
+  SettingsGroup,
+  SettingsRow,
+  Text
+} from "../../components/ui";
+import { spacing } from "../../theme";
+import { SignOutButton } from "../auth/SignOutButton";
+import { AppearanceRow } from "./AppearanceRow";
+import { ProfileSummary } from "./ProfileSummary";
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { appVersion } = usePlatform();
+  const { account } = useSession();
+  return (
+    <Screen>
+      <LargeHeader title={t("settings.title")} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <ProfileSummary />
+        <SettingsGroup label={t("settings.preferences")}>
+          <AppearanceRow />
+        </SettingsGroup>
+        <SettingsGroup label={t("settings.account.title")}>
+          <SettingsRow
+            leading={<IconTile icon="globe-outline" tint="green" />}
+            title={t("settings.account.server")}
+            value={account.homeserver.name}
+          />
+          <SettingsRow
+            leading={<IconTile icon="phone-portrait-outline" tint="blue" />}
+            title={t("settings.account.deviceId")}
+            value={account.deviceId}
+          />
+        </SettingsGroup>
+        <SignOutButton label={t("settings.signOut")} variant="destructive" />
+        <Text variant="caption" color="textTertiary" align="center">
+          {t("settings.version", { version: appVersion })}
+        </Text>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, padding: spacing.lg }
+});
