@@ -14,3 +14,16 @@ jest.mock(
 );
 // The real sheet opens and closes only after layout events, which the test renderer does not send.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+
+// Screens wait for real HTTP and SQLite, also on a loaded machine.
+require("@testing-library/react-native").configure({
+  asyncUtilTimeout: 15_000
+});
+
+// Keeps the garbage collection timers of unused queries from holding the process open.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval
+});

@@ -1,0 +1,61 @@
+import type { Database } from "@sheaf/core/storage";
+import type {
+  AppPlatform,
+  HapticEffect
+} from "@sheaf/mobile/src/platform/types";
+import {
+  createTestPlatform,
+  type TestPlatform
+} from "../../fakes/test-platform";
+
+export type TestAppPlatform = TestPlatform &
+  AppPlatform & {
+    settings: Map<string, string>;
+    hapticEffects: HapticEffect[];
+    openDatabases: Set<Database>;
+  };
+
+/** The core's test device, with the capabilities that only screens use. */
+export function createTestAppPlatform(): TestAppPlatform {
+  const platform = createTestPlatform();
+  const settings = new Map<string, string>();
+  const hapticEffects: HapticEffect[] = [];
+  const openDatabases = new Set<Database>();
+  let clipboardText = "";
+
+  async function openDatabase(
+    name: string,
+    encryptionKey: string
+  ): Promise<Database> {
+    const database = await platform.databases.openDatabase(name, encryptionKey);
+    openDatabases.add(database);
+    return {
+      ...database,
+      async close() {
+        await database.close();
+        openDatabases.delete(database);
+      }
+    };
+  }
+
+  return {
+    ...platform,
+    databases: { ...platform.databases, openDatabase },
+    settingsStore: {
+      getString: key => settings.get(key),
+      setString: (key, value) => settings.set(key, value),
+      deleteAllValues: () => settings.clear()
+    },
+    clipboard: {
+      readText: async () => clipboardText,
+      writeText(text) {
+        clipboardText = text;
+      }
+    },
+    appVersion: "1.2.3",
+    triggerHaptic: effect => hapticEffects.push(effect),
+    settings,
+    hapticEffects,
+    openDatabases
+  };
+}

@@ -1,0 +1,31 @@
+import { App } from "@sheaf/mobile/src/app/App";
+import { cleanup, render, waitFor } from "@testing-library/react-native";
+import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
+
+const usedPlatforms = new Set<TestAppPlatform>();
+
+// The app reacts to real HTTP responses at any moment, which act() cannot enclose.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(async () => {
+  for (const platform of usedPlatforms) {
+    usedPlatforms.delete(platform);
+    await closeApp(platform);
+    platform.deleteDataDirectory();
+  }
+});
+
+/** Starts the real app on `platform`, and closes it after the test. */
+export function renderApp(platform = createTestAppPlatform()): TestAppPlatform {
+  usedPlatforms.add(platform);
+  render(<App platform={platform} />);
+  return platform;
+}
+
+/** Resolves once the session has closed. Call `renderApp(platform)` next to simulate a restart. */
+export async function closeApp(platform: TestAppPlatform): Promise<void> {
+  cleanup();
+  await waitFor(() => expect(platform.openDatabases.size).toBe(0));
+}

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { Account, TestHomeserver } from "../../homeserver/types";
+import type { TestAppPlatform } from "./app-platform";
+import { renderApp } from "./render-app";
+
+/** Waits until the button exists and is enabled, then presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+}
+
+export async function fillField(
+  label: string | RegExp,
+  text: string
+): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("tab", { name }));
+}
+
+export async function submitServerAddress(address: string): Promise<void> {
+  await fillField("Server address", address);
+  await pressButton("Continue");
+}
+
+export async function submitCredentials({
+  username,
+  password
+}: Account): Promise<void> {
+  await fillField("Username", username);
+  await fillField("Password", password);
+  await pressButton("Sign in");
+}
+
+/** Starts the app on a new device, signs in through its screens and waits for the tabs. */
+export async function renderSignedInApp(
+  server: TestHomeserver,
+  account: Account
+): Promise<TestAppPlatform> {
+  const platform = renderApp();
+  await submitServerAddress(server.baseUrl);
+  await submitCredentials(account);
+  await screen.findByRole("tab", { name: "Inbox" });
+  return platform;
+}
