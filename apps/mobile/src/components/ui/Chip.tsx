@@ -18,7 +18,8 @@ const TONE_COLORS = {
   neutral: { background: "controlBackground", content: "textPrimary" },
   card: { background: "cardBackground", content: "textPrimary" },
   accent: { background: "primaryContainer", content: "linkText" },
-  warning: { background: "warningContainer", content: "warning" }
+  warning: { background: "warningContainer", content: "warning" },
+  error: { background: "errorContainer", content: "error" }
 } as const;
 
 interface ChipProps {
