@@ -1,0 +1,161 @@
+import type { InboxThread } from "@sheaf/core/threads";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { formatNetworkNames, NetworkBadges } from "../../components/network";
+import {
+  Avatar,
+  CountBadge,
+  Icon,
+  PressableRow,
+  Separator,
+  Text
+} from "../../components/ui";
+import { formatRowTime } from "../../i18n";
+import { avatarSizes, iconSizes, spacing } from "../../theme";
+import { SendStateIcon } from "../thread/SendStateIcon";
+import { getThreadTitle } from "../thread/thread-title";
+import { buildRowPreview, type RowPreview } from "./row-preview";
+
+interface InboxRowProps {
+  thread: InboxThread;
+  nowTs: number;
+  onOpen: (threadId: string) => void;
+}
+
+export const InboxRow = memo(function InboxRow({
+  thread,
+  nowTs,
+  onOpen
+}: InboxRowProps) {
+  const { t } = useTranslation();
+  const title = getThreadTitle(thread);
+  const preview = buildRowPreview(thread);
+  const time = formatRowTime(thread.lastActivityTs, nowTs);
+  const isUnread = thread.unread > 0;
+  const accessibilityLabel = [
+    title,
+    formatNetworkNames(thread.networks),
+    isUnread && t("thread.unreadCount", { count: thread.unread }),
+    preview.sendState && t(`thread.sendStates.${preview.sendState}`),
+    preview.senderName,
+    preview.isDraft
+      ? `${t("inbox.draftPrefix")} ${preview.text}`
+      : preview.text,
+    time
+  ]
+    .filter(Boolean)
+    .join(", ");
+
+  return (
+    <PressableRow
+      aria-label={accessibilityLabel}
+      onPress={() => onOpen(thread.id)}
+      style={styles.row}
+    >
+      <Avatar
+        name={thread.title}
+        colorKey={thread.id}
+        mxcUrl={thread.avatarUrl}
+        size={avatarSizes.inbox}
+        isGroup={thread.kind === "group"}
+      />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <View style={styles.title}>
+            <Text
+              variant="itemTitle"
+              numberOfLines={1}
+              style={styles.truncated}
+            >
+              {title}
+            </Text>
+            <NetworkBadges networks={thread.networks} />
+          </View>
+          <Text
+            variant="footnote"
+            weight={isUnread ? "600" : "400"}
+            color={isUnread ? "linkText" : "textTertiary"}
+            tabular
+          >
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <PreviewLine preview={preview} />
+          {isUnread && <CountBadge count={thread.unread} />}
+        </View>
+      </View>
+    </PressableRow>
+  );
+});
+
+export function InboxRowSeparator() {
+  return <Separator inset={spacing.lg + avatarSizes.inbox + spacing.md} />;
+}
+
+function PreviewLine({ preview }: { preview: RowPreview }) {
+  const { t } = useTranslation();
+  const { text, isDraft, senderName, sendState, icon } = preview;
+  return (
+    <View style={styles.preview}>
+      {isDraft && (
+        <Text variant="snippet" weight="600" color="linkText">
+          {t("inbox.draftPrefix")}
+        </Text>
+      )}
+      {sendState && (
+        <SendStateIcon
+          sendState={sendState}
+          color={sendState === "failed" ? "error" : "textSecondary"}
+        />
+      )}
+      {senderName !== undefined && (
+        <Text variant="snippet" numberOfLines={1} style={styles.senderName}>
+          {t("inbox.senderPrefix", { senderName })}
+        </Text>
+      )}
+      {icon && <Icon name={icon} size={iconSizes.inline} />}
+      <Text
+        variant="snippet"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.truncated}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 66,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm
+  },
+  lines: { flex: 1, gap: spacing.xxs },
+  line: {
+    minHeight: 22,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm
+  },
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xsPlus
+  },
+  preview: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs
+  },
+  senderName: { maxWidth: "45%" },
+  truncated: { flexShrink: 1 }
+});

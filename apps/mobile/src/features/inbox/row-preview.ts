@@ -1,0 +1,47 @@
+import type { SendState } from "@sheaf/core/messages";
+import type { InboxThread } from "@sheaf/core/threads";
+import type { IconName } from "../../components/ui";
+import { i18n } from "../../i18n";
+import { summarizeMessage } from "../thread/message-summary";
+
+/** The second line of an inbox row. */
+export interface RowPreview {
+  text: string;
+  isDraft?: boolean;
+  /** Set on another person's message in a group. */
+  senderName?: string;
+  /** Set on the user's own message. */
+  sendState?: SendState;
+  icon?: IconName;
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+export function buildRowPreview({
+  kind,
+  snippet,
+  draft,
+  unread
+}: Pick<InboxThread, "kind" | "snippet" | "draft" | "unread">): RowPreview {
+  // A draft must not hide a message that needs the user's attention.
+  if (draft !== null && unread === 0 && snippet?.sendState !== "failed") {
+    return { text: collapseWhitespace(draft), isDraft: true };
+  }
+  if (!snippet) return { text: i18n.t("thread.noMessages") };
+
+  const { icon, text } = summarizeMessage(snippet);
+  const showsSender =
+    kind === "group" &&
+    snippet.direction === "inbound" &&
+    snippet.kind !== "emote";
+  const showsSendState =
+    snippet.direction === "outbound" && snippet.kind !== "deleted";
+  return {
+    text: collapseWhitespace(text),
+    senderName: showsSender ? snippet.senderName : undefined,
+    sendState: showsSendState ? snippet.sendState : undefined,
+    icon: icon ?? undefined
+  };
+}

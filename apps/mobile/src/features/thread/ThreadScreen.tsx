@@ -1,0 +1,116 @@
+import { useQuery } from "@tanstack/react-query";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSession } from "../../app/hooks";
+import { ConnectionBanner } from "../../components/ConnectionBanner";
+import {
+  Screen,
+  ScreenStateView,
+  Separator,
+  StackHeader
+} from "../../components/ui";
+import type { RootScreenProps } from "../../navigation/routes";
+import { Composer } from "../composer/Composer";
+import { ThreadTitle } from "./ThreadTitle";
+import { Timeline, type TimelineHandle } from "./Timeline";
+import { TimelineSkeleton } from "./TimelineSkeleton";
+import { Wallpaper } from "./Wallpaper";
+
+/** Nothing is cached between visits, because the unread marker and the input keep their first values. */
+function useThread(threadId: string) {
+  const { threads } = useSession();
+  const threadQuery = useQuery({
+    queryKey: ["thread", threadId, "details"],
+    queryFn: () => threads.getThread(threadId),
+    gcTime: 0
+  });
+  const draftQuery = useQuery({
+    queryKey: ["initialDraft", threadId],
+    queryFn: () => threads.getDraft(threadId),
+    gcTime: 0
+  });
+  return {
+    thread: threadQuery.data,
+    initialDraft: draftQuery.data,
+    isLoadingError: threadQuery.isLoadingError || draftQuery.isLoadingError,
+    retryLoad: () =>
+      void Promise.all([threadQuery.refetch(), draftQuery.refetch()])
+  };
+}
+
+export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
+  const { threadId } = route.params;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const timelineRef = useRef<TimelineHandle>(null);
+  const { thread, initialDraft, isLoadingError, retryLoad } =
+    useThread(threadId);
+  const goBack = () => navigation.goBack();
+
+  function renderContent() {
+    if (thread === null) {
+      return (
+        <ScreenStateView
+          icon="chatbubble-outline"
+          title={t("thread.missing.title")}
+          description={t("thread.missing.description")}
+          action={{ label: t("thread.missing.action"), onPress: goBack }}
+        />
+      );
+    }
+    if (isLoadingError) {
+      return (
+        <ScreenStateView
+          tone="error"
+          icon="alert-circle-outline"
+          title={t("thread.error.title")}
+          description={t("thread.error.description")}
+          action={{ label: t("common.retry"), onPress: retryLoad }}
+        />
+      );
+    }
+    return (
+      <>
+        <ConnectionBanner offlineMessage={t("thread.offline")} />
+        <Separator />
+        <KeyboardAvoidingView
+          key={threadId}
+          behavior="padding"
+          // The keyboard covers the bottom inset that the composer already leaves free.
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.conversation}
+        >
+          <Wallpaper />
+          {thread && initialDraft !== undefined ? (
+            <>
+              <Timeline ref={timelineRef} thread={thread} />
+              <Composer
+                thread={thread}
+                initialDraft={initialDraft}
+                onMessageQueued={() => timelineRef.current?.scrollToLatest()}
+              />
+            </>
+          ) : (
+            <TimelineSkeleton />
+          )}
+        </KeyboardAvoidingView>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader onBack={goBack}>
+        {thread && <ThreadTitle thread={thread} />}
+      </StackHeader>
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: { flex: 1 }
+});

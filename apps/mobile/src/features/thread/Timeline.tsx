@@ -1,0 +1,123 @@
+import type { Thread } from "@sheaf/core/threads";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useImperativeHandle, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "../../components/ui";
+import { spacing } from "../../theme";
+import { HistoryStatusPill } from "./HistoryStatusPill";
+import { JumpToLatestButton } from "./JumpToLatestButton";
+import type { TimelineItem } from "./timeline-items";
+import { TimelinePill } from "./TimelinePill";
+import { TimelineRow } from "./TimelineRow";
+import { TimelineSkeleton } from "./TimelineSkeleton";
+import { useMarkThreadRead } from "./useMarkThreadRead";
+import { useTimeline } from "./useTimeline";
+import {
+  LATEST_OFFSET_THRESHOLD,
+  useTimelineScroll
+} from "./useTimelineScroll";
+
+const CONTENT_POSITION = { autoscrollToTopThreshold: LATEST_OFFSET_THRESHOLD };
+
+export interface TimelineHandle {
+  scrollToLatest: () => void;
+}
+
+interface TimelineProps {
+  thread: Thread;
+  ref: Ref<TimelineHandle>;
+}
+
+export function Timeline({ thread, ref }: TimelineProps) {
+  const { t } = useTranslation();
+  const timeline = useTimeline(thread);
+  const { items, historyStatus } = timeline;
+  const {
+    listRef,
+    isAtLatest,
+    isFarFromLatest,
+    scrollToUnreadMarker,
+    scrollToLatest,
+    handleScroll
+  } = useTimelineScroll(items);
+  useMarkThreadRead(thread, isAtLatest);
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  const isGroup = thread.kind === "group";
+  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
+    ({ item }) => <TimelineRow item={item} isGroup={isGroup} />,
+    [isGroup]
+  );
+  const historyPill = (
+    <HistoryStatusPill status={historyStatus} onRetry={timeline.retryHistory} />
+  );
+
+  function renderContent() {
+    if (!timeline.hasLoaded) return !timeline.isError && <TimelineSkeleton />;
+    if (items.length === 0) {
+      if (historyStatus === "loading") return <TimelineSkeleton />;
+      return (
+        <View style={styles.empty}>
+          {historyStatus === "idle" ? (
+            <TimelinePill label={t("thread.noMessages")} />
+          ) : (
+            historyPill
+          )}
+        </View>
+      );
+    }
+    return (
+      <FlashList
+        ref={listRef}
+        testID="timeline"
+        // Anchors the list at its newest message while the keyboard or the input changes its height.
+        inverted
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        ListFooterComponent={historyPill}
+        ListFooterComponentStyle={styles.listFooter}
+        keyboardShouldPersistTaps="handled"
+        // Inversion would draw Android's scroll bar on the left, and make a tap on the iOS status bar scroll down.
+        showsVerticalScrollIndicator={false}
+        scrollsToTop={false}
+        onLoad={scrollToUnreadMarker}
+        onScroll={handleScroll}
+        onEndReached={timeline.loadOlderMessages}
+        onEndReachedThreshold={1}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.timeline}>
+      {timeline.isError && (
+        <View style={styles.banner}>
+          <Banner
+            tone="error"
+            icon="alert-circle-outline"
+            message={t("thread.error.title")}
+            action={{ label: t("common.retry"), onPress: timeline.retryLoad }}
+          />
+        </View>
+      )}
+      {renderContent()}
+      {isFarFromLatest && (
+        <JumpToLatestButton
+          unreadCount={thread.unread}
+          onPress={scrollToLatest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { flex: 1 },
+  banner: { padding: spacing.sm },
+  empty: { flex: 1, justifyContent: "center" },
+  listFooter: { paddingTop: spacing.xsPlus }
+});

@@ -1,0 +1,46 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { useCurrentTime } from "../../app/hooks";
+import { formatDayLabel } from "../../i18n";
+import { summarizeMessage } from "./message-summary";
+import { MessageRow } from "./MessageRow";
+import type { TimelineItem } from "./timeline-items";
+import { TimelinePill } from "./TimelinePill";
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  isGroup: boolean;
+}
+
+function DateDivider({ dayTs }: { dayTs: number }) {
+  const nowTs = useCurrentTime();
+  return <TimelinePill label={formatDayLabel(dayTs, nowTs)} />;
+}
+
+/** Compares by value, because every read of the timeline creates new item objects. */
+function arePropsEqual(previous: TimelineRowProps, next: TimelineRowProps) {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  item,
+  isGroup
+}: TimelineRowProps) {
+  const { t } = useTranslation();
+  switch (item.type) {
+    case "message":
+      return <MessageRow item={item} isGroup={isGroup} />;
+    case "system":
+      return <TimelinePill label={summarizeMessage(item.message).text} />;
+    case "date":
+      return <DateDivider dayTs={item.dayTs} />;
+    case "unread":
+      return (
+        <TimelinePill
+          isAccented
+          label={t("thread.unreadCount", { count: item.unreadCount })}
+        />
+      );
+  }
+}, arePropsEqual);

@@ -1,0 +1,55 @@
+import type { Message, MessageKind } from "@sheaf/core/messages";
+import type { IconName } from "../../components/ui";
+import { i18n } from "../../i18n";
+
+type TextKind = "text" | "notice" | "emote";
+
+const KIND_ICONS: Record<Exclude<MessageKind, TextKind>, IconName> = {
+  image: "image-outline",
+  video: "videocam-outline",
+  audio: "musical-notes-outline",
+  voice: "mic",
+  file: "document-text-outline",
+  sticker: "happy-outline",
+  location: "location-outline",
+  poll: "stats-chart-outline",
+  undecrypted: "lock-closed-outline",
+  deleted: "ban-outline",
+  unsupported: "help-circle-outline"
+};
+
+/** The kinds whose `body` is a caption, file name, address or question. */
+const KINDS_WITH_DETAIL: readonly MessageKind[] = [
+  "image",
+  "video",
+  "audio",
+  "file",
+  "location",
+  "poll"
+];
+
+export interface MessageSummary {
+  /** Null for text. */
+  icon: IconName | null;
+  text: string;
+}
+
+/** Describes a message of any kind in words. */
+export function summarizeMessage({
+  kind,
+  body,
+  senderName
+}: Pick<Message, "kind" | "body" | "senderName">): MessageSummary {
+  if (kind === "text" || kind === "notice") return { icon: null, text: body };
+  if (kind === "emote") {
+    return { icon: null, text: i18n.t("thread.emote", { senderName, body }) };
+  }
+  const label = i18n.t(`thread.kinds.${kind}`);
+  const hasDetail = KINDS_WITH_DETAIL.includes(kind) && body !== "";
+  return {
+    icon: KIND_ICONS[kind],
+    text: hasDetail
+      ? i18n.t("thread.kindWithDetail", { label, detail: body })
+      : label
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  TIMELINE_PAGE_SIZE,
+  type TimelineCursor,
+  type TimelinePage
+} from "@sheaf/core/messages";
+import type { Thread } from "@sheaf/core/threads";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo, useState } from "react";
+import { useSession, useSyncStatus } from "../../app/hooks";
+import { buildTimelineItems } from "./timeline-items";
+import { useNextPage } from "./useNextPage";
+
+/** The most pages that opening a thread reads in search of its first unread message. */
+const MAX_INITIAL_PAGE_COUNT = 10;
+
+/** The state of the messages above the oldest one shown. */
+export type HistoryStatus = "idle" | "loading" | "offline" | "failed";
+
+function containsMessage(pages: TimelinePage[], messageKey: string): boolean {
+  return pages.some(page =>
+    page.messages.some(message => message.key === messageKey)
+  );
+}
+
+/** Has the newest `messageCount` messages downloaded. They reach the screen through the database. */
+function useRemoteHistory(threadId: string, messageCount: number) {
+  const { sync } = useSession();
+  const { phase } = useSyncStatus();
+  const isOnline = phase !== "offline" && phase !== "unreachable";
+  const query = useQuery({
+    queryKey: ["history", threadId, messageCount],
+    queryFn: () => sync.fetchHistory(threadId, messageCount).then(() => null),
+    enabled: isOnline,
+    staleTime: 0,
+    gcTime: 0
+  });
+
+  function getStatus(): HistoryStatus {
+    if (!isOnline) return "offline";
+    if (query.isFetching) return "loading";
+    return query.isError ? "failed" : "idle";
+  }
+
+  return { status: getStatus(), retry: () => void query.refetch() };
+}
+
+/** The newest messages of `thread`, in a window that `loadOlderMessages` extends. */
+export function useTimeline(thread: Thread) {
+  const { timeline } = useSession();
+  // Kept from the moment of opening, so that neither a merge nor marking the thread read moves the list.
+  const [{ id: threadId, firstUnreadKey, unread }] = useState(thread);
+  const [requestedPageCount, setRequestedPageCount] = useState(1);
+  const query = useInfiniteQuery({
+    queryKey: ["thread", threadId, "timeline"],
+    queryFn: ({ pageParam }) => timeline.getTimelinePage(threadId, pageParam),
+    initialPageParam: null as TimelineCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    gcTime: 0
+  });
+  const remoteHistory = useRemoteHistory(
+    threadId,
+    requestedPageCount * TIMELINE_PAGE_SIZE
+  );
+
+  const { data, hasNextPage } = query;
+  const pages = useMemo(() => data?.pages ?? [], [data]);
+  const isSeekingUnread =
+    hasNextPage &&
+    firstUnreadKey !== null &&
+    pages.length < MAX_INITIAL_PAGE_COUNT &&
+    !containsMessage(pages, firstUnreadKey);
+  useNextPage(query, isSeekingUnread || pages.length < requestedPageCount);
+
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && data && !isSeekingUnread) setHasLoaded(true);
+
+  const items = useMemo(
+    () =>
+      buildTimelineItems(
+        pages.flatMap(page => page.messages),
+        { messageKey: firstUnreadKey, unreadCount: unread }
+      ),
+    [pages, firstUnreadKey, unread]
+  );
+  const endsAtRemoteHistory = !hasNextPage && pages.at(-1)?.hasRemoteHistory;
+
+  return {
+    items,
+    hasLoaded,
+    isError: query.isError,
+    historyStatus: endsAtRemoteHistory ? remoteHistory.status : "idle",
+    loadOlderMessages: () => setRequestedPageCount(pages.length + 1),
+    retryHistory: remoteHistory.retry,
+    retryLoad: () => void query.refetch()
+  };
+}
