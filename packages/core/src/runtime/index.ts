@@ -1,4 +1,6 @@
+export * from "./backoff";
 export * from "./clock";
+export * from "./collections";
 export * from "./logger";
 export * from "./observable";
 export * from "./task-queue";

@@ -1,2 +1,5 @@
 export * from "./changes";
 export * from "./database";
+export * from "./own-user";
+export * from "./sql";
+export * from "./store";

@@ -1,0 +1,52 @@
+import { ACCOUNT_SCHEMA } from "./schema/account";
+import { BRIDGE_SCHEMA } from "./schema/bridges";
+import { EVENT_SCHEMA } from "./schema/events";
+import { OUTBOX_SCHEMA } from "./schema/outbox";
+import { ROOM_SCHEMA } from "./schema/rooms";
+import { THREAD_SCHEMA } from "./schema/threads";
+import type { Store } from "./store";
+
+export interface Migration {
+  version: number;
+  statements: readonly string[];
+}
+
+/** In ascending order. A released migration is never edited. */
+export const MIGRATIONS: readonly Migration[] = [
+  {
+    version: 1,
+    statements: [
+      ...ACCOUNT_SCHEMA,
+      ...BRIDGE_SCHEMA,
+      ...ROOM_SCHEMA,
+      ...EVENT_SCHEMA,
+      ...THREAD_SCHEMA,
+      ...OUTBOX_SCHEMA
+    ]
+  }
+];
+
+/** Applies each pending migration in one transaction with its version number. */
+export async function applyMigrations(
+  store: Store,
+  migrations: readonly Migration[]
+): Promise<void> {
+  const [row] = await store.read(reader =>
+    reader.selectRows<{ user_version: number }>("PRAGMA user_version")
+  );
+  const storedVersion = row?.user_version ?? 0;
+  const latestVersion = migrations.at(-1)?.version ?? 0;
+  if (storedVersion > latestVersion) {
+    throw new Error(
+      `Database version ${storedVersion} is newer than the supported version ${latestVersion}`
+    );
+  }
+
+  for (const { version, statements } of migrations) {
+    if (version <= storedVersion) continue;
+    await store.write(async transaction => {
+      for (const statement of statements) await transaction.execute(statement);
+      await transaction.execute(`PRAGMA user_version = ${version}`);
+    });
+  }
+}

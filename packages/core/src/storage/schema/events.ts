@@ -1,0 +1,48 @@
+export const EVENT_SCHEMA = [
+  // Every timeline event, since a receipt or relation can refer to any of them.
+  `CREATE TABLE events (
+     id INTEGER PRIMARY KEY,
+     eventId TEXT NOT NULL UNIQUE,
+     roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
+     -- The homeserver's order within the room. Not contiguous.
+     position INTEGER NOT NULL,
+     ts INTEGER NOT NULL,
+     sender TEXT NOT NULL,
+     type TEXT NOT NULL,
+     content TEXT NOT NULL,
+     txnId TEXT,
+     relationType TEXT,
+     relatedEventId TEXT,
+     -- Null unless the event is shown as a message.
+     kind TEXT,
+     body TEXT NOT NULL,
+     mediaUrl TEXT
+   ) STRICT`,
+  "CREATE INDEX events_by_position ON events (roomId, position)",
+  "CREATE INDEX messages_by_time ON events (roomId, ts, position) WHERE kind IS NOT NULL",
+  "CREATE INDEX events_by_relation ON events (relatedEventId) WHERE relatedEventId IS NOT NULL",
+
+  `CREATE VIEW messages AS
+   SELECT events.*, rooms.threadId, rooms.network,
+     CASE
+       WHEN sender = (SELECT userId FROM account) THEN 'outbound'
+       WHEN sender = rooms.botUserId THEN 'system'
+       WHEN EXISTS (SELECT 1 FROM own_ghosts WHERE userId = sender) THEN 'outbound'
+       ELSE 'inbound'
+     END AS direction
+   FROM rooms JOIN events USING (roomId)
+   WHERE events.kind IS NOT NULL`,
+
+  // A range of events that is not stored, just before the event at (position, ts).
+  `CREATE TABLE gaps (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     ts INTEGER NOT NULL,
+     token TEXT NOT NULL,
+     -- 'history' reaches back to the room's creation; 'missed' ends at a stored event.
+     kind TEXT NOT NULL,
+     fetchedPageCount INTEGER NOT NULL DEFAULT 0
+   ) STRICT`,
+  "CREATE UNIQUE INDEX gaps_by_room ON gaps (roomId, token)"
+];

@@ -1,0 +1,40 @@
+export const THREAD_SCHEMA = [
+  `CREATE TABLE threads (
+     id TEXT PRIMARY KEY,
+     unread INTEGER NOT NULL,
+     lastActivityTs INTEGER NOT NULL
+   ) STRICT, WITHOUT ROWID`,
+  "CREATE INDEX threads_by_activity ON threads (lastActivityTs, id)",
+  "CREATE INDEX unread_threads ON threads (id) WHERE unread > 0",
+
+  // The other person of a direct room.
+  `CREATE TABLE identities (
+     roomId TEXT PRIMARY KEY REFERENCES rooms ON DELETE CASCADE,
+     peerUserId TEXT,
+     -- Equal for the same remote contact on the same bridge.
+     contactKey TEXT,
+     -- The most trusted of the room's phone_numbers.
+     normalizedPhone TEXT,
+     profileFetchedTs INTEGER NOT NULL DEFAULT 0
+   ) STRICT, WITHOUT ROWID`,
+  "CREATE INDEX identities_by_contact ON identities (contactKey)",
+  "CREATE INDEX identities_by_phone ON identities (normalizedPhone)",
+  "CREATE INDEX identities_by_profile_age ON identities (profileFetchedTs)",
+
+  // Kept when the source stops reporting the number, as after a WhatsApp LID migration.
+  `CREATE TABLE phone_numbers (
+     roomId TEXT NOT NULL REFERENCES identities ON DELETE CASCADE,
+     source TEXT NOT NULL,
+     phone TEXT NOT NULL,
+     PRIMARY KEY (roomId, source)
+   ) STRICT, WITHOUT ROWID`,
+
+  `CREATE TABLE read_markers (
+     roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
+     -- A receipt type, or 'local' for reading on this device.
+     source TEXT NOT NULL,
+     eventId TEXT NOT NULL,
+     isReceiptPending INTEGER NOT NULL DEFAULT 0,
+     PRIMARY KEY (roomId, source)
+   ) STRICT, WITHOUT ROWID`
+];
