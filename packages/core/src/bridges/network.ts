@@ -24,3 +24,25 @@ export function isKnownNetwork(network: Network): network is KnownNetwork {
 export function getOtherNetworkName(network: OtherNetwork): string {
   return network.slice("other:".length);
 }
+
+const NETWORKS_BY_PROTOCOL_ID = new Map<string, KnownNetwork>([
+  ["whatsapp", "whatsapp"],
+  ["signal", "signal"],
+  ["telegram", "telegram"],
+  ["gmessages", "gmessages"],
+  ["gmessages-rcs", "gmessages"],
+  ["gmessages-sms", "sms"],
+  ["android-sms-mms", "sms"],
+  ["mattermost", "mattermost"],
+  ["github.com/bostrot/mautrix-mattermost", "mattermost"]
+]);
+
+export function getProtocolNetwork(
+  protocolId: string,
+  displayName: string | null
+): Network {
+  return (
+    NETWORKS_BY_PROTOCOL_ID.get(protocolId) ??
+    `other:${displayName ?? protocolId}`
+  );
+}

@@ -1,0 +1,80 @@
+import { readTrustedBotIds } from "../bridges";
+import { listSymmetricDifference } from "../runtime";
+import {
+  insertRows,
+  JSON_LIST,
+  readOwnUserId,
+  selectValues,
+  upsertRows,
+  type Reader,
+  type Transaction
+} from "../storage";
+import { readDirectRoomIds } from "./account-data";
+import { classifyRoom } from "./classify-room";
+import { readRoomSnapshots } from "./room-snapshot";
+import type { ClassifiedRoom } from "./types";
+
+interface Reclassification {
+  rooms: ClassifiedRoom[];
+  /** The rooms in which a member became, or ceased to be, one of the user's own ghosts. */
+  ownGhostRoomIds: string[];
+}
+
+async function readOwnGhostIds(reader: Reader): Promise<Set<string>> {
+  return new Set(
+    await selectValues<string>(reader, "SELECT DISTINCT userId FROM own_ghosts")
+  );
+}
+
+/** Returns the ghosts that were added to or removed from the account as a whole. */
+async function replaceOwnGhosts(
+  transaction: Transaction,
+  rooms: readonly ClassifiedRoom[]
+): Promise<string[]> {
+  const previousGhostIds = await readOwnGhostIds(transaction);
+  await transaction.execute(
+    `DELETE FROM own_ghosts WHERE roomId IN ${JSON_LIST}`,
+    [JSON.stringify(rooms.map(room => room.roomId))]
+  );
+  await insertRows(
+    transaction,
+    "own_ghosts",
+    rooms.flatMap(({ roomId, ownGhostIds }) =>
+      ownGhostIds.map(userId => ({ roomId, userId }))
+    )
+  );
+  return listSymmetricDifference(
+    previousGhostIds,
+    await readOwnGhostIds(transaction)
+  );
+}
+
+/** Classifies rooms from their stored state, and stores the result. */
+export async function reclassifyRooms(
+  transaction: Transaction,
+  roomIds: readonly string[]
+): Promise<Reclassification> {
+  const account = {
+    userId: await readOwnUserId(transaction),
+    trustedBotIds: await readTrustedBotIds(transaction),
+    directRoomIds: await readDirectRoomIds(transaction)
+  };
+  const snapshots = await readRoomSnapshots(transaction, roomIds);
+  const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));
+
+  await upsertRows(
+    transaction,
+    "rooms",
+    ["roomId"],
+    rooms.map(({ peer, ownGhostIds, ...columns }) => columns)
+  );
+  const changedGhostIds = await replaceOwnGhosts(transaction, rooms);
+  if (changedGhostIds.length === 0) return { rooms, ownGhostRoomIds: [] };
+
+  const ownGhostRoomIds = await selectValues<string>(
+    transaction,
+    `SELECT DISTINCT roomId FROM members WHERE userId IN ${JSON_LIST}`,
+    [JSON.stringify(changedGhostIds)]
+  );
+  return { rooms, ownGhostRoomIds };
+}
