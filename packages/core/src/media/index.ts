@@ -1,1 +1,2 @@
+export * from "./media-service";
 export * from "./types";

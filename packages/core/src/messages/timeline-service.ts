@@ -1,0 +1,45 @@
+import { JSON_LIST, type Store } from "../storage";
+import {
+  readOutboxMessages,
+  readThreadMessages,
+  readThreadRoomIds
+} from "./message-queries";
+import { TIMELINE_PAGE_SIZE, type TimelineService } from "./types";
+
+export function createTimelineService(store: Store): TimelineService {
+  return {
+    getTimelinePage: (threadId, cursor) =>
+      store.read(async reader => {
+        const roomIds = await readThreadRoomIds(reader, threadId);
+        const outboxMessages = cursor
+          ? []
+          : await readOutboxMessages(reader, roomIds);
+        const gaps = await reader.selectRows(
+          `SELECT 1 FROM gaps WHERE roomId IN ${JSON_LIST} LIMIT 1`,
+          [JSON.stringify(roomIds)]
+        );
+
+        // One extra row shows whether another page exists.
+        const rows = await readThreadMessages(
+          reader,
+          threadId,
+          cursor,
+          TIMELINE_PAGE_SIZE + 1
+        );
+        const pageRows = rows.slice(0, TIMELINE_PAGE_SIZE);
+        const lastRow =
+          rows.length > TIMELINE_PAGE_SIZE ? pageRows.at(-1) : undefined;
+
+        return {
+          messages: [
+            ...outboxMessages,
+            ...pageRows.map(({ id, position, ...message }) => message)
+          ],
+          nextCursor: lastRow
+            ? { ts: lastRow.ts, position: lastRow.position, id: lastRow.id }
+            : null,
+          hasRemoteHistory: gaps.length > 0
+        };
+      })
+  };
+}

@@ -1,0 +1,72 @@
+import { ROOM_BRIDGE_STATE_SQL } from "../bridges";
+import { findMaxBy } from "../runtime";
+import { JSON_LIST, type Reader } from "../storage";
+import { findLastInboundRoom, selectReplyNetwork } from "./reply-network";
+import type { Thread, ThreadKind, ThreadRoom } from "./types";
+
+export interface ThreadRoomRow extends Omit<ThreadRoom, "encrypted"> {
+  threadId: string;
+  kind: ThreadKind;
+  avatarUrl: string | null;
+  encrypted: number;
+  unread: number;
+  pinnedTs: number | null;
+  draft: string | null;
+}
+
+/** The rooms of the given threads. A room that the user has left counts as disconnected. */
+export function readThreadRooms(
+  reader: Reader,
+  threadIds: readonly string[]
+): Promise<ThreadRoomRow[]> {
+  return reader.selectRows<ThreadRoomRow>(
+    `SELECT roomId, threadId, kind, network, displayName, avatarUrl, botUserId, encrypted,
+       lastEventTs, lastInboundTs, unread, pinnedTs, drafts.text AS draft,
+       iif(botUserId IS NULL, peerUserId, normalizedPhone) AS handle,
+       iif(membership = 'join', ${ROOM_BRIDGE_STATE_SQL}, 'error') AS bridgeState
+     FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN drafts USING (roomId)
+     WHERE threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST})
+     ORDER BY threadId, roomId`,
+    [JSON.stringify(threadIds)]
+  );
+}
+
+/** Prefers "Ana Keller" to "Ana", and either to a phone number. */
+function countLetters(name: string): number {
+  return name.match(/\p{L}/gu)?.length ?? 0;
+}
+
+/** Null if `rows`, the rooms of one thread, is empty. */
+export function assembleThread(
+  rows: readonly ThreadRoomRow[]
+): Omit<Thread, "firstUnreadKey"> | null {
+  const titleRoom = findMaxBy(rows, row => countLetters(row.displayName));
+  if (!titleRoom) return null;
+
+  // The pin is on a room, so that it follows a change between SMS and RCS.
+  const pinnedNetwork = findMaxBy(rows, row => row.pinnedTs)?.network ?? null;
+  const replyRoute = selectReplyNetwork(rows, pinnedNetwork);
+  const rooms = rows
+    .map(({ threadId, kind, avatarUrl, unread, pinnedTs, draft, ...room }) => ({
+      ...room,
+      encrypted: Boolean(room.encrypted)
+    }))
+    .sort((first, second) => second.lastEventTs - first.lastEventTs);
+
+  return {
+    id: titleRoom.threadId,
+    kind: titleRoom.kind,
+    title: titleRoom.displayName,
+    avatarUrl:
+      titleRoom.avatarUrl ?? rows.find(row => row.avatarUrl)?.avatarUrl ?? null,
+    networks: [
+      ...new Set([replyRoute.network, ...rooms.map(room => room.network)])
+    ],
+    unread: rows.reduce((total, row) => total + row.unread, 0),
+    lastActivityTs: Math.max(...rows.map(row => row.lastEventTs)),
+    pinnedNetwork,
+    lastInboundNetwork: findLastInboundRoom(rows)?.network ?? null,
+    rooms,
+    replyRoute
+  };
+}

@@ -1,0 +1,83 @@
+import type { MatrixClient, OnlineJobFactory } from "../matrix";
+import { THREAD_ID_SQL } from "../messages";
+import type { Clock } from "../runtime";
+import { selectValues, type Store } from "../storage";
+import { joinDrafts, replaceDraft } from "./drafts";
+import { readInboxPage } from "./inbox";
+import {
+  advanceReadMarkers,
+  readFirstUnreadKey,
+  sendPendingReceipts
+} from "./read-markers";
+import { updateThreadSummaries } from "./summaries";
+import { assembleThread, readThreadRooms } from "./thread-rooms";
+import type { ThreadService } from "./types";
+
+interface ThreadDependencies {
+  store: Store;
+  client: MatrixClient;
+  clock: Clock;
+  createJob: OnlineJobFactory;
+}
+
+export function createThreadService({
+  store,
+  client,
+  clock,
+  createJob
+}: ThreadDependencies): ThreadService {
+  const receiptJob = createJob("receipts", () =>
+    sendPendingReceipts(store, client)
+  );
+
+  return {
+    getInboxPage: cursor => store.read(reader => readInboxPage(reader, cursor)),
+
+    async countUnreadThreads() {
+      const [count = 0] = await store.read(reader =>
+        selectValues<number>(
+          reader,
+          "SELECT count(*) FROM threads WHERE unread > 0"
+        )
+      );
+      return count;
+    },
+
+    getThread: threadId =>
+      store.read(async reader => {
+        const thread = assembleThread(
+          await readThreadRooms(reader, [threadId])
+        );
+        return (
+          thread && {
+            ...thread,
+            firstUnreadKey: await readFirstUnreadKey(reader, threadId)
+          }
+        );
+      }),
+
+    pinNetwork: (threadId, network) =>
+      store.write(async transaction => {
+        await transaction.execute(
+          `UPDATE rooms SET pinnedTs = iif(network = ?, ?, NULL) WHERE threadId = ${THREAD_ID_SQL}`,
+          [network, clock.getTime(), threadId]
+        );
+        await updateThreadSummaries(transaction, [threadId]);
+      }),
+
+    async markThreadRead(threadId) {
+      await store.write(transaction =>
+        advanceReadMarkers(transaction, threadId)
+      );
+      receiptJob.requestRun();
+    },
+
+    getDraft: threadId =>
+      store.read(async reader =>
+        joinDrafts(await readThreadRooms(reader, [threadId]))
+      ),
+
+    saveDraft: (roomId, text) =>
+      store.write(transaction => replaceDraft(transaction, roomId, text))
+  };
+}
