@@ -1,0 +1,136 @@
+import {
+  parseSyncedRoom,
+  peekLastEventTs,
+  type BasicEvent,
+  type SyncedRoom,
+  type SyncResponse
+} from "../matrix";
+import {
+  GLOBAL_SCOPE,
+  listStateEvents,
+  readDirectRoomIds,
+  saveAccountData,
+  saveRooms
+} from "../rooms";
+import {
+  listSymmetricDifference,
+  splitIntoBatches,
+  type Clock
+} from "../runtime";
+import type { Store, Transaction } from "../storage";
+import {
+  deleteLeftRooms,
+  rebuildThreads,
+  saveOwnReceipts,
+  updateRoomSummaries
+} from "../threads";
+import { appendTimelines } from "./append-timelines";
+
+/** Enough for the first inbox page, and short enough not to hold up the screens' reads. */
+const ROOMS_PER_TRANSACTION = 50;
+
+export interface ApplySyncDependencies {
+  store: Store;
+  userId: string;
+  clock: Clock;
+}
+
+function listRoomsByRecency({ rooms }: SyncResponse) {
+  return (["leave", "invite", "join"] as const)
+    .flatMap(membership =>
+      Object.entries(rooms[membership]).map(([roomId, data]) => ({
+        roomId,
+        membership,
+        data,
+        ts: peekLastEventTs(data)
+      }))
+    )
+    .sort((first, second) => second.ts - first.ts);
+}
+
+function hasStateChanges(room: SyncedRoom): boolean {
+  return (
+    room.summary?.["m.joined_member_count"] !== undefined ||
+    listStateEvents(room).length > 0
+  );
+}
+
+async function applyGlobalAccountData(
+  transaction: Transaction,
+  events: readonly BasicEvent[]
+) {
+  const previousDirectRoomIds = await readDirectRoomIds(transaction);
+  await saveAccountData(
+    transaction,
+    events.map(event => ({ ...event, roomId: GLOBAL_SCOPE }))
+  );
+  await rebuildThreads(
+    transaction,
+    listSymmetricDifference(
+      previousDirectRoomIds,
+      await readDirectRoomIds(transaction)
+    )
+  );
+}
+
+async function applyRooms(
+  transaction: Transaction,
+  rooms: readonly SyncedRoom[],
+  { userId, clock }: ApplySyncDependencies
+) {
+  await saveRooms(transaction, rooms);
+  await saveAccountData(
+    transaction,
+    rooms.flatMap(({ roomId, account_data }) =>
+      account_data.map(event => ({ ...event, roomId }))
+    )
+  );
+  await appendTimelines(transaction, userId, rooms, clock.getTime());
+  await saveOwnReceipts(transaction, userId, rooms);
+
+  const rebuiltRoomIds = rooms.filter(hasStateChanges).map(room => room.roomId);
+  await rebuildThreads(transaction, rebuiltRoomIds);
+  await updateRoomSummaries(
+    transaction,
+    rooms
+      .map(room => room.roomId)
+      .filter(roomId => !rebuiltRoomIds.includes(roomId))
+  );
+}
+
+/**
+ * Commits the most recent rooms first and the sync token last. Applying a batch
+ * twice changes nothing, so a crash in between is harmless.
+ */
+export async function applySyncResponse(
+  response: SyncResponse,
+  dependencies: ApplySyncDependencies
+): Promise<void> {
+  const { store, clock } = dependencies;
+  if (response.account_data.length > 0) {
+    await store.write(transaction =>
+      applyGlobalAccountData(transaction, response.account_data)
+    );
+  }
+
+  for (const batch of splitIntoBatches(
+    listRoomsByRecency(response),
+    ROOMS_PER_TRANSACTION
+  )) {
+    const rooms = batch.map(({ roomId, membership, data }) =>
+      parseSyncedRoom(roomId, membership, data)
+    );
+    await store.write(transaction =>
+      applyRooms(transaction, rooms, dependencies)
+    );
+    // Yields to rendering and touch handling.
+    await clock.waitFor(0);
+  }
+
+  await store.write(async transaction => {
+    await deleteLeftRooms(transaction);
+    await transaction.execute("UPDATE account SET syncToken = ?", [
+      response.next_batch
+    ]);
+  });
+}

@@ -1,0 +1,116 @@
+import { isStateEvent, type HistoryPage } from "../matrix";
+import {
+  findStoredEventIds,
+  readThreadMessages,
+  THREAD_ID_SQL,
+  type TimelineEvent
+} from "../messages";
+import { saveHistoricMembers } from "../rooms";
+import type { Reader, Transaction } from "../storage";
+import { rebuildThreads } from "../threads";
+import { storeTimelineEvents } from "./store-timeline-events";
+
+/** A range of events that is not stored, just before the event at `position` and `ts`. */
+export type Gap = {
+  id: number;
+  roomId: string;
+  position: number;
+  ts: number;
+  token: string;
+  kind: "history" | "missed";
+};
+
+/**
+ * The gaps to fill without being asked, most recent room first: all missed events,
+ * and one page of history where the unread count or the reply network depends on it.
+ */
+export function readUrgentGaps(reader: Reader): Promise<Gap[]> {
+  return reader.selectRows<Gap>(
+    `SELECT gaps.* FROM gaps JOIN rooms USING (roomId)
+     WHERE membership = 'join'
+       AND (gaps.kind = 'missed' OR (fetchedPageCount = 0 AND (unread > 0 OR lastInboundTs IS NULL)))
+     ORDER BY lastEventTs DESC`
+  );
+}
+
+/** The gaps that can hide one of a thread's newest `messageCount` messages. */
+export async function readThreadGaps(
+  reader: Reader,
+  threadId: string,
+  messageCount: number
+): Promise<Gap[]> {
+  const messages = await readThreadMessages(
+    reader,
+    threadId,
+    null,
+    messageCount
+  );
+  return reader.selectRows<Gap>(
+    `SELECT gaps.* FROM gaps JOIN rooms USING (roomId)
+     WHERE threadId = ${THREAD_ID_SQL} AND membership = 'join' AND ts >= ?`,
+    [threadId, messages[messageCount - 1]?.ts ?? 0]
+  );
+}
+
+/** The page's events up to the first stored one, with positions counting down from the gap. */
+async function listMissingEvents(
+  reader: Reader,
+  gap: Gap,
+  page: HistoryPage,
+  nowTs: number
+): Promise<TimelineEvent[]> {
+  const storedEventIds = await findStoredEventIds(
+    reader,
+    page.chunk.map(event => event.event_id)
+  );
+  const events: TimelineEvent[] = [];
+  for (const event of page.chunk) {
+    if (storedEventIds.has(event.event_id)) break;
+    const successor = events.at(-1) ?? gap;
+    const ts =
+      event.origin_server_ts > nowTs ? successor.ts : event.origin_server_ts;
+    events.push({
+      roomId: gap.roomId,
+      position: successor.position - 1,
+      ts,
+      event
+    });
+  }
+  return events;
+}
+
+/** Stores a page fetched from `gap.token`, and narrows or closes the gap. */
+export async function applyHistoryPage(
+  transaction: Transaction,
+  gap: Gap,
+  page: HistoryPage,
+  { userId, nowTs }: { userId: string; nowTs: number }
+): Promise<void> {
+  const unchangedGaps = await transaction.selectRows(
+    "SELECT 1 FROM gaps WHERE id = ? AND token = ?",
+    [gap.id, gap.token]
+  );
+  if (unchangedGaps.length === 0) return;
+
+  const events = await listMissingEvents(transaction, gap, page, nowTs);
+  await storeTimelineEvents(transaction, userId, events);
+  await saveHistoricMembers(transaction, gap.roomId, [
+    ...page.state,
+    ...page.chunk.filter(isStateEvent)
+  ]);
+
+  const oldestEvent = events.at(-1);
+  const hasReachedEnd =
+    events.length < page.chunk.length ||
+    oldestEvent?.event.type === "m.room.create";
+  if (!page.end || page.end === gap.token || hasReachedEnd) {
+    await transaction.execute("DELETE FROM gaps WHERE id = ?", [gap.id]);
+  } else {
+    const { position, ts } = oldestEvent ?? gap;
+    await transaction.execute(
+      "UPDATE gaps SET position = ?, ts = ?, token = ?, fetchedPageCount = fetchedPageCount + 1 WHERE id = ?",
+      [position, ts, page.end, gap.id]
+    );
+  }
+  await rebuildThreads(transaction, [gap.roomId]);
+}

@@ -1,0 +1,19 @@
+import { applyStateNotices } from "../bridges";
+import { saveEvents, type TimelineEvent } from "../messages";
+import { deleteEchoedEntries } from "../outbox";
+import type { Transaction } from "../storage";
+
+/** The one path by which timeline events, from sync or from history, enter the database. */
+export async function storeTimelineEvents(
+  transaction: Transaction,
+  userId: string,
+  timelineEvents: readonly TimelineEvent[]
+): Promise<void> {
+  const events = timelineEvents.map(({ event }) => event);
+  await saveEvents(transaction, timelineEvents);
+  await deleteEchoedEntries(
+    transaction,
+    events.filter(event => event.sender === userId)
+  );
+  await applyStateNotices(transaction, events);
+}

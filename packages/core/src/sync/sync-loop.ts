@@ -1,0 +1,149 @@
+import {
+  fetchSync,
+  getRetryDelayMs,
+  hasErrorCode,
+  hasStatus,
+  isRequestError,
+  type MatrixClient,
+  type SyncResponse
+} from "../matrix";
+import {
+  createObservable,
+  type Clock,
+  type Logger,
+  type MutableObservable,
+  type Observable
+} from "../runtime";
+import type { SyncService, SyncStatus } from "./types";
+
+/** A change of connectivity ends this wait at once. */
+const OFFLINE_WAIT_MS = 60 * 60 * 1000;
+
+interface SyncLoopDependencies {
+  client: MatrixClient;
+  syncToken: string | null;
+  /** Must have stored `response.next_batch` when it resolves. */
+  applyResponse: (response: SyncResponse) => Promise<void>;
+  connectivity: Observable<boolean>;
+  /** Set while the device is connected and the last sync succeeded. */
+  isOnline: MutableObservable<boolean>;
+  clock: Clock;
+  logger: Logger;
+  signal: AbortSignal;
+}
+
+const LIVE: SyncStatus = { phase: "live" };
+const OFFLINE: SyncStatus = { phase: "offline" };
+
+function getFailureStatus(error: unknown, retryTs: number): SyncStatus {
+  if (!isRequestError(error)) return { phase: "storageFailed" };
+  if (hasStatus(error, 429)) return { phase: "rateLimited", retryTs };
+  return {
+    phase: hasErrorCode(error, "M_USER_LOCKED")
+      ? "accountLocked"
+      : "unreachable"
+  };
+}
+
+/** Long-polls until `signal` aborts. After any pause, the next request asks for an immediate answer. */
+export function startSyncLoop(
+  dependencies: SyncLoopDependencies
+): Pick<SyncService, "status" | "syncNow"> {
+  const {
+    client,
+    applyResponse,
+    connectivity,
+    isOnline,
+    clock,
+    logger,
+    signal
+  } = dependencies;
+  let since = dependencies.syncToken;
+  const getCatchUpStatus = (): SyncStatus => ({
+    phase: since ? "updating" : "initial"
+  });
+  const status = createObservable(getCatchUpStatus());
+
+  /** Aborts the current request or the wait after it. */
+  let attempt = new AbortController();
+  let isCatchingUp = false;
+  let failureCount = 0;
+  const syncNowResolvers: (() => void)[] = [];
+
+  function setStatus(nextStatus: SyncStatus) {
+    status.setValue(nextStatus);
+    isOnline.setValue(nextStatus === LIVE);
+  }
+
+  /** Returns the delay before the next attempt. */
+  async function attemptSync(isLongPoll: boolean): Promise<number> {
+    if (!connectivity.getValue()) {
+      setStatus(OFFLINE);
+      return OFFLINE_WAIT_MS;
+    }
+    if (status.getValue() === OFFLINE) setStatus(getCatchUpStatus());
+
+    try {
+      const response = await fetchSync(client, {
+        since,
+        isLongPoll,
+        signal: attempt.signal
+      });
+      await applyResponse(response);
+      since = response.next_batch;
+      setStatus(connectivity.getValue() ? LIVE : OFFLINE);
+      failureCount = 0;
+      return 0;
+    } catch (error) {
+      if (attempt.signal.aborted) return 0;
+      failureCount += 1;
+      logger.warn("sync.failed", error, { failureCount });
+      const delayMs = getRetryDelayMs(error, failureCount);
+      setStatus(getFailureStatus(error, clock.getTime() + delayMs));
+      return delayMs;
+    }
+  }
+
+  async function waitBeforeNextAttempt(delayMs: number) {
+    isCatchingUp = false;
+    if (status.getValue().phase === "rateLimited") {
+      await clock.waitFor(delayMs, signal);
+    } else if (delayMs > 0 && syncNowResolvers.length === 0) {
+      await clock.waitFor(delayMs, attempt.signal);
+    }
+  }
+
+  async function runLoop() {
+    while (!signal.aborted) {
+      attempt = new AbortController();
+      // A syncNow call during this attempt is answered by the next one.
+      const resolvers = syncNowResolvers.splice(0);
+      const isLongPoll = status.getValue() === LIVE && resolvers.length === 0;
+      isCatchingUp = !isLongPoll;
+      const delayMs = await attemptSync(isLongPoll);
+      for (const resolve of resolvers) resolve();
+      await waitBeforeNextAttempt(delayMs);
+    }
+    for (const resolve of syncNowResolvers) resolve();
+  }
+
+  const unsubscribe = connectivity.subscribe(isConnected => {
+    if (!isConnected) setStatus(OFFLINE);
+    attempt.abort();
+  });
+  signal.addEventListener("abort", () => {
+    unsubscribe();
+    attempt.abort();
+  });
+  void runLoop();
+
+  return {
+    status,
+    syncNow: () =>
+      new Promise(resolve => {
+        if (signal.aborted) return resolve();
+        syncNowResolvers.push(resolve);
+        if (!isCatchingUp) attempt.abort();
+      })
+  };
+}
