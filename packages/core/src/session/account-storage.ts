@@ -1,0 +1,98 @@
+import { openStore, type Store } from "../storage";
+import {
+  markDeviceRevoked,
+  readAccountRecord,
+  saveAccount,
+  type AccountRecord
+} from "./account-record";
+import type { CorePlatform } from "./platform";
+import type { Account } from "./types";
+
+const DATABASE_NAME = "sheaf.db";
+const DATABASE_KEY_SECRET = "databaseKey";
+const ACCESS_TOKEN_SECRET = "accessToken";
+const DATABASE_KEY_BYTES = 32;
+
+export interface StoredAccount extends AccountRecord {
+  store: Store;
+  /** Null once the homeserver has rejected it. */
+  accessToken: string | null;
+}
+
+/** Everything that the device keeps for the account. Calls must not overlap. */
+export interface AccountStorage {
+  loadAccount(): Promise<StoredAccount | null>;
+  saveSignIn(account: Account, accessToken: string): Promise<void>;
+  /** A soft logout keeps all data; otherwise only what the user wrote is kept. */
+  expireAccessToken(isSoftLogout: boolean): Promise<void>;
+  closeDatabase(): Promise<void>;
+  deleteAllData(): Promise<void>;
+}
+
+export function createAccountStorage(platform: CorePlatform): AccountStorage {
+  const { databases, secretStore, mediaStore } = platform;
+  let store: Store | null = null;
+
+  async function openExistingStore() {
+    const databaseKey = await secretStore.getSecret(DATABASE_KEY_SECRET);
+    return databaseKey
+      ? openStore(await databases.openDatabase(DATABASE_NAME, databaseKey))
+      : null;
+  }
+
+  /** Also removes what an earlier installation left: the iOS keychain outlives the app. */
+  async function createEmptyStore() {
+    await deleteAllData();
+    const databaseKey = platform.createRandomHex(DATABASE_KEY_BYTES);
+    await secretStore.setSecret(DATABASE_KEY_SECRET, databaseKey);
+    return openStore(await databases.openDatabase(DATABASE_NAME, databaseKey));
+  }
+
+  async function loadAccount() {
+    store ??= await openExistingStore();
+    const record = await store?.read(readAccountRecord);
+    if (!store || !record) return null;
+    return {
+      ...record,
+      store,
+      accessToken: await secretStore.getSecret(ACCESS_TOKEN_SECRET)
+    };
+  }
+
+  async function closeDatabase() {
+    const openedStore = store;
+    store = null;
+    await openedStore?.close();
+  }
+
+  async function deleteAllData() {
+    await closeDatabase();
+    await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
+    await mediaStore.deleteAllFiles();
+    await databases.deleteDatabase(DATABASE_NAME);
+    await secretStore.deleteSecret(DATABASE_KEY_SECRET);
+  }
+
+  return {
+    loadAccount,
+    closeDatabase,
+    deleteAllData,
+
+    async saveSignIn(account, accessToken) {
+      store = (await loadAccount())?.store ?? (await createEmptyStore());
+      await store.write(transaction => saveAccount(transaction, account));
+      await secretStore.setSecret(ACCESS_TOKEN_SECRET, accessToken);
+    },
+
+    async expireAccessToken(isSoftLogout) {
+      // Closing the store rejects every write that the ended session still attempts.
+      await closeDatabase();
+      if (!isSoftLogout) {
+        store = await openExistingStore();
+        await store?.write(markDeviceRevoked);
+        await mediaStore.deleteAllFiles();
+      }
+      await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
+    }
+  };
+}
