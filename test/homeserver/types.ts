@@ -24,16 +24,21 @@ export interface TestHomeserver {
   /** Creates the account without a device and returns its user ID. */
   registerUser(account: Account): Promise<string>;
   close(): Promise<void>;
+  /** Aborts when `close` is called. */
+  closeSignal: AbortSignal;
+}
+
+export interface BasicEvent {
+  type: string;
+  content: JsonObject;
 }
 
 /** A room event in the format of the client-server API. */
-export interface ClientEvent {
+export interface ClientEvent extends BasicEvent {
   event_id: string;
   room_id?: string;
-  type: string;
   sender: string;
   origin_server_ts: number;
-  content: JsonObject;
   state_key?: string;
   redacts?: string;
   unsigned?: JsonObject;

@@ -99,6 +99,7 @@ export async function startSynapse(
     ...options.configOverrides
   });
 
+  const closeController = new AbortController();
   let synapseProcess = await spawnSynapse({ configPath, logPath, baseUrl });
   return {
     serverName,
@@ -111,7 +112,9 @@ export async function startSynapse(
       await synapseProcess.stop();
       synapseProcess = await spawnSynapse({ configPath, logPath, baseUrl });
     },
+    closeSignal: closeController.signal,
     async close() {
+      closeController.abort();
       await synapseProcess.stop();
       await rm(dataDirectory, { recursive: true, force: true });
     }

@@ -1,0 +1,133 @@
+import { MatrixError, NotFoundError } from "../errors";
+import { createDeviceId, createOpaqueId } from "../identifiers";
+import type { Account, JsonObject } from "../types";
+import { AccountData } from "./account-data";
+import { defaultPushRules, writePushRules } from "./push-rules";
+import type { Stream } from "./stream";
+
+export interface Device {
+  deviceId: string;
+  displayName?: string;
+  lastSeenAt: number;
+}
+
+export interface User {
+  userId: string;
+  username: string;
+  /** Absent for the users of an appservice. */
+  password?: string;
+  profile: JsonObject;
+  accountData: AccountData;
+  devices: Map<string, Device>;
+}
+
+export interface Session {
+  accessToken: string;
+  user: User;
+  device: Device;
+  isExpired: boolean;
+}
+
+type NewUser = Pick<Account, "username"> & Partial<Account>;
+
+export class Users {
+  private readonly users = new Map<string, User>();
+  private sessions: Session[] = [];
+
+  constructor(
+    private readonly serverName: string,
+    private readonly stream: Stream
+  ) {}
+
+  formatUserId(username: string): string {
+    return `@${username}:${this.serverName}`;
+  }
+
+  create({ username, password, displayName = username }: NewUser): User {
+    const userId = this.formatUserId(username);
+    if (!/^[a-z0-9._=/+-]+$/.test(username)) {
+      throw new MatrixError(
+        400,
+        "M_INVALID_USERNAME",
+        `Invalid characters in username ${username}`
+      );
+    }
+    if (this.users.has(userId)) {
+      throw new MatrixError(400, "M_USER_IN_USE", "User ID already taken.");
+    }
+    const user: User = {
+      userId,
+      username,
+      password,
+      profile: { displayname: displayName },
+      accountData: new AccountData(this.stream),
+      devices: new Map()
+    };
+    writePushRules(user.accountData, defaultPushRules);
+    this.users.set(userId, user);
+    return user;
+  }
+
+  find(userId: string): User | undefined {
+    return this.users.get(userId);
+  }
+
+  get(userId: string): User {
+    const user = this.find(userId);
+    if (!user) throw new NotFoundError(`Unknown user ${userId}`);
+    return user;
+  }
+
+  getAll(): User[] {
+    return [...this.users.values()];
+  }
+
+  /** `identifier` is a localpart or a user ID, in any case. */
+  findByCredentials(identifier: string, password: string): User | undefined {
+    const userId = identifier.startsWith("@")
+      ? identifier
+      : this.formatUserId(identifier);
+    const user = this.find(userId.toLowerCase());
+    return user?.password === password ? user : undefined;
+  }
+
+  /** Reuses the device if `deviceId` names an existing one. */
+  createSession(
+    user: User,
+    {
+      deviceId = createDeviceId(),
+      displayName
+    }: { deviceId?: string; displayName?: string }
+  ): Session {
+    const device = user.devices.get(deviceId) ?? {
+      deviceId,
+      displayName,
+      lastSeenAt: Date.now()
+    };
+    user.devices.set(deviceId, device);
+    const session = {
+      accessToken: `syt_${createOpaqueId()}`,
+      user,
+      device,
+      isExpired: false
+    };
+    this.sessions.push(session);
+    return session;
+  }
+
+  findSession(accessToken: string): Session | undefined {
+    return this.sessions.find(session => session.accessToken === accessToken);
+  }
+
+  expireSessions(device: Device): void {
+    for (const session of this.sessions) {
+      if (session.device === device) session.isExpired = true;
+    }
+  }
+
+  deleteDevice(user: User, deviceId: string): void {
+    const device = user.devices.get(deviceId);
+    this.sessions = this.sessions.filter(session => session.device !== device);
+    user.devices.delete(deviceId);
+  }
+}
