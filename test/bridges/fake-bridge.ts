@@ -1,0 +1,133 @@
+import { createBridgeRegistration, registerAppserviceUser } from "./appservice";
+import {
+  createMemberLookup,
+  type DirectChat,
+  type GroupChat,
+  type InviteOptions
+} from "./chat";
+import type { BridgeContext } from "./context";
+import type { BridgeDefinition, RemoteContact } from "./definitions";
+import { Ghosts, type Ghost } from "./ghosts";
+import {
+  buildBridgeStateContent,
+  createManagementRoom,
+  type BridgeStateEvent,
+  type BridgeStateOptions,
+  type ManagementRoom
+} from "./management-room";
+import type { MatrixUser } from "./matrix-user";
+import { createPortal, type Portal } from "./portal";
+import { RoomMember } from "./room-member";
+
+export type DirectPortal = Portal & DirectChat;
+export type GroupPortal = Portal & GroupChat;
+
+export interface PortalOptions extends InviteOptions {
+  /** Replaces the definition's `protocolId`, for example with `gmessages-sms`. */
+  protocolId?: string;
+  /** The login that owns the portal, for a user who has several on this bridge. */
+  loginId?: string;
+}
+
+export interface DirectPortalOptions extends PortalOptions {
+  /** Whether the room has the contact's name and avatar (`private_chat_portal_meta`). Defaults to true. */
+  isNamed?: boolean;
+}
+
+export interface RemoteGroup {
+  name: string;
+  members: RemoteContact[];
+  avatarUrl?: string;
+  channelId?: string;
+  roomType?: "group_dm";
+}
+
+/** A mautrix bridge on which the user is logged in. It acts only through the appservice HTTP API. */
+export class FakeBridge {
+  readonly definition: BridgeDefinition;
+  readonly bot: MatrixUser;
+  readonly ghosts: Ghosts;
+  private managementRoom?: Promise<ManagementRoom>;
+
+  constructor(private readonly context: BridgeContext) {
+    this.definition = context.definition;
+    this.bot = context.bot;
+    this.ghosts = new Ghosts(context);
+  }
+
+  async createDirectChat(
+    contact: RemoteContact,
+    { isNamed = true, ...options }: DirectPortalOptions = {}
+  ): Promise<DirectPortal> {
+    const ghost = await this.ghosts.getGhost(contact);
+    const portal = await createPortal(this.context, this.ghosts, {
+      ...options,
+      ...(isNamed && { name: ghost.displayName, avatarUrl: contact.avatarUrl }),
+      roomType: "dm",
+      channelId: this.definition.getDirectChannelId(ghost.remoteId),
+      topic: this.definition.getDirectTopic?.(contact),
+      contacts: [ghost]
+    });
+    return { ...portal, contact: new RoomMember(ghost.user, portal.roomId) };
+  }
+
+  async createGroupChat(
+    { members, ...group }: RemoteGroup,
+    options: PortalOptions = {}
+  ): Promise<GroupPortal> {
+    const ghostsByName = new Map<string, Ghost>();
+    for (const member of members)
+      ghostsByName.set(member.name, await this.ghosts.getGhost(member));
+
+    const hasOwnGhost =
+      !this.context.settings.doublePuppeting &&
+      !this.definition.ownGhostJoinsLate;
+    const portal = await createPortal(this.context, this.ghosts, {
+      ...options,
+      ...group,
+      channelId:
+        group.channelId ?? this.definition.getGroupChannelId(group.name),
+      contacts: [...ghostsByName.values()],
+      ownGhost: hasOwnGhost ? await this.ghosts.getOwnGhost() : undefined
+    });
+    const membersByName = new Map(
+      [...ghostsByName].map(([name, { user }]) => [
+        name,
+        new RoomMember(user, portal.roomId)
+      ])
+    );
+    return { ...portal, getMember: createMemberLookup(membersByName) };
+  }
+
+  /** The first call creates the room. */
+  getManagementRoom(options: InviteOptions = {}): Promise<ManagementRoom> {
+    this.managementRoom ??= createManagementRoom(this.context, options);
+    return this.managementRoom;
+  }
+
+  async sendBridgeState(
+    state: BridgeStateEvent,
+    options: BridgeStateOptions = {}
+  ): Promise<string> {
+    const { bot } = await this.getManagementRoom();
+    return bot.sendEvent(
+      "m.room.message",
+      buildBridgeStateContent(this.definition, state, options),
+      options
+    );
+  }
+}
+
+/** The homeserver must have loaded `createBridgeRegistration(definition)`. */
+export async function startBridge(
+  options: Omit<BridgeContext, "bot">
+): Promise<FakeBridge> {
+  const { homeserver, definition } = options;
+  const bot = await registerAppserviceUser(
+    homeserver,
+    createBridgeRegistration(definition),
+    `${definition.id}bot`
+  );
+  await bot.setProfile({ displayname: `${definition.displayName} bridge bot` });
+  return new FakeBridge({ ...options, bot });
+}
