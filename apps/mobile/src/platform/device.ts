@@ -1,0 +1,6 @@
+import { getModel, getVersion } from "react-native-device-info";
+
+/** The model, not the name that the user assigned, which often contains their own name. */
+export const getDeviceName = (): string => getModel();
+
+export const getAppVersion = (): string => getVersion();

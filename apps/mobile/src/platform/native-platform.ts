@@ -1,0 +1,42 @@
+import { createLogger, systemClock } from "@sheaf/core/runtime";
+import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
+import { clipboard } from "./clipboard";
+import { createConnectivity } from "./connectivity";
+import { createDatabaseProvider } from "./databases";
+import { getAppVersion, getDeviceName } from "./device";
+import { excludeDataFromBackup } from "./file-system";
+import { triggerHaptic } from "./haptics";
+import { createLogSink } from "./log-sink";
+import { createMediaStore } from "./media-store";
+import { createRandomHex } from "./random";
+import { secretStore } from "./secret-store";
+import { createSettingsStore } from "./settings-store";
+import type { AppPlatform } from "./types";
+
+const MAX_LOG_FILE_BYTES = 1024 * 1024;
+
+export function createNativePlatform(): AppPlatform {
+  const writeLogEntry = createLogSink(MAX_LOG_FILE_BYTES);
+  const logger = createLogger(entry => void writeLogEntry(entry), systemClock);
+
+  excludeDataFromBackup().catch((error: unknown) => {
+    logger.error("backup.exclusion_failed", error);
+  });
+
+  return {
+    appVersion: getAppVersion(),
+    clipboard,
+    clock: systemClock,
+    connectivity: createConnectivity(),
+    createRandomHex,
+    databases: createDatabaseProvider(),
+    getDeviceName,
+    logger,
+    mediaStore: createMediaStore(),
+    openAuthSession,
+    secretStore,
+    settingsStore: createSettingsStore(),
+    ssoRedirectUrl: SSO_REDIRECT_URL,
+    triggerHaptic
+  };
+}
