@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
 import { assertNoToolingSources } from "./bundle-sources";
+import { runTool } from "./run-tool";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, "apps/mobile");
@@ -18,11 +18,10 @@ function resolvePackageFile(packageName: string, filePath: string): string {
 }
 
 function runReactNativeScript(scriptPath: string, args: string[]) {
-  execFileSync(
+  runTool(
     process.execPath,
     [resolvePackageFile("react-native", scriptPath), ...args],
-    // A failure's error includes the captured output.
-    { cwd: MOBILE_DIRECTORY, encoding: "utf8" }
+    MOBILE_DIRECTORY
   );
 }
 
@@ -56,19 +55,15 @@ function compileBytecode(bundlePath: string, bytecodePath: string) {
       `hermesc has no binary for platform "${process.platform}".`
     );
   }
-  execFileSync(
-    resolvePackageFile("hermes-compiler", hermescPath),
-    [
-      "-O",
-      "-w",
-      "-emit-binary",
-      "-output-source-map",
-      "-out",
-      bytecodePath,
-      bundlePath
-    ],
-    { stdio: "inherit" }
-  );
+  runTool(resolvePackageFile("hermes-compiler", hermescPath), [
+    "-O",
+    "-w",
+    "-emit-binary",
+    "-output-source-map",
+    "-out",
+    bytecodePath,
+    bundlePath
+  ]);
   runReactNativeScript("scripts/compose-source-maps.js", [
     `${bundlePath}.map`,
     `${bytecodePath}.map`,

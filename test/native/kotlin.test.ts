@@ -6,7 +6,7 @@ import {
   MOBILE_DIRECTORY
 } from "../phone-project/project-files";
 import { fetchKtlint } from "./ktlint";
-import { runTool } from "./run-tool";
+import { runTool } from "../../scripts/run-tool";
 
 const temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), "sheaf-kotlin-"));
 

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import os from "node:os";
 import path from "node:path";
-import { runTool } from "./run-tool";
+import { runTool } from "../../scripts/run-tool";
 
 const KTLINT_VERSION = "1.8.0";
 const KTLINT_SHA256 =

@@ -12,7 +12,7 @@ export function runTool(
   });
   if (result.error) {
     throw new Error(
-      `npm run test:native needs "${command}" on the PATH: ${result.error.message}`
+      `Cannot run "${command}", which must be installed and on the PATH: ${result.error.message}`
     );
   }
   if (result.status !== 0) {
