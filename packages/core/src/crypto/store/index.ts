@@ -1,0 +1,2 @@
+export * from "./sqlite-crypto-runtime";
+export * from "./synchronous-database";
