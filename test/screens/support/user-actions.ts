@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Account, TestHomeserver } from "../../homeserver/types";
-import type { TestAppPlatform } from "./app-platform";
+import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
 import { renderApp } from "./render-app";
 
 /** Waits until the button exists and is enabled, then presses it. */
@@ -33,12 +33,13 @@ export async function submitCredentials({
   await pressButton("Sign in");
 }
 
-/** Starts the app on a new device, signs in through its screens and waits for the tabs. */
+/** Starts the app, signs in through its screens and waits for the tabs. */
 export async function renderSignedInApp(
   server: TestHomeserver,
-  account: Account
+  account: Account,
+  platform = createTestAppPlatform()
 ): Promise<TestAppPlatform> {
-  const platform = renderApp();
+  renderApp(platform);
   await submitServerAddress(server.baseUrl);
   await submitCredentials(account);
   await screen.findByRole("tab", { name: "Inbox" });

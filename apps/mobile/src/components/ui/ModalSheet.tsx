@@ -90,6 +90,7 @@ function PresentedSheet({
     >
       <BottomSheetScrollView alwaysBounceVertical={false}>
         <View
+          testID="modal-sheet"
           onAccessibilityEscape={onClose}
           style={[
             styles.content,

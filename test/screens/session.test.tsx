@@ -1,0 +1,77 @@
+import { screen } from "@testing-library/react-native";
+import {
+  ACCOUNT,
+  closeApp,
+  fillField,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+  startEmptyHomeserver,
+  USER_ID
+} from "./support";
+
+describe("after a restart", () => {
+  test("the inbox opens without the server", async () => {
+    const server = await startEmptyHomeserver();
+    const platform = await renderSignedInApp(server, ACCOUNT);
+    await closeApp(platform);
+    server.faults.setReachable(false);
+
+    renderApp(platform);
+
+    expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+  });
+
+  test("Retry opens the session after a keystore error", async () => {
+    const platform = await renderSignedInApp(
+      await startEmptyHomeserver(),
+      ACCOUNT
+    );
+    await closeApp(platform);
+    jest
+      .spyOn(platform.secretStore, "getSecret")
+      .mockRejectedValueOnce(new Error("The keystore is locked"));
+    renderApp(platform);
+    await screen.findByText("Can't open your chats");
+
+    await pressButton("Retry");
+
+    expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+  });
+});
+
+describe("after a 401", () => {
+  async function expireSession(softLogout: boolean) {
+    const server = await startEmptyHomeserver();
+    await renderSignedInApp(server, ACCOUNT);
+    server.expireTokens({ userId: USER_ID, softLogout });
+    await screen.findByText("Your session ended. Sign in again.");
+  }
+
+  test("Sign-in opens with the user filled in", async () => {
+    await expireSession(false);
+
+    expect(screen.getByLabelText("Username")).toHaveDisplayValue(USER_ID);
+  });
+
+  test.each([true, false])(
+    "the password reopens the inbox when soft_logout is %s",
+    async softLogout => {
+      await expireSession(softLogout);
+
+      await fillField("Password", ACCOUNT.password);
+      await pressButton("Sign in");
+
+      expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+    }
+  );
+
+  test("signing out instead opens Server setup", async () => {
+    await expireSession(false);
+
+    await pressButton("Sign out instead");
+    await pressButton("Sign out");
+
+    expect(await screen.findByLabelText("Server address")).toBeOnTheScreen();
+  });
+});

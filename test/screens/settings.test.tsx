@@ -1,0 +1,116 @@
+import { readdirSync } from "node:fs";
+import { darkTheme } from "@sheaf/mobile/src/theme";
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import {
+  ACCOUNT,
+  closeApp,
+  openTab,
+  pressButton,
+  renderApp,
+  renderSignedInApp,
+  startEmptyHomeserver,
+  USER_ID
+} from "./support";
+
+async function openSettings() {
+  const server = await startEmptyHomeserver();
+  const platform = await renderSignedInApp(server, ACCOUNT);
+  await openTab("Settings");
+  return { server, platform };
+}
+
+async function selectAppearance(name: string) {
+  await pressButton("Appearance");
+  fireEvent.press(screen.getByRole("radio", { name }));
+}
+
+async function confirmSignOut() {
+  await pressButton("Sign out");
+  fireEvent.press(
+    within(screen.getByTestId("modal-sheet")).getByRole("button", {
+      name: "Sign out"
+    })
+  );
+}
+
+test("Settings shows the account and the app version", async () => {
+  await openSettings();
+
+  expect(await screen.findByText("Ana Keller")).toBeOnTheScreen();
+  expect(screen.getByText(USER_ID)).toBeOnTheScreen();
+  expect(screen.getByText("Sheaf 1.2.3")).toBeOnTheScreen();
+});
+
+describe("Appearance", () => {
+  const darkTextStyle = { color: darkTheme.colors.textPrimary };
+
+  test("applies at once", async () => {
+    await openSettings();
+
+    await selectAppearance("Dark");
+
+    expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle(
+      darkTextStyle
+    );
+  });
+
+  test("is kept across a restart", async () => {
+    const { platform } = await openSettings();
+    await selectAppearance("Dark");
+
+    await closeApp(platform);
+    renderApp(platform);
+
+    expect(await screen.findByRole("heading", { name: "Inbox" })).toHaveStyle(
+      darkTextStyle
+    );
+  });
+});
+
+describe("Sign out", () => {
+  test("wipes the database, media, secrets and settings", async () => {
+    const { platform } = await openSettings();
+    await selectAppearance("Dark");
+    platform.mediaStore.files.set("file:///media/avatar", Buffer.from("image"));
+
+    await confirmSignOut();
+
+    await screen.findByLabelText("Server address");
+    expect(readdirSync(platform.dataDirectory)).toEqual([]);
+    expect(platform.mediaStore.files.size).toBe(0);
+    expect(platform.secretStore.secrets.size).toBe(0);
+    expect(platform.settings.size).toBe(0);
+  });
+
+  test("works without the server", async () => {
+    const { server } = await openSettings();
+    server.faults.setReachable(false);
+
+    await confirmSignOut();
+
+    expect(await screen.findByLabelText("Server address")).toBeOnTheScreen();
+  });
+
+  test("reports a wipe that failed", async () => {
+    const { platform } = await openSettings();
+    jest
+      .spyOn(platform.mediaStore, "deleteAllFiles")
+      .mockRejectedValue(new Error("The directory is read-only"));
+
+    await confirmSignOut();
+
+    expect(
+      await screen.findByText(/Couldn't finish signing out/)
+    ).toBeOnTheScreen();
+  });
+
+  test("does nothing if the user cancels", async () => {
+    const { server } = await openSettings();
+    await pressButton("Sign out");
+
+    await pressButton("Cancel");
+
+    expect(screen.queryByText("Sign out?")).toBeNull();
+    expect(server.findRequests({ path: "/logout" })).toEqual([]);
+  });
+});
