@@ -15,6 +15,14 @@ jest.mock(
 // The real sheet opens and closes only after layout events, which the test renderer does not send.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
+// The app reacts to real HTTP responses at any moment, which act() cannot enclose.
+// Testing Library enables the warnings before the tests, and restores this value after them.
+function disableActWarnings() {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+}
+disableActWarnings();
+beforeEach(disableActWarnings);
+
 // Screens wait for real HTTP and SQLite, also on a loaded machine.
 require("@testing-library/react-native").configure({
   asyncUtilTimeout: 15_000

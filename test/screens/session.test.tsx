@@ -32,7 +32,7 @@ describe("after a restart", () => {
       .spyOn(platform.secretStore, "getSecret")
       .mockRejectedValueOnce(new Error("The keystore is locked"));
     renderApp(platform);
-    await screen.findByText("Can't open your chats");
+    await screen.findByText("Storage not available");
 
     await pressButton("Retry");
 

@@ -4,11 +4,6 @@ import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
 
 const usedPlatforms = new Set<TestAppPlatform>();
 
-// The app reacts to real HTTP responses at any moment, which act() cannot enclose.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-});
-
 afterEach(async () => {
   for (const platform of usedPlatforms) {
     usedPlatforms.delete(platform);

@@ -18,7 +18,6 @@ export function SignOutButton({ label, variant }: SignOutButtonProps) {
       <Button
         label={label}
         variant={variant}
-        busy={signOut.isPending}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmationSheet

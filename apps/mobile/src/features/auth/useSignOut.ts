@@ -1,19 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { useAppServices } from "../../app/hooks";
-import { useSnackbar } from "../../components/ui";
 
-/** Wipes the session and the settings, which returns the app to Server setup. */
+/** Wipes the settings and the session. A failed wipe enters the `unavailable` state. */
 export function useSignOut() {
-  const { t } = useTranslation();
   const { platform, sessionManager, appearance } = useAppServices();
-  const showSnackbar = useSnackbar();
   return useMutation({
-    mutationFn: async () => {
-      await sessionManager.signOut();
+    mutationFn: () => {
       appearance.setValue("system");
       platform.settingsStore.deleteAllValues();
-    },
-    onError: () => showSnackbar({ message: t("auth.signOut.failed") })
+      return sessionManager.signOut();
+    }
   });
 }

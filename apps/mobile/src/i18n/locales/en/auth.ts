@@ -103,16 +103,15 @@ export const auth = {
     signOut: "Sign out instead"
   },
   unavailable: {
-    title: "Can't open your chats",
+    title: "Storage not available",
     description:
-      "Sheaf couldn't read its secure storage. Nothing was deleted. Unlock or restart this device, then try again.",
+      "Sheaf can't access the data it keeps on this device. Unlock or restart the device, then try again.",
     signOut: "Sign out and start over"
   },
   signOut: {
     title: "Sign out?",
     message:
       "This removes all messages and keys from this device. Drafts and unsent messages will be lost.",
-    confirm: "Sign out",
-    failed: "Couldn't finish signing out. Try again."
+    confirm: "Sign out"
   }
 } as const;
