@@ -1,0 +1,12 @@
+import { directThreads } from "./direct-threads";
+import { groupThreads } from "./group-threads";
+import { longThread } from "./long-thread";
+import { mergedThreads } from "./merged-threads";
+import type { DemoThread } from "./types";
+
+export const demoThreads: DemoThread[] = [
+  ...mergedThreads,
+  ...directThreads,
+  ...groupThreads,
+  longThread
+];

@@ -1,0 +1,46 @@
+import type { BridgeName } from "../../../test/bridges";
+
+export type DemoNetwork = BridgeName | "matrix";
+
+export interface Person {
+  name: string;
+  /** The localpart of their account, if they are on Matrix itself. */
+  username?: string;
+  phoneNumber?: string;
+  /** SVG shapes for `renderAvatar`. */
+  avatar?: string;
+}
+
+/** Relative to the server's start. `time` is local, as `HH:MM`. */
+export type RelativeTime =
+  { minutesAgo: number } | { daysAgo: number; time: string };
+
+export type DemoMessage = [sender: Person, text: string];
+
+/** Messages that follow each other a minute apart. */
+export interface Conversation {
+  network: DemoNetwork;
+  start: RelativeTime;
+  messages: DemoMessage[];
+}
+
+interface BaseThread {
+  /** Oldest first. A thread has one room for each network that occurs here. */
+  conversations: Conversation[];
+  /** How many of the last messages are unread. */
+  unreadCount?: number;
+  /** Sent in rotation, one for each message from the user. */
+  replies?: DemoMessage[];
+}
+
+export interface DirectThread extends BaseThread {
+  contact: Person;
+}
+
+export interface GroupThread extends BaseThread {
+  name: string;
+  avatar?: string;
+  members: Person[];
+}
+
+export type DemoThread = DirectThread | GroupThread;

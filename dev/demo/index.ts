@@ -1,0 +1,5 @@
+export {
+  startDemoServer,
+  type DemoServer,
+  type DemoServerOptions
+} from "./start-demo-server";

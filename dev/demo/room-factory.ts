@@ -1,0 +1,133 @@
+import {
+  createMatrixDirectChat,
+  createMatrixGroupChat,
+  type Deployment,
+  type DirectChat,
+  type GroupChat,
+  type MatrixUser,
+  type RemoteContact,
+  type RoomMember
+} from "../../test/bridges";
+import { renderAvatar } from "./avatars/render-avatar";
+import { ana } from "./data/people";
+import type {
+  DemoNetwork,
+  DemoThread,
+  GroupThread,
+  Person
+} from "./data/types";
+
+export interface DemoRoom {
+  roomId: string;
+  thread: DemoThread;
+  getMember(person: Person): RoomMember;
+}
+
+/** Returns the `mxc://` URI, or undefined for no avatar. */
+export async function uploadAvatar(
+  uploader: MatrixUser,
+  shapes: string | undefined
+): Promise<string | undefined> {
+  return shapes && uploader.uploadMedia(renderAvatar(shapes), "image/png");
+}
+
+/** Creates a thread's empty rooms, and the users in them. */
+export class RoomFactory {
+  private readonly matrixUsers = new Map<Person, Promise<MatrixUser>>();
+
+  constructor(private readonly deployment: Deployment) {}
+
+  async createRoom(
+    thread: DemoThread,
+    network: DemoNetwork
+  ): Promise<DemoRoom> {
+    const chat =
+      "contact" in thread
+        ? await this.createDirectChat(thread.contact, network)
+        : await this.createGroupChat(thread, network);
+    return {
+      roomId: chat.roomId,
+      thread,
+      getMember(person) {
+        if (person === ana) return chat.user;
+        return "contact" in chat ? chat.contact : chat.getMember(person.name);
+      }
+    };
+  }
+
+  private async createDirectChat(
+    person: Person,
+    network: DemoNetwork
+  ): Promise<DirectChat> {
+    const { user, bridges } = this.deployment;
+    return network === "matrix"
+      ? createMatrixDirectChat({
+          user,
+          contact: await this.getMatrixUser(person)
+        })
+      : bridges[network].createDirectChat(
+          await this.createRemoteContact(person)
+        );
+  }
+
+  private async createGroupChat(
+    { name, avatar, members }: GroupThread,
+    network: DemoNetwork
+  ): Promise<GroupChat> {
+    const { user, bridges } = this.deployment;
+    const avatarUrl = await uploadAvatar(user, avatar);
+    if (network === "matrix") {
+      const matrixUsers = await Promise.all(
+        members.map(person => this.getMatrixUser(person))
+      );
+      return createMatrixGroupChat({
+        user,
+        name,
+        avatarUrl,
+        members: matrixUsers
+      });
+    }
+    const contacts = await Promise.all(
+      members.map(person => this.createRemoteContact(person))
+    );
+    return bridges[network].createGroupChat({
+      name,
+      avatarUrl,
+      members: contacts
+    });
+  }
+
+  private async createRemoteContact({
+    name,
+    phoneNumber,
+    avatar
+  }: Person): Promise<RemoteContact> {
+    return {
+      name,
+      phoneNumber,
+      avatarUrl: await uploadAvatar(this.deployment.user, avatar)
+    };
+  }
+
+  private getMatrixUser(person: Person): Promise<MatrixUser> {
+    const matrixUser =
+      this.matrixUsers.get(person) ?? this.createMatrixUser(person);
+    this.matrixUsers.set(person, matrixUser);
+    return matrixUser;
+  }
+
+  private async createMatrixUser({
+    name,
+    username,
+    avatar
+  }: Person): Promise<MatrixUser> {
+    if (!username)
+      throw new Error(`"${name}" is in a Matrix room and has no username`);
+    const avatarUrl = await uploadAvatar(this.deployment.user, avatar);
+    return this.deployment.createMatrixUser({
+      username,
+      displayName: name,
+      avatarUrl
+    });
+  }
+}

@@ -1,0 +1,69 @@
+import { startDeployment, type Deployment } from "../../test/bridges";
+import { startAutoReplies } from "./auto-replies";
+import { demoThreads } from "./data";
+import { bridgeOutage, demoAccount } from "./data/account";
+import { ana } from "./data/people";
+import { resolveTimestamp } from "./relative-time";
+import { RoomFactory, uploadAvatar, type DemoRoom } from "./room-factory";
+import { seedThread } from "./seed-thread";
+
+export interface DemoServerOptions {
+  /** Defaults to an ephemeral port. */
+  port?: number;
+  /** Whether contacts answer the user's messages. Defaults to true. */
+  contactsReply?: boolean;
+  /** The time at which the seeded history ends. Defaults to the current time. */
+  now?: number;
+}
+
+export interface DemoServer {
+  baseUrl: string;
+  username: string;
+  password: string;
+  deployment: Deployment;
+  close(): Promise<void>;
+}
+
+async function seedAccount(
+  deployment: Deployment,
+  now: number
+): Promise<DemoRoom[]> {
+  const { user, bridges } = deployment;
+  await user.setProfile({ avatar_url: await uploadAvatar(user, ana.avatar) });
+
+  const roomFactory = new RoomFactory(deployment);
+  const roomsByThread = await Promise.all(
+    demoThreads.map(thread => seedThread(roomFactory, thread, now))
+  );
+
+  const { bridge, start, ...details } = bridgeOutage;
+  await bridges[bridge].sendBridgeState("BAD_CREDENTIALS", {
+    ...details,
+    timestamp: resolveTimestamp(start, now)
+  });
+  return roomsByThread.flat();
+}
+
+/** Starts the fake homeserver and bridges with the demo account. */
+export async function startDemoServer({
+  port,
+  contactsReply = true,
+  now = Date.now()
+}: DemoServerOptions = {}): Promise<DemoServer> {
+  const deployment = await startDeployment({
+    account: demoAccount,
+    phoneNumbersInProfiles: true,
+    homeserver: { port, settings: { loginMethods: ["password", "sso"] } }
+  });
+  const rooms = await seedAccount(deployment, now);
+  if (contactsReply) await startAutoReplies(deployment, rooms);
+
+  const { username, password } = demoAccount;
+  return {
+    baseUrl: deployment.homeserver.baseUrl,
+    username,
+    password,
+    deployment,
+    close: deployment.close
+  };
+}
