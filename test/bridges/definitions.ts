@@ -138,9 +138,11 @@ const sms: BridgeDefinition = {
   commandPrefix: "!sms",
   protocolId: "android-sms-mms",
   login: createLogin(OWN_PHONE_NUMBER),
-  getRemoteId: getSeed,
-  getDirectChannelId: remoteId => deriveDigits(remoteId, 8),
-  getGroupChannelId: name => deriveDigits(name, 8)
+  getRemoteId: contact => getSeed(contact).replace("+", "=2b"),
+  // The parts identify the phone, the SIM card and Android's thread.
+  getDirectChannelId: remoteId =>
+    `thread-5f1c09ab-1-${deriveDigits(remoteId, 8)}`,
+  getGroupChannelId: name => `thread-5f1c09ab-1-${deriveDigits(name, 8)}`
 };
 
 /** Stands for any bridge that the app does not know. */
