@@ -1,4 +1,5 @@
 export { findFreePort } from "./process";
+export { spawnServer, type ServerProcess } from "./server-process";
 export {
   startSynapse,
   SYNAPSE_SERVER_NAME,

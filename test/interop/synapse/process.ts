@@ -1,20 +1,11 @@
-import { execFile, spawn } from "node:child_process";
+import { execFile } from "node:child_process";
 import { once } from "node:events";
-import { closeSync, openSync, readFileSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
 import path from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
-
-const STARTUP_TIMEOUT_MS = 120_000;
-const POLL_INTERVAL_MS = 100;
-const LOG_TAIL_LENGTH = 4000;
+import { spawnServer, type ServerProcess } from "./server-process";
 
 const pythonPath = process.env.SYNAPSE_PYTHON ?? "python3";
-
-export interface SynapseProcess {
-  stop(): Promise<void>;
-}
 
 export async function assertSynapseInstalled(): Promise<void> {
   try {
@@ -38,16 +29,8 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-function isResponding(baseUrl: string): Promise<boolean> {
-  return fetch(`${baseUrl}/_matrix/client/versions`).then(
-    response => response.ok,
-    // Connections are refused until the listener is open.
-    () => false
-  );
-}
-
 /** Resolves once Synapse answers at `baseUrl`. */
-export async function spawnSynapse({
+export function spawnSynapse({
   configPath,
   logPath,
   baseUrl
@@ -55,32 +38,12 @@ export async function spawnSynapse({
   configPath: string;
   logPath: string;
   baseUrl: string;
-}): Promise<SynapseProcess> {
-  const logDescriptor = openSync(logPath, "a");
-  const child = spawn(
-    pythonPath,
-    ["-m", "synapse.app.homeserver", "-c", configPath],
-    {
-      cwd: path.dirname(configPath),
-      stdio: ["ignore", logDescriptor, logDescriptor]
-    }
-  );
-  closeSync(logDescriptor);
-  const exited = once(child, "exit");
-
-  async function stop() {
-    child.kill("SIGTERM");
-    await exited;
-  }
-
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await isResponding(baseUrl))) {
-    if (child.exitCode !== null || Date.now() > deadline) {
-      await stop();
-      const logTail = readFileSync(logPath, "utf8").slice(-LOG_TAIL_LENGTH);
-      throw new Error(`Synapse did not start at ${baseUrl}:\n${logTail}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-  return { stop };
+}): Promise<ServerProcess> {
+  return spawnServer({
+    name: "Synapse",
+    command: [pythonPath, "-m", "synapse.app.homeserver", "-c", configPath],
+    workingDirectory: path.dirname(configPath),
+    logPath,
+    readinessUrl: `${baseUrl}/_matrix/client/versions`
+  });
 }
