@@ -16,17 +16,14 @@ jest.mock(
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
 // The app reacts to real HTTP responses at any moment, which act() cannot enclose.
-// Testing Library enables the warnings before the tests, and restores this value after them.
-function disableActWarnings() {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-}
-disableActWarnings();
-beforeEach(disableActWarnings);
+// Testing Library's automatic hooks would turn the act() warnings on again.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+require("@testing-library/react-native/dont-cleanup-after-each");
+const { cleanup, configure } = require("@testing-library/react-native");
+afterEach(cleanup);
 
 // Screens wait for real HTTP and SQLite, also on a loaded machine.
-require("@testing-library/react-native").configure({
-  asyncUtilTimeout: 15_000
-});
+configure({ asyncUtilTimeout: 15_000 });
 
 // Keeps the garbage collection timers of unused queries from holding the process open.
 require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
