@@ -44,12 +44,14 @@ export function summarizeMessage({
   if (kind === "emote") {
     return { icon: null, text: i18n.t("thread.emote", { senderName, body }) };
   }
+  const icon = KIND_ICONS[kind];
   const label = i18n.t(`thread.kinds.${kind}`);
-  const hasDetail = KINDS_WITH_DETAIL.includes(kind) && body !== "";
+  if (body === "" || !KINDS_WITH_DETAIL.includes(kind))
+    return { icon, text: label };
+  // Bridges start some bodies with the kind already, as in "Location: Pier 4".
+  if (body.startsWith(`${label}:`)) return { icon, text: body };
   return {
-    icon: KIND_ICONS[kind],
-    text: hasDetail
-      ? i18n.t("thread.kindWithDetail", { label, detail: body })
-      : label
+    icon,
+    text: i18n.t("thread.kindWithDetail", { label, detail: body })
   };
 }

@@ -1,0 +1,72 @@
+import type { InboxThread, Snippet } from "@sheaf/core/threads";
+import { buildRowPreview } from "./row-preview";
+
+const SNIPPET: Snippet = {
+  kind: "text",
+  body: "Hello",
+  direction: "inbound",
+  senderName: "Mira",
+  sendState: "sent"
+};
+
+function buildPreview(overrides: Partial<InboxThread>) {
+  return buildRowPreview({
+    kind: "direct",
+    snippet: SNIPPET,
+    draft: null,
+    unread: 0,
+    ...overrides
+  });
+}
+
+test("a message of several lines becomes one", () => {
+  const snippet = { ...SNIPPET, body: "\nMilk\n\nEggs" };
+
+  expect(buildPreview({ snippet })).toEqual({ text: "Milk Eggs" });
+});
+
+test("a group names the sender", () => {
+  expect(buildPreview({ kind: "group" })).toEqual({
+    text: "Hello",
+    senderName: "Mira"
+  });
+});
+
+test("an own message has its send state instead of a sender", () => {
+  const snippet: Snippet = {
+    ...SNIPPET,
+    direction: "outbound",
+    sendState: "queued"
+  };
+
+  expect(buildPreview({ kind: "group", snippet })).toEqual({
+    text: "Hello",
+    sendState: "queued"
+  });
+});
+
+test("a draft replaces a message that has been read", () => {
+  expect(buildPreview({ draft: "See you" })).toEqual({
+    text: "See you",
+    isDraft: true
+  });
+});
+
+test("a draft does not hide an unread message", () => {
+  expect(buildPreview({ draft: "See you", unread: 1 })).toEqual({
+    text: "Hello"
+  });
+});
+
+test("a draft does not hide a failed message", () => {
+  const snippet: Snippet = {
+    ...SNIPPET,
+    direction: "outbound",
+    sendState: "failed"
+  };
+
+  expect(buildPreview({ draft: "See you", snippet })).toEqual({
+    text: "Hello",
+    sendState: "failed"
+  });
+});
