@@ -1,0 +1,111 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { startDeployment, type Deployment } from "../bridges";
+import { errorResponses } from "../homeserver";
+import { pressButton, renderSignedInApp } from "./support";
+import { findInboxRow, getListIndex, scrollList } from "./support/chat";
+
+const EMPTY_TITLE = "No chats yet — connect a network.";
+const SYNC_ROUTE = { path: "/sync" };
+
+let deployment: Deployment;
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+});
+
+afterEach(() => deployment.close());
+
+function signIn() {
+  return renderSignedInApp(deployment.homeserver, deployment.account);
+}
+
+async function createChatWithMessage(name: string, ageMs = 0) {
+  const chat = await deployment.bridges.signal.createDirectChat({ name });
+  await chat.contact.sendText("Hello", { timestamp: Date.now() - ageMs });
+  return chat;
+}
+
+test("the first sync shows placeholder rows instead of the empty state", async () => {
+  const heldSync = deployment.homeserver.faults.holdResponse(SYNC_ROUTE);
+
+  await signIn();
+  await heldSync.handled;
+
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  expect(screen.getByText("Updating…")).toBeOnTheScreen();
+  expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+});
+
+test("an account without chats shows the empty state", async () => {
+  await signIn();
+
+  expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+});
+
+test("a failed first sync offers Retry instead of the empty state", async () => {
+  await createChatWithMessage("Mira");
+  deployment.homeserver.faults.respond(
+    { ...SYNC_ROUTE, times: Infinity },
+    errorResponses.badGateway
+  );
+  await signIn();
+  await screen.findByText("Waiting for your server");
+
+  await pressButton("Retry");
+  deployment.homeserver.faults.clear();
+
+  expect(await findInboxRow("Mira")).toBeOnTheScreen();
+});
+
+test("stored rows stay under the offline banner", async () => {
+  await createChatWithMessage("Mira");
+  const platform = await signIn();
+  const row = await findInboxRow("Mira");
+
+  platform.connectivity.setValue(false);
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(row).toBeOnTheScreen();
+});
+
+test("a new message moves its thread to the top with its count and snippet", async () => {
+  const olderChat = await createChatWithMessage("Mira", 60_000);
+  await createChatWithMessage("Jonas", 30_000);
+  await signIn();
+  expect(getListIndex(await findInboxRow("Mira"))).toBe(1);
+
+  await olderChat.contact.sendText("Lunch");
+
+  expect(
+    getListIndex(await findInboxRow("Mira, Signal, 2 unread, Lunch"))
+  ).toBe(0);
+});
+
+test("pulling the list syncs without waiting for the long-poll", async () => {
+  await createChatWithMessage("Mira");
+  await signIn();
+  await findInboxRow("Mira");
+  const listSyncRequests = () => deployment.homeserver.findRequests(SYNC_ROUTE);
+  await waitFor(() =>
+    expect(listSyncRequests().at(-1)?.query.timeout).toBe("30000")
+  );
+  const requestCount = listSyncRequests().length;
+
+  act(() => screen.getByTestId("inbox").props.refreshControl.props.onRefresh());
+
+  await waitFor(() =>
+    expect(listSyncRequests()[requestCount]?.query.timeout).toBe("0")
+  );
+});
+
+test("scrolling reaches threads beyond the first page", async () => {
+  for (let index = 1; index <= 31; index++) {
+    await createChatWithMessage(`Contact ${index}`, index * 60_000);
+  }
+  await signIn();
+  await findInboxRow("Contact 1");
+
+  scrollList("inbox", 2200);
+
+  expect(await findInboxRow("Contact 31")).toBeOnTheScreen();
+});

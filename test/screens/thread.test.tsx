@@ -1,0 +1,254 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+  startDeployment,
+  type Deployment,
+  type DirectPortal
+} from "../bridges";
+import { errorResponses } from "../homeserver";
+import {
+  fillField,
+  pressButton,
+  renderSignedInApp,
+  setAppState,
+  type TestAppPlatform
+} from "./support";
+import {
+  findOwnMessage,
+  getListIndex,
+  openThread,
+  scrollList,
+  SEND_ROUTE,
+  sendMessage
+} from "./support/chat";
+
+/** The height that FlashList's Jest setup gives every row. */
+const ROW_HEIGHT = 100;
+
+let deployment: Deployment;
+let chat: DirectPortal;
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+  chat = await deployment.bridges.signal.createDirectChat({ name: "Mira" });
+});
+
+afterEach(() => deployment.close());
+
+async function signInAndOpenThread(title = "Mira"): Promise<TestAppPlatform> {
+  const platform = await renderSignedInApp(
+    deployment.homeserver,
+    deployment.account
+  );
+  await openThread(title);
+  return platform;
+}
+
+/** Adds "Message 1" to "Message `messageCount`", all read. */
+async function createHistory(messageCount: number) {
+  let eventId = "";
+  for (let number = 1; number <= messageCount; number++) {
+    eventId = await chat.contact.sendText(`Message ${number}`);
+  }
+  await chat.user.sendReceipt(eventId);
+}
+
+function findBubble(text: string) {
+  return screen.findByLabelText(new RegExp(`^Mira, ${text}, Signal`));
+}
+
+function listReadEventIds() {
+  return deployment.homeserver
+    .findRequests({ path: "/receipt/" })
+    .map(request => request.path.split("/").at(-1));
+}
+
+test("a thread without messages says so", async () => {
+  await signInAndOpenThread();
+
+  expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
+});
+
+test("a thread that the user leaves on another device no longer exists", async () => {
+  await signInAndOpenThread();
+
+  await chat.user.leave();
+
+  expect(
+    await screen.findByText("This chat no longer exists")
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Message")).toBeNull();
+});
+
+test("a group names the sender once for consecutive messages", async () => {
+  const group = await deployment.bridges.signal.createGroupChat({
+    name: "Choir",
+    members: [{ name: "Jo" }, { name: "Sam" }]
+  });
+  await group.getMember("Jo").sendText("Rehearsal moved");
+  await group.getMember("Jo").sendText("To Friday");
+  await group.getMember("Sam").sendText("Fine");
+
+  await signInAndOpenThread("Choir");
+  await screen.findByText("Rehearsal moved");
+
+  expect(screen.getAllByText("Jo")).toHaveLength(1);
+  expect(screen.getAllByText("Sam")).toHaveLength(1);
+});
+
+describe("unread messages", () => {
+  test("keep their marker after the thread is marked read", async () => {
+    await createHistory(1);
+    await chat.contact.sendText("First unread");
+    const newestEventId = await chat.contact.sendText("Second unread");
+
+    await signInAndOpenThread();
+    await waitFor(() => expect(listReadEventIds()).toEqual([newestEventId]));
+
+    expect(getListIndex(screen.getByText("2 unread"))).toBe(
+      getListIndex(await findBubble("First unread")) + 1
+    );
+  });
+
+  test.each([
+    {
+      condition: "the app is in the background",
+      hideNewest: () => setAppState("background"),
+      showNewest: () => setAppState("active")
+    },
+    {
+      condition: "the timeline is scrolled back",
+      hideNewest: () => scrollList("timeline", 5 * ROW_HEIGHT),
+      showNewest: () => scrollList("timeline", 0)
+    }
+  ])(
+    "are not marked read while $condition",
+    async ({ hideNewest, showNewest }) => {
+      await createHistory(20);
+      await signInAndOpenThread();
+      await findBubble("Message 12");
+
+      hideNewest();
+      await chat.contact.sendText("First unread");
+      await screen.findByLabelText(/^Mira, Signal, 1 unread/, { hidden: true });
+      const newestEventId = await chat.contact.sendText("Second unread");
+      await screen.findByLabelText(/^Mira, Signal, 2 unread/, { hidden: true });
+
+      await waitFor(() => {
+        showNewest();
+        expect(listReadEventIds()).toEqual([newestEventId]);
+      });
+    }
+  );
+
+  test("that overflow the screen open at the marker and stay unread", async () => {
+    await createHistory(1);
+    for (let number = 1; number <= 60; number++) {
+      await chat.contact.sendText(`Unread ${number}`);
+    }
+
+    await signInAndOpenThread();
+
+    expect(await screen.findByText("60 unread")).toBeOnTheScreen();
+    expect(await findBubble("Unread 1")).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Jump to latest" })
+    ).toBeOnTheScreen();
+    expect(listReadEventIds()).toEqual([]);
+  });
+});
+
+describe("earlier messages", () => {
+  test("load page by page as the timeline scrolls", async () => {
+    await createHistory(120);
+    await signInAndOpenThread();
+    await findBubble("Message 112");
+
+    for (const number of [75, 25, 1]) {
+      await waitFor(() => {
+        scrollList("timeline", (115 - number) * ROW_HEIGHT);
+        expect(screen.getByText(`Message ${number}`)).toBeOnTheScreen();
+      });
+    }
+  });
+
+  test("offer Retry above the stored ones when they fail to load", async () => {
+    await createHistory(30);
+    const { faults } = deployment.homeserver;
+    faults.respond(
+      { path: "/messages", times: Infinity },
+      errorResponses.internalError
+    );
+    await signInAndOpenThread();
+    await findBubble("Message 30");
+    await screen.findByText("Couldn't load earlier messages · Retry");
+
+    faults.clear();
+    await pressButton("Couldn't load earlier messages · Retry");
+
+    await waitFor(() => {
+      scrollList("timeline", 22 * ROW_HEIGHT);
+      expect(screen.getByText("Message 1")).toBeOnTheScreen();
+    });
+  });
+});
+
+describe("a message that failed three times", () => {
+  beforeEach(async () => {
+    const platform = await signInAndOpenThread();
+    deployment.homeserver.faults.respond(
+      { ...SEND_ROUTE, times: 3 },
+      errorResponses.internalError
+    );
+    await sendMessage("Hello");
+    await waitFor(() => {
+      platform.clock.advanceTime(5000);
+      expect(screen.getByText("Not sent · Retry")).toBeOnTheScreen();
+    });
+  });
+
+  test("is sent by Retry", async () => {
+    await pressButton("Not sent · Retry");
+    await findOwnMessage("Hello", "Sent");
+
+    expect(await chat.getUserTexts()).toEqual(["Hello"]);
+  });
+
+  test("is deleted after a confirmation", async () => {
+    await pressButton("Delete unsent message");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
+    expect(await chat.getUserTexts()).toEqual([]);
+  });
+});
+
+// A row that renders again gives its bubble a new props object.
+describe("existing rows do not render again", () => {
+  async function getBubbleProps() {
+    return (await findBubble("Message 3")).props;
+  }
+
+  beforeEach(async () => {
+    await createHistory(3);
+    await signInAndOpenThread();
+    await findBubble("Message 1");
+  });
+
+  test("when a message arrives", async () => {
+    const initialProps = await getBubbleProps();
+
+    await chat.contact.sendText("New");
+    await findBubble("New");
+
+    expect(Object.is(await getBubbleProps(), initialProps)).toBe(true);
+  });
+
+  test("when the user types", async () => {
+    const initialProps = await getBubbleProps();
+
+    await fillField("Message", "Typing");
+    await screen.findByLabelText(/Draft: Typing/, { hidden: true });
+
+    expect(Object.is(await getBubbleProps(), initialProps)).toBe(true);
+  });
+});
