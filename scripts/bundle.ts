@@ -72,11 +72,12 @@ function compileBytecode(bundlePath: string, bytecodePath: string) {
   ]);
 }
 
+/** Metro writes an index map, with one section per module. */
 function readSourcePaths(sourceMapPath: string): string[] {
-  const sourceMap: { sources: string[] } = JSON.parse(
+  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(
     readFileSync(sourceMapPath, "utf8")
   );
-  return sourceMap.sources;
+  return sourceMap.sections.flatMap(section => section.map.sources);
 }
 
 function buildPlatform(platform: string) {
