@@ -26,15 +26,16 @@ function identifyGoogleMessagesGhosts(
   portal: Portal,
   members: PortalMembers
 ): PortalGhosts {
-  const [peerUserId, ...furtherPeerIds] = members.powerLevelUserIds;
-  if (portal.roomType !== "dm" || !peerUserId || furtherPeerIds.length > 0) {
-    return { peerUserId: null, ownGhostIds: [] };
-  }
+  const isGhost = (userId: string) =>
+    isDefaultGhostId(portal.botUserId, userId);
+  const participantIds = members.powerLevelUserIds.filter(isGhost);
+  if (!participantIds[0]) return { peerUserId: null, ownGhostIds: [] };
+
+  const hasSinglePeer = portal.roomType === "dm" && participantIds.length === 1;
   return {
-    peerUserId,
+    peerUserId: hasSinglePeer ? participantIds[0] : null,
     ownGhostIds: members.memberIds.filter(
-      userId =>
-        userId !== peerUserId && isDefaultGhostId(portal.botUserId, userId)
+      userId => isGhost(userId) && !participantIds.includes(userId)
     )
   };
 }

@@ -15,7 +15,7 @@ const LONG_POLL_GRACE_MS = 15_000;
 const CATCH_UP_TIMEOUT_MS = 2 * 60_000;
 const INITIAL_SYNC_TIMEOUT_MS = 10 * 60_000;
 const INITIAL_TIMELINE_LIMIT = 10;
-const INCREMENTAL_TIMELINE_LIMIT = 50;
+const INCREMENTAL_TIMELINE_LIMIT = 20;
 
 function createEventListSchema<Event>(eventSchema: z.ZodType<Event>) {
   return z

@@ -71,6 +71,14 @@ function getBody(content: JsonObject): string {
   return isReply ? body.replace(/^(> .*\n)+\n/, "") : body;
 }
 
+/** The `body` of a photo or video is a caption only if it differs from `filename`. */
+function isUncaptioned(kind: MessageKind, content: JsonObject): boolean {
+  return (
+    (kind === "image" || kind === "video") &&
+    (content.filename ?? content.body) === content.body
+  );
+}
+
 export function createEmptyContent(kind: MessageKind | null): MessageContent {
   return { kind, body: "", mediaUrl: null };
 }
@@ -83,7 +91,7 @@ export function parseMessageContent(
   if (kind === null || kind === "undecrypted") return createEmptyContent(kind);
   return {
     kind,
-    body: getBody(content),
+    body: isUncaptioned(kind, content) ? "" : getBody(content),
     mediaUrl: readString(readObject(content, "file") ?? content, "url")
   };
 }

@@ -1,0 +1,80 @@
+import { openNodeDatabase } from "../../../../test/fakes/node-databases";
+import { applyMigrations } from "./migrations";
+import { insertRows, selectValues } from "./sql";
+import { createStore } from "./store";
+
+const FIRST_MIGRATION = {
+  version: 1,
+  statements: ["CREATE TABLE notes (text TEXT) STRICT"]
+};
+
+let store;
+
+beforeEach(async () => {
+  store = createStore(openNodeDatabase(":memory:"));
+  await applyMigrations(store, [FIRST_MIGRATION]);
+});
+
+afterEach(() => store.close());
+
+const readNotes = () =>
+  store.read(reader => selectValues(reader, "SELECT text FROM notes"));
+
+function writeNote(text, error?) {
+  return store.write(async transaction => {
+    await insertRows(transaction, "notes", [{ text }]);
+    transaction.markChanged("thread", [text]);
+    if (error) throw error;
+  });
+}
+
+test("a failed write does not roll back a concurrent one", async () => {
+  await Promise.allSettled([
+    writeNote("lost", new Error("Failed")),
+    writeNote("kept")
+  ]);
+
+  expect(await readNotes()).toEqual(["kept"]);
+});
+
+test("only committed changes are announced", async () => {
+  const listener = jest.fn();
+  store.changes.subscribe(listener);
+
+  await Promise.allSettled([
+    writeNote("lost", new Error("Failed")),
+    writeNote("kept")
+  ]);
+
+  expect(listener.mock.calls).toEqual([
+    [new Map([["thread", new Set(["kept"])]])]
+  ]);
+});
+
+test("insertRows accepts more rows than one statement has parameters", async () => {
+  const rows = Array.from({ length: 40_000 }, () => ({ text: "note" }));
+
+  await store.write(transaction => insertRows(transaction, "notes", rows));
+
+  expect(await readNotes()).toHaveLength(40_000);
+});
+
+test("a failed migration leaves the data unchanged", async () => {
+  await writeNote("kept");
+  const failingMigration = {
+    version: 2,
+    statements: ["DELETE FROM notes", "NOT SQL"]
+  };
+
+  await expect(
+    applyMigrations(store, [FIRST_MIGRATION, failingMigration])
+  ).rejects.toMatchObject({ code: "SQLITE_ERROR" });
+
+  expect(await readNotes()).toEqual(["kept"]);
+});
+
+test("a database from a later version is refused", async () => {
+  await expect(applyMigrations(store, [])).rejects.toThrow(
+    "version 1 is newer"
+  );
+});
