@@ -1,0 +1,214 @@
+import { errorResponses } from "../homeserver";
+import {
+  MIRA,
+  sendNumberedTexts,
+  signInDevice,
+  startTestDeployment,
+  TestDevice,
+  waitUntil
+} from "../support";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+let deployment, chat;
+
+beforeEach(async () => {
+  deployment = await startTestDeployment();
+  chat = await deployment.bridges.signal.createDirectChat(MIRA);
+});
+
+test.each([30, 260])(
+  "%i messages that arrived while offline appear once and in order",
+  async messageCount => {
+    const device = await signInDevice(deployment);
+    device.setConnected(false);
+    const texts = await sendNumberedTexts(chat.contact, messageCount);
+
+    device.setConnected(true);
+
+    await waitUntil(async () =>
+      expect(await device.getTexts(chat.roomId)).toEqual(texts)
+    );
+    expect(
+      deployment.homeserver.findRequests({ path: "/messages" })
+    ).not.toEqual([]);
+  }
+);
+
+test("a gap is filled after a restart", async () => {
+  const device = await signInDevice(deployment);
+  device.setConnected(false);
+  const texts = await sendNumberedTexts(chat.contact, 60);
+  deployment.homeserver.faults.respond(
+    { path: "/messages", times: Infinity },
+    errorResponses.badGateway
+  );
+  device.setConnected(true);
+  await device.waitForSyncPhase("live");
+  await device.manager.closeSession();
+
+  deployment.homeserver.faults.clear();
+  await device.restartApp();
+
+  await waitUntil(async () =>
+    expect(await device.getTexts(chat.roomId)).toEqual(texts)
+  );
+});
+
+test("history is paged back to the start of the room", async () => {
+  const texts = await sendNumberedTexts(chat.contact, 230);
+  const device = await signInDevice(deployment);
+
+  await device.session.sync.fetchHistory(chat.roomId, 1000);
+
+  expect(await device.getTexts(chat.roomId)).toEqual(texts);
+  expect(
+    (await device.session.timeline.getTimelinePage(chat.roomId, null))
+      .hasRemoteHistory
+  ).toBe(false);
+});
+
+test("history is not fetched beyond the requested number of messages", async () => {
+  await sendNumberedTexts(chat.contact, 230);
+  const device = await signInDevice(deployment);
+
+  await device.session.sync.fetchHistory(chat.roomId, 50);
+
+  expect(await device.getTexts(chat.roomId)).toHaveLength(110);
+});
+
+test("a response is applied again without duplicates when its token could not be saved", async () => {
+  const texts = await sendNumberedTexts(chat.contact, 5);
+  const device = new TestDevice();
+  const { openDatabase } = device.platform.databases;
+  let hasFailed = false;
+  device.platform.databases.openDatabase = async (name, key) => {
+    const database = await openDatabase(name, key);
+    return {
+      ...database,
+      async execute(sql, parameters) {
+        if (hasFailed || !sql.includes("SET syncToken"))
+          return database.execute(sql, parameters);
+        hasFailed = true;
+        throw new Error("database or disk is full");
+      }
+    };
+  };
+
+  await device.signIn(deployment);
+
+  expect(hasFailed).toBe(true);
+  expect(await device.getTexts(chat.roomId)).toEqual(texts);
+});
+
+test("sync reconnects by itself after the server returns", async () => {
+  const device = await signInDevice(deployment);
+  deployment.homeserver.faults.setReachable(false);
+  await device.waitForSyncPhase("unreachable");
+  await chat.contact.sendText("Back again");
+
+  deployment.homeserver.faults.setReachable(true);
+
+  await device.waitThroughBackoff(async () =>
+    expect(await device.getTexts(chat.roomId)).toEqual(["Back again"])
+  );
+});
+
+test("sync waits for retry_after_ms after a 429", async () => {
+  const device = await signInDevice(deployment);
+  deployment.homeserver.faults.respond(
+    { path: "/sync", times: Infinity },
+    errorResponses.rateLimited(DAY_MS)
+  );
+  await chat.contact.sendText("Hello");
+  await device.waitForSyncPhase("rateLimited");
+  deployment.homeserver.faults.clear();
+
+  const refresh = device.syncNow();
+  await chat.contact.sendText("Still there?");
+  expect(device.session.sync.status.getValue().phase).toBe("rateLimited");
+
+  device.platform.clock.advanceTime(DAY_MS);
+  await refresh;
+  expect(device.session.sync.status.getValue().phase).toBe("live");
+});
+
+test("the long-poll asks the server to wait 30 s", async () => {
+  await signInDevice(deployment);
+
+  await waitUntil(() =>
+    expect(
+      deployment.homeserver.findRequests({ path: "/sync" }).at(-1).query.timeout
+    ).toBe("30000")
+  );
+});
+
+test("a message dated in the future does not stay below later ones", async () => {
+  const device = await signInDevice(deployment);
+  await chat.contact.sendText("From the future", {
+    timestamp: Date.now() + DAY_MS
+  });
+  await device.syncNow();
+
+  await chat.contact.sendText("From the present");
+  await device.syncNow();
+
+  expect(await device.getTexts(chat.roomId)).toEqual([
+    "From the future",
+    "From the present"
+  ]);
+});
+
+test("malformed content is shown as unsupported and does not stop sync", async () => {
+  await chat.contact.sendEvent("m.room.message", {
+    msgtype: "org.example.unknown",
+    body: "",
+    "m.relates_to": "text",
+    url: 7
+  });
+  await chat.contact.sendText("Fine");
+
+  const device = await signInDevice(deployment);
+
+  expect(
+    (await device.getMessages(chat.roomId)).map(message => message.kind)
+  ).toEqual(["unsupported", "text"]);
+});
+
+test("a room that the user left disappears from the inbox", async () => {
+  const device = await signInDevice(deployment);
+
+  await chat.user.leave();
+  await device.syncNow();
+
+  expect(await device.getInbox()).toEqual([]);
+});
+
+test("an avatar is downloaded once, through authenticated media", async () => {
+  const mxcUrl = await deployment.user.uploadMedia(
+    Buffer.from("image"),
+    "image/png"
+  );
+  const device = await signInDevice(deployment);
+
+  await device.session.media.loadAvatar(mxcUrl);
+  await device.session.media.loadAvatar(mxcUrl);
+
+  expect(
+    deployment.homeserver.findRequests({
+      path: "/_matrix/client/v1/media/thumbnail/"
+    })
+  ).toHaveLength(1);
+});
+
+test.each([
+  "mxc://../config",
+  "mxc://example.org/../secret",
+  "https://example.org/a.png"
+])("the avatar URL %s is refused", async mxcUrl => {
+  const device = await signInDevice(deployment);
+
+  await expect(device.session.media.loadAvatar(mxcUrl)).rejects.toThrow(
+    "not a valid mxc:// URL"
+  );
+});

@@ -1,0 +1,4 @@
+export * from "./cleanup";
+export * from "./test-deployment";
+export * from "./test-device";
+export * from "./wait-until";
