@@ -40,7 +40,8 @@ function convertAxiosError({
   response,
   request,
   code,
-  message
+  message,
+  cause
 }: AxiosError): Error {
   if (response && response.status >= 300) {
     const body = isJsonObject(response.data) ? response.data : {};
@@ -53,7 +54,7 @@ function convertAxiosError({
   // React Native reports the cause of a failure only as the response text.
   const nativeCause: unknown = request?.responseText;
   return new TransportError(
-    [code, nativeCause || message].filter(Boolean).join(": ")
+    [code, nativeCause || cause?.message || message].filter(Boolean).join(": ")
   );
 }
 

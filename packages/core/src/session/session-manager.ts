@@ -136,17 +136,16 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
       );
     },
 
-    signOut: () =>
-      enqueueTransition(async () => {
-        const endedSession = runningSession;
+    async signOut() {
+      const endedSession = await enqueueTransition(async () => {
+        const session = runningSession;
         state.setValue({ status: "loading" });
         await reloadState(() => storage.deleteAllData());
-        if (endedSession)
-          await revokeAccessToken(
-            endedSession.baseUrl,
-            endedSession.accessToken
-          );
-      }),
+        return session;
+      });
+      if (endedSession)
+        await revokeAccessToken(endedSession.baseUrl, endedSession.accessToken);
+    },
 
     closeSession: () =>
       enqueueTransition(async () => {
