@@ -1,0 +1,17 @@
+import { App } from "@sheaf/mobile/src/app/App";
+import { createRoot } from "react-dom/client";
+import { invertTimelineWheel } from "./invert-timeline-wheel";
+import "./phone.css";
+import { createBrowserPlatform } from "./platform";
+import { SecondTabNotice } from "./SecondTabNotice";
+import { suppressClickAfterDrag } from "./suppress-click-after-drag";
+import { acquireTabLock } from "./tab-lock";
+
+const container = document.getElementById("root");
+if (!container) throw new Error('index.html has no element with ID "root".');
+const root = createRoot(container);
+
+invertTimelineWheel();
+suppressClickAfterDrag();
+await acquireTabLock(() => root.render(<SecondTabNotice />));
+root.render(<App platform={createBrowserPlatform()} />);

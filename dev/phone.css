@@ -1,0 +1,56 @@
+@import "@fontsource-variable/inter/opsz.css";
+@import "@fontsource-variable/inter/opsz-italic.css";
+@import "@fontsource/noto-color-emoji/index.css";
+
+@font-face {
+  font-family: Ionicons;
+  src: url("@react-native-vector-icons/ionicons/fonts/Ionicons.ttf");
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  user-select: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+#root * {
+  outline: none;
+  scrollbar-width: none;
+}
+
+/* Inter stands in for the phone's system font wherever a style names no family. */
+#root
+  :is([dir="auto"], input, textarea):not(
+    [style*="font-family"],
+    [class*="r-fontFamily"]
+  ) {
+  font-family:
+    "Inter Variable", "Apple Color Emoji", "Noto Color Emoji", sans-serif;
+}
+
+/* A native input has no intrinsic width, and a multiline one grows with its text. */
+input,
+textarea {
+  min-width: 0;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* FlashList measures 0 px rows and mounts every item on a screen that has `display: none`. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}

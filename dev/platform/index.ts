@@ -1,0 +1,32 @@
+import { createLogger, systemClock } from "@sheaf/core/runtime";
+import { version } from "@sheaf/mobile/package.json";
+import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
+import { openAuthSession, ssoRedirectUrl } from "./auth-session";
+import { clipboard } from "./clipboard";
+import { createConnectivity } from "./connectivity";
+import { createDatabaseProvider } from "./databases";
+import { writeLogEntry } from "./log-sink";
+import { createMediaStore } from "./media-store";
+import { createRandomHex } from "./random";
+import { secretStore } from "./secret-store";
+import { settingsStore } from "./settings-store";
+
+export function createBrowserPlatform(): AppPlatform {
+  return {
+    databases: createDatabaseProvider(),
+    secretStore,
+    settingsStore,
+    mediaStore: createMediaStore(),
+    connectivity: createConnectivity(),
+    clipboard,
+    clock: systemClock,
+    logger: createLogger(writeLogEntry, systemClock),
+    createRandomHex,
+    openAuthSession,
+    ssoRedirectUrl,
+    appVersion: version,
+    getDeviceName: () => "Browser preview",
+    // A desktop browser has no haptic engine.
+    triggerHaptic: () => {}
+  };
+}

@@ -1,0 +1,36 @@
+import type { Database, SqlRow } from "@sheaf/core/storage";
+import initializeSqlite from "@sqlite.org/sqlite-wasm";
+import { expose, proxy } from "comlink";
+
+// Not awaited at the top level: a message that arrives before `expose` is lost.
+const poolPromise = initializeSqlite().then(sqlite =>
+  sqlite.installOpfsSAHPoolVfs({})
+);
+
+const sqliteWorker = {
+  async openDatabase(name: string) {
+    const pool = await poolPromise;
+    const connection = new pool.OpfsSAHPoolDb(`/${name}`);
+    return proxy<Database>({
+      async execute(sql, parameters = []) {
+        return connection.exec({
+          sql,
+          bind: parameters,
+          rowMode: "object",
+          returnValue: "resultRows"
+        }) as SqlRow[];
+      },
+      close: async () => connection.close()
+    });
+  },
+  async deleteDatabase(name: string) {
+    const pool = await poolPromise;
+    for (const suffix of ["", "-journal", "-wal"]) {
+      pool.unlink(`/${name}${suffix}`);
+    }
+  }
+};
+
+export type SqliteWorker = typeof sqliteWorker;
+
+expose(sqliteWorker);

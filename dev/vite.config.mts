@@ -1,0 +1,67 @@
+import { transformAsync } from "@babel/core";
+import react from "@vitejs/plugin-react";
+import { defineConfig, type Plugin } from "vite";
+
+// The .web.* entries select platform files that third-party libraries ship.
+const extensions = [
+  ".web.mjs",
+  ".web.js",
+  ".mjs",
+  ".js",
+  ".ts",
+  ".tsx",
+  ".json"
+];
+
+/** Applies the worklets Babel plugin, as Metro does, to modules that can declare worklets. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: "worklets",
+    enforce: "pre",
+    transform: {
+      filter: {
+        id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
+        code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/
+      },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: filename.endsWith(".ts") ? [] : ["jsx"] },
+          presets: ["@babel/preset-typescript"],
+          plugins: [
+            [
+              "react-native-worklets/plugin",
+              { omitNativeOnlyData: true, disableSourceMaps: true }
+            ]
+          ]
+        });
+        return { code: result?.code ?? source, map: result?.map };
+      }
+    }
+  };
+}
+
+export default defineConfig({
+  plugins: [createWorkletsPlugin(), react()],
+  define: { __DEV__: "true", global: "globalThis", "process.env": "{}" },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: "react-native-web" }],
+    extensions
+  },
+  optimizeDeps: {
+    // It locates its .wasm file relative to its own module URL.
+    exclude: ["@sqlite.org/sqlite-wasm"],
+    rolldownOptions: {
+      resolve: { extensions },
+      // react-native-reanimated publishes JSX in .js files.
+      moduleTypes: { ".js": "jsx" },
+      // The icon library requires expo-font only where `globalThis.expo` exists.
+      external: ["expo-font"],
+      plugins: [createWorkletsPlugin()]
+    }
+  },
+  server: { host: "127.0.0.1", strictPort: true }
+});
