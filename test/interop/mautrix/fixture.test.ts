@@ -164,6 +164,16 @@ describe("the default configuration", () => {
     ]);
   });
 
+  test("a message sent while the bridge is stopped is delivered when it starts", async () => {
+    await servers.bridges.whatsapp.stop();
+    const eventId = await user.sendText(chat.roomId, "Queued");
+
+    await servers.bridges.whatsapp.start();
+
+    const delivered = await waitForDelivery(user, eventId);
+    expect(delivered.content.body).toBe("Queued");
+  });
+
   test("a restarted bridge still delivers messages", async () => {
     await servers.bridges.whatsapp.stop();
     await servers.bridges.whatsapp.start();

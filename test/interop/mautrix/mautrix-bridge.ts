@@ -1,6 +1,9 @@
 import path from "node:path";
-import { spawnServer, type ServerProcess } from "./server-process";
-import { SYNAPSE_SERVER_NAME } from "../synapse";
+import {
+  spawnServer,
+  SYNAPSE_SERVER_NAME,
+  type ServerProcess
+} from "../synapse";
 import { BRIDGE_EXECUTABLE_PATH } from "./build-bridge";
 import type { BridgeSettings } from "./config";
 import { networkEmulations, type Person } from "./networks";

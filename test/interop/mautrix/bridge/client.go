@@ -12,6 +12,12 @@ import (
 	"maunium.net/go/mautrix/event"
 )
 
+// loginMetadata is persisted, because after a restart the homeserver's queued
+// events can arrive before the driver has declared the account again.
+type loginMetadata struct {
+	UserID networkid.UserID `json:"userId"`
+}
+
 // client is one login's connection to an account.
 type client struct {
 	definition  *networkDefinition
@@ -37,7 +43,7 @@ func (c *client) IsLoggedIn() bool { return !c.isLoggedOut.Load() }
 
 func (c *client) LogoutRemote(context.Context) { c.isLoggedOut.Store(true) }
 
-func (c *client) GetUserID() networkid.UserID { return c.account.getProfile().Self.ID }
+func (c *client) GetUserID() networkid.UserID { return c.login.Metadata.(*loginMetadata).UserID }
 
 func (c *client) IsThisUser(_ context.Context, userID networkid.UserID) bool {
 	return userID == c.GetUserID()

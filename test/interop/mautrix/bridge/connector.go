@@ -41,7 +41,9 @@ func (c *connector) Start(context.Context) error { return nil }
 
 func (c *connector) GetName() bridgev2.BridgeName { return c.definition.Name }
 
-func (c *connector) GetDBMetaTypes() database.MetaTypes { return database.MetaTypes{} }
+func (c *connector) GetDBMetaTypes() database.MetaTypes {
+	return database.MetaTypes{UserLogin: func() any { return &loginMetadata{} }}
+}
 
 func (c *connector) GetConfig() (string, any, configupgrade.Upgrader) { return "", nil, nil }
 

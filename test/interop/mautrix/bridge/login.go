@@ -112,6 +112,7 @@ func (p *loginProcess) completeLogin(ctx context.Context) (*bridgev2.LoginStep, 
 		ID:            p.account.loginID,
 		RemoteName:    profile.LoginName,
 		RemoteProfile: status.RemoteProfile{Phone: profile.Self.PhoneNumber},
+		Metadata:      &loginMetadata{UserID: profile.Self.ID},
 	}, nil)
 	if err != nil {
 		return nil, err
