@@ -1,31 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
 import { ApiClient, clientPath } from "../../homeserver/api-client";
 import type {
   ClientEvent,
   JsonObject,
   TestHomeserver
 } from "../../homeserver/types";
+import { waitUntil } from "../../support/wait-until";
 import type { MautrixBridge } from "./mautrix-bridge";
-
-const WAIT_TIMEOUT_MS = 30_000;
-const POLL_INTERVAL_MS = 50;
-
-/** Polls `findValue` until it returns a value. */
-export async function waitForValue<Value>(
-  description: string,
-  findValue: () => Promise<Value | undefined>
-): Promise<Value> {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    const value = await findValue();
-    if (value !== undefined) return value;
-    await sleep(POLL_INTERVAL_MS);
-  }
-  throw new Error(
-    `Timed out after ${WAIT_TIMEOUT_MS} ms waiting for ${description}`
-  );
-}
 
 async function signInNewUser(homeserver: TestHomeserver) {
   const password = randomUUID();
@@ -84,12 +65,14 @@ export async function createBridgeUser(
     roomId: string,
     isMatch: (event: ClientEvent) => boolean
   ): Promise<ClientEvent> {
-    return waitForValue(`an event that matches ${isMatch}`, async () => {
+    return waitUntil(async () => {
       const { chunk } = await api.get<{ chunk: ClientEvent[] }>(
         clientPath`/rooms/${roomId}/messages`,
         { dir: "b", limit: 100 }
       );
-      return chunk.find(isMatch);
+      const event = chunk.find(isMatch);
+      if (!event) throw new Error(`No event in ${roomId} matches ${isMatch}`);
+      return event;
     });
   }
 

@@ -33,7 +33,7 @@ export async function startBridgedSynapse<Network extends EmulatedNetwork>(
   const bridges = {} as Record<Network, MautrixBridge>;
   let synapse: Synapse | undefined;
 
-  async function close() {
+  async function closeServers() {
     await Promise.all(
       Object.values<MautrixBridge>(bridges).map(bridge => bridge.stop())
     );
@@ -62,9 +62,9 @@ export async function startBridgedSynapse<Network extends EmulatedNetwork>(
       configOverrides
     });
     for (const network of networks) await bridges[network].start();
-    return { synapse, bridges, close };
+    return { synapse, bridges, close: closeServers };
   } catch (error) {
-    await close();
+    await closeServers();
     throw error;
   }
 }
