@@ -1,0 +1,48 @@
+import { DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
+import { createNativePlatform } from "./native-platform";
+
+jest.mock("@dr.pogodin/react-native-fs", () =>
+  jest.requireActual("../../../../test/phone-project/mocks/react-native-fs")
+);
+jest.mock("@op-engineering/op-sqlite", () => ({ isSQLCipher: () => true }));
+jest.mock("@react-native-clipboard/clipboard", () =>
+  jest.requireActual("@react-native-clipboard/clipboard/jest/clipboard-mock")
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock")
+);
+jest.mock("expo-web-browser", () => ({}));
+jest.mock("react-native-device-info", () => ({
+  getModel: () => "Pixel 9",
+  getVersion: () => "1.2.3"
+}));
+jest.mock("react-native-haptic-feedback", () => ({ trigger: jest.fn() }));
+// MMKV imports Nitro, but uses its own in-memory store under Jest.
+jest.mock("react-native-nitro-modules", () => ({}));
+jest.mock("react-native-quick-crypto", () => jest.requireActual("node:crypto"));
+
+test("excludes the documents directory from backups at startup", () => {
+  createNativePlatform();
+
+  expect(mkdir).toHaveBeenCalledWith(DocumentDirectoryPath, {
+    NSURLIsExcludedFromBackupKey: true
+  });
+});
+
+test("creates two hexadecimal digits per random byte", () => {
+  expect(createNativePlatform().createRandomHex(32)).toMatch(/^[0-9a-f]{64}$/);
+});
+
+test("names the device by its model", () => {
+  expect(createNativePlatform().getDeviceName()).toBe("Pixel 9");
+});
+
+test("keeps a setting until all values are deleted", () => {
+  const { settingsStore } = createNativePlatform();
+
+  settingsStore.setString("appearance", "dark");
+  expect(settingsStore.getString("appearance")).toBe("dark");
+
+  settingsStore.deleteAllValues();
+  expect(settingsStore.getString("appearance")).toBeUndefined();
+});
