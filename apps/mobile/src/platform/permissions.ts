@@ -1,0 +1,30 @@
+import { Platform } from "react-native";
+import {
+  openSettings,
+  PERMISSIONS,
+  request,
+  RESULTS
+} from "react-native-permissions";
+
+/** Each entry also needs its line in the Podfile, Info.plist and AndroidManifest.xml. */
+const NATIVE_PERMISSIONS = {
+  camera: { ios: PERMISSIONS.IOS.CAMERA, android: PERMISSIONS.ANDROID.CAMERA }
+};
+
+export type PermissionName = keyof typeof NATIVE_PERMISSIONS;
+
+export interface Permissions {
+  /** Asks the user, if the system still allows that. Resolves with whether the permission is granted. */
+  requestPermission(name: PermissionName): Promise<boolean>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
+export const permissions: Permissions = {
+  async requestPermission(name) {
+    const { ios, android } = NATIVE_PERMISSIONS[name];
+    const status = await request(Platform.OS === "ios" ? ios : android);
+    return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
+  },
+  openSettings: () => openSettings("application")
+};
