@@ -1,6 +1,11 @@
 import { readdirSync } from "node:fs";
 import { darkTheme } from "@sheaf/mobile/src/theme";
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from "@testing-library/react-native";
 import {
   ACCOUNT,
   closeApp,
@@ -39,6 +44,24 @@ test("Settings shows the account and the app version", async () => {
   expect(await screen.findByText("Ana Keller")).toBeOnTheScreen();
   expect(screen.getByText(USER_ID)).toBeOnTheScreen();
   expect(screen.getByText("Sheaf 1.2.3")).toBeOnTheScreen();
+});
+
+test("a profile that failed to load appears once the server is reachable", async () => {
+  const server = await startEmptyHomeserver();
+  const platform = await renderSignedInApp(server, ACCOUNT);
+  server.faults.setReachable(false);
+  await screen.findByText("Can't reach your server");
+  await openTab("Settings");
+  await waitFor(() =>
+    expect(platform.logEntries.map(entry => entry.event)).toContain(
+      "query.failed"
+    )
+  );
+
+  server.faults.setReachable(true);
+  platform.clock.advanceTime(60_000);
+
+  expect(await screen.findByText("Ana Keller")).toBeOnTheScreen();
 });
 
 describe("Appearance", () => {

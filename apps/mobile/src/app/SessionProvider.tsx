@@ -4,7 +4,11 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { SessionContext } from "./contexts";
 import { useForegroundEffect, usePlatform } from "./hooks";
-import { createQueryClient, invalidateChangedQueries } from "./query-client";
+import {
+  createQueryClient,
+  invalidateChangedQueries,
+  refetchFailedQueries
+} from "./query-client";
 
 interface SessionProviderProps {
   /** Null on the screens before sign-in. */
@@ -22,6 +26,13 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
       session?.changes.subscribe(
         changes => void invalidateChangedQueries(queryClient, changes)
       ),
+    [session, queryClient]
+  );
+  useEffect(
+    () =>
+      session?.sync.status.subscribe(({ phase }) => {
+        if (phase === "live") void refetchFailedQueries(queryClient);
+      }),
     [session, queryClient]
   );
   useEffect(() => () => queryClient.clear(), [queryClient]);

@@ -10,7 +10,7 @@ import {
 /**
  * The defaults suit queries on the local database, which work offline and go
  * stale only through `invalidateChangedQueries`. A query on the homeserver sets
- * its own `staleTime` and `retry`.
+ * its own `staleTime`.
  */
 export function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({
@@ -25,6 +25,14 @@ export function createQueryClient(logger: Logger): QueryClient {
       // A mutation's variables can hold a password or message text, so none is kept after use.
       mutations: { networkMode: "always", gcTime: 0 }
     }
+  });
+}
+
+/** Refetches the failed queries that are on screen, such as avatars requested while offline. */
+export function refetchFailedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    type: "active",
+    predicate: query => query.state.status === "error"
   });
 }
 
