@@ -94,7 +94,7 @@ function TabBarItem({ options, focused, onPress }: TabBarItemProps) {
         {options.tabBarIcon?.({
           focused,
           color: colors[color],
-          size: iconSizes.row
+          size: iconSizes.bar
         })}
       </Animated.View>
       <Text variant="micro" color={color} numberOfLines={1}>
@@ -122,7 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 50,
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.xs,
+    gap: spacing.xxs,
     borderRadius: radii.field
   },
   pressed: { backgroundColor: colors.controlBackground },
@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: "absolute",
     top: -spacing.xs,
     left: "50%",
-    marginLeft: spacing.xs,
+    marginLeft: spacing.xsPlus,
     padding: spacing.xxs,
     borderRadius: radii.full,
     backgroundColor: colors.cardBackground

@@ -5,29 +5,32 @@ import { createThemedStyles, radii, spacing, useTheme } from "../../theme";
 import { NetworkGlyph } from "../network";
 import { Logo, Text } from "../ui";
 
-const HEIGHT = 216;
-const LOGO_SIZE = 76;
-const LOGO_CENTER_Y = 74;
-const RING_SIZES = [150, 290];
+const HEIGHT = 208;
+const DIAGRAM_WIDTH = 320;
+const LOGO = { size: 76, x: DIAGRAM_WIDTH / 2, y: 74 };
 
 /** Back to front, in a view box that is 100 wide and stretched across the screen. */
 const ARCS = [
-  { opacity: 0.2, path: "M0 0H100V172Q58 248 0 196Z" },
-  { opacity: 0.42, path: "M0 0H100V184Q44 232 0 170Z" },
-  { opacity: 1, path: "M0 0H100V160Q50 220 0 160Z" }
+  { opacity: 0.2, path: "M0 0H100V168Q56 232 0 188Z" },
+  { opacity: 0.42, path: "M0 0H100V180Q44 224 0 168Z" },
+  { opacity: 1, path: "M0 0H100V158Q50 216 0 158Z" }
 ];
 
-/** Each centre is an offset from the logo's centre, and lies on one of the rings. */
-const NETWORK_BUBBLES = [
-  { network: "whatsapp", size: 42, x: -142, y: -28 },
-  { network: "signal", size: 34, x: -74, y: 10 },
-  { network: "sms", size: 34, x: -133, y: 58 },
-  { network: "telegram", size: 34, x: 72, y: -22 },
-  { network: "mattermost", size: 34, x: 140, y: -38 },
-  { network: "matrix", size: 42, x: 138, y: 46 }
+/** `x` and `y` are the centre of the node within the diagram. */
+const NETWORK_NODES = [
+  { network: "signal", size: 36, x: 64, y: 28 },
+  { network: "whatsapp", size: 44, x: 24, y: 74 },
+  { network: "sms", size: 36, x: 64, y: 120 },
+  { network: "mattermost", size: 36, x: 256, y: 28 },
+  { network: "telegram", size: 44, x: 296, y: 74 },
+  { network: "matrix", size: 36, x: 256, y: 120 }
 ] as const;
 
-/** The brand artwork above an onboarding card: networks in orbit around the logo. */
+const LINKS_PATH = NETWORK_NODES.map(
+  ({ x, y }) => `M${x} ${y}Q${x} ${LOGO.y} ${LOGO.x} ${LOGO.y}`
+).join("");
+
+/** The artwork above an onboarding card: networks linked to the logo. */
 export function OnboardingHero() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -51,52 +54,60 @@ export function OnboardingHero() {
           />
         ))}
       </Svg>
-      <View style={styles.origin}>
-        {RING_SIZES.map(size => (
-          <View key={size} style={[styles.ring, getCircleStyle(size, 0, 0)]} />
-        ))}
-        {NETWORK_BUBBLES.map(({ network, size, x, y }) => (
+      <View style={styles.diagram}>
+        <Svg
+          aria-hidden
+          width={DIAGRAM_WIDTH}
+          height={HEIGHT}
+          style={StyleSheet.absoluteFill}
+        >
+          <Path
+            d={LINKS_PATH}
+            fill="none"
+            stroke={colors.brandInset}
+            strokeWidth={2}
+          />
+        </Svg>
+        {NETWORK_NODES.map(({ network, size, x, y }) => (
           <View
             key={network}
-            style={[styles.bubble, getCircleStyle(size, x, y)]}
+            style={[
+              styles.node,
+              {
+                left: x - size / 2,
+                top: y - size / 2,
+                width: size,
+                height: size
+              }
+            ]}
           >
             <NetworkGlyph network={network} size={size / 2} color="onBrand" />
           </View>
         ))}
-      </View>
-      <View style={styles.brand}>
-        <Logo size={LOGO_SIZE} inverted />
-        <Text variant="headline" color="onBrand" allowFontScaling={false}>
-          {t("common.appName")}
-        </Text>
+        <View style={styles.brand}>
+          <Logo size={LOGO.size} inverted />
+          <Text variant="headline" color="onBrand" allowFontScaling={false}>
+            {t("common.appName")}
+          </Text>
+        </View>
       </View>
     </View>
   );
 }
 
-function getCircleStyle(size: number, centerX: number, centerY: number) {
-  return {
-    position: "absolute",
-    left: centerX - size / 2,
-    top: centerY - size / 2,
-    width: size,
-    height: size,
-    borderRadius: radii.full
-  } as const;
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { height: HEIGHT, overflow: "hidden" },
-  origin: { position: "absolute", left: "50%", top: LOGO_CENTER_Y },
-  ring: { borderWidth: 1.5, borderColor: colors.brandInset },
-  bubble: {
+  hero: { alignItems: "center" },
+  diagram: { width: DIAGRAM_WIDTH, height: HEIGHT },
+  node: {
+    position: "absolute",
     alignItems: "center",
     justifyContent: "center",
+    borderRadius: radii.full,
     backgroundColor: colors.brandInset
   },
   brand: {
     alignItems: "center",
     gap: spacing.sm,
-    marginTop: LOGO_CENTER_Y - LOGO_SIZE / 2
+    marginTop: LOGO.y - LOGO.size / 2
   }
 }));

@@ -70,7 +70,11 @@ export function OnboardingLayout({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  statusBarBackground: { backgroundColor: colors.brandBackground },
+  // Overlaps the artwork, so that pixel rounding leaves no seam.
+  statusBarBackground: {
+    marginBottom: -1,
+    backgroundColor: colors.brandBackground
+  },
   content: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.xl,

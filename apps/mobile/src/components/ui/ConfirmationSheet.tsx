@@ -29,7 +29,7 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   return (
     <ModalSheet visible={visible} title={title} onClose={onClose}>
-      <Text variant="field" align="center" style={styles.message}>
+      <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
       <View style={styles.buttons}>

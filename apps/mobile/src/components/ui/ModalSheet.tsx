@@ -99,9 +99,8 @@ function PresentedSheet({
         >
           <Text
             role="heading"
-            variant="footnote"
+            variant="itemTitle"
             weight="700"
-            color="textSecondary"
             align="center"
             style={styles.title}
           >
@@ -151,5 +150,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { width: 40, height: 4, backgroundColor: colors.listSeparator },
   content: { paddingHorizontal: spacing.lg },
-  title: { marginBottom: spacing.md }
+  title: { marginTop: spacing.xs, marginBottom: spacing.md }
 }));

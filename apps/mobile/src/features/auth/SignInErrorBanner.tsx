@@ -1,9 +1,16 @@
-import { SignInError } from "@sheaf/core/session";
+import { SignInError, type SignInFailure } from "@sheaf/core/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner, DetailsDisclosure } from "../../components/ui";
 import { formatDuration } from "../../i18n";
 import { getSignInFailure } from "./useSignIn";
+
+/** The failures whose message cannot name the exact cause. */
+const FAILURES_WITH_DETAILS: SignInFailure[] = [
+  "unreachable",
+  "ssoFailed",
+  "serverError"
+];
 
 export function SignInErrorBanner({ error }: { error: Error }) {
   const { t } = useTranslation();
@@ -18,7 +25,9 @@ export function SignInErrorBanner({ error }: { error: Error }) {
   return (
     <View>
       <Banner tone="error" icon="alert-circle-outline" message={message} />
-      <DetailsDisclosure details={error.message} />
+      {FAILURES_WITH_DETAILS.includes(failure) && (
+        <DetailsDisclosure details={error.message} />
+      )}
     </View>
   );
 }

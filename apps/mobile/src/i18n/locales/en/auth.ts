@@ -8,7 +8,7 @@ export const auth = {
     addressPlaceholder: "example.org",
     continue: "Continue",
     searching: "Looking for your server…",
-    privacy: "There is no account with us. You sign in to your own server."
+    privacy: "There is no account with us.\nYou sign in to your own server."
   },
   discoveryFailures: {
     invalidAddress: {
