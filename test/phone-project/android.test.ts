@@ -185,3 +185,11 @@ describe.each(["android/settings.gradle", "android/app/build.gradle"])(
     });
   }
 );
+
+test("Gradle builds the crypto module", () => {
+  const gradleScript = readProjectFile("android/app/build.gradle");
+  const [, cmakePath] =
+    /cmake \{\s*path = file\("(.+)"\)/.exec(gradleScript) ?? [];
+
+  expect(readProjectFile(`android/app/${cmakePath}`)).toContain("sheaf_crypto");
+});

@@ -80,6 +80,16 @@ test("the app delegate starts the component that index.ts registers", () => {
   );
 });
 
+test("CocoaPods builds the crypto module", () => {
+  const podfile = readProjectFile("ios/Podfile");
+  const [, podDirectory] =
+    /pod 'SheafCrypto', :path => '(.+)'/.exec(podfile) ?? [];
+
+  expect(readProjectFile(`ios/${podDirectory}/SheafCrypto.podspec`)).toContain(
+    'name = "SheafCrypto"'
+  );
+});
+
 describe("Xcode target", () => {
   const project = XcodeProject.open(
     path.join(MOBILE_DIRECTORY, "ios/Sheaf.xcodeproj/project.pbxproj")
