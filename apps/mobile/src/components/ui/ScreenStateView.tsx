@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   errorCircle: { backgroundColor: colors.errorContainer },
   description: { maxWidth: 280 },
-  action: { marginTop: spacing.lg }
+  action: { minWidth: 160, marginTop: spacing.lg }
 }));

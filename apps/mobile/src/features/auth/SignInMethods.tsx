@@ -38,7 +38,7 @@ export function SignInMethods({
           message={t("connection.offline")}
         />
       )}
-      {signIn.error && <SignInErrorBanner error={signIn.error} />}
+      {isOnline && signIn.error && <SignInErrorBanner error={signIn.error} />}
       {supportsPassword ? (
         <PasswordForm
           initialUsername={initialUsername}

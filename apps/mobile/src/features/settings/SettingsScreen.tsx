@@ -9,7 +9,7 @@ import {
   SettingsRow,
   Text
 } from "../../components/ui";
-import { spacing } from "../../theme";
+import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
 import { AppearanceRow } from "./AppearanceRow";
 import { ProfileSummary } from "./ProfileSummary";
@@ -48,5 +48,11 @@ export function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, padding: spacing.lg }
+  content: {
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.lg,
+    alignSelf: "center",
+    gap: spacing.xl,
+    padding: spacing.lg
+  }
 });
