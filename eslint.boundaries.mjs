@@ -11,6 +11,8 @@ const coreLayers = [
   "outbox",
   "sync",
   "crypto",
+  "bridge-management",
+  "invites",
   "session"
 ];
 
@@ -37,6 +39,7 @@ const coreInternalImports = {
 const userInterfaceLibraries = [
   "gesture-handler",
   "keyboard-controller",
+  "qrcode-svg",
   "reanimated",
   "safe-area-context",
   "screens",

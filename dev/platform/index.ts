@@ -3,6 +3,7 @@ import { version } from "@sheaf/mobile/package.json";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { openAuthSession, ssoRedirectUrl } from "./auth-session";
 import { clipboard } from "./clipboard";
+import { CodeScanner } from "./CodeScanner";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { writeLogEntry } from "./log-sink";
@@ -19,6 +20,12 @@ export function createBrowserPlatform(): AppPlatform {
     mediaStore: createMediaStore(),
     connectivity: createConnectivity(),
     clipboard,
+    // The stand-ins use no device, so there is nothing to refuse.
+    permissions: {
+      requestPermission: async () => true,
+      openSettings: async () => {}
+    },
+    CodeScanner,
     clock: systemClock,
     logger: createLogger(writeLogEntry, systemClock),
     createRandomHex,

@@ -1,8 +1,11 @@
 import type { Database } from "@sheaf/core/storage";
+import type { PermissionName } from "@sheaf/mobile/src/platform/permissions";
 import type {
   AppPlatform,
   HapticEffect
 } from "@sheaf/mobile/src/platform/types";
+import { createElement } from "react";
+import { View } from "react-native";
 import {
   createTestPlatform,
   type TestPlatform
@@ -12,6 +15,7 @@ export type TestAppPlatform = TestPlatform &
   AppPlatform & {
     settings: Map<string, string>;
     hapticEffects: HapticEffect[];
+    refusedPermissions: Set<PermissionName>;
     openDatabases: Set<Database>;
   };
 
@@ -20,6 +24,7 @@ export function createTestAppPlatform(): TestAppPlatform {
   const platform = createTestPlatform();
   const settings = new Map<string, string>();
   const hapticEffects: HapticEffect[] = [];
+  const refusedPermissions = new Set<PermissionName>();
   const openDatabases = new Set<Database>();
   let clipboardText = "";
 
@@ -52,10 +57,18 @@ export function createTestAppPlatform(): TestAppPlatform {
         clipboardText = text;
       }
     },
+    permissions: {
+      requestPermission: async name => !refusedPermissions.has(name),
+      openSettings: jest.fn(async () => {})
+    },
+    // A test scans a code by firing `codeScanned` on this view.
+    CodeScanner: props =>
+      createElement(View, { testID: "code-scanner", ...props }),
     appVersion: "1.2.3",
     triggerHaptic: effect => hapticEffects.push(effect),
     settings,
     hapticEffects,
+    refusedPermissions,
     openDatabases
   };
 }

@@ -1,6 +1,10 @@
 import { DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
 import { createNativePlatform } from "./native-platform";
 
+jest.mock("react-native-permissions", () =>
+  jest.requireActual("react-native-permissions/mock")
+);
+jest.mock("react-native-vision-camera", () => ({}));
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../test/phone-project/mocks/react-native-fs")
 );

@@ -1,6 +1,7 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { clipboard } from "./clipboard";
+import { CodeScanner } from "./code-scanner";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { getAppVersion, getDeviceName } from "./device";
@@ -8,6 +9,7 @@ import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
 import { createLogSink } from "./log-sink";
 import { createMediaStore } from "./media-store";
+import { permissions } from "./permissions";
 import { createRandomHex } from "./random";
 import { secretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
@@ -27,6 +29,7 @@ export function createNativePlatform(): AppPlatform {
     appVersion: getAppVersion(),
     clipboard,
     clock: systemClock,
+    CodeScanner,
     connectivity: createConnectivity(),
     createRandomHex,
     databases: createDatabaseProvider(),
@@ -34,6 +37,7 @@ export function createNativePlatform(): AppPlatform {
     logger,
     mediaStore: createMediaStore(),
     openAuthSession,
+    permissions,
     secretStore,
     settingsStore: createSettingsStore(),
     ssoRedirectUrl: SSO_REDIRECT_URL,

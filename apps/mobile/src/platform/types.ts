@@ -1,4 +1,7 @@
 import type { CorePlatform } from "@sheaf/core/session";
+import type { ComponentType } from "react";
+import type { CodeScannerProps } from "./code-scanner/types";
+import type { Permissions } from "./permissions";
 
 /** Synchronous storage for settings that are not secret. */
 export interface SettingsStore {
@@ -19,6 +22,9 @@ export interface Clipboard {
 export interface AppPlatform extends CorePlatform {
   settingsStore: SettingsStore;
   clipboard: Clipboard;
+  permissions: Permissions;
+  /** A camera view that fills its parent and reads QR codes. Needs the `camera` permission. */
+  CodeScanner: ComponentType<CodeScannerProps>;
   appVersion: string;
   triggerHaptic(effect: HapticEffect): void;
 }

@@ -10,6 +10,8 @@ interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
   onConfirm: () => void;
@@ -21,6 +23,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   destructive,
   busy,
   onConfirm,
@@ -40,7 +43,7 @@ export function ConfirmationSheet({
           onPress={onConfirm}
         />
         <Button
-          label={t("common.cancel")}
+          label={cancelLabel ?? t("common.cancel")}
           variant="secondary"
           disabled={busy}
           onPress={onClose}

@@ -4,7 +4,6 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, StyleSheet, View } from "react-native";
 import { useCurrentTime, useSession, useSyncStatus } from "../../app/hooks";
-import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
   LargeHeader,
@@ -17,6 +16,7 @@ import {
 import type { TabScreenProps } from "../../navigation/routes";
 import { spacing, useTheme } from "../../theme";
 import { InboxRow, InboxRowSeparator } from "./InboxRow";
+import { UrgentBanner } from "./UrgentBanner";
 import { useInbox } from "./useInbox";
 
 /** By default the list follows its first visible row, which hides a thread that moves above it. */
@@ -82,7 +82,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
         title={t("inbox.title")}
         accessory={isUpdating && <UpdatingIndicator />}
       />
-      <ConnectionBanner />
+      <UrgentBanner candidates={[]} />
       {hasThreads && inbox.isError && (
         <View style={styles.banner}>
           <Banner

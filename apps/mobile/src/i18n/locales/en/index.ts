@@ -5,5 +5,6 @@ export { composer } from "./composer";
 export { connection } from "./connection";
 export { inbox } from "./inbox";
 export { networks } from "./networks";
+export { permissions } from "./permissions";
 export { settings } from "./settings";
 export { thread } from "./thread";
