@@ -27,4 +27,6 @@ export interface AppPlatform extends CorePlatform {
   CodeScanner: ComponentType<CodeScannerProps>;
   appVersion: string;
   triggerHaptic(effect: HapticEffect): void;
+  /** Sets the scheme of native views. `auto` follows the system. */
+  setColorScheme(scheme: "auto" | "light" | "dark"): void;
 }
