@@ -1,4 +1,5 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
+import { Appearance } from "react-native";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
@@ -39,6 +40,7 @@ export function createNativePlatform(): AppPlatform {
     openAuthSession,
     permissions,
     secretStore,
+    setColorScheme: Appearance.setColorScheme,
     settingsStore: createSettingsStore(),
     ssoRedirectUrl: SSO_REDIRECT_URL,
     triggerHaptic
