@@ -2,9 +2,13 @@ import cors from "cors";
 import express, { type Express } from "express";
 import { handleError, MatrixError } from "./errors";
 import { createAccountDataRoutes } from "./routes/account-data";
+import { createCrossSigningRoutes } from "./routes/cross-signing";
+import { createDeviceRoutes } from "./routes/devices";
 import { createDiscoveryRoutes } from "./routes/discovery";
 import { createEphemeralRoutes } from "./routes/ephemeral";
 import { createHistoryRoutes } from "./routes/history";
+import { createKeyBackupRoutes } from "./routes/key-backup";
+import { createKeyRoutes } from "./routes/keys";
 import { createLoginRoutes } from "./routes/login";
 import { createMediaRoutes } from "./routes/media";
 import { createMembershipRoutes } from "./routes/membership";
@@ -14,6 +18,7 @@ import { createSendRoutes } from "./routes/send";
 import { createSsoRoutes } from "./routes/sso";
 import { createStateRoutes } from "./routes/state";
 import { createSyncRoutes } from "./routes/sync";
+import { createToDeviceRoutes } from "./routes/to-device";
 import type { Store } from "./store";
 
 export function createApp(store: Store): Express {
@@ -37,7 +42,12 @@ export function createApp(store: Store): Express {
     createEphemeralRoutes(store),
     createProfileRoutes(store),
     createAccountDataRoutes(store),
-    createPushRuleRoutes(store)
+    createPushRuleRoutes(store),
+    createDeviceRoutes(store),
+    createToDeviceRoutes(store),
+    createKeyRoutes(store),
+    createCrossSigningRoutes(store),
+    createKeyBackupRoutes(store)
   );
   app.use(() => {
     throw new MatrixError(404, "M_UNRECOGNIZED", "Unrecognized request");

@@ -1,12 +1,13 @@
 import type { Request } from "express";
 import { ForbiddenError, MatrixError } from "./errors";
 import type { Store } from "./store";
-import type { Device, User } from "./store/users";
+import type { Device } from "./store/device";
+import type { User } from "./store/users";
 import type { AppserviceRegistration } from "./types";
 
 export interface Requester {
   user: User;
-  /** Identifies the device, or the appservice acting as `user`. It scopes transaction IDs. */
+  /** Identifies the device, or the appservice acting as `user`. */
   clientId: string;
   device?: Device;
   appservice?: AppserviceRegistration;
@@ -39,7 +40,7 @@ export function isInNamespace(
   );
 }
 
-function authenticateAppservice(
+export function authenticateAppservice(
   store: Store,
   appservice: AppserviceRegistration,
   userId: string
@@ -97,6 +98,14 @@ export function authenticateOwner(
     );
   }
   return user;
+}
+
+/** A transaction ID is scoped to one client and one path. */
+export function getTransactionKey(
+  { clientId }: Requester,
+  { path }: Pick<Request, "path">
+): string {
+  return `${clientId} ${path}`;
 }
 
 /** The `ts` query parameter, which only an appservice may set. */

@@ -1,4 +1,5 @@
 export { ApiClient, ApiError, clientPath } from "./api-client";
+export type { KeysQueryResponse } from "./keys/query-keys";
 export { errorResponses, type InjectedResponse } from "./proxy/error-responses";
 export {
   startFaultProxy,
@@ -19,5 +20,6 @@ export type {
   BasicEvent,
   ClientEvent,
   JsonObject,
-  TestHomeserver
+  TestHomeserver,
+  ToDeviceEvent
 } from "./types";

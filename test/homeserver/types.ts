@@ -33,6 +33,10 @@ export interface BasicEvent {
   content: JsonObject;
 }
 
+export interface ToDeviceEvent extends BasicEvent {
+  sender: string;
+}
+
 /** A room event in the format of the client-server API. */
 export interface ClientEvent extends BasicEvent {
   event_id: string;

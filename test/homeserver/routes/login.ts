@@ -1,15 +1,24 @@
-import { Router } from "express";
+import { Router, type Request } from "express";
 import { z } from "zod";
-import { authenticate, findAppservice, isInNamespace } from "../authentication";
+import {
+  authenticate,
+  authenticateAppservice,
+  findAppservice,
+  isInNamespace
+} from "../authentication";
 import { ForbiddenError, MatrixError } from "../errors";
-import { passwordCredentialsSchema } from "../schemas";
+import { identifierSchema, passwordCredentialsSchema } from "../schemas";
 import type { HomeserverSettings } from "../settings";
 import type { Store } from "../store";
 import type { User } from "../store/users";
 
 const credentialsSchema = z.discriminatedUnion("type", [
   passwordCredentialsSchema,
-  z.object({ type: z.literal("m.login.token"), token: z.string() })
+  z.object({ type: z.literal("m.login.token"), token: z.string() }),
+  z.object({
+    type: z.literal("m.login.application_service"),
+    identifier: identifierSchema
+  })
 ]);
 
 const deviceSchema = z.object({
@@ -39,16 +48,11 @@ function listLoginFlows({
   ];
 }
 
-function verifyCredentials(
+function verifyPassword(
   store: Store,
-  credentials: z.infer<typeof credentialsSchema>
+  identifier: string,
+  password: string
 ): User {
-  if (credentials.type === "m.login.token") {
-    const user = store.loginTokens.get(credentials.token);
-    store.loginTokens.delete(credentials.token);
-    if (!user) throw new ForbiddenError("Invalid login token");
-    return user;
-  }
   if (!store.settings.loginMethods.includes("password")) {
     throw new MatrixError(
       400,
@@ -56,12 +60,51 @@ function verifyCredentials(
       "Password login has been disabled."
     );
   }
-  const user = store.users.findByCredentials(
-    credentials.identifier.user,
-    credentials.password
-  );
+  const user = store.users.findByCredentials(identifier, password);
   if (!user) throw new ForbiddenError("Invalid username or password");
   return user;
+}
+
+function redeemLoginToken({ loginTokens }: Store, token: string): User {
+  const user = loginTokens.get(token);
+  if (!user) throw new ForbiddenError("Invalid login token");
+  loginTokens.delete(token);
+  return user;
+}
+
+function verifyAppserviceLogin(
+  store: Store,
+  request: Request,
+  identifier: string
+): User {
+  const appservice = findAppservice(store, request);
+  if (!appservice)
+    throw new MatrixError(
+      401,
+      "M_UNKNOWN_TOKEN",
+      "This login method is only valid for application services"
+    );
+  return authenticateAppservice(
+    store,
+    appservice,
+    store.users.resolveUserId(identifier)
+  ).user;
+}
+
+function verifyCredentials(store: Store, request: Request): User {
+  const credentials = credentialsSchema.parse(request.body);
+  switch (credentials.type) {
+    case "m.login.password":
+      return verifyPassword(
+        store,
+        credentials.identifier.user,
+        credentials.password
+      );
+    case "m.login.token":
+      return redeemLoginToken(store, credentials.token);
+    case "m.login.application_service":
+      return verifyAppserviceLogin(store, request, credentials.identifier.user);
+  }
 }
 
 export function createLoginRoutes(store: Store): Router {
@@ -72,10 +115,7 @@ export function createLoginRoutes(store: Store): Router {
   });
 
   router.post("/login", (request, response) => {
-    const user = verifyCredentials(
-      store,
-      credentialsSchema.parse(request.body)
-    );
+    const user = verifyCredentials(store, request);
     const body = deviceSchema.parse(request.body);
     const { accessToken, device } = store.users.createSession(user, {
       deviceId: body.device_id,

@@ -1,5 +1,9 @@
 import { Router, type Request } from "express";
-import { authenticate, getTimestampOverride } from "../authentication";
+import {
+  authenticate,
+  getTimestampOverride,
+  getTransactionKey
+} from "../authentication";
 import { getJoinedRoom } from "../rooms/access";
 import { redactEvent, sendEvent } from "../rooms/events";
 import { jsonObjectSchema } from "../schemas";
@@ -14,14 +18,14 @@ export function createSendRoutes(store: Store): Router {
   const router = Router();
   const eventIdsByTransaction = new Map<string, string>();
 
-  /** A transaction ID is scoped to one client and one path. A repeat returns the first event ID. */
+  /** A repeated transaction returns the first event ID, even if the content differs. */
   function runTransaction(
     request: SendRequest,
     storeEvent: StoreEvent
   ): string {
     const requester = authenticate(store, request);
     const { clientId, user } = requester;
-    const transactionKey = `${clientId} ${request.path}`;
+    const transactionKey = getTransactionKey(requester, request);
     const knownEventId = eventIdsByTransaction.get(transactionKey);
     if (knownEventId) return knownEventId;
 

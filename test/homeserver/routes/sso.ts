@@ -11,6 +11,18 @@ const authorizeQuerySchema = redirectQuerySchema.extend({
   username: z.string().optional()
 });
 
+function renderPage(bodyHtml: string): string {
+  return `<!doctype html>
+    <html lang="en">
+      <meta name="viewport" content="width=device-width" />
+      <title>Single sign-on</title>
+      <body style="font-family: system-ui; padding: 24px">
+        <h1>Single sign-on</h1>
+        ${bodyHtml}
+      </body>
+    </html>`;
+}
+
 /** Usernames need no escaping, because `Users.create` allows no markup characters. */
 function renderAccountPicker(store: Store, redirectUrl: string): string {
   const links = store.users
@@ -20,15 +32,7 @@ function renderAccountPicker(store: Store, redirectUrl: string): string {
       ({ username }) =>
         `<p><a href="?${new URLSearchParams({ redirectUrl, username })}">Continue as ${username}</a></p>`
     );
-  return `<!doctype html>
-    <html lang="en">
-      <meta name="viewport" content="width=device-width" />
-      <title>Single sign-on</title>
-      <body style="font-family: system-ui; padding: 24px">
-        <h1>Single sign-on</h1>
-        ${links.join("")}
-      </body>
-    </html>`;
+  return renderPage(links.join(""));
 }
 
 /** The redirect endpoint, and a page that stands in for the identity provider. */
@@ -62,6 +66,16 @@ export function createSsoRoutes(store: Store): Router {
     callbackUrl.searchParams.set("loginToken", loginToken);
     response.redirect(callbackUrl.href);
   });
+
+  router.get(
+    "/_matrix/client/v3/auth/m.login.sso/fallback/web",
+    (request, response) => {
+      store.confirmedAuthSessionIds.add(
+        z.string().parse(request.query.session)
+      );
+      response.send(renderPage("<p>Confirmed. You can return to the app.</p>"));
+    }
+  );
 
   return router;
 }

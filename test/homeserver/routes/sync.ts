@@ -3,7 +3,7 @@ import { Router, type Response } from "express";
 import { clearTimeout, setTimeout } from "node:timers";
 import { z } from "zod";
 import { authenticate, authenticateOwner } from "../authentication";
-import { MatrixError } from "../errors";
+import { MatrixError, NotFoundError } from "../errors";
 import type { Store } from "../store";
 import { formatToken, tokenSchema } from "../store/stream";
 import { buildUpdates } from "../sync/build-updates";
@@ -36,9 +36,16 @@ async function waitForSyncResponse(
   signal: AbortSignal
 ): Promise<SyncResponse> {
   const { stream } = context.store;
+  const { device } = context.requester;
   for (;;) {
     const updates = buildUpdates(context);
-    const response = { ...updates, next_batch: formatToken(stream.position) };
+    const response = {
+      ...updates,
+      next_batch: formatToken(stream.position),
+      device_one_time_keys_count: device?.countOneTimeKeys() ?? {},
+      device_unused_fallback_key_types:
+        device?.getUnusedFallbackAlgorithms() ?? []
+    };
     if (updates || !(await stream.waitForChange(signal))) return response;
   }
 }
@@ -61,6 +68,13 @@ export function createSyncRoutes(store: Store): Router {
     response.json({ filter_id: filterId });
   });
 
+  router.get("/user/:userId/filter/:filterId", (request, response) => {
+    authenticateOwner(store, request);
+    const filter = uploadedFilters.get(request.params.filterId);
+    if (!filter) throw new NotFoundError("No such filter");
+    response.json(filter);
+  });
+
   router.get("/sync", async (request, response) => {
     const requester = authenticate(store, request);
     const {
@@ -74,6 +88,7 @@ export function createSyncRoutes(store: Store): Router {
         : getUploadedFilter(filterParameter)
     );
 
+    requester.device?.acknowledgeInbox(since);
     if (since === 0) sentMemberEventIdsByClient.delete(requester.clientId);
     const sentMemberEventIds =
       sentMemberEventIdsByClient.get(requester.clientId) ?? new Set();

@@ -17,6 +17,8 @@ export interface Store extends StoreOptions {
   rooms: Map<string, Room>;
   /** Single-use tokens issued by single sign-on. */
   loginTokens: Map<string, User>;
+  /** Interactive authentication sessions that single sign-on has confirmed. */
+  confirmedAuthSessionIds: Set<string>;
 }
 
 export function createStore(options: StoreOptions): Store {
@@ -26,6 +28,7 @@ export function createStore(options: StoreOptions): Store {
     stream,
     users: new Users(options.serverName, stream),
     rooms: new Map(),
-    loginTokens: new Map()
+    loginTokens: new Map(),
+    confirmedAuthSessionIds: new Set()
   };
 }

@@ -121,8 +121,8 @@ export class Room {
       .sort((left, right) => left.position - right.position);
   }
 
-  getMemberIds(membership: string): string[] {
-    return this.getMemberEvents()
+  getMemberIds(membership: string, atPosition = Infinity): string[] {
+    return this.getMemberEvents(atPosition)
       .filter(({ event }) => event.content.membership === membership)
       .flatMap(({ event }) => event.state_key ?? []);
   }

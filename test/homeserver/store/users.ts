@@ -1,14 +1,17 @@
 import { MatrixError, NotFoundError } from "../errors";
 import { createDeviceId, createOpaqueId } from "../identifiers";
+import type { CrossSigningKeys } from "../schemas";
 import type { Account, JsonObject } from "../types";
 import { AccountData } from "./account-data";
+import { Device } from "./device";
+import type { KeyBackup } from "./key-backup";
 import { defaultPushRules, writePushRules } from "./push-rules";
 import type { Stream } from "./stream";
 
-export interface Device {
-  deviceId: string;
-  displayName?: string;
-  lastSeenAt: number;
+interface UploadedSignature {
+  targetId: string;
+  signerId: string;
+  signaturesByKeyId: Record<string, string>;
 }
 
 export interface User {
@@ -19,6 +22,11 @@ export interface User {
   profile: JsonObject;
   accountData: AccountData;
   devices: Map<string, Device>;
+  /** The stream position of the last change to the devices or keys. */
+  deviceListPosition: number;
+  crossSigningKeys: CrossSigningKeys;
+  uploadedSignatures: UploadedSignature[];
+  keyBackups: KeyBackup[];
 }
 
 export interface Session {
@@ -61,7 +69,11 @@ export class Users {
       password,
       profile: { displayname: displayName },
       accountData: new AccountData(this.stream),
-      devices: new Map()
+      devices: new Map(),
+      deviceListPosition: 0,
+      crossSigningKeys: {},
+      uploadedSignatures: [],
+      keyBackups: []
     };
     writePushRules(user.accountData, defaultPushRules);
     this.users.set(userId, user);
@@ -83,11 +95,15 @@ export class Users {
   }
 
   /** `identifier` is a localpart or a user ID, in any case. */
-  findByCredentials(identifier: string, password: string): User | undefined {
+  resolveUserId(identifier: string): string {
     const userId = identifier.startsWith("@")
       ? identifier
       : this.formatUserId(identifier);
-    const user = this.find(userId.toLowerCase());
+    return userId.toLowerCase();
+  }
+
+  findByCredentials(identifier: string, password: string): User | undefined {
+    const user = this.find(this.resolveUserId(identifier));
     return user?.password === password ? user : undefined;
   }
 
@@ -99,12 +115,9 @@ export class Users {
       displayName
     }: { deviceId?: string; displayName?: string }
   ): Session {
-    const device = user.devices.get(deviceId) ?? {
-      deviceId,
-      displayName,
-      lastSeenAt: Date.now()
-    };
-    user.devices.set(deviceId, device);
+    const device =
+      user.devices.get(deviceId) ??
+      this.addDevice(user, new Device(deviceId, displayName));
     const session = {
       accessToken: `syt_${createOpaqueId()}`,
       user,
@@ -128,6 +141,16 @@ export class Users {
   deleteDevice(user: User, deviceId: string): void {
     const device = user.devices.get(deviceId);
     this.sessions = this.sessions.filter(session => session.device !== device);
-    user.devices.delete(deviceId);
+    if (user.devices.delete(deviceId)) this.markDeviceListChanged(user);
+  }
+
+  markDeviceListChanged(user: User): void {
+    user.deviceListPosition = this.stream.advance();
+  }
+
+  private addDevice(user: User, device: Device): Device {
+    user.devices.set(device.deviceId, device);
+    this.markDeviceListChanged(user);
+    return device;
   }
 }

@@ -1,5 +1,6 @@
 import type { Room } from "../store/room";
 import type { SyncContext } from "./context";
+import { buildDeviceLists } from "./device-lists";
 import {
   buildInvitedRoom,
   buildJoinedRoom,
@@ -7,7 +8,10 @@ import {
 } from "./room-sections";
 import type { SyncResponse } from "./types";
 
-type SyncUpdates = Pick<SyncResponse, "account_data" | "rooms">;
+type SyncUpdates = Pick<
+  SyncResponse,
+  "account_data" | "to_device" | "device_lists" | "rooms"
+>;
 
 function omitIfEmpty<Section extends object>(
   section: Section
@@ -35,10 +39,11 @@ function mapRooms<Section>(
 
 /** Returns undefined if nothing has changed for the requester. */
 export function buildUpdates(context: SyncContext): SyncUpdates | undefined {
+  const { user, device } = context.requester;
   return omitIfEmpty({
-    account_data: wrapEvents(
-      context.requester.user.accountData.getEventsSince(context.since)
-    ),
+    account_data: wrapEvents(user.accountData.getEventsSince(context.since)),
+    to_device: wrapEvents(device?.inbox.map(({ event }) => event) ?? []),
+    device_lists: omitIfEmpty(buildDeviceLists(context)),
     rooms: omitIfEmpty({
       join: mapRooms(context, buildJoinedRoom),
       invite: mapRooms(context, buildInvitedRoom),

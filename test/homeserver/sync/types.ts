@@ -1,4 +1,4 @@
-import type { BasicEvent, ClientEvent } from "../types";
+import type { BasicEvent, ClientEvent, ToDeviceEvent } from "../types";
 
 export type StrippedEvent = Pick<
   ClientEvent,
@@ -25,10 +25,19 @@ export interface InvitedRoom {
   invite_state: { events: StrippedEvent[] };
 }
 
+export interface DeviceLists {
+  changed?: string[];
+  left?: string[];
+}
+
 /** As in Synapse, an empty section is absent. */
 export interface SyncResponse {
   next_batch: string;
   account_data?: { events: BasicEvent[] };
+  to_device?: { events: ToDeviceEvent[] };
+  device_lists?: DeviceLists;
+  device_one_time_keys_count: Record<string, number>;
+  device_unused_fallback_key_types: string[];
   rooms?: {
     join?: Record<string, JoinedRoom>;
     invite?: Record<string, InvitedRoom>;
