@@ -51,13 +51,8 @@ export class MatrixUser {
   }
 
   /** Returns the `mxc://` URI. */
-  async uploadMedia(bytes: Uint8Array, contentType: string): Promise<string> {
-    const response = await this.api.request<{ content_uri: string }>(
-      "POST",
-      "/_matrix/media/v3/upload",
-      { file: { bytes, contentType } }
-    );
-    return response.content_uri;
+  uploadMedia(bytes: Uint8Array, contentType: string): Promise<string> {
+    return this.api.uploadMedia(bytes, contentType);
   }
 
   /** Returns the room ID. */

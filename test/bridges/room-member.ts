@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   clientPath,
+  type ApiClient,
   type ClientEvent,
   type JsonObject,
   type MessagesResponse
@@ -10,6 +11,8 @@ import type { MatrixUser } from "./matrix-user";
 const PAGE_SIZE = 1000;
 const TYPING_TIMEOUT_MS = 30_000;
 
+type Actor = Pick<MatrixUser, "userId" | "api">;
+
 export interface SendOptions {
   /** The event's `origin_server_ts`. Defaults to now. */
   timestamp?: number;
@@ -18,11 +21,11 @@ export interface SendOptions {
 /** One user acting in one room. Each method that sends an event returns the event's ID. */
 export class RoomMember {
   readonly userId: string;
-  private readonly api: MatrixUser["api"];
+  private readonly api: ApiClient;
 
   /** `extraContent` is added to every event that the member sends, except state. */
   constructor(
-    user: MatrixUser,
+    user: Actor,
     readonly roomId: string,
     private readonly extraContent: JsonObject = {}
   ) {
@@ -108,7 +111,7 @@ export class RoomMember {
   }
 
   /** Invites `user`, who then joins. */
-  async addMember(user: MatrixUser): Promise<RoomMember> {
+  async addMember(user: Actor): Promise<RoomMember> {
     const member = new RoomMember(user, this.roomId);
     await this.invite(user.userId);
     await member.join();

@@ -107,4 +107,14 @@ export class ApiClient {
   delete<Body = JsonObject>(path: string, body: unknown = {}): Promise<Body> {
     return this.request("DELETE", path, { body });
   }
+
+  /** Returns the `mxc://` URI. */
+  async uploadMedia(bytes: Uint8Array, contentType: string): Promise<string> {
+    const response = await this.request<{ content_uri: string }>(
+      "POST",
+      "/_matrix/media/v3/upload",
+      { file: { bytes, contentType } }
+    );
+    return response.content_uri;
+  }
 }

@@ -1,4 +1,4 @@
-export { ApiClient, ApiError, clientPath } from "./api-client";
+export { ApiClient, ApiError, clientPath, type Query } from "./api-client";
 export type { KeysQueryResponse } from "./keys/query-keys";
 export { errorResponses, type InjectedResponse } from "./proxy/error-responses";
 export {

@@ -9,6 +9,11 @@ const MAX_EVENT_BYTES = 65_536;
 /** The limit applies to the federation format, whose IDs, hashes and signature take about this much. */
 const EVENT_ENVELOPE_BYTES = 600;
 
+const messageContentSchema = z.object({
+  body: z.string(),
+  msgtype: z.string()
+});
+
 const annotationSchema = z.object({
   rel_type: z.literal("m.annotation"),
   event_id: z.string(),
@@ -24,7 +29,17 @@ function hasInvalidNumber(value: unknown): boolean {
   );
 }
 
-function assertValidContent(content: JsonObject): void {
+function assertValidContent({ type, content }: NewEvent): void {
+  if (
+    type === "m.room.message" &&
+    !messageContentSchema.safeParse(content).success
+  ) {
+    throw new MatrixError(
+      400,
+      "M_UNKNOWN",
+      "A message needs the strings body and msgtype"
+    );
+  }
   if (hasInvalidNumber(content)) {
     throw new MatrixError(
       400,
@@ -69,7 +84,7 @@ function assertUniqueAnnotation(
 }
 
 export function sendEvent(room: Room, newEvent: NewEvent): ClientEvent {
-  assertValidContent(newEvent.content);
+  assertValidContent(newEvent);
   assertEventAllowed(room, newEvent);
   assertUniqueAnnotation(room, newEvent);
   return room.appendEvent(newEvent);

@@ -26,10 +26,8 @@ export function createProfileRoutes(store: Store): Router {
   router.put("/profile/:userId/:field", (request, response) => {
     const user = authenticateOwner(store, request);
     const { field } = request.params;
-    const value = jsonObjectSchema.parse(request.body)[field];
-    const hasChanged = user.profile[field] !== value;
-    user.profile[field] = value;
-    if (hasChanged && memberEventFields.includes(field)) {
+    user.profile[field] = jsonObjectSchema.parse(request.body)[field];
+    if (memberEventFields.includes(field)) {
       for (const room of store.rooms.values()) {
         if (room.getMembership(user.userId) === "join")
           appendJoinEvent(room, user);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { createEventId, createRoomId } from "../identifiers";
 import type { ClientEvent, JsonObject } from "../types";
 import type { Stream } from "./stream";
@@ -42,6 +43,7 @@ export class Room {
 
   constructor(private readonly stream: Stream) {}
 
+  /** Repeating the current state returns the existing event. */
   appendEvent({
     type,
     sender,
@@ -54,6 +56,12 @@ export class Room {
       stateKey === undefined
         ? undefined
         : this.findState(type, stateKey)?.event;
+    if (
+      replaced?.sender === sender &&
+      isDeepStrictEqual(replaced.content, content)
+    )
+      return replaced;
+
     const event: ClientEvent = {
       event_id: createEventId(),
       room_id: this.roomId,

@@ -2,15 +2,23 @@ import type { Room } from "../store/room";
 import type { SyncContext } from "./context";
 import type { DeviceLists } from "./types";
 
-/** Empty unless `userId` is one of the joined members. */
-function getJoinedIdsSeenBy(
-  userId: string,
+/** The users with `membership` at the client's token and now, while the requester was joined. */
+function compareMembers(
+  { requester, since }: SyncContext,
   room: Room,
-  atPosition?: number
-): string[] {
-  return room.getMembership(userId, atPosition) === "join"
-    ? room.getMemberIds("join", atPosition)
-    : [];
+  membership: string
+) {
+  const getMemberIds = (atPosition?: number) =>
+    room.getMembership(requester.user.userId, atPosition) === "join"
+      ? room.getMemberIds(membership, atPosition)
+      : [];
+  const previousIds = getMemberIds(since);
+  const currentIds = getMemberIds();
+  return {
+    previousIds,
+    currentIds,
+    addedIds: currentIds.filter(userId => !previousIds.includes(userId))
+  };
 }
 
 function toOptionalList(userIds: string[]): string[] | undefined {
@@ -18,33 +26,28 @@ function toOptionalList(userIds: string[]): string[] | undefined {
 }
 
 /** Like Synapse, considers every shared room, encrypted or not. */
-export function buildDeviceLists({
-  store,
-  requester,
-  since
-}: SyncContext): DeviceLists {
+export function buildDeviceLists(context: SyncContext): DeviceLists {
+  const { store, requester, since } = context;
   if (since === 0) return {};
-  const { userId } = requester.user;
-  const memberships = [...store.rooms.values()].map(room => ({
-    previousIds: getJoinedIdsSeenBy(userId, room, since),
-    currentIds: getJoinedIdsSeenBy(userId, room)
-  }));
+  const rooms = [...store.rooms.values()];
+  const joined = rooms.map(room => compareMembers(context, room, "join"));
+  const invited = rooms.map(room => compareMembers(context, room, "invite"));
   const trackedIds = new Set([
-    userId,
-    ...memberships.flatMap(({ currentIds }) => currentIds)
+    requester.user.userId,
+    ...joined.flatMap(({ currentIds }) => currentIds)
   ]);
 
-  const updatedIds = [...trackedIds].filter(
-    id => store.users.get(id).deviceListPosition > since
-  );
-  const newlyJoinedIds = memberships.flatMap(({ previousIds, currentIds }) =>
-    currentIds.filter(id => !previousIds.includes(id))
-  );
-  const departedIds = memberships.flatMap(({ previousIds }) =>
-    previousIds.filter(id => !trackedIds.has(id))
-  );
   return {
-    changed: toOptionalList([...updatedIds, ...newlyJoinedIds]),
-    left: toOptionalList(departedIds)
+    changed: toOptionalList([
+      ...[...trackedIds].filter(
+        userId => store.users.get(userId).deviceListPosition > since
+      ),
+      ...[...joined, ...invited].flatMap(({ addedIds }) => addedIds)
+    ]),
+    left: toOptionalList(
+      joined
+        .flatMap(({ previousIds }) => previousIds)
+        .filter(userId => !trackedIds.has(userId))
+    )
   };
 }

@@ -1,0 +1,4 @@
+import { startHomeserver } from "../homeserver";
+import { defineHomeserverContract } from "./homeserver-contract";
+
+defineHomeserverContract(appservices => startHomeserver({ appservices }));
