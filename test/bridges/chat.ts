@@ -1,9 +1,6 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { ClientEvent } from "../homeserver";
+import { waitUntil } from "../support/wait-until";
 import type { RoomMember } from "./room-member";
-
-const POLL_INTERVAL_MS = 25;
-const MAX_POLL_COUNT = 800;
 
 export interface Chat {
   roomId: string;
@@ -47,18 +44,15 @@ export function createChat({
   const getUserMessages = async () =>
     (await reader.getEvents()).filter(isUserMessage);
 
-  async function waitForEvent(
+  function waitForEvent(
     predicate: (event: ClientEvent) => boolean,
     description = "a matching event"
   ) {
-    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
+    return waitUntil(async () => {
       const event = (await reader.getEvents()).find(predicate);
-      if (event) return event;
-      await sleep(POLL_INTERVAL_MS);
-    }
-    throw new Error(
-      `Timed out waiting for ${description} in room ${reader.roomId}`
-    );
+      if (!event) throw new Error(`Room ${reader.roomId} lacks ${description}`);
+      return event;
+    });
   }
 
   return {

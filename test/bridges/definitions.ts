@@ -26,8 +26,10 @@ export interface BridgeDefinition {
   ghostNameSuffix?: string;
   /** The power level of every ghost but the user's own. */
   contactPowerLevel?: number;
-  /** Whether the user's own ghost is absent from a group until its first message. */
+  /** Whether the user's own ghost is absent from a portal until its first message. */
   ownGhostJoinsLate?: boolean;
+  /** Event types that need another power level than the default in a direct chat. */
+  directEventLevels?: Record<string, number>;
   getRemoteId(contact: RemoteContact): string;
   getDirectChannelId(remoteId: string): string;
   getGroupChannelId(name: string): string;
@@ -82,6 +84,7 @@ const signal: BridgeDefinition = {
   commandPrefix: "!signal",
   protocolId: "signal",
   login: createLogin(deriveUuid(OWN_PHONE_NUMBER)),
+  directEventLevels: { "m.room.topic": 0 },
   getRemoteId: contact => deriveUuid(getSeed(contact)),
   getDirectChannelId: remoteId => remoteId,
   getGroupChannelId: name =>

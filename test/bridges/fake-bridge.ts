@@ -16,8 +16,7 @@ import {
   type ManagementRoom
 } from "./management-room";
 import type { MatrixUser } from "./matrix-user";
-import { createPortal, type Portal } from "./portal";
-import { RoomMember } from "./room-member";
+import { createGhostMember, createPortal, type Portal } from "./portal";
 
 export type DirectPortal = Portal & DirectChat;
 export type GroupPortal = Portal & GroupChat;
@@ -27,6 +26,8 @@ export interface PortalOptions extends InviteOptions {
   protocolId?: string;
   /** The login that owns the portal, for a user who has several on this bridge. */
   loginId?: string;
+  /** Whether the own ghost is absent until `joinOwnGhost`, and so no service member. */
+  ownGhostJoinsLate?: boolean;
 }
 
 export interface DirectPortalOptions extends PortalOptions {
@@ -40,6 +41,17 @@ export interface RemoteGroup {
   avatarUrl?: string;
   channelId?: string;
   roomType?: "group_dm";
+}
+
+async function nameAfterContact(
+  { bot }: Portal,
+  { displayName, avatarUrl }: Ghost
+): Promise<void> {
+  await bot.sendState("m.room.name", {
+    name: displayName,
+    "fi.mau.implicit_name": true
+  });
+  if (avatarUrl) await bot.sendState("m.room.avatar", { url: avatarUrl });
 }
 
 /** A mautrix bridge on which the user is logged in. It acts only through the appservice HTTP API. */
@@ -62,13 +74,17 @@ export class FakeBridge {
     const ghost = await this.ghosts.getGhost(contact);
     const portal = await createPortal(this.context, this.ghosts, {
       ...options,
-      ...(isNamed && { name: ghost.displayName, avatarUrl: contact.avatarUrl }),
       roomType: "dm",
       channelId: this.definition.getDirectChannelId(ghost.remoteId),
-      topic: this.definition.getDirectTopic?.(contact),
-      contacts: [ghost]
+      topic: this.definition.getDirectTopic?.(contact) ?? "",
+      contacts: [ghost],
+      ownGhost: await this.findInitialOwnGhost(options)
     });
-    return { ...portal, contact: new RoomMember(ghost.user, portal.roomId) };
+    if (isNamed) await nameAfterContact(portal, ghost);
+    if (this.context.settings.doublePuppeting) {
+      await this.context.user.addDirectRoom(ghost.user.userId, portal.roomId);
+    }
+    return { ...portal, contact: createGhostMember(ghost, portal.roomId) };
   }
 
   async createGroupChat(
@@ -79,21 +95,18 @@ export class FakeBridge {
     for (const member of members)
       ghostsByName.set(member.name, await this.ghosts.getGhost(member));
 
-    const hasOwnGhost =
-      !this.context.settings.doublePuppeting &&
-      !this.definition.ownGhostJoinsLate;
     const portal = await createPortal(this.context, this.ghosts, {
       ...options,
       ...group,
       channelId:
         group.channelId ?? this.definition.getGroupChannelId(group.name),
       contacts: [...ghostsByName.values()],
-      ownGhost: hasOwnGhost ? await this.ghosts.getOwnGhost() : undefined
+      ownGhost: await this.findInitialOwnGhost(options)
     });
     const membersByName = new Map(
-      [...ghostsByName].map(([name, { user }]) => [
+      [...ghostsByName].map(([name, ghost]) => [
         name,
-        new RoomMember(user, portal.roomId)
+        createGhostMember(ghost, portal.roomId)
       ])
     );
     return { ...portal, getMember: createMemberLookup(membersByName) };
@@ -115,6 +128,14 @@ export class FakeBridge {
       buildBridgeStateContent(this.definition, state, options),
       options
     );
+  }
+
+  private async findInitialOwnGhost({
+    ownGhostJoinsLate = this.definition.ownGhostJoinsLate
+  }: PortalOptions): Promise<Ghost | undefined> {
+    if (ownGhostJoinsLate || this.context.settings.doublePuppeting)
+      return undefined;
+    return this.ghosts.getOwnGhost();
   }
 }
 

@@ -7,6 +7,7 @@ export interface Ghost {
   user: MatrixUser;
   remoteId: string;
   displayName: string;
+  avatarUrl?: string;
 }
 
 /** The specification's mapping from any text to the characters of a localpart. */
@@ -67,6 +68,6 @@ export class Ghosts {
           : undefined
       });
     }
-    return { user, remoteId, displayName };
+    return { user, remoteId, displayName, avatarUrl };
   }
 }

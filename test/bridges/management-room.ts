@@ -26,8 +26,10 @@ export async function createManagementRoom(
   { acceptInvite = true }: InviteOptions
 ): Promise<ManagementRoom> {
   const roomId = await context.bot.createRoom({
+    name: context.definition.displayName,
     topic: `${context.definition.displayName} bridge management room`,
     is_direct: true,
+    power_level_content_override: { users: { [context.user.userId]: 50 } },
     invite: [context.user.userId]
   });
   const bot = new RoomMember(context.bot, roomId);
@@ -59,7 +61,7 @@ export function buildBridgeStateContent(
       remote_id: loginId,
       remote_name: login.name,
       timestamp: Math.floor(timestamp / 1000),
-      ttl: 3600,
+      ttl: error ? 3600 : 21_600,
       source: "bridge"
     }
   };

@@ -1,4 +1,3 @@
-import { ApiError, clientPath } from "../homeserver";
 import {
   createChat,
   createMemberLookup,
@@ -22,24 +21,6 @@ interface MatrixGroupChatOptions extends InviteOptions {
   avatarUrl?: string;
 }
 
-/** What a client does after accepting an invite with `is_direct`. */
-async function addDirectRoom(
-  user: MatrixUser,
-  { userId, roomId }: RoomMember
-): Promise<void> {
-  const path = clientPath`/user/${user.userId}/account_data/m.direct`;
-  const roomIdsByUser = await user.api
-    .get<Record<string, string[]>>(path)
-    .catch((error: unknown) => {
-      if (error instanceof ApiError && error.status === 404) return undefined;
-      throw error;
-    });
-  await user.api.put(path, {
-    ...roomIdsByUser,
-    [userId]: [...(roomIdsByUser?.[userId] ?? []), roomId]
-  });
-}
-
 /** A direct chat without a bridge, which `contact` starts. */
 export async function createMatrixDirectChat({
   user,
@@ -57,7 +38,7 @@ export async function createMatrixDirectChat({
     user: new RoomMember(user, roomId)
   });
   if (acceptInvite) {
-    await addDirectRoom(user, creator);
+    await user.addDirectRoom(contact.userId, roomId);
     await chat.user.join();
   }
   return { ...chat, contact: creator };

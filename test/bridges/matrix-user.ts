@@ -64,6 +64,21 @@ export class MatrixUser {
     return response.room_id;
   }
 
+  /** Lists the room under `contactUserId` in the user's `m.direct` account data. */
+  async addDirectRoom(contactUserId: string, roomId: string): Promise<void> {
+    const path = clientPath`/user/${this.userId}/account_data/m.direct`;
+    const roomIdsByUser = await this.api
+      .get<Record<string, string[]>>(path)
+      .catch((error: unknown) => {
+        if (error instanceof ApiError && error.status === 404) return undefined;
+        throw error;
+      });
+    await this.api.put(path, {
+      ...roomIdsByUser,
+      [contactUserId]: [...(roomIdsByUser?.[contactUserId] ?? []), roomId]
+    });
+  }
+
   /** Once this resolves, `listener` receives every later sync response until the homeserver closes. */
   async observeSync(listener: (response: SyncResponse) => void): Promise<void> {
     const initialResponse = await this.api.get<SyncResponse>(clientPath`/sync`);

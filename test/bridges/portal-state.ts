@@ -51,19 +51,15 @@ function buildPowerLevels(
 ): JsonObject {
   const level = definition.contactPowerLevel;
   return {
-    ...(level && {
-      users: Object.fromEntries(
-        contacts.map(({ user }) => [user.userId, level])
-      )
-    }),
-    ...(roomType === "dm" && {
-      events: {
-        "m.room.name": 0,
-        "m.room.avatar": 0,
-        "m.room.topic": 0,
-        "m.room.tombstone": 150
-      }
-    })
+    users: Object.fromEntries(
+      level ? contacts.map(({ user }) => [user.userId, level]) : []
+    ),
+    events: {
+      "m.room.encryption": 100,
+      "m.room.server_acl": 100,
+      "m.room.tombstone": 100,
+      ...(roomType === "dm" && definition.directEventLevels)
+    }
   };
 }
 

@@ -1,6 +1,6 @@
 import { createChat, type Chat, type InviteOptions } from "./chat";
 import type { BridgeContext } from "./context";
-import type { Ghosts } from "./ghosts";
+import type { Ghost, Ghosts } from "./ghosts";
 import {
   buildBridgeInfoEvents,
   buildPortalConfig,
@@ -23,18 +23,36 @@ export interface Portal extends Chat {
   ): Promise<void>;
 }
 
-async function inviteUser(
-  { settings }: BridgeContext,
-  { bot, user }: Pick<Portal, "bot" | "user">,
-  acceptInvite: boolean
-): Promise<void> {
-  await bot.invite(
-    user.userId,
-    settings.doublePuppeting ? { "fi.mau.will_auto_accept": true } : {}
-  );
-  if (acceptInvite || settings.doublePuppeting) await user.join();
+/** What mautrix adds to every message from the remote network. */
+const bridgedMessageDefaults = {
+  "com.beeper.disappearing_timer": {},
+  "m.mentions": {}
+};
+
+const autoAcceptedInvite = { "fi.mau.will_auto_accept": true };
+
+export function createGhostMember(ghost: Ghost, roomId: string): RoomMember {
+  return new RoomMember(ghost.user, roomId, bridgedMessageDefaults);
 }
 
+function createDoublePuppet(
+  { user, definition }: BridgeContext,
+  roomId: string
+): RoomMember {
+  return new RoomMember(user, roomId, {
+    ...bridgedMessageDefaults,
+    "fi.mau.double_puppet_source": `mautrix-${definition.id}`
+  });
+}
+
+async function joinGhost(bot: RoomMember, ghost: Ghost): Promise<RoomMember> {
+  const member = createGhostMember(ghost, bot.roomId);
+  await bot.invite(member.userId, autoAcceptedInvite);
+  await member.join();
+  return member;
+}
+
+/** As in mautrix, the user is invited before the ghosts join. */
 export async function createPortal(
   context: BridgeContext,
   ghosts: Ghosts,
@@ -43,26 +61,26 @@ export async function createPortal(
   const roomId = await context.bot.createRoom(buildPortalConfig(context, info));
   const bot = new RoomMember(context.bot, roomId);
   const user = new RoomMember(context.user, roomId);
-  for (const contact of info.contacts) await bot.addMember(contact.user);
-  let ownGhost = info.ownGhost && (await bot.addMember(info.ownGhost.user));
-  await inviteUser(context, { bot, user }, acceptInvite);
+  const { doublePuppeting } = context.settings;
+
+  await bot.invite(user.userId, doublePuppeting ? autoAcceptedInvite : {});
+  if (acceptInvite || doublePuppeting) await user.join();
+  for (const contact of info.contacts) await joinGhost(bot, contact);
+  let ownGhost = info.ownGhost && (await joinGhost(bot, info.ownGhost));
 
   return {
     ...createChat({ reader: bot, user }),
     bot,
     async joinOwnGhost() {
-      if (context.settings.doublePuppeting) {
-        return new RoomMember(context.user, roomId, {
-          "fi.mau.double_puppet_source": `mautrix-${context.definition.id}`
-        });
-      }
-      ownGhost ??= await bot.addMember((await ghosts.getOwnGhost()).user);
+      if (doublePuppeting) return createDoublePuppet(context, roomId);
+      ownGhost ??= await joinGhost(bot, await ghosts.getOwnGhost());
       return ownGhost;
     },
     sendDeliveryError: (eventId, reason) =>
       bot.sendEvent("m.room.message", {
         msgtype: "m.notice",
         body: `\u26a0\ufe0f Your message was not bridged: ${reason}`,
+        "m.mentions": { user_ids: [user.userId] },
         "m.relates_to": { "m.in_reply_to": { event_id: eventId } }
       }),
     async updateBridgeInfo(changes) {

@@ -23,11 +23,11 @@ export class RoomMember {
   readonly userId: string;
   private readonly api: ApiClient;
 
-  /** `extraContent` is added to every event that the member sends, except state. */
+  /** `messageDefaults` is added to the content of each `m.room.message`. */
   constructor(
     user: Actor,
     readonly roomId: string,
-    private readonly extraContent: JsonObject = {}
+    private readonly messageDefaults: JsonObject = {}
   ) {
     this.userId = user.userId;
     this.api = user.api;
@@ -56,7 +56,9 @@ export class RoomMember {
   ): Promise<string> {
     return this.putEvent(
       clientPath`/rooms/${this.roomId}/send/${type}/${randomUUID()}`,
-      { ...content, ...this.extraContent },
+      type === "m.room.message"
+        ? { ...this.messageDefaults, ...content }
+        : content,
       options
     );
   }
