@@ -22,13 +22,13 @@ export function defineProfileTests({
     });
   });
 
-  test("an unknown user's profile is not found", async () => {
+  test("an unknown user's profile is a 404 with a generic error code", async () => {
     const userId = `@unknown:${getDeployment().homeserver.serverName}`;
 
     await expectError(
       createApi().get(clientPath`/profile/${userId}`),
       404,
-      "M_NOT_FOUND"
+      "M_UNKNOWN"
     );
   });
 

@@ -41,11 +41,12 @@ function getBackup({ keyBackups }: User, version?: string): KeyBackup {
 function getWritableBackup(user: User, version: string): KeyBackup {
   const currentBackup = getBackup(user);
   if (getBackup(user, version) !== currentBackup) {
+    // Contrary to the specification, Synapse reports the requested version as current_version.
     throw new MatrixError(
       403,
       "M_WRONG_ROOM_KEYS_VERSION",
       "Wrong room_keys version",
-      { current_version: currentBackup.version }
+      { current_version: version }
     );
   }
   return currentBackup;

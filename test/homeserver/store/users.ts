@@ -1,4 +1,4 @@
-import { MatrixError, NotFoundError } from "../errors";
+import { MatrixError } from "../errors";
 import { createDeviceId, createOpaqueId } from "../identifiers";
 import type { CrossSigningKeys } from "../schemas";
 import type { Account, JsonObject } from "../types";
@@ -86,7 +86,8 @@ export class Users {
 
   get(userId: string): User {
     const user = this.find(userId);
-    if (!user) throw new NotFoundError(`Unknown user ${userId}`);
+    if (!user)
+      throw new MatrixError(404, "M_UNKNOWN", `Unknown user ${userId}`);
     return user;
   }
 

@@ -7,7 +7,7 @@ const MAX_HERO_COUNT = 5;
 
 export interface RoomDelta {
   timeline: StoredEvent[];
-  /** The position just before the timeline, to which `state` refers. */
+  /** The position just before the timeline. */
   startPosition: number;
   isLimited: boolean;
   state: StoredEvent[];
@@ -25,26 +25,26 @@ export function findHeroIds(room: Room, userId: string): string[] | undefined {
   );
 }
 
-/** The position up to which the client knows the room: 0 unless it was joined at `since`. */
-export function getKnownPosition(
-  { requester, since }: SyncContext,
-  room: Room
-): number {
-  return room.getMembership(requester.user.userId, since) === "join"
-    ? since
-    : 0;
+/** The client knows the room up to `knownPosition`, which is 0 if the room is new to it. */
+interface SyncRange {
+  knownPosition: number;
+  endPosition: number;
 }
 
 function selectState(
   context: SyncContext,
   room: Room,
   timeline: StoredEvent[],
-  startPosition: number
+  { knownPosition, endPosition }: SyncRange
 ): StoredEvent[] {
   const { userId } = context.requester.user;
   const filter = context.filter.room.state;
-  const knownPosition = getKnownPosition(context, room);
-  const state = filterEvents(room.getState(startPosition), filter);
+  // Synapse takes the state after the first event, so the state which that event replaces is omitted.
+  const [firstEvent] = timeline;
+  const state = filterEvents(
+    room.getState(firstEvent?.position ?? endPosition),
+    filter
+  ).filter(stored => stored !== firstEvent);
   const hasChanged = ({ position }: StoredEvent) => position > knownPosition;
   if (!filter.lazy_load_members) return state.filter(hasChanged);
 
@@ -76,14 +76,13 @@ function isMemberEventOf(stored: StoredEvent, userIds: string[]): boolean {
   );
 }
 
-/** What happened in the room between the client's token and `endPosition`. */
 export function computeRoomDelta(
   context: SyncContext,
   room: Room,
-  endPosition: number
+  range: SyncRange
 ): RoomDelta {
   const filter = context.filter.room.timeline;
-  const knownPosition = getKnownPosition(context, room);
+  const { knownPosition, endPosition } = range;
   const newEvents = room.getEventsBetween(knownPosition, endPosition);
   if (newEvents.length === 0)
     return {
@@ -100,7 +99,7 @@ export function computeRoomDelta(
   );
   const timeline = events.slice(omittedCount);
   const startPosition = timeline[0] ? timeline[0].position - 1 : endPosition;
-  const state = selectState(context, room, timeline, startPosition);
+  const state = selectState(context, room, timeline, range);
   for (const { event } of [...state, ...timeline].filter(isMemberEvent)) {
     context.sentMemberEventIds.add(event.event_id);
   }

@@ -1,4 +1,3 @@
-import { findLastVisiblePosition } from "../rooms/access";
 import { serializeEvent } from "../rooms/events";
 import { isMemberEvent, type Room, type StoredEvent } from "../store/room";
 import { formatToken } from "../store/stream";
@@ -61,7 +60,11 @@ export function buildJoinedRoom(
   const { user } = context.requester;
   if (room.getMembership(user.userId) !== "join") return undefined;
 
-  const delta = computeRoomDelta(context, room, context.store.stream.position);
+  const wasJoined = room.getMembership(user.userId, context.since) === "join";
+  const delta = computeRoomDelta(context, room, {
+    knownPosition: wasJoined ? context.since : 0,
+    endPosition: context.store.stream.position
+  });
   const ephemeral = buildEphemeralEvents(context, room);
   const accountData = user.accountData.getEventsSince(
     context.since,
@@ -129,16 +132,11 @@ export function buildLeftRoom(
   )
     return undefined;
 
-  const wasJoined = findLastVisiblePosition(room, userId) === leave.position;
   return serializeDelta(
     context,
-    wasJoined
-      ? computeRoomDelta(context, room, leave.position)
-      : {
-          timeline: [leave],
-          state: [],
-          startPosition: leave.position - 1,
-          isLimited: false
-        }
+    computeRoomDelta(context, room, {
+      knownPosition: since,
+      endPosition: leave.position
+    })
   );
 }
