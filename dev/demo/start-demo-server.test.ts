@@ -1,0 +1,71 @@
+import { KNOWN_NETWORKS } from "@sheaf/core/bridges";
+import { signInDevice, waitUntil, type TestDevice } from "../../test/support";
+import { demoThreads } from "./data";
+import { dad, jonas, mira } from "./data/people";
+import type { Person } from "./data/types";
+import { startDemoServer, type DemoServer } from "./start-demo-server";
+
+let server: DemoServer;
+
+beforeAll(async () => {
+  server = await startDemoServer();
+});
+afterAll(() => server.close());
+
+async function getThreadWith(device: TestDevice, { name }: Person) {
+  const inboxThread = (await device.getInbox()).find(
+    ({ title }) => title === name
+  );
+  if (!inboxThread) throw new Error(`No thread has the title "${name}"`);
+  return device.getThread(inboxThread.id);
+}
+
+test("each demo thread is in the inbox once, with its unread count", async () => {
+  const device = await signInDevice(server.deployment);
+  const expectedRows = demoThreads.map(thread => [
+    "contact" in thread ? thread.contact.name : thread.name,
+    thread.unreadCount ?? 0
+  ]);
+
+  await waitUntil(async () => {
+    const rows = (await device.getInbox()).map(({ title, unread }) => [
+      title,
+      unread
+    ]);
+    expect(rows.sort()).toEqual(expectedRows.sort());
+  });
+});
+
+test("the demo covers every known network", () => {
+  const networks = demoThreads.flatMap(({ conversations }) =>
+    conversations.map(({ network }) => network)
+  );
+
+  expect(new Set(networks)).toEqual(new Set(KNOWN_NETWORKS));
+});
+
+test("the bridge outage blocks only replies on that bridge", async () => {
+  const device = await signInDevice(server.deployment);
+
+  await waitUntil(async () => {
+    expect((await getThreadWith(device, dad)).replyRoute).toMatchObject({
+      status: "blocked",
+      network: "sms"
+    });
+    expect((await getThreadWith(device, mira)).replyRoute).toMatchObject({
+      status: "ready",
+      network: "signal"
+    });
+  });
+});
+
+test("a contact answers the user's message", async () => {
+  const device = await signInDevice(server.deployment);
+  const thread = await getThreadWith(device, jonas);
+
+  await device.sendReply(thread.id, "Where are you?");
+
+  await waitUntil(async () =>
+    expect((await device.getTexts(thread.id)).at(-1)).toBe("Home in ten")
+  );
+});
