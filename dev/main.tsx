@@ -1,6 +1,9 @@
 import { App } from "@sheaf/mobile/src/app/App";
 import { createRoot } from "react-dom/client";
-import { invertTimelineWheel } from "./invert-timeline-wheel";
+import {
+  invertTimelineWheel,
+  unflipTimelineMeasurement
+} from "./inverted-timeline";
 import "./phone.css";
 import { createBrowserPlatform } from "./platform";
 import { SecondTabNotice } from "./SecondTabNotice";
@@ -12,6 +15,7 @@ if (!container) throw new Error('index.html has no element with ID "root".');
 const root = createRoot(container);
 
 invertTimelineWheel();
+unflipTimelineMeasurement();
 suppressClickAfterDrag();
 await acquireTabLock(() => root.render(<SecondTabNotice />));
 root.render(<App platform={createBrowserPlatform()} />);

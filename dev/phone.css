@@ -1,6 +1,5 @@
 @import "@fontsource-variable/inter/opsz.css";
 @import "@fontsource-variable/inter/opsz-italic.css";
-@import "@fontsource/noto-color-emoji/index.css";
 
 @font-face {
   font-family: Ionicons;
@@ -36,7 +35,8 @@ body {
     [class*="r-fontFamily"]
   ) {
   font-family:
-    "Inter Variable", "Apple Color Emoji", "Noto Color Emoji", sans-serif;
+    "Inter Variable", "Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji",
+    sans-serif;
 }
 
 /* A native input has no intrinsic width, and a multiline one grows with its text. */
@@ -53,4 +53,9 @@ textarea {
 [aria-hidden="true"][style*="display: none"] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* FlashList keeps the scroll position itself when rows are added. */
+[data-testid="timeline"] {
+  overflow-anchor: none;
 }

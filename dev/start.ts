@@ -1,14 +1,20 @@
 import { startDemoServer } from "./demo";
-import { startPreviewServer } from "./preview-server";
 
 async function main() {
   const { SHEAF_HOMESERVER_PORT = "8118", SHEAF_PREVIEW_PORT = "5173" } =
     process.env;
   const demo = await startDemoServer({ port: Number(SHEAF_HOMESERVER_PORT) });
-  const preview = await startPreviewServer(Number(SHEAF_PREVIEW_PORT));
+  // Vite is published as an ES module only.
+  const { createServer } = await import("vite");
+  const preview = await createServer({
+    root: __dirname,
+    clearScreen: false,
+    server: { port: Number(SHEAF_PREVIEW_PORT) }
+  });
+  await preview.listen();
 
   console.log(`
-  Preview          ${preview.url}
+  Preview          ${preview.resolvedUrls?.local[0]}
 
   Server address   ${demo.baseUrl}
   Username         ${demo.username}

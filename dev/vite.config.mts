@@ -13,6 +13,13 @@ const extensions = [
   ".json"
 ];
 
+const rolldownOptions = {
+  // react-native-reanimated publishes JSX in .js files.
+  moduleTypes: { ".js": "jsx" as const },
+  // The icon library requires expo-font only where `globalThis.expo` exists.
+  external: ["expo-font"]
+};
+
 /** Applies the worklets Babel plugin, as Metro does, to modules that can declare worklets. */
 function createWorkletsPlugin(): Plugin {
   return {
@@ -56,12 +63,10 @@ export default defineConfig({
     exclude: ["@sqlite.org/sqlite-wasm"],
     rolldownOptions: {
       resolve: { extensions },
-      // react-native-reanimated publishes JSX in .js files.
-      moduleTypes: { ".js": "jsx" },
-      // The icon library requires expo-font only where `globalThis.expo` exists.
-      external: ["expo-font"],
+      ...rolldownOptions,
       plugins: [createWorkletsPlugin()]
     }
   },
+  build: { rolldownOptions },
   server: { host: "127.0.0.1", strictPort: true }
 });

@@ -4,6 +4,7 @@ import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { openAuthSession, ssoRedirectUrl } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./CodeScanner";
+import { setColorScheme } from "./color-scheme";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { writeLogEntry } from "./log-sink";
@@ -31,6 +32,7 @@ export function createBrowserPlatform(): AppPlatform {
     createRandomHex,
     openAuthSession,
     ssoRedirectUrl,
+    setColorScheme,
     appVersion: version,
     getDeviceName: () => "Browser preview",
     // A desktop browser has no haptic engine.
