@@ -14,27 +14,31 @@ async function getDirections(device, roomId) {
     .map(message => message.direction);
 }
 
-test.each([
-  ["whatsapp", MIRA],
-  ["whatsapp", { name: "Mira", remoteId: "lid-100000000000001" }],
-  ["signal", MIRA],
-  ["telegram", MIRA],
-  ["gmessages", MIRA],
-  ["mattermost", MIRA],
-  ["sms", MIRA],
-  ["discord", MIRA]
-])(
-  "on %s, what the user writes to %j in that network's app is outbound",
-  async (network, contact) => {
-    const chat = await bridges[network].createDirectChat(contact);
-    await chat.contact.sendText("Question");
-    await (await chat.joinOwnGhost()).sendText("Answer");
+describe.each([false, true])("with ownGhostJoinsLate %s", ownGhostJoinsLate => {
+  test.each([
+    ["whatsapp", MIRA],
+    ["whatsapp", { name: "Mira", remoteId: "lid-100000000000001" }],
+    ["signal", MIRA],
+    ["telegram", MIRA],
+    ["gmessages", MIRA],
+    ["mattermost", MIRA],
+    ["sms", MIRA],
+    ["discord", MIRA]
+  ])(
+    "on %s, what the user writes to %j in that network's app is outbound",
+    async (network, contact) => {
+      const chat = await bridges[network].createDirectChat(contact, {
+        ownGhostJoinsLate
+      });
+      await chat.contact.sendText("Question");
+      await (await chat.joinOwnGhost()).sendText("Answer");
 
-    expect(
-      await getDirections(await signInDevice(deployment), chat.roomId)
-    ).toEqual(["inbound", "outbound"]);
-  }
-);
+      expect(
+        await getDirections(await signInDevice(deployment), chat.roomId)
+      ).toEqual(["inbound", "outbound"]);
+    }
+  );
+});
 
 test.each(["whatsapp", "signal", "telegram", "gmessages"])(
   "in a %s group, the user's own ghost is outbound",

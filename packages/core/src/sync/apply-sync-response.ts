@@ -96,6 +96,9 @@ async function applyRooms(
       .map(room => room.roomId)
       .filter(roomId => !rebuiltRoomIds.includes(roomId))
   );
+  // In the same transaction, so that a declined invite never appears as a thread.
+  if (rooms.some(room => room.membership === "leave"))
+    await deleteLeftRooms(transaction);
 }
 
 /**
