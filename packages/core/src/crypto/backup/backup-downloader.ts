@@ -1,0 +1,129 @@
+import {
+  fetchAllBackedUpKeys,
+  fetchBackedUpKey,
+  type BackedUpKey
+} from "../../matrix";
+import {
+  createObservable,
+  createTaskQueue,
+  splitIntoBatches,
+  type Observable
+} from "../../runtime";
+import type { Reader } from "../../storage";
+import type { CryptoDependencies } from "../dependencies";
+import { readOwnDevice, updateOwnDevice } from "../own-device";
+import type { BackupConnection } from "./backup-connection";
+import { importBackedUpKeys, type ReadableBackup } from "./import-keys";
+
+/** The SDK runs on the JavaScript thread, which is released after this many keys. */
+const KEYS_PER_BATCH = 25;
+
+export interface RestoreProgress {
+  restoredCount: number;
+  /** Null while the backup downloads. */
+  totalCount: number | null;
+}
+
+export interface BackupDownloader {
+  /** Null unless a restore is running. */
+  restoreProgress: Observable<RestoreProgress | null>;
+  /** Imports the whole backup, and returns the number of its valid keys. */
+  restoreKeys(): Promise<number>;
+  /** Looks for one key in the background. */
+  requestKey(roomId: string, sessionId: string): void;
+}
+
+async function sortByRoomActivity(reader: Reader, keys: BackedUpKey[]) {
+  const rooms = await reader.selectRows<{
+    roomId: string;
+    lastEventTs: number;
+  }>("SELECT roomId, lastEventTs FROM rooms");
+  const timestamps = new Map(
+    rooms.map(room => [room.roomId, room.lastEventTs])
+  );
+  const getActivityTs = (key: BackedUpKey) => timestamps.get(key.roomId) ?? 0;
+  return keys.sort(
+    (first, second) => getActivityTs(second) - getActivityTs(first)
+  );
+}
+
+/** Restores each backup once without being asked, and starts again after an interruption. */
+export function startBackupDownloader(
+  dependencies: CryptoDependencies,
+  { trustedBackup }: BackupConnection,
+  onKeysRestored: (sessionIds: string[]) => void
+): BackupDownloader {
+  const { client, store, clock, createJob } = dependencies;
+  const restoreProgress = createObservable<RestoreProgress | null>(null);
+  const enqueueRestore = createTaskQueue();
+  const roomIdsByMissingSessionId = new Map<string, string>();
+
+  function getReadableBackup(): ReadableBackup | null {
+    const { version, decryptionKey } = trustedBackup.getValue() ?? {};
+    return version && decryptionKey ? { version, decryptionKey } : null;
+  }
+
+  async function importAllKeys(backup: ReadableBackup) {
+    const fetchedKeys = await fetchAllBackedUpKeys(client, backup.version);
+    const keys = await store.read(reader =>
+      sortByRoomActivity(reader, fetchedKeys)
+    );
+    let restoredCount = 0;
+    for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
+      restoredCount += await importBackedUpKeys(batch, backup, dependencies);
+      // The engine does not announce the keys that an interrupted restore has already imported.
+      onKeysRestored(batch.map(key => key.sessionId));
+      restoreProgress.setValue({ restoredCount, totalCount: keys.length });
+      await clock.waitFor(0);
+    }
+    await updateOwnDevice(store, "restoredBackupVersion", backup.version);
+    return restoredCount;
+  }
+
+  function restoreKeys() {
+    return enqueueRestore(async () => {
+      const backup = getReadableBackup();
+      if (!backup) throw new Error("The device has no backup decryption key");
+      restoreProgress.setValue({ restoredCount: 0, totalCount: null });
+      try {
+        return await importAllKeys(backup);
+      } finally {
+        restoreProgress.setValue(null);
+      }
+    });
+  }
+
+  const job = createJob("backup.download", async () => {
+    const backup = getReadableBackup();
+    if (!backup) return;
+    const device = await store.read(readOwnDevice);
+    if (device?.restoredBackupVersion !== backup.version) await restoreKeys();
+
+    for (const [sessionId, roomId] of roomIdsByMissingSessionId) {
+      // Removed first, so that a session ID that the homeserver rejects cannot block the others.
+      roomIdsByMissingSessionId.delete(sessionId);
+      const key = await fetchBackedUpKey(
+        client,
+        backup.version,
+        roomId,
+        sessionId
+      );
+      if (key) await importBackedUpKeys([key], backup, dependencies);
+    }
+  });
+  trustedBackup.subscribe(job.requestRun);
+  dependencies.engine.roomKeyUpdates.subscribe(sessionIds => {
+    for (const sessionId of sessionIds)
+      roomIdsByMissingSessionId.delete(sessionId);
+  });
+
+  return {
+    restoreProgress,
+    restoreKeys,
+    requestKey(roomId, sessionId) {
+      if (!getReadableBackup()) return;
+      roomIdsByMissingSessionId.set(sessionId, roomId);
+      job.requestRun();
+    }
+  };
+}
