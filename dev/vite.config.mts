@@ -59,8 +59,8 @@ export default defineConfig({
     extensions
   },
   optimizeDeps: {
-    // It locates its .wasm file relative to its own module URL.
-    exclude: ["@sqlite.org/sqlite-wasm"],
+    // Each locates its .wasm file relative to its own module URL.
+    exclude: ["@matrix-org/matrix-sdk-crypto-wasm", "@sqlite.org/sqlite-wasm"],
     rolldownOptions: {
       resolve: { extensions },
       ...rolldownOptions,

@@ -1,6 +1,7 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { version } from "@sheaf/mobile/package.json";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
+import { createBrowserCryptoRuntime } from "../crypto/browser-crypto-runtime";
 import { openAuthSession, ssoRedirectUrl } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./CodeScanner";
@@ -16,6 +17,8 @@ import { settingsStore } from "./settings-store";
 export function createBrowserPlatform(): AppPlatform {
   return {
     databases: createDatabaseProvider(),
+    cryptoRuntime: createBrowserCryptoRuntime(),
+    subtleCrypto: crypto.subtle,
     secretStore,
     settingsStore,
     mediaStore: createMediaStore(),

@@ -20,7 +20,7 @@ export const SDK_DIRECTORY = path.dirname(
   require.resolve("@matrix-org/matrix-sdk-crypto-wasm")
 );
 
-async function loadWebAssemblySdk(): Promise<CryptoSdk> {
+export async function loadWebAssemblySdk(): Promise<CryptoSdk> {
   // Loaded by path: the export conditions of React Native's Jest preset select the browser entry point.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const sdk: typeof Sdk = require(path.join(SDK_DIRECTORY, "node.cjs"));

@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, subtle } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -9,6 +9,7 @@ import {
   type MutableObservable
 } from "@sheaf/core/runtime";
 import type { CorePlatform } from "@sheaf/core/session";
+import { createNodeCryptoRuntime } from "../crypto/node-crypto-runtime";
 import {
   createAdjustableClock,
   type AdjustableClock
@@ -40,6 +41,8 @@ export function createTestPlatform(): TestPlatform {
   const logEntries: LogEntry[] = [];
   return {
     databases: createNodeDatabaseProvider(dataDirectory),
+    cryptoRuntime: createNodeCryptoRuntime(dataDirectory),
+    subtleCrypto: subtle,
     secretStore: createMemorySecretStore(),
     mediaStore: createMemoryMediaStore(),
     connectivity: createObservable(true),

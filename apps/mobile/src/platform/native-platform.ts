@@ -1,9 +1,11 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { Appearance } from "react-native";
+import { subtle } from "react-native-quick-crypto";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
 import { createConnectivity } from "./connectivity";
+import { createNativeCryptoRuntime } from "./crypto/native-crypto-runtime";
 import { createDatabaseProvider } from "./databases";
 import { getAppVersion, getDeviceName } from "./device";
 import { excludeDataFromBackup } from "./file-system";
@@ -33,6 +35,7 @@ export function createNativePlatform(): AppPlatform {
     CodeScanner,
     connectivity: createConnectivity(),
     createRandomHex,
+    cryptoRuntime: createNativeCryptoRuntime(),
     databases: createDatabaseProvider(),
     getDeviceName,
     logger,
@@ -43,6 +46,7 @@ export function createNativePlatform(): AppPlatform {
     setColorScheme: Appearance.setColorScheme,
     settingsStore: createSettingsStore(),
     ssoRedirectUrl: SSO_REDIRECT_URL,
+    subtleCrypto: subtle,
     triggerHaptic
   };
 }

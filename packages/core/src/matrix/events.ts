@@ -43,7 +43,10 @@ export const roomEventSchema = basicEventSchema.extend({
 
 export type BasicEvent = z.infer<typeof basicEventSchema>;
 export type StateEvent = z.infer<typeof stateEventSchema>;
-export type RoomEvent = z.infer<typeof roomEventSchema>;
+export type RoomEvent = z.infer<typeof roomEventSchema> & {
+  /** Set only by decryption: the Curve25519 key of the device that encrypted the event. */
+  senderKey?: string;
+};
 
 export function isStateEvent(
   event: RoomEvent

@@ -53,11 +53,24 @@ const syncedRoomSchema = z.object({
 });
 
 const roomMapSchema = jsonObjectSchema.default({});
+const userIdListSchema = createLenientArraySchema(z.string()).default([]);
 
 /** Rooms stay unvalidated until `parseSyncedRoom`, so that a large response is validated in batches. */
 const syncResponseSchema = z.object({
   next_batch: z.string(),
   account_data: createEventListSchema(basicEventSchema),
+  to_device: createEventListSchema(
+    basicEventSchema.extend({ sender: z.string() })
+  ),
+  device_lists: z
+    .object({ changed: userIdListSchema, left: userIdListSchema })
+    .prefault({}),
+  device_one_time_keys_count: z.record(z.string(), z.int()).default({}),
+  // Absent if the homeserver does not support fallback keys.
+  device_unused_fallback_key_types: z
+    .array(z.string())
+    .optional()
+    .catch(undefined),
   rooms: z
     .object({
       join: roomMapSchema,

@@ -5,6 +5,7 @@ import {
   type Reader,
   type SqlValue
 } from "../storage";
+import { MESSAGE_WARNING_SQL } from "./message-warning";
 import type { Message, TimelineCursor } from "./types";
 
 /** The ID of the thread that holds the room bound to its one parameter. */
@@ -25,7 +26,8 @@ async function readMessagesById(
   const messages = await reader.selectRows<StoredMessage>(
     `SELECT ${MESSAGE_KEY_SQL} AS key, id, position, eventId, txnId, messages.roomId, network,
        messages.sender, coalesce(members.displayName, messages.sender) AS senderName,
-       members.avatarUrl AS senderAvatarUrl, direction, ts, kind, body, mediaUrl, 'sent' AS sendState
+       members.avatarUrl AS senderAvatarUrl, direction, ts, kind, body, mediaUrl, 'sent' AS sendState,
+       ${MESSAGE_WARNING_SQL} AS warning
      FROM messages
      LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
      WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`,
@@ -80,7 +82,7 @@ export function readOutboxMessages(
   return reader.selectRows<Message>(
     `SELECT txnId AS key, eventId, txnId, roomId, network, account.userId AS sender,
        account.userId AS senderName, NULL AS senderAvatarUrl, 'outbound' AS direction,
-       ts, outbox.kind, body, mediaUrl, sendState
+       ts, outbox.kind, body, mediaUrl, sendState, NULL AS warning
      FROM outbox JOIN rooms USING (roomId), account
      WHERE roomId IN ${JSON_LIST} AND outbox.kind IS NOT NULL
      ORDER BY outbox.id DESC`,

@@ -37,6 +37,8 @@ function getDisplayedContent(event: RoomEvent): MessageContent {
 function createEventRow({ roomId, position, ts, event }: TimelineEvent) {
   const relation = readObject(event.content, "m.relates_to");
   const { kind, body, mediaUrl } = getDisplayedContent(event);
+  const isCiphertext =
+    event.type === "m.room.encrypted" && !isStateEvent(event);
   return {
     eventId: event.event_id,
     roomId,
@@ -48,18 +50,44 @@ function createEventRow({ roomId, position, ts, event }: TimelineEvent) {
     txnId: readString(event.unsigned, "transaction_id"),
     relationType: readString(relation, "rel_type"),
     relatedEventId: readString(relation, "event_id"),
+    isEncrypted: Number(isCiphertext || event.senderKey !== undefined),
+    senderKey: event.senderKey ?? null,
+    missingSessionId: isCiphertext
+      ? readString(event.content, "session_id")
+      : null,
     kind,
     body,
     mediaUrl
   };
 }
 
-/** An event that is already stored is left unchanged. */
+const DECRYPTED_COLUMNS = [
+  "type",
+  "content",
+  "relationType",
+  "relatedEventId",
+  "senderKey",
+  "missingSessionId",
+  "kind",
+  "body",
+  "mediaUrl"
+];
+
+const REPLACE_CIPHERTEXT_SQL = `ON CONFLICT (eventId) DO UPDATE
+  SET ${DECRYPTED_COLUMNS.map(column => `${column} = excluded.${column}`).join()}
+  WHERE missingSessionId IS NOT NULL AND excluded.senderKey IS NOT NULL`;
+
+/** A decrypted event replaces its stored ciphertext. Any other stored event is left unchanged. */
 export function saveEvents(
   transaction: Transaction,
   events: readonly TimelineEvent[]
 ): Promise<void> {
-  return insertRows(transaction, "events", events.map(createEventRow));
+  return insertRows(
+    transaction,
+    "events",
+    events.map(createEventRow),
+    REPLACE_CIPHERTEXT_SQL
+  );
 }
 
 export async function findStoredEventIds(

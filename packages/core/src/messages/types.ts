@@ -1,4 +1,5 @@
 import type { Network } from "../bridges";
+import type { MessageWarning } from "./message-warning";
 
 export type MessageKind =
   | "text"
@@ -39,6 +40,7 @@ export interface Message {
   body: string;
   mediaUrl: string | null;
   sendState: SendState;
+  warning: MessageWarning | null;
 }
 
 /** The sort key of a message within a thread. */

@@ -1,5 +1,4 @@
 export { deleteEchoedEntries } from "./outbox-entries";
 export { createOutboxService } from "./outbox-service";
-export { createPlaintextSender } from "./plaintext-sender";
 export type { EventSender } from "./room-queue";
 export * from "./types";

@@ -1,3 +1,4 @@
+import type { CryptoStore } from "../crypto/wasm";
 import { openStore, type Store } from "../storage";
 import {
   markDeviceRevoked,
@@ -9,6 +10,7 @@ import type { CorePlatform } from "./platform";
 import type { Account } from "./types";
 
 const DATABASE_NAME = "sheaf.db";
+const CRYPTO_STORE_NAME = "sheaf-crypto.db";
 const DATABASE_KEY_SECRET = "databaseKey";
 const ACCESS_TOKEN_SECRET = "accessToken";
 const DATABASE_KEY_BYTES = 32;
@@ -22,6 +24,8 @@ export interface StoredAccount extends AccountRecord {
 /** Everything that the device keeps for the account. Calls must not overlap. */
 export interface AccountStorage {
   loadAccount(): Promise<StoredAccount | null>;
+  /** May overlap other calls. The caller closes the store before its data is deleted. */
+  openCryptoStore(): Promise<CryptoStore>;
   saveSignIn(account: Account, accessToken: string): Promise<void>;
   /** A soft logout keeps all data; otherwise only what the user wrote is kept. */
   expireAccessToken(isSoftLogout: boolean): Promise<void>;
@@ -30,7 +34,7 @@ export interface AccountStorage {
 }
 
 export function createAccountStorage(platform: CorePlatform): AccountStorage {
-  const { databases, secretStore, mediaStore } = platform;
+  const { databases, cryptoRuntime, secretStore, mediaStore } = platform;
   let store: Store | null = null;
 
   async function openExistingStore() {
@@ -69,6 +73,7 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
     await closeDatabase();
     await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
     await mediaStore.deleteAllFiles();
+    await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);
     await databases.deleteDatabase(DATABASE_NAME);
     await secretStore.deleteSecret(DATABASE_KEY_SECRET);
   }
@@ -77,6 +82,12 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
     loadAccount,
     closeDatabase,
     deleteAllData,
+
+    async openCryptoStore() {
+      const databaseKey = await secretStore.getSecret(DATABASE_KEY_SECRET);
+      if (!databaseKey) throw new Error("The keystore has no databaseKey");
+      return cryptoRuntime.openStore(CRYPTO_STORE_NAME, databaseKey);
+    },
 
     async saveSignIn(account, accessToken) {
       store = (await loadAccount())?.store ?? (await createEmptyStore());
@@ -88,6 +99,7 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
       // Closing the store rejects every write that the ended session still attempts.
       await closeDatabase();
       if (!isSoftLogout) {
+        await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);
         store = await openExistingStore();
         await store?.write(markDeviceRevoked);
         await mediaStore.deleteAllFiles();

@@ -1,3 +1,4 @@
+import { startEncryption, type CryptoEngine } from "../crypto";
 import {
   createMatrixClient,
   createOnlineJobFactory,
@@ -6,7 +7,7 @@ import {
 } from "../matrix";
 import { createMediaService } from "../media";
 import { createTimelineService } from "../messages";
-import { createOutboxService, createPlaintextSender } from "../outbox";
+import { createOutboxService } from "../outbox";
 import { createObservable } from "../runtime";
 import {
   applySyncResponse,
@@ -16,10 +17,12 @@ import {
 import { createThreadService, startProfilePhoneJob } from "../threads";
 import type { StoredAccount } from "./account-storage";
 import type { CorePlatform } from "./platform";
+import { getSignOutRisks } from "./sign-out-risks";
 import type { Session } from "./types";
 
 interface SessionOptions extends StoredAccount {
   accessToken: string;
+  engine: CryptoEngine;
   /** Stops all of the session's requests and background work. */
   signal: AbortSignal;
   onTokenRejected: (isSoftLogout: boolean) => void;
@@ -42,8 +45,7 @@ export function createSession(
   });
   const isOnline = createObservable(false);
   const createJob = createOnlineJobFactory({ ...platform, isOnline, signal });
-  const sendEvent = createPlaintextSender(store, client);
-  const dependencies = {
+  const baseDependencies = {
     ...platform,
     store,
     client,
@@ -51,9 +53,13 @@ export function createSession(
     deviceId,
     isOnline,
     createJob,
-    sendEvent,
     signal
   };
+  const { decryptor, sendEvent, security } = startEncryption({
+    ...baseDependencies,
+    engine: options.engine
+  });
+  const dependencies = { ...baseDependencies, decryptor, sendEvent };
 
   startProfilePhoneJob(dependencies);
   const syncLoop = startSyncLoop({
@@ -70,6 +76,8 @@ export function createSession(
     timeline: createTimelineService(store),
     outbox: createOutboxService(dependencies),
     media: createMediaService(dependencies),
+    security,
+    getSignOutRisks: () => getSignOutRisks(store, security.backup),
     async fetchOwnProfile() {
       const profile = (await fetchProfile(client, userId)) ?? {};
       return {

@@ -1,3 +1,5 @@
+import type { SubtleCrypto } from "../crypto";
+import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaStore } from "../media";
 import type { Clock, Logger, Observable } from "../runtime";
 import type { DatabaseProvider } from "../storage";
@@ -13,6 +15,8 @@ export interface SecretStore {
 /** The device capabilities that the core uses. */
 export interface CorePlatform {
   databases: DatabaseProvider;
+  cryptoRuntime: CryptoRuntime;
+  subtleCrypto: SubtleCrypto;
   secretStore: SecretStore;
   mediaStore: MediaStore;
   /** Whether the device has a network connection. */

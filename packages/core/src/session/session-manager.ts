@@ -1,6 +1,7 @@
+import { createCryptoEngine, type CryptoEngine } from "../crypto";
 import { createMatrixClient, postLogout, type JsonObject } from "../matrix";
 import { createObservable, createTaskQueue } from "../runtime";
-import { createAccountStorage } from "./account-storage";
+import { createAccountStorage, type StoredAccount } from "./account-storage";
 import { createSession } from "./create-session";
 import { discoverHomeserver } from "./discovery";
 import { SignInError } from "./errors";
@@ -10,9 +11,16 @@ import {
   requestCredentials
 } from "./login";
 import type { CorePlatform } from "./platform";
-import type { Homeserver, SessionManager, SessionState } from "./types";
+import type {
+  Homeserver,
+  Session,
+  SessionManager,
+  SessionState
+} from "./types";
 
 interface RunningSession {
+  session: Session;
+  engine: CryptoEngine;
   controller: AbortController;
   baseUrl: string;
   accessToken: string;
@@ -24,38 +32,63 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
   const enqueueTransition = createTaskQueue();
   let runningSession: RunningSession | null = null;
 
-  function stopSession() {
-    runningSession?.controller.abort();
+  function startSession(
+    storedAccount: StoredAccount,
+    accessToken: string
+  ): RunningSession {
+    const { homeserver, userId, deviceId } = storedAccount.account;
+    const controller = new AbortController();
+    const onTokenRejected = (isSoftLogout: boolean) =>
+      void enqueueTransition(() => expireSession(controller, isSoftLogout));
+    const engine = createCryptoEngine({
+      loadSdk: platform.cryptoRuntime.loadSdk,
+      openCryptoStore: storage.openCryptoStore,
+      store: storedAccount.store,
+      userId,
+      deviceId,
+      onDeviceKeysLost() {
+        void revokeAccessToken(homeserver.baseUrl, accessToken);
+        onTokenRejected(false);
+      }
+    });
+    const session = createSession(platform, {
+      ...storedAccount,
+      accessToken,
+      engine,
+      signal: controller.signal,
+      onTokenRejected
+    });
+    return {
+      session,
+      engine,
+      controller,
+      baseUrl: homeserver.baseUrl,
+      accessToken
+    };
+  }
+
+  async function stopSession() {
+    const stoppedSession = runningSession;
     runningSession = null;
+    stoppedSession?.controller.abort();
+    await stoppedSession?.engine.close();
   }
 
   /** Derives the state from what is stored, and starts the session if it has a token. */
   async function loadState(): Promise<SessionState> {
     const storedAccount = await storage.loadAccount();
     if (!storedAccount) return { status: "signedOut" };
-    const { account, accessToken } = storedAccount;
-    if (!accessToken) return { status: "expired", account };
+    const { account, accessToken, isDeviceRevoked } = storedAccount;
+    if (!accessToken || isDeviceRevoked) return { status: "expired", account };
 
-    const controller = new AbortController();
-    runningSession = {
-      controller,
-      baseUrl: account.homeserver.baseUrl,
-      accessToken
-    };
-    const session = createSession(platform, {
-      ...storedAccount,
-      accessToken,
-      signal: controller.signal,
-      onTokenRejected: isSoftLogout =>
-        void enqueueTransition(() => expireSession(controller, isSoftLogout))
-    });
-    return { status: "signedIn", session };
+    runningSession = startSession(storedAccount, accessToken);
+    return { status: "signedIn", session: runningSession.session };
   }
 
   /** Stops the session, changes the storage and enters the state that results. */
   async function reloadState(changeStorage?: () => Promise<void>) {
-    stopSession();
     try {
+      await stopSession();
       await changeStorage?.();
       state.setValue(await loadState());
     } catch (error) {
@@ -101,9 +134,12 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
         `The stored data belongs to ${previous.account.userId}, not ${userId}`
       );
     }
-    await reloadState(() =>
-      storage.saveSignIn({ homeserver, userId, deviceId }, accessToken)
-    );
+    await reloadState(async () => {
+      // The stored keys are useless if the homeserver has assigned another device ID.
+      if (previous && previous.account.deviceId !== deviceId)
+        await storage.expireAccessToken(false);
+      await storage.saveSignIn({ homeserver, userId, deviceId }, accessToken);
+    });
   }
 
   return {
@@ -137,6 +173,7 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
     },
 
     async signOut() {
+      await runningSession?.session.security.backup.flushPendingKeys();
       const endedSession = await enqueueTransition(async () => {
         const session = runningSession;
         state.setValue({ status: "loading" });
@@ -149,8 +186,8 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
 
     closeSession: () =>
       enqueueTransition(async () => {
-        stopSession();
         state.setValue({ status: "loading" });
+        await stopSession();
         await storage.closeDatabase();
       })
   };

@@ -1,3 +1,4 @@
+import type { SecurityServices } from "../crypto";
 import type { MediaService } from "../media";
 import type { TimelineService } from "../messages";
 import type { OutboxService } from "../outbox";
@@ -5,6 +6,7 @@ import type { Observable, Subscribable } from "../runtime";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
 import type { ThreadService } from "../threads";
+import type { SignOutRisks } from "./sign-out-risks";
 
 export interface Homeserver {
   /** The address to show, such as "example.org". */
@@ -34,7 +36,10 @@ export interface Session {
   timeline: TimelineService;
   outbox: OutboxService;
   media: MediaService;
+  security: SecurityServices;
   fetchOwnProfile(): Promise<Profile>;
+  /** Tries to back up pending keys first. */
+  getSignOutRisks(): Promise<SignOutRisks>;
 }
 
 export type SessionState =
@@ -63,7 +68,7 @@ export interface SessionManager {
   ): Promise<void>;
   /** Rejects with `SignInError`. */
   signInWithSso(homeserver: Homeserver): Promise<void>;
-  /** Wipes the database, media and secrets, in any state and also when offline. */
+  /** Tries to back up pending keys, then wipes the databases, media and secrets, in any state and also when offline. */
   signOut(): Promise<void>;
   /** Stops background work and closes the database, keeping all data. */
   closeSession(): Promise<void>;

@@ -1,5 +1,6 @@
 import { ACCOUNT_SCHEMA } from "./schema/account";
 import { BRIDGE_SCHEMA } from "./schema/bridges";
+import { CRYPTO_SCHEMA } from "./schema/crypto";
 import { EVENT_SCHEMA } from "./schema/events";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
 import { ROOM_SCHEMA } from "./schema/rooms";
@@ -20,6 +21,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...BRIDGE_SCHEMA,
       ...ROOM_SCHEMA,
       ...EVENT_SCHEMA,
+      ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...OUTBOX_SCHEMA
     ]

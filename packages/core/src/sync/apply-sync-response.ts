@@ -25,12 +25,14 @@ import {
   updateRoomSummaries
 } from "../threads";
 import { appendTimelines } from "./append-timelines";
+import type { Decryptor } from "./decryptor";
 
 /** Enough for the first inbox page, and short enough not to hold up the screens' reads. */
 const ROOMS_PER_TRANSACTION = 50;
 
 export interface ApplySyncDependencies {
   store: Store;
+  decryptor: Decryptor;
   userId: string;
   clock: Clock;
 }
@@ -102,14 +104,15 @@ async function applyRooms(
 }
 
 /**
- * Commits the most recent rooms first and the sync token last. Applying a batch
- * twice changes nothing, so a crash in between is harmless.
+ * Commits the keys, then the rooms from the most recent, and the sync token last.
+ * Applying a batch twice changes nothing, so a crash in between is harmless.
  */
 export async function applySyncResponse(
   response: SyncResponse,
   dependencies: ApplySyncDependencies
 ): Promise<void> {
-  const { store, clock } = dependencies;
+  const { store, decryptor, clock } = dependencies;
+  await decryptor.receiveKeys(response);
   if (response.account_data.length > 0) {
     await store.write(transaction =>
       applyGlobalAccountData(transaction, response.account_data)
@@ -123,6 +126,9 @@ export async function applySyncResponse(
     const rooms = batch.map(({ roomId, membership, data }) =>
       parseSyncedRoom(roomId, membership, data)
     );
+    for (const { roomId, timeline } of rooms) {
+      timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
+    }
     await store.write(transaction =>
       applyRooms(transaction, rooms, dependencies)
     );

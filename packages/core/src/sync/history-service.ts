@@ -6,6 +6,7 @@ import {
 } from "../matrix";
 import type { Clock } from "../runtime";
 import type { Store } from "../storage";
+import type { Decryptor } from "./decryptor";
 import {
   applyHistoryPage,
   readThreadGaps,
@@ -17,6 +18,7 @@ import type { SyncService } from "./types";
 interface HistoryDependencies {
   store: Store;
   client: MatrixClient;
+  decryptor: Decryptor;
   userId: string;
   clock: Clock;
   createJob: OnlineJobFactory;
@@ -26,12 +28,14 @@ interface HistoryDependencies {
 export function createHistoryService({
   store,
   client,
+  decryptor,
   userId,
   clock,
   createJob
 }: HistoryDependencies): Pick<SyncService, "fetchHistory"> {
   async function fetchGapPage(gap: Gap) {
     const page = await fetchHistoryPage(client, gap.roomId, gap.token);
+    page.chunk = await decryptor.decryptEvents(gap.roomId, page.chunk);
     await store.write(transaction =>
       applyHistoryPage(transaction, gap, page, {
         userId,

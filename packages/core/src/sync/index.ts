@@ -1,4 +1,6 @@
 export { applySyncResponse } from "./apply-sync-response";
+export type { Decryptor } from "./decryptor";
 export { createHistoryService } from "./history-service";
+export { storeTimelineEvents } from "./store-timeline-events";
 export { startSyncLoop } from "./sync-loop";
 export * from "./types";

@@ -3,7 +3,10 @@ import { saveEvents, type TimelineEvent } from "../messages";
 import { deleteEchoedEntries } from "../outbox";
 import type { Transaction } from "../storage";
 
-/** The one path by which timeline events, from sync or from history, enter the database. */
+/**
+ * The one path by which timeline events, from sync or from history, enter the database.
+ * An event whose key arrives late passes twice: as ciphertext, and then decrypted.
+ */
 export async function storeTimelineEvents(
   transaction: Transaction,
   userId: string,

@@ -26,6 +26,7 @@ function buildItems(overrides: Partial<Message>[], unreadMarker = NO_UNREAD) {
     body: "Hello",
     mediaUrl: null,
     sendState: "sent",
+    warning: null,
     ...override
   }));
   return buildTimelineItems(messages.reverse(), unreadMarker).reverse();

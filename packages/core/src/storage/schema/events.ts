@@ -13,6 +13,12 @@ export const EVENT_SCHEMA = [
      txnId TEXT,
      relationType TEXT,
      relatedEventId TEXT,
+     -- Whether the event arrived as ciphertext. type and content are the decrypted ones.
+     isEncrypted INTEGER NOT NULL,
+     senderKey TEXT,
+     -- Set while the event waits for its room key. Only such a row can be overwritten.
+     missingSessionId TEXT,
+     isDecryptionDue INTEGER NOT NULL DEFAULT 1,
      -- Null unless the event is shown as a message.
      kind TEXT,
      body TEXT NOT NULL,
@@ -21,6 +27,8 @@ export const EVENT_SCHEMA = [
   "CREATE INDEX events_by_position ON events (roomId, position)",
   "CREATE INDEX messages_by_time ON events (roomId, ts, position) WHERE kind IS NOT NULL",
   "CREATE INDEX events_by_relation ON events (relatedEventId) WHERE relatedEventId IS NOT NULL",
+  "CREATE INDEX events_by_missing_session ON events (missingSessionId, ts) WHERE missingSessionId IS NOT NULL",
+  "CREATE INDEX events_due_for_decryption ON events (ts) WHERE missingSessionId IS NOT NULL AND isDecryptionDue",
 
   `CREATE VIEW messages AS
    SELECT events.*, rooms.threadId, rooms.network,
