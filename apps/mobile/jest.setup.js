@@ -16,14 +16,16 @@ jest.mock(
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
 // The app reacts to real HTTP responses at any moment, which act() cannot enclose.
-// Testing Library's automatic hooks would turn the act() warnings on again.
+// Testing Library's asynchronous cleanup would turn the act() warnings on again.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 require("@testing-library/react-native/dont-cleanup-after-each");
-const { cleanup, configure } = require("@testing-library/react-native");
-afterEach(cleanup);
+const testingLibrary = require("@testing-library/react-native");
+afterEach(() => {
+  if (!testingLibrary.screen.isDetached) testingLibrary.screen.unmount();
+});
 
 // Screens wait for real HTTP and SQLite, also on a loaded machine.
-configure({ asyncUtilTimeout: 15_000 });
+testingLibrary.configure({ asyncUtilTimeout: 15_000 });
 
 // Keeps the garbage collection timers of unused queries from holding the process open.
 require("@tanstack/react-query").timeoutManager.setTimeoutProvider({

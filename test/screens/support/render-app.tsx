@@ -1,5 +1,5 @@
 import { App } from "@sheaf/mobile/src/app/App";
-import { cleanup, render, waitFor } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
 
 const usedPlatforms = new Set<TestAppPlatform>();
@@ -21,6 +21,6 @@ export function renderApp(platform = createTestAppPlatform()): TestAppPlatform {
 
 /** Resolves once the session has closed. Call `renderApp(platform)` next to simulate a restart. */
 export async function closeApp(platform: TestAppPlatform): Promise<void> {
-  cleanup();
+  screen.unmount();
   await waitFor(() => expect(platform.openDatabases.size).toBe(0));
 }
