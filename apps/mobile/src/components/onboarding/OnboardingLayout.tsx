@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StatusBar, View } from "react-native";
+import { StatusBar, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -14,6 +14,8 @@ import { OnboardingHero } from "./OnboardingHero";
 
 /** Keeps the error and the button below the focused field above the keyboard. */
 const KEYBOARD_OFFSET = 128;
+/** In a shorter window the card overlaps the artwork, to keep its buttons in view. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface OnboardingLayoutProps {
   title: string;
@@ -32,6 +34,7 @@ export function OnboardingLayout({
 }: OnboardingLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
@@ -45,6 +48,7 @@ export function OnboardingLayout({
         <View
           style={[
             styles.content,
+            isShortWindow && styles.overlapping,
             { paddingBottom: insets.bottom + spacing.xxxl }
           ]}
         >
@@ -83,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.md
   },
+  overlapping: { marginTop: -56 },
   heading: { gap: spacing.xs },
   card: {
     gap: spacing.lg,
