@@ -77,6 +77,14 @@ describe("Appearance", () => {
     );
   });
 
+  test("also applies to native views", async () => {
+    const { platform } = await openSettings();
+
+    await selectAppearance("Dark");
+
+    expect(platform.setColorScheme).toHaveBeenLastCalledWith("dark");
+  });
+
   test("is kept across a restart", async () => {
     const { platform } = await openSettings();
     await selectAppearance("Dark");

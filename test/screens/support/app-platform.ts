@@ -64,6 +64,7 @@ export function createTestAppPlatform(): TestAppPlatform {
     // A test scans a code by firing `codeScanned` on this view.
     CodeScanner: props =>
       createElement(View, { testID: "code-scanner", ...props }),
+    setColorScheme: jest.fn(),
     appVersion: "1.2.3",
     triggerHaptic: effect => hapticEffects.push(effect),
     settings,

@@ -41,6 +41,12 @@ export function App({ platform }: { platform: AppPlatform }) {
     };
   }, [services]);
 
+  useEffect(() => {
+    services.platform.setColorScheme(
+      appearanceMode === "system" ? "auto" : appearanceMode
+    );
+  }, [services, appearanceMode]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -34,7 +34,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -57,7 +57,6 @@ export function TextField({
         <Icon name={icon} />
         <TextInput
           aria-label={label}
-          keyboardAppearance={scheme}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.brandColor}
           onFocus={() => setIsFocused(true)}
