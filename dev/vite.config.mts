@@ -27,8 +27,12 @@ function createWorkletsPlugin(): Plugin {
     enforce: "pre",
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
-        code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/
+        id: {
+          include: /\.[jt]sx?$/,
+          // Reanimated's own modules need no transform in a browser, and there are hundreds.
+          exclude: /\/node_modules\/(\.vite|react-native-reanimated)\//
+        },
+        code: /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)/
       },
       async handler(source, filename) {
         const result = await transformAsync(source, {
