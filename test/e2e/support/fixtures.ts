@@ -1,0 +1,47 @@
+import { test as baseTest, expect } from "@playwright/test";
+import {
+  type DemoServer,
+  type DemoServerOptions,
+  startDemoServer
+} from "../../../dev/demo";
+import type { FakeHomeserver } from "../../homeserver";
+
+/** Chromium's own report of a failed request, such as a 404 for an optional endpoint. */
+const REQUEST_FAILURE_PREFIX = "Failed to load resource";
+
+export interface Fixtures {
+  demoOptions: DemoServerOptions;
+  /** A new demo account on its own homeserver. */
+  demo: DemoServer;
+  homeserver: FakeHomeserver;
+  /** Fails the test if the page logs an error or a warning, or throws. */
+  consoleCheck: void;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  demoOptions: [{}, { option: true }],
+  demo: async ({ demoOptions }, provideFixture) => {
+    const demo = await startDemoServer(demoOptions);
+    await provideFixture(demo);
+    await demo.close();
+  },
+  homeserver: ({ demo }, provideFixture) =>
+    provideFixture(demo.deployment.homeserver),
+  consoleCheck: [
+    async ({ context }, provideFixture) => {
+      const messages: string[] = [];
+      context.on("weberror", event =>
+        messages.push(String(event.error().stack))
+      );
+      context.on("console", message => {
+        const isProblem = ["error", "warning"].includes(message.type());
+        if (isProblem && !message.text().startsWith(REQUEST_FAILURE_PREFIX)) {
+          messages.push(message.text());
+        }
+      });
+      await provideFixture();
+      expect(messages, "console errors and warnings").toEqual([]);
+    },
+    { auto: true }
+  ]
+});
