@@ -58,7 +58,10 @@ export function authenticateAppservice(
   };
 }
 
-export function authenticate(store: Store, request: Credentials): Requester {
+export function authenticateRequest(
+  store: Store,
+  request: Credentials
+): Requester {
   const appservice = findAppservice(store, request);
   if (appservice)
     return authenticateAppservice(
@@ -91,7 +94,7 @@ export function authenticateOwner(
   store: Store,
   request: Credentials & { params: { userId: string } }
 ): User {
-  const { user } = authenticate(store, request);
+  const { user } = authenticateRequest(store, request);
   if (user.userId !== request.params.userId) {
     throw new ForbiddenError(
       `${user.userId} cannot act as ${request.params.userId}`

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { isDeepStrictEqual } from "node:util";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { requireInteractiveAuth } from "../interactive-auth";
 import { storeSignatures } from "../keys/signatures";
 import {
@@ -23,7 +23,7 @@ export function createCrossSigningRoutes(store: Store): Router {
   const router = Router();
 
   router.post("/keys/device_signing/upload", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const keys = {
       ...user.crossSigningKeys,
       ...crossSigningKeysSchema.parse(request.body)
@@ -38,7 +38,7 @@ export function createCrossSigningRoutes(store: Store): Router {
   });
 
   router.post("/keys/signatures/upload", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const failures: Record<string, JsonObject> = {};
     for (const [userId, keysByTarget] of Object.entries(
       signatureUploadSchema.parse(request.body)

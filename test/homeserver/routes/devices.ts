@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { NotFoundError } from "../errors";
 import { requireInteractiveAuth } from "../interactive-auth";
 import type { Store } from "../store";
@@ -30,7 +30,7 @@ export function createDeviceRoutes(store: Store): Router {
   const router = Router();
 
   router.get("/devices", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     response.json({
       devices: [...user.devices.values()].map(device =>
         serializeDevice(user, device)
@@ -39,14 +39,14 @@ export function createDeviceRoutes(store: Store): Router {
   });
 
   router.get("/devices/:deviceId", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     response.json(
       serializeDevice(user, getDevice(user, request.params.deviceId))
     );
   });
 
   router.put("/devices/:deviceId", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     getDevice(user, request.params.deviceId).displayName = renameSchema.parse(
       request.body
     ).display_name;
@@ -55,14 +55,14 @@ export function createDeviceRoutes(store: Store): Router {
   });
 
   router.delete("/devices/:deviceId", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     requireInteractiveAuth(store, user, request.body);
     store.users.deleteDevice(user, request.params.deviceId);
     response.json({});
   });
 
   router.post("/delete_devices", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const { devices: deviceIds } = deletionSchema.parse(request.body);
     requireInteractiveAuth(store, user, request.body);
     deviceIds.forEach(deviceId => store.users.deleteDevice(user, deviceId));

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { authenticate, authenticateOwner } from "../authentication";
+import { authenticateRequest, authenticateOwner } from "../authentication";
 import { NotFoundError } from "../errors";
 import { getJoinedRoom } from "../rooms/access";
 import type { Store } from "../store";
@@ -29,7 +29,7 @@ export function createEphemeralRoutes(store: Store): Router {
   const router = Router();
 
   router.post("/rooms/:roomId/receipt/:type/:eventId", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const { roomId, type, eventId } = request.params;
     setReadMarker(getJoinedRoom(store, roomId, user.userId), user, {
       type: markerTypeSchema.parse(type),
@@ -40,7 +40,7 @@ export function createEphemeralRoutes(store: Store): Router {
   });
 
   router.post("/rooms/:roomId/read_markers", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const room = getJoinedRoom(store, request.params.roomId, user.userId);
     for (const [type, eventId] of Object.entries(
       readMarkersSchema.parse(request.body)

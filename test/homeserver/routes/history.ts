@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { NotFoundError } from "../errors";
 import { findLastVisiblePosition, getReadableRoom } from "../rooms/access";
 import { serializeEvent } from "../rooms/events";
@@ -79,7 +79,7 @@ export function createHistoryRoutes(store: Store): Router {
   const router = Router();
 
   router.get("/rooms/:roomId/messages", (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const query = messagesQuerySchema.parse(request.query);
     const { room, lastVisiblePosition } = getReadableRoom(
       store,
@@ -105,7 +105,7 @@ export function createHistoryRoutes(store: Store): Router {
   });
 
   router.get("/rooms/:roomId/event/:eventId", (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const room = store.rooms.get(request.params.roomId);
     const stored = room?.findEvent(request.params.eventId);
     const lastVisiblePosition =

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { MatrixError, NotFoundError } from "../errors";
 import type { Store } from "../store";
 import {
@@ -69,7 +69,7 @@ export function createKeyBackupRoutes(store: Store): Router {
   const router = Router();
 
   router.post("/room_keys/version", (request, response) => {
-    const { keyBackups } = authenticate(store, request).user;
+    const { keyBackups } = authenticateRequest(store, request).user;
     const version = String(keyBackups.length + 1);
     keyBackups.push(
       new KeyBackup(version, backupInfoSchema.parse(request.body))
@@ -78,7 +78,7 @@ export function createKeyBackupRoutes(store: Store): Router {
   });
 
   router.get("/room_keys/version{/:version}", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const backup = getBackup(user, request.params.version);
     response.json({
       ...backup.info,
@@ -88,7 +88,7 @@ export function createKeyBackupRoutes(store: Store): Router {
   });
 
   router.put("/room_keys/version/:version", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     getBackup(user, request.params.version).info = backupInfoSchema.parse(
       request.body
     );
@@ -96,13 +96,13 @@ export function createKeyBackupRoutes(store: Store): Router {
   });
 
   router.delete("/room_keys/version/:version", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     getBackup(user, request.params.version).isDeleted = true;
     response.json({});
   });
 
   router.put(KEYS_PATH, (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const backup = getWritableBackup(
       user,
       versionQuerySchema.parse(request.query).version
@@ -116,7 +116,7 @@ export function createKeyBackupRoutes(store: Store): Router {
   });
 
   router.get(KEYS_PATH, (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const backup = getBackup(
       user,
       versionQuerySchema.parse(request.query).version

@@ -1,7 +1,7 @@
 import { Router } from "express";
 import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { MatrixError } from "../errors";
 import { queryKeys } from "../keys/query-keys";
 import {
@@ -29,7 +29,7 @@ export function createKeyRoutes(store: Store): Router {
   const router = Router();
 
   router.post("/keys/upload", (request, response) => {
-    const { user, device } = authenticate(store, request);
+    const { user, device } = authenticateRequest(store, request);
     if (!device)
       throw new MatrixError(
         400,
@@ -60,14 +60,14 @@ export function createKeyRoutes(store: Store): Router {
   });
 
   router.post("/keys/query", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     response.json(
       queryKeys(store, user, querySchema.parse(request.body).device_keys)
     );
   });
 
   router.post("/keys/claim", (request, response) => {
-    authenticate(store, request);
+    authenticateRequest(store, request);
     const claimedKeys: Record<string, JsonObject> = {};
     for (const [userId, algorithmsByDevice] of Object.entries(
       claimSchema.parse(request.body).one_time_keys

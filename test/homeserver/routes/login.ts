@@ -1,7 +1,7 @@
 import { Router, type Request } from "express";
 import { z } from "zod";
 import {
-  authenticate,
+  authenticateRequest,
   authenticateAppservice,
   findAppservice,
   isInNamespace
@@ -130,13 +130,13 @@ export function createLoginRoutes(store: Store): Router {
   });
 
   router.post("/logout", (request, response) => {
-    const { user, device } = authenticate(store, request);
+    const { user, device } = authenticateRequest(store, request);
     if (device) store.users.deleteDevice(user, device.deviceId);
     response.json({});
   });
 
   router.get("/account/whoami", (request, response) => {
-    const { user, device } = authenticate(store, request);
+    const { user, device } = authenticateRequest(store, request);
     response.json({
       user_id: user.userId,
       device_id: device?.deviceId,

@@ -1,6 +1,6 @@
 import { Router, type RequestHandler } from "express";
 import { buffer } from "node:stream/consumers";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { MatrixError, NotFoundError } from "../errors";
 import { createOpaqueId } from "../identifiers";
 import type { Store } from "../store";
@@ -12,7 +12,7 @@ export function createMediaRoutes(store: Store): Router {
   const filesByUri = new Map<string, { bytes: Buffer; contentType: string }>();
 
   router.post("/_matrix/media/v3/upload", async (request, response) => {
-    authenticate(store, request);
+    authenticateRequest(store, request);
     const bytes = await buffer(request);
     if (bytes.length > store.settings.maxUploadBytes) {
       throw new MatrixError(
@@ -33,7 +33,7 @@ export function createMediaRoutes(store: Store): Router {
     serverName: string;
     mediaId: string;
   }> = (request, response) => {
-    authenticate(store, request);
+    authenticateRequest(store, request);
     const { serverName, mediaId } = request.params;
     const file = filesByUri.get(`mxc://${serverName}/${mediaId}`);
     if (!file) throw new NotFoundError("Not found");
@@ -47,7 +47,7 @@ export function createMediaRoutes(store: Store): Router {
   router.get(`${MEDIA_PATH}/thumbnail/:serverName/:mediaId`, handleDownload);
 
   router.get(`${MEDIA_PATH}/config`, (request, response) => {
-    authenticate(store, request);
+    authenticateRequest(store, request);
     response.json({ "m.upload.size": store.settings.maxUploadBytes });
   });
 

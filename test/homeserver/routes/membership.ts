@@ -1,6 +1,6 @@
 import { Router, type RequestHandler } from "express";
 import { z } from "zod";
-import { authenticate, getTimestampOverride } from "../authentication";
+import { authenticateRequest, getTimestampOverride } from "../authentication";
 import { MatrixError } from "../errors";
 import { getJoinedRoom, getReadableRoom } from "../rooms/access";
 import { createRoom, createRoomSchema } from "../rooms/create-room";
@@ -32,7 +32,7 @@ export function createMembershipRoutes(store: Store): Router {
   const router = Router();
 
   router.post("/createRoom", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const room = createRoom(store, user, createRoomSchema.parse(request.body));
     response.json({ room_id: room.roomId });
   });
@@ -41,7 +41,7 @@ export function createMembershipRoutes(store: Store): Router {
     request,
     response
   ) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const room = getRoom(store, request.params.roomId);
     joinRoom(room, requester.user, getTimestampOverride(requester, request));
     response.json({ room_id: room.roomId });
@@ -50,7 +50,7 @@ export function createMembershipRoutes(store: Store): Router {
   router.post("/rooms/:roomId/join", handleJoin);
 
   router.post("/rooms/:roomId/invite", (request, response) => {
-    const sender = authenticate(store, request).user.userId;
+    const sender = authenticateRequest(store, request).user.userId;
     const { user_id: userId, ...content } = targetSchema.parse(request.body);
     const room = getJoinedRoom(store, request.params.roomId, sender);
     inviteUser(room, { sender, invitee: store.users.get(userId), content });
@@ -58,7 +58,7 @@ export function createMembershipRoutes(store: Store): Router {
   });
 
   router.post("/rooms/:roomId/leave", (request, response) => {
-    const { userId } = authenticate(store, request).user;
+    const { userId } = authenticateRequest(store, request).user;
     const room = getRoom(store, request.params.roomId);
     removeMember(room, {
       sender: userId,
@@ -69,7 +69,7 @@ export function createMembershipRoutes(store: Store): Router {
   });
 
   router.post("/rooms/:roomId/kick", (request, response) => {
-    const sender = authenticate(store, request).user.userId;
+    const sender = authenticateRequest(store, request).user.userId;
     const { user_id: userId, ...content } = targetSchema.parse(request.body);
     const room = getJoinedRoom(store, request.params.roomId, sender);
     removeMember(room, { sender, userId, content });
@@ -77,7 +77,7 @@ export function createMembershipRoutes(store: Store): Router {
   });
 
   router.get("/rooms/:roomId/members", (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const { room, lastVisiblePosition } = getReadableRoom(
       store,
       request.params.roomId,
@@ -97,7 +97,7 @@ export function createMembershipRoutes(store: Store): Router {
   });
 
   router.get("/rooms/:roomId/joined_members", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const room = getJoinedRoom(store, request.params.roomId, user.userId);
     const profiles = room.getMemberIds("join").map(userId => {
       const { displayname = null, avatar_url = null } = room.getStateContent(

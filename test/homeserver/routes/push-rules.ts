@@ -1,5 +1,5 @@
 import { Router, type Request } from "express";
-import { authenticate } from "../authentication";
+import { authenticateRequest } from "../authentication";
 import { NotFoundError } from "../errors";
 import type { Store } from "../store";
 import {
@@ -15,7 +15,7 @@ function resolveRule(
   store: Store,
   request: Request<{ kind: string; ruleId: string }>
 ) {
-  const { accountData } = authenticate(store, request).user;
+  const { accountData } = authenticateRequest(store, request).user;
   const kind = pushRuleKindSchema.parse(request.params.kind);
   const rules = readPushRules(accountData);
   const rule = rules[kind].find(
@@ -29,7 +29,7 @@ export function createPushRuleRoutes(store: Store): Router {
   const router = Router();
 
   router.get("/pushrules", (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     response.json({ global: readPushRules(user.accountData) });
   });
 

@@ -1,6 +1,6 @@
 import { Router, type Request } from "express";
 import {
-  authenticate,
+  authenticateRequest,
   getTimestampOverride,
   getTransactionKey
 } from "../authentication";
@@ -23,7 +23,7 @@ export function createSendRoutes(store: Store): Router {
     request: SendRequest,
     storeEvent: StoreEvent
   ): string {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const { clientId, user } = requester;
     const transactionKey = getTransactionKey(requester, request);
     const knownEventId = eventIdsByTransaction.get(transactionKey);

@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { authenticate, getTimestampOverride } from "../authentication";
+import { authenticateRequest, getTimestampOverride } from "../authentication";
 import { ForbiddenError, NotFoundError } from "../errors";
 import { getJoinedRoom, getReadableRoom } from "../rooms/access";
 import { sendEvent, serializeEvent } from "../rooms/events";
@@ -33,7 +33,7 @@ export function createStateRoutes(store: Store): Router {
   const router = Router();
 
   router.get("/rooms/:roomId/state", (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const { room, lastVisiblePosition } = getReadableRoom(
       store,
       request.params.roomId,
@@ -47,7 +47,7 @@ export function createStateRoutes(store: Store): Router {
   });
 
   router.get(STATE_EVENT_PATH, (request, response) => {
-    const { user } = authenticate(store, request);
+    const { user } = authenticateRequest(store, request);
     const { roomId, type, stateKey } = request.params;
     const { room, lastVisiblePosition } = getReadableRoom(
       store,
@@ -60,7 +60,7 @@ export function createStateRoutes(store: Store): Router {
   });
 
   router.put(STATE_EVENT_PATH, (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const sender = requester.user.userId;
     const { roomId, type, stateKey = "" } = request.params;
     const room = getJoinedRoom(store, roomId, sender);

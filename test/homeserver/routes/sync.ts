@@ -2,7 +2,7 @@ import { Router, type Response } from "express";
 // These stay real when a test replaces the global timers.
 import { clearTimeout, setTimeout } from "node:timers";
 import { z } from "zod";
-import { authenticate, authenticateOwner } from "../authentication";
+import { authenticateRequest, authenticateOwner } from "../authentication";
 import { MatrixError, NotFoundError } from "../errors";
 import type { Store } from "../store";
 import { formatToken, tokenSchema } from "../store/stream";
@@ -76,7 +76,7 @@ export function createSyncRoutes(store: Store): Router {
   });
 
   router.get("/sync", async (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const {
       since,
       timeout,

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { authenticate, getTransactionKey } from "../authentication";
+import { authenticateRequest, getTransactionKey } from "../authentication";
 import { createUserMapSchema, jsonObjectSchema } from "../schemas";
 import type { Store } from "../store";
 import type { ToDeviceEvent } from "../types";
@@ -29,7 +29,7 @@ export function createToDeviceRoutes(store: Store): Router {
   const transactionKeys = new Set<string>();
 
   router.put("/sendToDevice/:type/:txnId", (request, response) => {
-    const requester = authenticate(store, request);
+    const requester = authenticateRequest(store, request);
     const { messages } = requestSchema.parse(request.body);
     const envelope = {
       type: request.params.type,

@@ -44,7 +44,7 @@ export async function spawnServer({
   closeSync(logDescriptor);
   const exited = once(child, "exit");
 
-  async function stop() {
+  async function stopServer() {
     child.kill("SIGTERM");
     await exited;
   }
@@ -52,11 +52,11 @@ export async function spawnServer({
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isResponding(readinessUrl))) {
     if (child.exitCode !== null || Date.now() > deadline) {
-      await stop();
+      await stopServer();
       const logTail = readFileSync(logPath, "utf8").slice(-LOG_TAIL_LENGTH);
       throw new Error(`${name} did not answer at ${readinessUrl}:\n${logTail}`);
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { stop };
+  return { stop: stopServer };
 }
