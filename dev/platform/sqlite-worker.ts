@@ -11,6 +11,8 @@ const sqliteWorker = {
   async openDatabase(name: string) {
     const pool = await poolPromise;
     const connection = new pool.OpfsSAHPoolDb(`/${name}`);
+    // Enables WAL without shared memory, and saves several file reads per statement.
+    connection.exec("PRAGMA locking_mode = EXCLUSIVE");
     return proxy<Database>({
       async execute(sql, parameters = []) {
         return connection.exec({
