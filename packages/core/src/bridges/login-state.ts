@@ -1,73 +1,126 @@
 import { readObject, readString, type RoomEvent } from "../matrix";
+import { insertRows, JSON_LIST, type Transaction } from "../storage";
 import {
-  insertRows,
-  selectValues,
-  JSON_LIST,
-  type Transaction
-} from "../storage";
+  markBridgeChanged,
+  readBridgeRecord,
+  updateBridgeRecord
+} from "./bridge-record";
 import type { BridgeState } from "./network";
-import { readTrustedBotIds } from "./trust";
 
-/** The `BridgeState` of the current row of `rooms`. A login without a state notice is connected. */
+/** One of the user's accounts on a bridge's network. */
+export type BridgeLogin = {
+  loginId: string;
+  /** A phone number, email address or name. */
+  name: string;
+  state: Exclude<BridgeState, "found">;
+  /** In the bridge's words. */
+  lastError: string | null;
+};
+
+/**
+ * The `BridgeState` of the current row of `rooms`. A login is connected unless the
+ * bridge has said otherwise, or has omitted it from a list that is newer than the room.
+ * A room that another has replaced takes no messages.
+ */
 export const ROOM_BRIDGE_STATE_SQL = `
   coalesce(
+    (SELECT 'error' FROM room_state
+     WHERE roomId = rooms.roomId AND type = 'm.room.tombstone' AND stateKey = ''
+       AND json_extract(content, '$.replacement_room') != ''),
+    (SELECT 'error' FROM bridges WHERE botUserId = rooms.botUserId AND unansweredTs IS NOT NULL),
     (SELECT state FROM bridge_logins
      WHERE botUserId = rooms.botUserId AND loginId = coalesce(rooms.loginId, loginId)
      ORDER BY state = 'connected' DESC LIMIT 1),
+    (SELECT 'found' FROM bridges WHERE botUserId = rooms.botUserId AND listedTs > rooms.createdTs),
     'connected')`;
 
-function mapStateEvent(stateEvent: string): BridgeState {
+/** `stateEvent` is empty for a login that has not reported a state since its bridge started. */
+export function mapStateEvent(stateEvent: string): BridgeLogin["state"] {
   switch (stateEvent) {
+    case "":
     case "CONNECTED":
     case "BACKFILLING":
       return "connected";
     case "STARTING":
     case "CONNECTING":
+    case "TRANSIENT_DISCONNECT":
       return "connecting";
     default:
       return "error";
   }
 }
 
-function parseStateNotice({ sender, content, origin_server_ts }: RoomEvent) {
+function parseStateNotice({ content }: RoomEvent): BridgeLogin | null {
   const notice = readObject(content, "fi.mau.bridge_state");
   const stateEvent = readString(notice, "state_event");
   const loginId = readString(notice, "remote_id");
   if (!stateEvent || !loginId) return null;
   return {
-    botUserId: sender,
     loginId,
+    name: readString(notice, "remote_name") ?? loginId,
     state: mapStateEvent(stateEvent),
-    lastError: readString(notice, "message") ?? readString(notice, "error"),
-    updatedTs: origin_server_ts
+    lastError: readString(notice, "message") ?? readString(notice, "error")
   };
 }
 
-/** Stores the login states that trusted bots announce among `events`. */
-export async function applyStateNotices(
+/** A list of logins has no error texts, so a notice's text lasts as long as its state. */
+function saveLogins(
   transaction: Transaction,
-  events: readonly RoomEvent[]
+  botUserId: string,
+  logins: readonly BridgeLogin[],
+  updatedTs: number
 ): Promise<void> {
-  const notices = events
-    .map(parseStateNotice)
-    .filter(notice => notice !== null);
-  if (notices.length === 0) return;
-
-  const trustedBotIds = await readTrustedBotIds(transaction);
-  const logins = notices.filter(notice => trustedBotIds.has(notice.botUserId));
-  await insertRows(
+  return insertRows(
     transaction,
     "bridge_logins",
-    logins,
-    `ON CONFLICT (botUserId, loginId) DO UPDATE
-     SET state = excluded.state, lastError = excluded.lastError, updatedTs = excluded.updatedTs
+    logins.map(login => ({ ...login, botUserId, updatedTs })),
+    `ON CONFLICT (botUserId, loginId) DO UPDATE SET
+       name = excluded.name, state = excluded.state, updatedTs = excluded.updatedTs,
+       lastError = coalesce(excluded.lastError, iif(state = excluded.state, lastError, NULL))
      WHERE excluded.updatedTs >= updatedTs`
   );
-  const roomIds = await selectValues<string>(
-    transaction,
-    `SELECT roomId FROM rooms WHERE botUserId IN ${JSON_LIST}`,
-    [JSON.stringify(logins.map(login => login.botUserId))]
+}
+
+/** Stores the login states that `botEvents`, all from trusted bots, announce. */
+export async function applyStateNotices(
+  transaction: Transaction,
+  botEvents: readonly RoomEvent[]
+): Promise<void> {
+  for (const event of botEvents) {
+    const login = parseStateNotice(event);
+    if (!login) continue;
+    const record = await readBridgeRecord(transaction, event.sender);
+    // A notice from history must not bring back a login that has been removed since.
+    if (event.origin_server_ts < (record?.listedTs ?? 0)) continue;
+    await saveLogins(
+      transaction,
+      event.sender,
+      [login],
+      event.origin_server_ts
+    );
+    await markBridgeChanged(transaction, event.sender);
+  }
+}
+
+/** Stores the bot's answer to `list-logins`, which it sent at `listedTs`. */
+export async function saveLoginList(
+  transaction: Transaction,
+  botUserId: string,
+  logins: readonly BridgeLogin[],
+  listedTs: number
+): Promise<void> {
+  // A bridge that has lost its last login keeps it as an error, so that the user is told.
+  const unlistedLoginAction =
+    logins.length === 0
+      ? "UPDATE bridge_logins SET state = 'error'"
+      : "DELETE FROM bridge_logins";
+  await transaction.execute(
+    `${unlistedLoginAction} WHERE botUserId = ? AND updatedTs <= ? AND loginId NOT IN ${JSON_LIST}`,
+    [botUserId, listedTs, JSON.stringify(logins.map(login => login.loginId))]
   );
-  transaction.markChanged("bridges");
-  transaction.markChanged("thread", roomIds);
+  await saveLogins(transaction, botUserId, logins, listedTs);
+  await updateBridgeRecord(transaction, botUserId, {
+    listedTs,
+    unansweredTs: null
+  });
 }

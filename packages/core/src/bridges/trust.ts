@@ -1,28 +1,16 @@
 import { getServerName } from "../matrix";
-import { readOwnUserId, type Reader } from "../storage";
+import { readOwnUserId, selectValues, type Reader } from "../storage";
+import { listDefaultBotIds } from "./default-bridges";
 
-const DEFAULT_BOT_LOCALPARTS = [
-  "whatsappbot",
-  "signalbot",
-  "telegrambot",
-  "gmessagesbot",
-  "mattermostbot",
-  "android-sms-mmsbot",
-  "gvoicebot",
-  "discordbot",
-  "slackbot",
-  "metabot",
-  "facebookbot",
-  "instagrambot",
-  "twitterbot",
-  "blueskybot",
-  "linkedinbot"
-];
-
-/** The bots whose room state is believed: mautrix's default names, on the user's own server only. */
+/**
+ * The bots whose events are believed, all on the user's own server: those with
+ * mautrix's default names, and those that the user or the well-known file named.
+ */
 export async function readTrustedBotIds(reader: Reader): Promise<Set<string>> {
   const serverName = getServerName(await readOwnUserId(reader));
-  return new Set(
-    DEFAULT_BOT_LOCALPARTS.map(localpart => `@${localpart}:${serverName}`)
+  const confirmedBotIds = await selectValues<string>(
+    reader,
+    "SELECT botUserId FROM bridges WHERE isTrusted"
   );
+  return new Set([...listDefaultBotIds(serverName), ...confirmedBotIds]);
 }

@@ -44,11 +44,13 @@ function listParticipants(
   const bot = otherMembers.find(member =>
     account.trustedBotIds.has(member.userId)
   );
-  return {
-    people,
-    personCount: people.length + omittedMemberCount,
-    botUserId: bot?.userId ?? null
-  };
+  const personCount = people.length + omittedMemberCount;
+
+  // Lazy loading omits even the bot that created a room, if it has not written lately.
+  const creatorId = findStateEvent(room, "m.room.create")?.sender ?? "";
+  if (!bot && omittedMemberCount > 0 && account.trustedBotIds.has(creatorId))
+    return { people, personCount: personCount - 1, botUserId: creatorId };
+  return { people, personCount, botUserId: bot?.userId ?? null };
 }
 
 function isCreatedByEither(room: RoomSnapshot, ...userIds: string[]): boolean {

@@ -1,4 +1,8 @@
-import { readTrustedBotIds } from "../bridges";
+import {
+  eraseStoredInputs,
+  PORTAL_EVENT_TYPES,
+  readTrustedBotIds
+} from "../bridges";
 import { listSymmetricDifference } from "../runtime";
 import {
   insertRows,
@@ -12,7 +16,7 @@ import {
 import { readDirectRoomIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
 import { readRoomSnapshots } from "./room-snapshot";
-import type { ClassifiedRoom } from "./types";
+import type { ClassifiedRoom, RoomSnapshot } from "./types";
 
 interface Reclassification {
   rooms: ClassifiedRoom[];
@@ -49,6 +53,10 @@ async function replaceOwnGhosts(
   );
 }
 
+function claimsToBePortal({ stateEvents }: RoomSnapshot): boolean {
+  return stateEvents.some(event => PORTAL_EVENT_TYPES.includes(event.type));
+}
+
 /** Classifies rooms from their stored state, and stores the result. */
 export async function reclassifyRooms(
   transaction: Transaction,
@@ -68,6 +76,13 @@ export async function reclassifyRooms(
     ["roomId"],
     rooms.map(({ peer, ownGhostIds, ...columns }) => columns)
   );
+  await eraseStoredInputs(
+    transaction,
+    rooms.filter(room => room.kind === "management").map(room => room.roomId)
+  );
+  if (rooms.some(room => room.botUserId) || snapshots.some(claimsToBePortal))
+    transaction.markChanged("bridges");
+
   const changedGhostIds = await replaceOwnGhosts(transaction, rooms);
   if (changedGhostIds.length === 0) return { rooms, ownGhostRoomIds: [] };
 

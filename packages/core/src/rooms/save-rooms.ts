@@ -69,6 +69,7 @@ async function deleteInviteState(
     [JSON.stringify(rooms.map(room => room.roomId))]
   );
   if (roomIds.length === 0) return;
+  transaction.markChanged("invites");
   for (const table of ["room_state", "members"]) {
     await transaction.execute(
       `DELETE FROM ${table} WHERE roomId IN ${JSON_LIST}`,
@@ -87,10 +88,15 @@ export async function saveRooms(
   const memberRows: SqlRow[] = [];
   for (const room of rooms) {
     const stateEvents = listStateEvents(room);
+    const isInvite = room.membership === "invite";
     for (const event of stateEvents) {
-      if (event.type === "m.room.member")
-        memberRows.push(createMemberRow(room.roomId, event));
-      else stateRows.push(createStateRow(room.roomId, event));
+      const isMember = event.type === "m.room.member";
+      if (isMember) memberRows.push(createMemberRow(room.roomId, event));
+      // The content of an invite says whether the room is a direct chat.
+      if (!isMember || isInvite)
+        stateRows.push(createStateRow(room.roomId, event));
+      if (isInvite || event.type === "m.room.tombstone")
+        transaction.markChanged("invites");
     }
     roomRows.push({
       roomId: room.roomId,

@@ -1,0 +1,22 @@
+import { isStateEvent, type RoomEvent } from "../matrix";
+import type { Transaction } from "../storage";
+import { applyDeliveryReports } from "./delivery";
+import { applyStateNotices } from "./login-state";
+import { readTrustedBotIds } from "./trust";
+
+/** Stores what trusted bots report among `timelineEvents`. The same content from anyone else is ignored. */
+export async function applyBotEvents(
+  transaction: Transaction,
+  timelineEvents: readonly { roomId: string; event: RoomEvent }[]
+): Promise<void> {
+  if (timelineEvents.length === 0) return;
+  const trustedBotIds = await readTrustedBotIds(transaction);
+  const botEvents = timelineEvents.filter(
+    ({ event }) => trustedBotIds.has(event.sender) && !isStateEvent(event)
+  );
+  await applyStateNotices(
+    transaction,
+    botEvents.map(({ event }) => event)
+  );
+  await applyDeliveryReports(transaction, botEvents);
+}
