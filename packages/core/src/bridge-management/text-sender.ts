@@ -1,0 +1,77 @@
+import { getRetryDelayMs, hasStatus, type OutgoingEvent } from "../matrix";
+import { upsertRows } from "../storage";
+import type { BotRoom } from "./bot-messages";
+import type { BridgeDependencies } from "./dependencies";
+import {
+  redactPendingSecrets,
+  type PendingRedaction
+} from "./secret-redaction";
+
+const TXN_ID_BYTES = 16;
+const MAX_ATTEMPT_COUNT = 5;
+
+export interface SentText extends BotRoom {
+  eventId: string;
+}
+
+export type TextSender = (
+  room: BotRoom,
+  text: string,
+  options?: { isSecret: boolean }
+) => Promise<SentText>;
+
+/** Sends without the outbox, so that the text is never stored. A secret is redacted once the bot has read it. */
+export function createTextSender(dependencies: BridgeDependencies): TextSender {
+  const { store, sendEvent, createJob, createRandomHex, clock, signal } =
+    dependencies;
+  const redactionJob = createJob("bridges.redactions", () =>
+    redactPendingSecrets(dependencies)
+  );
+
+  // Precedes the request, so that neither a crash nor a lost response leaves the secret readable.
+  function scheduleRedaction({ txnId, roomId }: OutgoingEvent) {
+    const redaction: PendingRedaction = {
+      txnId,
+      roomId,
+      sentTs: clock.getTime()
+    };
+    return store.write(transaction =>
+      upsertRows(transaction, "pending_redactions", ["txnId"], [redaction])
+    );
+  }
+
+  async function sendUntilAccepted(event: OutgoingEvent, isSecret: boolean) {
+    for (let attemptCount = 1; ; attemptCount++) {
+      if (isSecret) await scheduleRedaction(event);
+      try {
+        return await sendEvent(event);
+      } catch (error) {
+        if (!hasStatus(error, 429) || attemptCount === MAX_ATTEMPT_COUNT)
+          throw error;
+        await clock.waitFor(getRetryDelayMs(error, attemptCount), signal);
+      }
+    }
+  }
+
+  return async (
+    { botUserId, roomId },
+    text,
+    { isSecret } = { isSecret: false }
+  ) => {
+    const event = {
+      roomId,
+      txnId: createRandomHex(TXN_ID_BYTES),
+      type: "m.room.message",
+      content: { msgtype: "m.text", body: text }
+    };
+    try {
+      return {
+        botUserId,
+        roomId,
+        eventId: await sendUntilAccepted(event, isSecret)
+      };
+    } finally {
+      if (isSecret) redactionJob.requestRun();
+    }
+  };
+}
