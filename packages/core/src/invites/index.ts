@@ -1,0 +1,2 @@
+export { createInviteService } from "./invite-service";
+export * from "./types";
