@@ -1,4 +1,6 @@
 import { createBridgeRegistration, registerAppserviceUser } from "./appservice";
+import { BotCommands } from "./bot/bot-commands";
+import { BotLogins } from "./bot/bot-logins";
 import {
   createMemberLookup,
   type DirectChat,
@@ -59,12 +61,21 @@ export class FakeBridge {
   readonly definition: BridgeDefinition;
   readonly bot: MatrixUser;
   readonly ghosts: Ghosts;
+  readonly commands: BotCommands;
+  readonly logins: BotLogins;
   private managementRoom?: Promise<ManagementRoom>;
 
   constructor(private readonly context: BridgeContext) {
     this.definition = context.definition;
     this.bot = context.bot;
     this.ghosts = new Ghosts(context);
+    this.commands = new BotCommands(context);
+    this.logins = new BotLogins(context.definition, this.commands);
+  }
+
+  /** Makes the bot answer invites and commands. It is off by default, because its long poll slows every test. */
+  startBot(): Promise<void> {
+    return this.commands.startListening();
   }
 
   async createDirectChat(
@@ -112,10 +123,15 @@ export class FakeBridge {
     return { ...portal, getMember: createMemberLookup(membersByName) };
   }
 
-  /** The first call creates the room. */
-  getManagementRoom(options: InviteOptions = {}): Promise<ManagementRoom> {
+  /** The first call creates the room and starts the bot. */
+  async getManagementRoom(
+    options: InviteOptions = {}
+  ): Promise<ManagementRoom> {
     this.managementRoom ??= createManagementRoom(this.context, options);
-    return this.managementRoom;
+    const room = await this.managementRoom;
+    this.commands.managementRoomId = room.roomId;
+    await this.startBot();
+    return room;
   }
 
   async sendBridgeState(
@@ -123,6 +139,8 @@ export class FakeBridge {
     options: BridgeStateOptions = {}
   ): Promise<string> {
     const { bot } = await this.getManagementRoom();
+    const { id, name } = this.definition.login;
+    this.logins.loginsById.set(options.loginId ?? id, { name, state });
     return bot.sendEvent(
       "m.room.message",
       buildBridgeStateContent(this.definition, state, options),

@@ -1,4 +1,5 @@
 export { createBridgeRegistration } from "./appservice";
+export { LOGIN_INPUTS } from "./bot/login-flows";
 export type { Chat, DirectChat, GroupChat } from "./chat";
 export type { BridgeSettings } from "./context";
 export {

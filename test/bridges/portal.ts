@@ -35,14 +35,27 @@ export function createGhostMember(ghost: Ghost, roomId: string): RoomMember {
   return new RoomMember(ghost.user, roomId, bridgedMessageDefaults);
 }
 
+function createDoublePuppetMarker({ definition }: BridgeContext) {
+  return { "fi.mau.double_puppet_source": `mautrix-${definition.id}` };
+}
+
 function createDoublePuppet(
-  { user, definition }: BridgeContext,
+  context: BridgeContext,
   roomId: string
 ): RoomMember {
-  return new RoomMember(user, roomId, {
+  return new RoomMember(context.user, roomId, {
     ...bridgedMessageDefaults,
-    "fi.mau.double_puppet_source": `mautrix-${definition.id}`
+    ...createDoublePuppetMarker(context)
   });
+}
+
+async function joinAsDoublePuppet(context: BridgeContext, user: RoomMember) {
+  const content = {
+    ...(await context.user.getProfile()),
+    ...createDoublePuppetMarker(context),
+    membership: "join"
+  };
+  await user.sendState("m.room.member", content, user.userId);
 }
 
 async function joinGhost(bot: RoomMember, ghost: Ghost): Promise<RoomMember> {
@@ -64,7 +77,8 @@ export async function createPortal(
   const { doublePuppeting } = context.settings;
 
   await bot.invite(user.userId, doublePuppeting ? autoAcceptedInvite : {});
-  if (acceptInvite || doublePuppeting) await user.join();
+  if (doublePuppeting) await joinAsDoublePuppet(context, user);
+  else if (acceptInvite) await user.join();
   for (const contact of info.contacts) await joinGhost(bot, contact);
   let ownGhost = info.ownGhost && (await joinGhost(bot, info.ownGhost));
 

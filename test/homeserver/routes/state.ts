@@ -63,7 +63,14 @@ export function createStateRoutes(store: Store): Router {
     const requester = authenticateRequest(store, request);
     const sender = requester.user.userId;
     const { roomId, type, stateKey = "" } = request.params;
-    const room = getJoinedRoom(store, roomId, sender);
+    const targetRoom = store.rooms.get(roomId);
+    const answersInvite =
+      type === "m.room.member" &&
+      stateKey === sender &&
+      targetRoom?.getMembership(sender) === "invite";
+    const room = answersInvite
+      ? targetRoom
+      : getJoinedRoom(store, roomId, sender);
     const content = jsonObjectSchema.parse(request.body);
     const newEvent = {
       type,

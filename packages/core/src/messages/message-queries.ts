@@ -1,4 +1,4 @@
-import { removeBridgeSuffix } from "../bridges";
+import { MESSAGE_SEND_STATE_SQL, removeBridgeSuffix } from "../bridges";
 import {
   JSON_LIST,
   selectValues,
@@ -26,8 +26,8 @@ async function readMessagesById(
   const messages = await reader.selectRows<StoredMessage>(
     `SELECT ${MESSAGE_KEY_SQL} AS key, id, position, eventId, txnId, messages.roomId, network,
        messages.sender, coalesce(members.displayName, messages.sender) AS senderName,
-       members.avatarUrl AS senderAvatarUrl, direction, ts, kind, body, mediaUrl, 'sent' AS sendState,
-       ${MESSAGE_WARNING_SQL} AS warning
+       members.avatarUrl AS senderAvatarUrl, direction, ts, kind, body, mediaUrl,
+       ${MESSAGE_SEND_STATE_SQL} AS sendState, ${MESSAGE_WARNING_SQL} AS warning
      FROM messages
      LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
      WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`,

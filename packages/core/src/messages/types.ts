@@ -20,7 +20,9 @@ export type MessageKind =
 /** The user's own ghosts are `outbound`; a bridge bot is `system`. */
 export type MessageDirection = "inbound" | "outbound" | "system";
 
-export type SendState = "queued" | "sending" | "sent" | "failed";
+/** `undelivered`: the homeserver has the message, but its bridge could not pass it on. */
+export type SendState =
+  "queued" | "sending" | "sent" | "failed" | "undelivered";
 
 export interface Message {
   /** Stays the same when an outbox entry is replaced by its echo. */

@@ -1,4 +1,4 @@
-import { ROOM_BRIDGE_STATE_SQL } from "../bridges";
+import { claimUndeliveredEvent, ROOM_BRIDGE_STATE_SQL } from "../bridges";
 import type { JsonObject, OnlineJob, OnlineJobFactory } from "../matrix";
 import { selectValues, type Reader } from "../storage";
 import { replaceDraft } from "../threads";
@@ -95,6 +95,16 @@ export function createOutboxService(
           firstAttemptTs: null
         });
         requestFlush(entry.roomId);
+      }),
+
+    resendMessage: eventId =>
+      store.write(async transaction => {
+        const event = await claimUndeliveredEvent(transaction, eventId);
+        if (!event) return;
+        await assertRoomReachable(transaction, event.roomId);
+        const txnId = createRandomHex(TXN_ID_BYTES);
+        await insertEntry(transaction, { ...event, txnId }, clock.getTime());
+        requestFlush(event.roomId);
       }),
 
     discardMessage: txnId =>

@@ -20,6 +20,8 @@ export interface OutboxService {
   sendText(roomId: string, text: string): Promise<void>;
   /** Queues a failed message again under the same `txnId`. Rejects with `SendRefusedError`. */
   retryMessage(txnId: string): Promise<void>;
+  /** Queues a copy of an `undelivered` message under a new `txnId`, once. Rejects with `SendRefusedError`. */
+  resendMessage(eventId: string): Promise<void>;
   /** Deletes a failed message. */
   discardMessage(txnId: string): Promise<void>;
 }

@@ -1,4 +1,6 @@
+import { createBridgeService } from "../bridge-management";
 import { startEncryption, type CryptoEngine } from "../crypto";
+import { createInviteService } from "../invites";
 import {
   createMatrixClient,
   createOnlineJobFactory,
@@ -67,11 +69,14 @@ export function createSession(
     syncToken,
     applyResponse: response => applySyncResponse(response, dependencies)
   });
+  const { syncNow } = syncLoop;
 
   return {
     account,
     changes: store.changes,
     sync: { ...syncLoop, ...createHistoryService(dependencies) },
+    bridges: createBridgeService({ ...dependencies, homeserver, syncNow }),
+    invites: createInviteService({ ...dependencies, syncNow }),
     threads: createThreadService(dependencies),
     timeline: createTimelineService(store),
     outbox: createOutboxService(dependencies),

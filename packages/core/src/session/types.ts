@@ -1,4 +1,6 @@
+import type { BridgeService } from "../bridge-management";
 import type { SecurityServices } from "../crypto";
+import type { InviteService } from "../invites";
 import type { MediaService } from "../media";
 import type { TimelineService } from "../messages";
 import type { OutboxService } from "../outbox";
@@ -32,6 +34,8 @@ export interface Session {
   /** Emits after each committed write. */
   changes: Subscribable<ChangeSet>;
   sync: SyncService;
+  bridges: BridgeService;
+  invites: InviteService;
   threads: ThreadService;
   timeline: TimelineService;
   outbox: OutboxService;

@@ -2,7 +2,8 @@
  * What a committed write can change. `thread` changes carry an ID: one for
  * each room of the thread, since any of them can serve as its thread ID.
  */
-export type ChangeTopic = "inbox" | "thread" | "bridges" | "security";
+export type ChangeTopic =
+  "inbox" | "thread" | "bridges" | "invites" | "security";
 
 /** The changed topics, each with its changed IDs. An empty set means the whole topic. */
 export type ChangeSet = ReadonlyMap<ChangeTopic, ReadonlySet<string>>;

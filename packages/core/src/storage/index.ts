@@ -3,3 +3,4 @@ export * from "./database";
 export * from "./own-user";
 export * from "./sql";
 export * from "./store";
+export * from "./wait-for-value";

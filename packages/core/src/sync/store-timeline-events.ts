@@ -1,4 +1,4 @@
-import { applyStateNotices } from "../bridges";
+import { applyBotEvents, removeManagementInputs } from "../bridges";
 import { saveEvents, type TimelineEvent } from "../messages";
 import { deleteEchoedEntries } from "../outbox";
 import type { Transaction } from "../storage";
@@ -13,10 +13,13 @@ export async function storeTimelineEvents(
   timelineEvents: readonly TimelineEvent[]
 ): Promise<void> {
   const events = timelineEvents.map(({ event }) => event);
-  await saveEvents(transaction, timelineEvents);
+  await saveEvents(
+    transaction,
+    await removeManagementInputs(transaction, userId, timelineEvents)
+  );
   await deleteEchoedEntries(
     transaction,
     events.filter(event => event.sender === userId)
   );
-  await applyStateNotices(transaction, events);
+  await applyBotEvents(transaction, timelineEvents);
 }

@@ -6,7 +6,8 @@ import { iconSizes, type ColorToken } from "../../theme";
 const ICON_NAMES = {
   queued: "time-outline",
   sent: "checkmark",
-  failed: "alert-circle"
+  failed: "alert-circle",
+  undelivered: "alert-circle"
 } as const;
 
 /** iOS has no spinner smaller than 20. */

@@ -30,7 +30,8 @@ export const thread = {
     queued: "Queued",
     sending: "Sending",
     sent: "Sent",
-    failed: "Not sent"
+    failed: "Not sent",
+    undelivered: "Not delivered"
   },
   failedMessage: {
     retry: "Not sent · Retry",
