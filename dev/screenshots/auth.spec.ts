@@ -2,11 +2,11 @@ import {
   expect,
   getButton,
   getField,
-  getInboxRow,
   openSignIn,
   signIn,
   submitCredentials,
   submitServerAddress,
+  waitForSyncedInbox,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
@@ -71,7 +71,7 @@ test("SSO only", async ({ page, demo, homeserver, screenshots }) => {
 
 test("expired session", async ({ page, demo, homeserver, screenshots }) => {
   await signIn(page, demo);
-  await expect(getInboxRow(page, "Mira Lindqvist")).toBeVisible();
+  await waitForSyncedInbox(page);
   homeserver.expireTokens({
     userId: demo.deployment.user.userId,
     softLogout: true
