@@ -1,0 +1,5 @@
+export { createContactService } from "./contact-service";
+export * from "./errors";
+export { createNewChatService } from "./new-chat-service";
+export { readSuggestions } from "./suggestions";
+export * from "./types";

@@ -1,0 +1,15 @@
+const USER_ID_PATTERN =
+  /^(?:https:\/\/matrix\.to\/#\/)?(?:@|%40)?([a-z0-9._=/+-]+)(?:(?:[:@]|%3a)((?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d+)?))?(?:\?\S*)?$/;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
+
+/** Reads a Matrix ID, a link to one or a bare localpart, as people type or paste it. */
+export function parseUserId(
+  text: string,
+  defaultServerName: string
+): string | null {
+  const [, localpart, serverName = defaultServerName] =
+    USER_ID_PATTERN.exec(
+      text.replace(INVISIBLE_CHARACTER_PATTERN, "").trim().toLowerCase()
+    ) ?? [];
+  return localpart ? `@${localpart}:${serverName}` : null;
+}

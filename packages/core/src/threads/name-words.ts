@@ -1,0 +1,23 @@
+/** The Latin letters that Unicode decomposition leaves as they are. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  đ: "d",
+  ł: "l",
+  ı: "i"
+};
+/** Combining accents, variation selectors and apostrophes. Other marks are vowels in many scripts. */
+const IGNORED_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]|['’]|\p{Cf}/gu;
+
+/** The words of `text` without case, accents, punctuation or emoji. */
+export function splitIntoWords(text: string): string[] {
+  const plainText = text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(IGNORED_PATTERN, "")
+    .replace(/[ßæœøđłı]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .normalize("NFC");
+  return plainText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}

@@ -1,0 +1,72 @@
+import { insertRows, JSON_LIST, type Transaction } from "../storage";
+import { listMatchKeys, type IdentityFacts } from "./match-keys";
+import { listSearchTokens } from "./search-tokens";
+
+interface RoomFacts extends IdentityFacts {
+  isDirect: number;
+  /** Found by search, but no evidence of who the peer is. */
+  aliases: string[];
+}
+
+/** The JSON of a `RoomFacts`. */
+const ROOM_FACTS_SQL = `json_object(
+  'isDirect', kind = 'direct',
+  'names', json_array(displayName, coalesce(addressBookName, '')),
+  'aliases', json_array(coalesce(nickname, ''), iif(botUserId IS NULL, coalesce(peerUserId, ''), '')),
+  'phone', normalizedPhone,
+  'formerPhones', json((SELECT json_group_array(phone) FROM phone_history
+    WHERE roomId = rooms.roomId AND phone != normalizedPhone)),
+  'addressBookIds', json((SELECT json_group_array(contactId) FROM address_book
+    WHERE phone = normalizedPhone)))`;
+
+/** A number that is saved under two names, such as a shared landline, names no one. */
+function linkAddressBook(transaction: Transaction, roomIds: readonly string[]) {
+  return transaction.execute(
+    `UPDATE identities SET (addressBookName, photoUri) = (
+       SELECT min(name), max(photoUri) FROM address_book WHERE phone = normalizedPhone
+       GROUP BY phone HAVING count(DISTINCT name) = 1)
+     WHERE roomId IN ${JSON_LIST}`,
+    [JSON.stringify(roomIds)]
+  );
+}
+
+/** Replaces the match keys and search tokens of those rooms whose names or numbers changed. */
+export async function indexRooms(
+  transaction: Transaction,
+  roomIds: readonly string[]
+): Promise<void> {
+  await linkAddressBook(transaction, roomIds);
+  const rows = await transaction.selectRows<{ roomId: string; facts: string }>(
+    `SELECT roomId, ${ROOM_FACTS_SQL} AS facts
+     FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN room_preferences USING (roomId)
+     WHERE roomId IN ${JSON_LIST}
+     EXCEPT SELECT roomId, facts FROM indexed_rooms WHERE roomId IN ${JSON_LIST}`,
+    [JSON.stringify(roomIds), JSON.stringify(roomIds)]
+  );
+  if (rows.length === 0) return;
+
+  const rooms = rows.map(({ roomId, facts }) => ({
+    roomId,
+    ...(JSON.parse(facts) as RoomFacts)
+  }));
+  const keyRows = rooms
+    .filter(room => room.isDirect)
+    .flatMap(room =>
+      listMatchKeys(room).map(key => ({ ...key, roomId: room.roomId }))
+    );
+  const tokenRows = rooms.flatMap(({ roomId, names, aliases, phone }) =>
+    listSearchTokens([...names, ...aliases], phone).map(token => ({
+      token,
+      roomId
+    }))
+  );
+
+  await transaction.execute(
+    `DELETE FROM indexed_rooms WHERE roomId IN ${JSON_LIST}`,
+    [JSON.stringify(rows.map(row => row.roomId))]
+  );
+  await insertRows(transaction, "indexed_rooms", rows);
+  await insertRows(transaction, "match_keys", keyRows);
+  await insertRows(transaction, "room_search_tokens", tokenRows);
+  transaction.markChanged("contacts");
+}
