@@ -13,6 +13,7 @@ const coreLayers = [
   "crypto",
   "bridge-management",
   "invites",
+  "contacts",
   "session"
 ];
 

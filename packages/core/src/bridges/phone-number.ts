@@ -1,4 +1,7 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import {
+  isPossiblePhoneNumber,
+  parsePhoneNumberFromString
+} from "libphonenumber-js/min";
 import {
   readString,
   readStringList,
@@ -7,12 +10,30 @@ import {
 } from "../matrix";
 import type { Portal } from "./portal";
 
+/** Each matches a mobile number with a digit that some networks include and others omit. */
+const VARIANT_PATTERNS = [
+  // Mexico: the former mobile prefix 1.
+  /^(\+52)1(\d{10})$/,
+  // Argentina: the mobile prefix 9.
+  /^(\+54)9(\d{10})$/,
+  // Brazil: the ninth digit, which follows the area code.
+  /^(\+55\d{2})9([6-9]\d{7})$/
+];
+
+/** Equal for the national variants of one E.164 number. Not necessarily dialable. */
+export function removeVariantDigit(phone: string): string {
+  const pattern = VARIANT_PATTERNS.find(candidate => candidate.test(phone));
+  return pattern ? phone.replace(pattern, "$1$2") : phone;
+}
+
 /** The E.164 form of an international number. Null for a national number, short code or name. */
 export function normalizePhoneNumber(text: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(text.trim(), {
     extract: false
   });
-  return phoneNumber?.isPossible() && !phoneNumber.ext
+  if (!phoneNumber || phoneNumber.ext) return null;
+  // WhatsApp still uses the Mexican prefix that the numbering plan has dropped.
+  return isPossiblePhoneNumber(removeVariantDigit(phoneNumber.number))
     ? phoneNumber.number
     : null;
 }
@@ -36,13 +57,21 @@ export function readPortalPhoneNumber(
   return digits ? normalizePhoneNumber(`+${digits}`) : null;
 }
 
-/** Only for the profile of a trusted bridge's ghost: any user can write this field to their own. */
-export function readProfilePhoneNumber(profile: JsonObject): string | null {
-  const identifier = readStringList(
-    profile,
-    "com.beeper.bridge.identifiers"
-  ).find(candidate => candidate.startsWith("tel:"));
+/** The number among the `identifiers` that a bridge reports for a remote user. */
+export function findPhoneIdentifier(
+  identifiers: readonly string[]
+): string | null {
+  const identifier = identifiers.find(candidate =>
+    candidate.startsWith("tel:")
+  );
   return identifier
     ? normalizePhoneNumber(identifier.slice("tel:".length))
     : null;
+}
+
+/** Only for the profile of a trusted bridge's ghost: any user can write this field to their own. */
+export function readProfilePhoneNumber(profile: JsonObject): string | null {
+  return findPhoneIdentifier(
+    readStringList(profile, "com.beeper.bridge.identifiers")
+  );
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { buildClientPath, type MatrixClient } from "./client";
-import { jsonObjectSchema, type JsonObject } from "./events";
+import { jsonObjectSchema, type BasicEvent, type JsonObject } from "./events";
 import { fetchOptionalResource } from "./optional-resource";
 
 /** The homeserver's current value, which sync may not have delivered yet. */
@@ -26,6 +26,19 @@ export async function putGlobalAccountData(
   await client.sendRequest({
     method: "PUT",
     path: buildClientPath`/user/${userId}/account_data/${type}`,
+    body: content,
+    schema: z.object({})
+  });
+}
+
+export async function putRoomAccountData(
+  client: MatrixClient,
+  userId: string,
+  { roomId, type, content }: BasicEvent & { roomId: string }
+): Promise<void> {
+  await client.sendRequest({
+    method: "PUT",
+    path: buildClientPath`/user/${userId}/rooms/${roomId}/account_data/${type}`,
     body: content,
     schema: z.object({})
   });

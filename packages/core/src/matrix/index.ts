@@ -9,6 +9,7 @@ export * from "./login-api";
 export * from "./member-api";
 export * from "./membership-api";
 export * from "./online-job";
+export * from "./parse-user-id";
 export * from "./profile-api";
 export * from "./provisioning-api";
 export * from "./room-api";

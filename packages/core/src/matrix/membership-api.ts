@@ -6,24 +6,32 @@ import {
 import { buildClientPath, type MatrixClient } from "./client";
 import { readStringList, type JsonObject } from "./events";
 
+/** Returns the new room's ID. */
+export function createRoom(
+  client: MatrixClient,
+  options: JsonObject
+): Promise<string> {
+  return client.sendRequest({
+    method: "POST",
+    path: buildClientPath`/createRoom`,
+    body: options,
+    schema: z
+      .object({ room_id: z.string() })
+      .transform(response => response.room_id)
+  });
+}
+
 /** Creates a private room with `inviteeId`, and returns its ID. */
 export function createDirectRoom(
   client: MatrixClient,
   inviteeId: string,
   options: JsonObject = {}
 ): Promise<string> {
-  return client.sendRequest({
-    method: "POST",
-    path: buildClientPath`/createRoom`,
-    body: {
-      preset: "private_chat",
-      is_direct: true,
-      invite: [inviteeId],
-      ...options
-    },
-    schema: z
-      .object({ room_id: z.string() })
-      .transform(response => response.room_id)
+  return createRoom(client, {
+    preset: "private_chat",
+    is_direct: true,
+    invite: [inviteeId],
+    ...options
   });
 }
 

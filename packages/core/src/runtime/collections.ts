@@ -50,3 +50,10 @@ export function listSymmetricDifference<Item>(
     item => first.has(item) !== second.has(item)
   );
 }
+
+/** Every unordered pair of `items`, each in their order. */
+export function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.flatMap((first, index) =>
+    items.slice(index + 1).map((second): [Item, Item] => [first, second])
+  );
+}

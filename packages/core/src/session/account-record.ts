@@ -7,7 +7,7 @@ import {
 import type { Account } from "./types";
 
 /** What the user wrote and the homeserver does not have. Every other table is a cache. */
-const USER_DATA_TABLES = ["account", "outbox", "drafts"];
+const USER_DATA_TABLES = ["account", "outbox", "drafts", "room_preferences"];
 
 export interface AccountRecord {
   account: Account;

@@ -1,4 +1,5 @@
 import { createBridgeService } from "../bridge-management";
+import { createContactService, createNewChatService } from "../contacts";
 import { startEncryption, type CryptoEngine } from "../crypto";
 import { createInviteService } from "../invites";
 import {
@@ -70,13 +71,18 @@ export function createSession(
     applyResponse: response => applySyncResponse(response, dependencies)
   });
   const { syncNow } = syncLoop;
+  const bridges = createBridgeService({ ...dependencies, homeserver, syncNow });
+  const invites = createInviteService({ ...dependencies, syncNow });
+  const contactDependencies = { ...dependencies, bridges, invites, syncNow };
 
   return {
     account,
     changes: store.changes,
     sync: { ...syncLoop, ...createHistoryService(dependencies) },
-    bridges: createBridgeService({ ...dependencies, homeserver, syncNow }),
-    invites: createInviteService({ ...dependencies, syncNow }),
+    bridges,
+    invites,
+    contacts: createContactService(contactDependencies),
+    newChats: createNewChatService(contactDependencies),
     threads: createThreadService(dependencies),
     timeline: createTimelineService(store),
     outbox: createOutboxService(dependencies),

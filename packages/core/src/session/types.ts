@@ -1,4 +1,5 @@
 import type { BridgeService } from "../bridge-management";
+import type { ContactService, NewChatService } from "../contacts";
 import type { SecurityServices } from "../crypto";
 import type { InviteService } from "../invites";
 import type { MediaService } from "../media";
@@ -37,6 +38,8 @@ export interface Session {
   bridges: BridgeService;
   invites: InviteService;
   threads: ThreadService;
+  contacts: ContactService;
+  newChats: NewChatService;
   timeline: TimelineService;
   outbox: OutboxService;
   media: MediaService;

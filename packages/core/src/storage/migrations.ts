@@ -1,5 +1,6 @@
 import { ACCOUNT_SCHEMA } from "./schema/account";
 import { BRIDGE_SCHEMA } from "./schema/bridges";
+import { CONTACT_SCHEMA } from "./schema/contacts";
 import { CRYPTO_SCHEMA } from "./schema/crypto";
 import { EVENT_SCHEMA } from "./schema/events";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
@@ -23,6 +24,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...EVENT_SCHEMA,
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
+      ...CONTACT_SCHEMA,
       ...OUTBOX_SCHEMA
     ]
   }

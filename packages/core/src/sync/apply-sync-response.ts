@@ -19,6 +19,7 @@ import {
 } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import {
+  applySyncedPreferences,
   deleteLeftRooms,
   rebuildThreads,
   saveOwnReceipts,
@@ -92,6 +93,7 @@ async function applyRooms(
 
   const rebuiltRoomIds = rooms.filter(hasStateChanges).map(room => room.roomId);
   await rebuildThreads(transaction, rebuiltRoomIds);
+  await applySyncedPreferences(transaction, rooms);
   await updateRoomSummaries(
     transaction,
     rooms

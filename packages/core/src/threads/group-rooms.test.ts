@@ -2,6 +2,8 @@ import { groupRooms } from "./group-rooms";
 
 const createRoom = (roomId, keys = {}) => ({
   roomId,
+  mergeGroupId: null,
+  separatedRoomIds: [],
   contactKey: null,
   normalizedPhone: null,
   ...keys

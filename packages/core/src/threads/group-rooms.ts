@@ -1,33 +1,54 @@
-import { groupByKey } from "../runtime";
+import { groupByKey, listPairs } from "../runtime";
 
 export interface GroupableRoom {
   roomId: string;
+  /** Equal for rooms that the user has merged. */
+  mergeGroupId: string | null;
   contactKey: string | null;
   normalizedPhone: string | null;
+  /** The rooms that must not share a thread with this one. */
+  separatedRoomIds: readonly string[];
+}
+
+/** Strongest first: a room that matches both sides of a separation joins the stronger match. */
+const MATCH_FIELDS = ["mergeGroupId", "contactKey", "normalizedPhone"] as const;
+
+function containsSeparation(rooms: readonly GroupableRoom[]): boolean {
+  const roomIds = new Set(rooms.map(room => room.roomId));
+  return rooms.some(room =>
+    room.separatedRoomIds.some(roomId => roomIds.has(roomId))
+  );
 }
 
 /**
- * Partitions rooms into threads. Two rooms share a thread only through a chain
- * of exact matches: the same remote contact or the same phone number.
+ * Partitions rooms into threads. Two rooms share a thread only through a chain of
+ * manual merges and exact matches, and never if either is separated from the other.
+ * The result does not depend on the order of `rooms`.
  */
 export function groupRooms(rooms: readonly GroupableRoom[]): string[][] {
-  const groupsByRoomId = new Map(rooms.map(({ roomId }) => [roomId, [roomId]]));
+  const sortedRooms = [...rooms].sort((first, second) =>
+    first.roomId < second.roomId ? -1 : 1
+  );
+  const groupsByRoom = new Map(sortedRooms.map(room => [room, [room]]));
 
-  for (const matchField of ["contactKey", "normalizedPhone"] as const) {
-    for (const [matchKey, matchingRooms] of groupByKey(
-      rooms,
-      room => room[matchField]
+  function joinGroups(first: GroupableRoom, second: GroupableRoom) {
+    if (groupsByRoom.get(first) === groupsByRoom.get(second)) return;
+    const group = [first, second].flatMap(room => groupsByRoom.get(room) ?? []);
+    if (containsSeparation(group)) return;
+    for (const room of group) groupsByRoom.set(room, group);
+  }
+
+  for (const field of MATCH_FIELDS) {
+    for (const [value, matchingRooms] of groupByKey(
+      sortedRooms,
+      room => room[field]
     )) {
-      if (matchKey === null) continue;
-      const mergedGroup = [
-        ...new Set(
-          matchingRooms.flatMap(
-            ({ roomId }) => groupsByRoomId.get(roomId) ?? []
-          )
-        )
-      ];
-      for (const roomId of mergedGroup) groupsByRoomId.set(roomId, mergedGroup);
+      if (value === null) continue;
+      for (const [first, second] of listPairs(matchingRooms))
+        joinGroups(first, second);
     }
   }
-  return [...new Set(groupsByRoomId.values())].map(roomIds => roomIds.sort());
+  return [...new Set(groupsByRoom.values())].map(group =>
+    group.map(room => room.roomId).sort()
+  );
 }

@@ -31,8 +31,16 @@ function assembleInboxThread(
 ): InboxThread | null {
   const thread = assembleThread(rows);
   if (!thread) return null;
-  const { id, kind, title, avatarUrl, networks, unread, lastActivityTs } =
-    thread;
+  const {
+    id,
+    kind,
+    title,
+    avatarUrl,
+    photoUri,
+    networks,
+    unread,
+    lastActivityTs
+  } = thread;
   const lastMessage = newestFirstMessages.find(message =>
     rows.some(row => row.roomId === message.roomId)
   );
@@ -42,6 +50,7 @@ function assembleInboxThread(
     kind,
     title,
     avatarUrl,
+    photoUri,
     networks,
     unread,
     lastActivityTs,

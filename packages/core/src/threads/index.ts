@@ -1,8 +1,19 @@
 export { replaceDraft } from "./drafts";
+export { applyPhoneNumbers, readListedPhoneNumbers } from "./identities";
+export type { MatchKeyKind } from "./match-keys";
+export { formatHandle } from "./phone-forms";
+export {
+  PREFERENCES_EVENT_TYPE,
+  type RoomPreferences
+} from "./preference-record";
 export { startProfilePhoneJob } from "./profile-phone-job";
 export { saveOwnReceipts } from "./read-markers";
 export { deleteLeftRooms, rebuildThreads } from "./rebuild-threads";
+export { refreshThreads } from "./refresh-threads";
 export { selectReplyNetwork } from "./reply-network";
+export * from "./room-preferences";
+export * from "./search-tokens";
 export { updateRoomSummaries, updateThreadSummaries } from "./summaries";
+export * from "./thread-rooms";
 export { createThreadService } from "./thread-service";
 export * from "./types";

@@ -6,9 +6,7 @@ import {
 } from "../matrix";
 import { splitIntoBatches, type Clock } from "../runtime";
 import { JSON_LIST, type Store } from "../storage";
-import { savePhoneNumbers, type PhoneNumberRow } from "./identities";
-import { regroupRooms } from "./regroup-rooms";
-import { updateThreadSummaries } from "./summaries";
+import { applyPhoneNumbers, type PhoneNumberRow } from "./identities";
 
 /** Sync does not announce a number that an operator's setting adds to a profile later. */
 const PROFILE_MAX_AGE_MS = 3 * 24 * 60 * 60 * 1000;
@@ -65,13 +63,7 @@ export function startProfilePhoneJob({
           JSON.stringify(identities.map(identity => identity.roomId))
         ]
       );
-      if (phoneNumbers.length === 0) return;
-      await savePhoneNumbers(transaction, phoneNumbers);
-      const regroupedRoomIds = await regroupRooms(
-        transaction,
-        phoneNumbers.map(row => row.roomId)
-      );
-      await updateThreadSummaries(transaction, regroupedRoomIds);
+      await applyPhoneNumbers(transaction, phoneNumbers);
     });
   }
 

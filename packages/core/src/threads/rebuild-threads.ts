@@ -2,6 +2,7 @@ import { reclassifyRooms } from "../rooms";
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
 import { saveIdentities } from "./identities";
 import { regroupRooms } from "./regroup-rooms";
+import { indexRooms } from "./room-index";
 import { updateRoomSummaries, updateThreadSummaries } from "./summaries";
 
 /** Derives everything that depends on the rooms' state again: kind, identity, thread and summary. */
@@ -15,6 +16,7 @@ export async function rebuildThreads(
     roomIds
   );
   await saveIdentities(transaction, rooms);
+  await indexRooms(transaction, roomIds);
   const regroupedRoomIds = await regroupRooms(transaction, roomIds);
   await updateRoomSummaries(transaction, [
     ...regroupedRoomIds,
@@ -33,6 +35,7 @@ export async function deleteLeftRooms(transaction: Transaction): Promise<void> {
      RETURNING roomId, threadId`
   );
   if (leftRooms.length === 0) return;
+  transaction.markChanged("contacts");
 
   const siblingRoomIds = await selectValues<string>(
     transaction,

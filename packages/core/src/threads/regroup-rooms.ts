@@ -6,14 +6,19 @@ import {
 } from "../storage";
 import { groupRooms, type GroupableRoom } from "./group-rooms";
 
-type LinkedRoom = GroupableRoom & { isConversation: number };
+interface LinkedRoom extends GroupableRoom {
+  threadId: string | null;
+  isConversation: number;
+}
 
 /** The given rooms, and every room that shares or could share a thread with one of them. */
-function readLinkedRooms(
+async function readLinkedRooms(
   reader: Reader,
   roomIds: readonly string[]
 ): Promise<LinkedRoom[]> {
-  return reader.selectRows<LinkedRoom>(
+  const rows = await reader.selectRows<
+    Omit<LinkedRoom, "separatedRoomIds"> & { separatedRoomIds: string | null }
+  >(
     `WITH RECURSIVE linked (roomId) AS (
        SELECT value FROM json_each(?)
        UNION
@@ -23,12 +28,21 @@ function readLinkedRooms(
        SELECT other.roomId FROM linked JOIN identities USING (roomId)
          JOIN identities AS other ON other.contactKey = identities.contactKey
            OR other.normalizedPhone = identities.normalizedPhone
+       UNION
+       SELECT other.roomId FROM linked JOIN room_preferences USING (roomId)
+         JOIN room_preferences AS other USING (mergeGroupId)
      )
-     SELECT roomId, contactKey, normalizedPhone,
+     SELECT roomId, threadId, contactKey, normalizedPhone, separatedRoomIds,
+       iif(kind = 'direct', mergeGroupId, NULL) AS mergeGroupId,
        kind IN ('direct', 'group') AND membership != 'invite' AS isConversation
-     FROM linked CROSS JOIN rooms USING (roomId) LEFT JOIN identities USING (roomId)`,
+     FROM linked CROSS JOIN rooms USING (roomId)
+       LEFT JOIN identities USING (roomId) LEFT JOIN room_preferences USING (roomId)`,
     [JSON.stringify(roomIds)]
   );
+  return rows.map(row => ({
+    ...row,
+    separatedRoomIds: JSON.parse(row.separatedRoomIds ?? "[]") as string[]
+  }));
 }
 
 /**
@@ -45,19 +59,16 @@ export async function regroupRooms(
   const threadIdsByRoomId = new Map(
     groups.flatMap(group => group.map(roomId => [roomId, group[0]] as const))
   );
+  const movedRooms = linkedRooms.flatMap(room => {
+    const threadId = threadIdsByRoomId.get(room.roomId) ?? null;
+    return threadId === room.threadId ? [] : { roomId: room.roomId, threadId };
+  });
 
-  await upsertRows(
-    transaction,
-    "rooms",
-    ["roomId"],
-    linkedRoomIds.map(roomId => ({
-      roomId,
-      threadId: threadIdsByRoomId.get(roomId) ?? null
-    }))
-  );
+  await upsertRows(transaction, "rooms", ["roomId"], movedRooms);
   await transaction.execute(`DELETE FROM threads WHERE id IN ${JSON_LIST}`, [
     JSON.stringify([...roomIds, ...linkedRoomIds])
   ]);
   transaction.markChanged("thread", roomIds);
+  if (movedRooms.length > 0) transaction.markChanged("contacts");
   return linkedRoomIds;
 }

@@ -1,13 +1,18 @@
 import { ROOM_BRIDGE_STATE_SQL } from "../bridges";
-import { findMaxBy } from "../runtime";
+import { findMaxBy, groupByKey } from "../runtime";
 import { JSON_LIST, type Reader } from "../storage";
 import { findLastInboundRoom, selectReplyNetwork } from "./reply-network";
 import type { Thread, ThreadKind, ThreadRoom } from "./types";
+
+export type ThreadSummary = Omit<Thread, "firstUnreadKey">;
 
 export interface ThreadRoomRow extends Omit<ThreadRoom, "encrypted"> {
   threadId: string;
   kind: ThreadKind;
   avatarUrl: string | null;
+  nickname: string | null;
+  addressBookName: string | null;
+  photoUri: string | null;
   encrypted: number;
   unread: number;
   pinnedTs: number | null;
@@ -22,9 +27,11 @@ export function readThreadRooms(
   return reader.selectRows<ThreadRoomRow>(
     `SELECT roomId, threadId, kind, network, displayName, avatarUrl, botUserId, encrypted,
        lastEventTs, lastInboundTs, unread, pinnedTs, drafts.text AS draft,
+       nickname, addressBookName, photoUri,
        iif(botUserId IS NULL, peerUserId, normalizedPhone) AS handle,
        iif(membership = 'join', ${ROOM_BRIDGE_STATE_SQL}, 'error') AS bridgeState
      FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN drafts USING (roomId)
+       LEFT JOIN room_preferences USING (roomId)
      WHERE threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST})
      ORDER BY threadId, roomId`,
     [JSON.stringify(threadIds)]
@@ -39,7 +46,7 @@ function countLetters(name: string): number {
 /** Null if `rows`, the rooms of one thread, is empty. */
 export function assembleThread(
   rows: readonly ThreadRoomRow[]
-): Omit<Thread, "firstUnreadKey"> | null {
+): ThreadSummary | null {
   const titleRoom = findMaxBy(rows, row => countLetters(row.displayName));
   if (!titleRoom) return null;
 
@@ -47,16 +54,33 @@ export function assembleThread(
   const pinnedNetwork = findMaxBy(rows, row => row.pinnedTs)?.network ?? null;
   const replyRoute = selectReplyNetwork(rows, pinnedNetwork);
   const rooms = rows
-    .map(({ threadId, kind, avatarUrl, unread, pinnedTs, draft, ...room }) => ({
-      ...room,
-      encrypted: Boolean(room.encrypted)
-    }))
+    .map(
+      ({
+        threadId,
+        kind,
+        avatarUrl,
+        nickname,
+        addressBookName,
+        photoUri,
+        unread,
+        pinnedTs,
+        draft,
+        ...room
+      }) => ({
+        ...room,
+        encrypted: Boolean(room.encrypted)
+      })
+    )
     .sort((first, second) => second.lastEventTs - first.lastEventTs);
 
   return {
     id: titleRoom.threadId,
     kind: titleRoom.kind,
-    title: titleRoom.displayName,
+    title:
+      rows.find(row => row.nickname)?.nickname ??
+      rows.find(row => row.addressBookName)?.addressBookName ??
+      titleRoom.displayName,
+    photoUri: rows.find(row => row.photoUri)?.photoUri ?? null,
     avatarUrl:
       titleRoom.avatarUrl ?? rows.find(row => row.avatarUrl)?.avatarUrl ?? null,
     networks: [
@@ -69,4 +93,15 @@ export function assembleThread(
     rooms,
     replyRoute
   };
+}
+
+/** In the order of their IDs. */
+export async function readThreadSummaries(
+  reader: Reader,
+  threadIds: readonly string[]
+): Promise<ThreadSummary[]> {
+  const rows = await readThreadRooms(reader, threadIds);
+  return [...groupByKey(rows, row => row.threadId).values()].flatMap(
+    threadRows => assembleThread(threadRows) ?? []
+  );
 }

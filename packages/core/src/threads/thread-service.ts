@@ -1,5 +1,4 @@
 import type { MatrixClient, OnlineJobFactory } from "../matrix";
-import { THREAD_ID_SQL } from "../messages";
 import type { Clock } from "../runtime";
 import { selectValues, type Store } from "../storage";
 import { joinDrafts, replaceDraft } from "./drafts";
@@ -9,7 +8,7 @@ import {
   readFirstUnreadKey,
   sendPendingReceipts
 } from "./read-markers";
-import { updateThreadSummaries } from "./summaries";
+import { savePinnedNetwork } from "./room-preferences";
 import { assembleThread, readThreadRooms } from "./thread-rooms";
 import type { ThreadService } from "./types";
 
@@ -57,13 +56,9 @@ export function createThreadService({
       }),
 
     pinNetwork: (threadId, network) =>
-      store.write(async transaction => {
-        await transaction.execute(
-          `UPDATE rooms SET pinnedTs = iif(network = ?, ?, NULL) WHERE threadId = ${THREAD_ID_SQL}`,
-          [network, clock.getTime(), threadId]
-        );
-        await updateThreadSummaries(transaction, [threadId]);
-      }),
+      store.write(transaction =>
+        savePinnedNetwork(transaction, threadId, network, clock.getTime())
+      ),
 
     async markThreadRead(threadId) {
       await store.write(transaction =>

@@ -18,6 +18,8 @@ export interface InboxThread {
   /** Empty for a room without a name or other members. */
   title: string;
   avatarUrl: string | null;
+  /** The address book's photo, which is shown instead of the avatar. */
+  photoUri: string | null;
   /** Distinct networks, the reply network first. */
   networks: Network[];
   unread: number;

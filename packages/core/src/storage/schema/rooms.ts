@@ -30,9 +30,7 @@ export const ROOM_SCHEMA = [
      unread INTEGER NOT NULL DEFAULT 0,
 
      -- Null unless the room is a conversation.
-     threadId TEXT,
-     -- When the user pinned this room's network for replies.
-     pinnedTs INTEGER
+     threadId TEXT
    ) STRICT, WITHOUT ROWID`,
   "CREATE INDEX rooms_by_thread ON rooms (threadId)",
   "CREATE INDEX left_rooms ON rooms (roomId) WHERE membership = 'leave'",

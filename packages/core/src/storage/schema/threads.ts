@@ -15,6 +15,9 @@ export const THREAD_SCHEMA = [
      contactKey TEXT,
      -- The most trusted of the room's phone_numbers.
      normalizedPhone TEXT,
+     -- From the address book entry of normalizedPhone.
+     addressBookName TEXT,
+     photoUri TEXT,
      profileFetchedTs INTEGER NOT NULL DEFAULT 0
    ) STRICT, WITHOUT ROWID`,
   "CREATE INDEX identities_by_contact ON identities (contactKey)",
@@ -27,6 +30,13 @@ export const THREAD_SCHEMA = [
      source TEXT NOT NULL,
      phone TEXT NOT NULL,
      PRIMARY KEY (roomId, source)
+   ) STRICT, WITHOUT ROWID`,
+
+  // Every number that an identity has had. A former one only leads to a suggestion.
+  `CREATE TABLE phone_history (
+     roomId TEXT NOT NULL REFERENCES identities ON DELETE CASCADE,
+     phone TEXT NOT NULL,
+     PRIMARY KEY (roomId, phone)
    ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE read_markers (
