@@ -1,9 +1,14 @@
 import { startDemoServer } from "./demo";
+import { answerVerifications, SECOND_DEVICE_NAME } from "./demo/second-device";
 
 async function main() {
   const { SHEAF_HOMESERVER_PORT = "8118", SHEAF_PREVIEW_PORT = "5173" } =
     process.env;
   const demo = await startDemoServer({ port: Number(SHEAF_HOMESERVER_PORT) });
+  answerVerifications(demo.secondDevice.session, emoji => {
+    const labels = emoji.map(({ symbol, name }) => `${symbol} ${name}`);
+    console.log(`  ${SECOND_DEVICE_NAME} shows: ${labels.join(", ")}`);
+  });
   // Vite is published as an ES module only.
   const { createServer } = await import("vite");
   const preview = await createServer({
@@ -19,6 +24,9 @@ async function main() {
   Server address   ${demo.baseUrl}
   Username         ${demo.username}
   Password         ${demo.password}
+  Recovery key     ${demo.recoveryKey}
+
+  "Compare emoji" is answered by a second device, whose emoji appear here.
 `);
 }
 

@@ -5,6 +5,7 @@ import type { DemoRoom } from "./room-factory";
 
 const READ_DELAY_MS = 700;
 const TYPING_DURATION_MS = 1500;
+const MESSAGE_TYPES = ["m.room.message", "m.room.encrypted"];
 
 async function sendReply(
   room: DemoRoom,
@@ -17,7 +18,7 @@ async function sendReply(
   await member.setTyping(true);
   await sleep(TYPING_DURATION_MS);
   await member.setTyping(false);
-  await member.sendText(text);
+  await room.sendText(sender, text);
 }
 
 /** Answers each of the user's messages in its room, until the deployment closes. */
@@ -34,7 +35,8 @@ export function startAutoReplies(
   }
 
   return user.observeEvents(event => {
-    if (event.sender !== user.userId || event.type !== "m.room.message") return;
+    if (event.sender !== user.userId || !MESSAGE_TYPES.includes(event.type))
+      return;
     const room = rooms.find(({ roomId }) => roomId === event.room_id);
     const reply = room && takeNextReply(room.thread);
     if (!room || !reply) return;

@@ -8,6 +8,8 @@ import {
   type RemoteContact,
   type RoomMember
 } from "../../test/bridges";
+import { enableEncryption } from "../../test/bridges/encryption-device";
+import type { SendOptions } from "../../test/bridges/room-member";
 import { renderAvatar } from "./avatars/render-avatar";
 import { ana } from "./data/people";
 import type {
@@ -16,11 +18,18 @@ import type {
   GroupThread,
   Person
 } from "./data/types";
+import type { EncryptionDevices } from "./encryption-devices";
 
 export interface DemoRoom {
   roomId: string;
   thread: DemoThread;
   getMember(person: Person): RoomMember;
+  /** Encrypts if the room is encrypted, unlike the member's own method. Returns the event ID. */
+  sendText(
+    sender: Person,
+    text: string,
+    options?: SendOptions
+  ): Promise<string>;
 }
 
 /** Returns the `mxc://` URI, or undefined for no avatar. */
@@ -35,7 +44,10 @@ export async function uploadAvatar(
 export class RoomFactory {
   private readonly matrixUsers = new Map<Person, Promise<MatrixUser>>();
 
-  constructor(private readonly deployment: Deployment) {}
+  constructor(
+    private readonly deployment: Deployment,
+    private readonly encryptionDevices: EncryptionDevices
+  ) {}
 
   async createRoom(
     thread: DemoThread,
@@ -45,14 +57,34 @@ export class RoomFactory {
       "contact" in thread
         ? await this.createDirectChat(thread.contact, network)
         : await this.createGroupChat(thread, network);
+    function getMember(person: Person) {
+      if (person === ana) return chat.user;
+      return "contact" in chat ? chat.contact : chat.getMember(person.name);
+    }
+
+    const isEncrypted = network === "matrix" || thread.isEncrypted;
+    if (isEncrypted) await enableEncryption(chat.creator);
     return {
       roomId: chat.roomId,
       thread,
-      getMember(person) {
-        if (person === ana) return chat.user;
-        return "contact" in chat ? chat.contact : chat.getMember(person.name);
+      getMember,
+      sendText: async (sender, text, options) => {
+        if (!isEncrypted) return getMember(sender).sendText(text, options);
+        const device = await this.encryptionDevices.getDevice(
+          await this.getEncryptingUser(sender, network)
+        );
+        return device.sendText(getMember(sender), text, options);
       }
     };
+  }
+
+  private async getEncryptingUser(
+    sender: Person,
+    network: DemoNetwork
+  ): Promise<MatrixUser> {
+    const { user, bridges } = this.deployment;
+    if (network !== "matrix") return bridges[network].bot;
+    return sender === ana ? user : this.getMatrixUser(sender);
   }
 
   private async createDirectChat(

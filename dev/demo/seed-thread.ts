@@ -35,7 +35,7 @@ async function sendMessages(
 ): Promise<void> {
   let lastReadEventId: string | undefined;
   for (const { sender, text, timestamp, isRead } of messages) {
-    const eventId = await room.getMember(sender).sendText(text, { timestamp });
+    const eventId = await room.sendText(sender, text, { timestamp });
     if (isRead) lastReadEventId = eventId;
   }
   if (lastReadEventId) await room.getMember(ana).sendReceipt(lastReadEventId);

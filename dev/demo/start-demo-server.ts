@@ -3,8 +3,10 @@ import { startAutoReplies } from "./auto-replies";
 import { demoThreads } from "./data";
 import { bridgeOutage, demoAccount } from "./data/account";
 import { ana } from "./data/people";
+import { EncryptionDevices } from "./encryption-devices";
 import { resolveTimestamp } from "./relative-time";
 import { RoomFactory, uploadAvatar, type DemoRoom } from "./room-factory";
+import { startSecondDevice, type SecondDevice } from "./second-device";
 import { seedThread } from "./seed-thread";
 
 export interface DemoServerOptions {
@@ -20,6 +22,8 @@ export interface DemoServer {
   baseUrl: string;
   username: string;
   password: string;
+  recoveryKey: string;
+  secondDevice: SecondDevice;
   deployment: Deployment;
   close(): Promise<void>;
 }
@@ -31,10 +35,12 @@ async function seedAccount(
   const { user, bridges } = deployment;
   await user.setProfile({ avatar_url: await uploadAvatar(user, ana.avatar) });
 
-  const roomFactory = new RoomFactory(deployment);
+  const encryptionDevices = new EncryptionDevices(deployment);
+  const roomFactory = new RoomFactory(deployment, encryptionDevices);
   const roomsByThread = await Promise.all(
     demoThreads.map(thread => seedThread(roomFactory, thread, now))
   );
+  await encryptionDevices.logOutOwnDevice();
 
   const { bridge, start, ...details } = bridgeOutage;
   await bridges[bridge].sendBridgeState("BAD_CREDENTIALS", {
@@ -55,7 +61,10 @@ export async function startDemoServer({
     phoneNumbersInProfiles: true,
     homeserver: { port, settings: { loginMethods: ["password", "sso"] } }
   });
-  const rooms = await seedAccount(deployment, now);
+  const secondDevice = await startSecondDevice(deployment);
+  const rooms = await secondDevice.backUpKeysAfter(() =>
+    seedAccount(deployment, now)
+  );
   if (contactsReply) await startAutoReplies(deployment, rooms);
 
   const { username, password } = demoAccount;
@@ -63,7 +72,12 @@ export async function startDemoServer({
     baseUrl: deployment.homeserver.baseUrl,
     username,
     password,
+    recoveryKey: secondDevice.recoveryKey,
+    secondDevice,
     deployment,
-    close: deployment.close
+    async close() {
+      await secondDevice.close();
+      await deployment.close();
+    }
   };
 }

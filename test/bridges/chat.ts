@@ -6,6 +6,8 @@ export interface Chat {
   roomId: string;
   /** The user under test, acting from outside the app. */
   user: RoomMember;
+  /** The bridge bot, or the contact who started a chat on Matrix. */
+  creator: RoomMember;
   /** The whole timeline, oldest first. */
   getEvents(): Promise<ClientEvent[]>;
   /** The `m.room.message` events that the user sent, oldest first. */
@@ -57,6 +59,7 @@ export function createChat({
 
   return {
     roomId: reader.roomId,
+    creator: reader,
     user,
     getEvents: () => reader.getEvents(),
     getUserMessages,

@@ -7,7 +7,8 @@ import { getSharingPolicy } from "../../packages/core/src/crypto/rooms/sharing-p
 import {
   createMatrixClient,
   fetchRoomMembers,
-  fetchSync
+  fetchSync,
+  postLogout
 } from "@sheaf/core/matrix";
 import { createTaskQueue } from "@sheaf/core/runtime";
 import { loadWebAssemblySdk } from "../crypto/node-crypto-runtime";
@@ -36,6 +37,7 @@ export interface EncryptionDevice {
   ): Promise<string>;
   /** Rejects if the device has not received the room key. */
   decryptEvent(roomId: string, event: ClientEvent): Promise<ClientEvent>;
+  logOut(): Promise<void>;
 }
 
 export function enableEncryption(
@@ -117,6 +119,7 @@ export async function createEncryptionDevice(
   await keyExchange.flushRequests();
   return {
     sendEvent,
+    logOut: () => postLogout(client),
     sendText: (sender, body, options) =>
       sendEvent(sender, "m.room.message", { msgtype: "m.text", body }, options),
     decryptEvent: (roomId, event) =>

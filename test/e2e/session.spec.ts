@@ -21,6 +21,7 @@ test("SSO signs in through a popup", async ({ page, demo }) => {
   await getButton(page, "Continue with SSO").click();
   const popup = await popupPromise;
   await popup.getByText(`Continue as ${demo.username}`).click();
+  await getButton(page, "Skip for now").click();
 
   await expect(getInboxRow(page, "Weekend hikers")).toBeVisible();
 });

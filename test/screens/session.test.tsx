@@ -54,17 +54,25 @@ describe("after a 401", () => {
     expect(screen.getByLabelText("Username")).toHaveDisplayValue(USER_ID);
   });
 
-  test.each([true, false])(
-    "the password reopens the inbox when soft_logout is %s",
-    async softLogout => {
-      await expireSession(softLogout);
+  test("the password reopens the inbox after a soft logout", async () => {
+    await expireSession(true);
 
-      await fillField("Password", ACCOUNT.password);
-      await pressButton("Sign in");
+    await fillField("Password", ACCOUNT.password);
+    await pressButton("Sign in");
 
-      expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
-    }
-  );
+    expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+  });
+
+  test("the password opens Verify device after a hard logout", async () => {
+    await expireSession(false);
+
+    await fillField("Password", ACCOUNT.password);
+    await pressButton("Sign in");
+
+    expect(
+      await screen.findByRole("heading", { name: "Verify this device" })
+    ).toBeOnTheScreen();
+  });
 
   test("signing out instead opens Server setup", async () => {
     await expireSession(false);

@@ -27,12 +27,14 @@ async function openSignIn(
 }
 
 describe("with a password", () => {
-  test("the right password opens the inbox", async () => {
+  test("the right password opens Verify device", async () => {
     await openSignIn();
 
     await submitCredentials(ACCOUNT);
 
-    expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+    expect(
+      await screen.findByRole("heading", { name: "Verify this device" })
+    ).toBeOnTheScreen();
   });
 
   test("Sign in is disabled until the password is entered", async () => {
@@ -101,12 +103,14 @@ describe("with a password", () => {
 });
 
 describe("with SSO", () => {
-  test("completing it in the browser opens the inbox", async () => {
+  test("completing it in the browser opens Verify device", async () => {
     await openSignIn(["password", "sso"]);
 
     await pressButton("Continue with SSO");
 
-    expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
+    expect(
+      await screen.findByRole("heading", { name: "Verify this device" })
+    ).toBeOnTheScreen();
   });
 
   test("closing the browser shows no error", async () => {

@@ -243,6 +243,7 @@ export const directThreads: DirectThread[] = [
   },
   {
     contact: henrik,
+    isEncrypted: true,
     conversations: [
       {
         network: "signal",

@@ -27,6 +27,8 @@ export interface Conversation {
 interface BaseThread {
   /** Oldest first. A thread has one room for each network that occurs here. */
   conversations: Conversation[];
+  /** Encrypts the thread's portals. Rooms on Matrix itself are always encrypted. */
+  isEncrypted?: boolean;
   /** How many of the last messages are unread. */
   unreadCount?: number;
   /** Sent in rotation, one for each message from the user. */

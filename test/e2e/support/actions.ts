@@ -5,6 +5,8 @@ interface Login {
   baseUrl: string;
   username: string;
   password: string;
+  /** Without it, `signIn` skips verification. */
+  recoveryKey?: string;
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -61,9 +63,21 @@ export async function submitCredentials(
   await getButton(page, "Sign in").click();
 }
 
+export async function submitRecoveryKey(page: Page, recoveryKey: string) {
+  await getField(page, "Recovery key").fill(recoveryKey);
+  await getButton(page, "Unlock").click();
+}
+
 export async function signIn(page: Page, login: Login) {
   await openSignIn(page, login.baseUrl);
   await submitCredentials(page, login);
+  if (login.recoveryKey) {
+    await getButton(page, "Enter recovery key").click();
+    await submitRecoveryKey(page, login.recoveryKey);
+    await getButton(page, "Continue").click();
+  } else {
+    await getButton(page, "Skip for now").click();
+  }
   await expect(page.getByRole("heading", { name: "Inbox" })).toBeVisible();
 }
 

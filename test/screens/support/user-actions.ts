@@ -33,7 +33,7 @@ export async function submitCredentials({
   await pressButton("Sign in");
 }
 
-/** Starts the app, signs in through its screens and waits for the tabs. */
+/** Starts the app, signs in through its screens, skips verification and waits for the tabs. */
 export async function renderSignedInApp(
   server: TestHomeserver,
   account: Account,
@@ -42,6 +42,7 @@ export async function renderSignedInApp(
   renderApp(platform);
   await submitServerAddress(server.baseUrl);
   await submitCredentials(account);
+  await pressButton("Skip for now");
   await screen.findByRole("tab", { name: "Inbox" });
   return platform;
 }

@@ -19,6 +19,12 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
+  VerifyDevice: undefined;
+  EnterRecoveryKey: undefined;
+  CreateRecoveryKey: { mode: "setUp" | "change" | "reset" };
+  Devices: undefined;
+  Device: { deviceId: string };
+  KeyBackup: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParamList> =

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
@@ -16,6 +17,8 @@ interface ConfirmationSheetProps {
   busy?: boolean;
   onConfirm: () => void;
   onClose: () => void;
+  /** Shown above the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmationSheet({
@@ -27,7 +30,8 @@ export function ConfirmationSheet({
   destructive,
   busy,
   onConfirm,
-  onClose
+  onClose,
+  children
 }: ConfirmationSheetProps) {
   const { t } = useTranslation();
   return (
@@ -36,6 +40,7 @@ export function ConfirmationSheet({
         {message}
       </Text>
       <View style={styles.buttons}>
+        {children}
         <Button
           label={confirmLabel}
           variant={destructive ? "destructive" : "primary"}

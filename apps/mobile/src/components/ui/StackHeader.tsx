@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { iconSizes, spacing } from "../../theme";
+import { iconSizes, MIN_TOUCH_TARGET, spacing } from "../../theme";
 import { IconButton } from "./IconButton";
+import { Text } from "./Text";
 
 interface StackHeaderProps {
   onBack: () => void;
+  title?: string;
   children?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function StackHeader({ onBack, children }: StackHeaderProps) {
+export function StackHeader({ onBack, title, children }: StackHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
@@ -21,6 +23,17 @@ export function StackHeader({ onBack, children }: StackHeaderProps) {
         label={t("common.back")}
         onPress={onBack}
       />
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="title"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
       {children}
     </View>
   );
@@ -33,5 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg
-  }
+  },
+  // The margin balances the back button.
+  title: { flex: 1, marginRight: MIN_TOUCH_TARGET + spacing.xs - spacing.lg }
 });

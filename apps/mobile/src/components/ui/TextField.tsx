@@ -8,6 +8,7 @@ import { AccessibilityInfo, TextInput, View } from "react-native";
 import {
   createThemedStyles,
   iconSizes,
+  MONOSPACE_FONT,
   radii,
   spacing,
   typography,
@@ -25,6 +26,8 @@ interface TextFieldProps extends Omit<
   icon: IconName;
   error?: string;
   trailing?: ReactNode;
+  /** For keys and codes. */
+  monospace?: boolean;
 }
 
 export function TextField({
@@ -32,6 +35,7 @@ export function TextField({
   icon,
   error,
   trailing,
+  monospace,
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
@@ -61,7 +65,12 @@ export function TextField({
           selectionColor={colors.brandColor}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.readOnly && styles.readOnly]}
+          style={[
+            styles.input,
+            monospace && styles.monospace,
+            inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.readOnly
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -106,6 +115,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.smPlus,
     fontSize: typography.field.fontSize,
     color: colors.textPrimary
+  },
+  monospace: { fontFamily: MONOSPACE_FONT },
+  multiline: {
+    minHeight: 3 * typography.field.lineHeight + 2 * spacing.smPlus,
+    lineHeight: typography.field.lineHeight,
+    verticalAlign: "top"
   },
   readOnly: { color: colors.textSecondary },
   error: { flexDirection: "row", alignItems: "center", gap: spacing.xsPlus },

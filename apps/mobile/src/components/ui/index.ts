@@ -2,6 +2,7 @@ export * from "./action";
 export * from "./Avatar";
 export * from "./Banner";
 export * from "./Button";
+export * from "./Checkbox";
 export * from "./Chip";
 export * from "./ConfirmationSheet";
 export * from "./CountBadge";

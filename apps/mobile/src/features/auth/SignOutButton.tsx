@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ConfirmationSheet } from "../../components/ui";
 import { useSignOut } from "./useSignOut";
@@ -6,10 +6,16 @@ import { useSignOut } from "./useSignOut";
 interface SignOutButtonProps {
   label: string;
   variant: "destructive" | "text";
+  /** Mounted while the confirmation is open. */
+  warnings?: ReactNode;
 }
 
 /** Signs out after a confirmation. */
-export function SignOutButton({ label, variant }: SignOutButtonProps) {
+export function SignOutButton({
+  label,
+  variant,
+  warnings
+}: SignOutButtonProps) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useSignOut();
@@ -29,7 +35,9 @@ export function SignOutButton({ label, variant }: SignOutButtonProps) {
         busy={signOut.isPending}
         onConfirm={() => signOut.mutate()}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        {warnings}
+      </ConfirmationSheet>
     </>
   );
 }

@@ -15,6 +15,8 @@ import {
 } from "../../components/ui";
 import type { TabScreenProps } from "../../navigation/routes";
 import { spacing, useTheme } from "../../theme";
+import { RestoreProgressBar } from "../security/RestoreProgressBar";
+import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 import { InboxRow, InboxRowSeparator } from "./InboxRow";
 import { UrgentBanner } from "./UrgentBanner";
 import { useInbox } from "./useInbox";
@@ -29,6 +31,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
   const { phase } = useSyncStatus();
   const nowTs = useCurrentTime();
   const inbox = useInbox();
+  const unverifiedBanner = useUnverifiedBanner();
   const refreshMutation = useMutation({ mutationFn: () => sync.syncNow() });
   const openThread = useCallback(
     (threadId: string) => navigation.navigate("Thread", { threadId }),
@@ -82,7 +85,8 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
         title={t("inbox.title")}
         accessory={isUpdating && <UpdatingIndicator />}
       />
-      <UrgentBanner candidates={[]} />
+      <UrgentBanner candidates={[unverifiedBanner]} />
+      <RestoreProgressBar style={styles.banner} />
       {hasThreads && inbox.isError && (
         <View style={styles.banner}>
           <Banner

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSession } from "../../app/hooks";
 import { Avatar, Text } from "../../components/ui";
 import { avatarSizes, spacing } from "../../theme";
+import { OwnTrustPill } from "../security/TrustPill";
 import { useOwnProfile } from "./useOwnProfile";
 
 export function ProfileSummary() {
@@ -24,9 +25,16 @@ export function ProfileSummary() {
       >
         {name}
       </Text>
-      <Text selectable variant="snippet" color="textSecondary" align="center">
+      <Text
+        selectable
+        variant="snippet"
+        color="textSecondary"
+        align="center"
+        style={styles.userId}
+      >
         {userId}
       </Text>
+      <OwnTrustPill />
     </View>
   );
 }
@@ -37,5 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     paddingBottom: spacing.xs
   },
-  name: { marginTop: spacing.smPlus }
+  name: { marginTop: spacing.smPlus },
+  userId: { marginBottom: spacing.xsPlus }
 });

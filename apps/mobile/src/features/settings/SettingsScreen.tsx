@@ -11,6 +11,8 @@ import {
 } from "../../components/ui";
 import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
+import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
+import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
 import { ProfileSummary } from "./ProfileSummary";
 
@@ -26,6 +28,7 @@ export function SettingsScreen() {
         <SettingsGroup label={t("settings.preferences")}>
           <AppearanceRow />
         </SettingsGroup>
+        <SecuritySettingsGroup />
         <SettingsGroup label={t("settings.account.title")}>
           <SettingsRow
             leading={<IconTile icon="globe-outline" tint="green" />}
@@ -38,7 +41,11 @@ export function SettingsScreen() {
             value={account.deviceId}
           />
         </SettingsGroup>
-        <SignOutButton label={t("settings.signOut")} variant="destructive" />
+        <SignOutButton
+          label={t("settings.signOut")}
+          variant="destructive"
+          warnings={<SignOutWarnings />}
+        />
         <Text variant="caption" color="textTertiary" align="center">
           {t("settings.version", { version: appVersion })}
         </Text>

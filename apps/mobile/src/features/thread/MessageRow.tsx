@@ -10,6 +10,7 @@ import {
   shadows,
   spacing
 } from "../../theme";
+import { MessageWarningPill } from "../security/MessageWarningPill";
 import { FailedMessageActions } from "./FailedMessageActions";
 import { summarizeMessage } from "./message-summary";
 import { MessageContent } from "./MessageContent";
@@ -86,6 +87,7 @@ export function MessageRow({ item, isGroup }: MessageRowProps) {
           </View>
         </View>
       </View>
+      <MessageWarningPill message={message} />
       {message.sendState === "failed" && message.txnId !== null && (
         // The key keeps an open confirmation from passing to the next message of a recycled row.
         <FailedMessageActions

@@ -14,6 +14,8 @@ import {
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { Composer } from "../composer/Composer";
+import { ThreadEncryptionButton } from "../security/ThreadEncryptionButton";
+import { ThreadSecurityBanner } from "../security/ThreadSecurityBanner";
 import { ThreadTitle } from "./ThreadTitle";
 import { Timeline, type TimelineHandle } from "./Timeline";
 import { TimelineSkeleton } from "./TimelineSkeleton";
@@ -75,6 +77,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
     return (
       <>
         <ConnectionBanner offlineMessage={t("thread.offline")} />
+        {thread && <ThreadSecurityBanner thread={thread} />}
         <Separator />
         <KeyboardAvoidingView
           key={threadId}
@@ -105,6 +108,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
     <Screen>
       <StackHeader onBack={goBack}>
         {thread && <ThreadTitle thread={thread} />}
+        {thread && <ThreadEncryptionButton thread={thread} />}
       </StackHeader>
       {renderContent()}
     </Screen>

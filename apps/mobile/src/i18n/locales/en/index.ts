@@ -6,5 +6,6 @@ export { connection } from "./connection";
 export { inbox } from "./inbox";
 export { networks } from "./networks";
 export { permissions } from "./permissions";
+export { security } from "./security";
 export { settings } from "./settings";
 export { thread } from "./thread";
