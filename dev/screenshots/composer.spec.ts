@@ -13,7 +13,7 @@ test("reply network and draft", async ({ page, demo, screenshots }) => {
   await openThread(page, "Mira Lindqvist");
   await getButton(page, /^Reply network/).click();
   await waitForText(page, "Follows the latest incoming message");
-  await screenshots.captureStateOnAllDevices("reply-network");
+  await screenshots.captureState("reply-network");
 
   await page.getByRole("radio", { name: "Telegram" }).click();
   await waitForText(page, "Telegram · Pinned");
