@@ -1,0 +1,33 @@
+import type { Identity } from "@sheaf/core/contacts";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getNetworkName, NetworkTile } from "../../../components/network";
+import { SettingsGroup } from "../../../components/ui";
+import { EncryptionLabel } from "../../security/EncryptionLabel";
+import { CompactRow } from "../CompactRow";
+
+export function EncryptionGroup({
+  identities
+}: {
+  identities: readonly Identity[];
+}) {
+  const { t } = useTranslation();
+  return (
+    <SettingsGroup label={t("contacts.detail.encryption")}>
+      {identities.map(identity => (
+        <CompactRow
+          key={identity.roomId}
+          leading={<NetworkTile network={identity.network} />}
+          title={getNetworkName(identity.network)}
+          trailing={
+            <View style={styles.label}>
+              <EncryptionLabel room={identity} />
+            </View>
+          }
+        />
+      ))}
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({ label: { maxWidth: "52%" } });

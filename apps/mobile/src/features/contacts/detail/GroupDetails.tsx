@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Contact } from "@sheaf/core/contacts";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSession } from "../../../app/hooks";
+import { getNetworkName } from "../../../components/network";
+import { Button, ConfirmationSheet, useSnackbar } from "../../../components/ui";
+import { getThreadTitle } from "../../thread/thread-title";
+import { EncryptionGroup } from "./EncryptionGroup";
+import { MemberGroup } from "./MemberGroup";
+import { ProfileHeader } from "./ProfileHeader";
+
+export function GroupDetails({
+  contact: { thread, identities },
+  onLeft
+}: {
+  contact: Contact;
+  onLeft: () => void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { contacts } = useSession();
+  const showSnackbar = useSnackbar();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isBridged = thread.replyRoute.network !== "matrix";
+  const network = getNetworkName(thread.replyRoute.network);
+  const leaveMutation = useMutation({
+    mutationFn: () => contacts.leaveGroup(thread.id),
+    onSuccess: onLeft,
+    onError: () => showSnackbar({ message: t("contacts.group.leaveFailed") }),
+    onSettled: () => setIsSheetVisible(false)
+  });
+  return (
+    <>
+      <ProfileHeader
+        thread={thread}
+        subtitle={t("contacts.group.subtitle", { network })}
+        actions={[
+          {
+            icon: "chatbubble-outline",
+            label: t("contacts.detail.message"),
+            onPress: () => navigation.goBack()
+          }
+        ]}
+      />
+      <MemberGroup roomId={thread.id} showsUserIds={!isBridged} />
+      <EncryptionGroup identities={identities} />
+      <Button
+        variant="destructive"
+        label={t("contacts.group.leave")}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmationSheet
+        destructive
+        visible={isSheetVisible}
+        title={t("contacts.group.leaveTitle", { name: getThreadTitle(thread) })}
+        message={t(
+          isBridged
+            ? "contacts.group.leaveBridgedMessage"
+            : "contacts.group.leaveMessage",
+          { network }
+        )}
+        confirmLabel={t("contacts.group.leaveConfirm")}
+        busy={leaveMutation.isPending}
+        onConfirm={() => leaveMutation.mutate()}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { WrongBridgeError } from "@sheaf/core/contacts";
+import { hasStatus } from "@sheaf/core/matrix";
+import { isPlainHttpAddress, parseServerAddress } from "@sheaf/core/session";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSession } from "../../../app/hooks";
+import { ConnectionBanner } from "../../../components/ConnectionBanner";
+import { getNetworkName } from "../../../components/network";
+import {
+  Button,
+  ConfirmationSheet,
+  Screen,
+  StackHeader,
+  Text,
+  TextField
+} from "../../../components/ui";
+import type { RootScreenProps } from "../../../navigation/routes";
+import { ContentColumn } from "../ContentColumn";
+
+function getErrorKey(error: unknown) {
+  if (error instanceof WrongBridgeError) return "wrongBridge";
+  return hasStatus(error, 401) ? "unauthorized" : "unreachable";
+}
+
+/** Edits the provisioning URL from which a bridge's contact list is read. */
+export function ContactListScreen({
+  route,
+  navigation
+}: RootScreenProps<"ContactList">) {
+  const { botUserId, network, url } = route.params;
+  const { t } = useTranslation();
+  const { contacts } = useSession();
+  const [text, setText] = useState(url ?? "");
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const address = parseServerAddress(text);
+  const goBack = () => navigation.goBack();
+  const saveMutation = useMutation({
+    mutationFn: () =>
+      contacts.setContactListUrl(botUserId, address?.baseUrl ?? null),
+    onError: error =>
+      setErrorMessage(t(`contacts.contactList.errors.${getErrorKey(error)}`))
+  });
+
+  function saveAddress() {
+    setIsSheetVisible(false);
+    setErrorMessage(undefined);
+    saveMutation.mutate(undefined, { onSuccess: goBack });
+  }
+
+  function submitAddress() {
+    if (!address && text.trim() !== "")
+      setErrorMessage(t("contacts.contactList.errors.invalid"));
+    else if (address && isPlainHttpAddress(address)) setIsSheetVisible(true);
+    else saveAddress();
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t("contacts.contactList.title", {
+          network: getNetworkName(network)
+        })}
+        onBack={goBack}
+      />
+      <ConnectionBanner />
+      <ContentColumn>
+        <TextField
+          autoFocus
+          label={t("contacts.contactList.address")}
+          icon="link-outline"
+          placeholder={t("contacts.contactList.placeholder")}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          readOnly={saveMutation.isPending}
+          value={text}
+          error={errorMessage}
+          onChangeText={setText}
+          onSubmitEditing={submitAddress}
+        />
+        <Text variant="footnote" color="textSecondary">
+          {t("contacts.contactList.hint")}
+        </Text>
+        <Button
+          label={t("contacts.save")}
+          busy={saveMutation.isPending}
+          onPress={submitAddress}
+        />
+      </ContentColumn>
+      <ConfirmationSheet
+        destructive
+        visible={isSheetVisible}
+        title={t("contacts.contactList.plainHttpTitle")}
+        message={t("contacts.contactList.plainHttpMessage")}
+        confirmLabel={t("contacts.contactList.plainHttpConfirm")}
+        onConfirm={saveAddress}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Screen,
+  ScreenStateView,
+  SkeletonPulse,
+  StackHeader,
+  Text
+} from "../../../components/ui";
+import type { RootScreenProps } from "../../../navigation/routes";
+import { createThemedStyles, radii, spacing } from "../../../theme";
+import { ContentColumn } from "../ContentColumn";
+import { SuggestionCard } from "./SuggestionCard";
+import { useSuggestions } from "./useSuggestions";
+
+export function MergeSuggestionsScreen({
+  navigation
+}: RootScreenProps<"MergeSuggestions">) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader
+        title={t("contacts.suggestions.title")}
+        onBack={() => navigation.goBack()}
+      />
+      <SuggestionCards />
+    </Screen>
+  );
+}
+
+function SuggestionCards() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data, isError, refetch } = useSuggestions();
+  if (isError) {
+    return (
+      <ScreenStateView
+        tone="error"
+        icon="alert-circle-outline"
+        title={t("contacts.suggestions.error")}
+        action={{ label: t("common.retry"), onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (!data) {
+    return (
+      <ContentColumn>
+        <SkeletonPulse style={styles.placeholders}>
+          <View style={styles.placeholder} />
+          <View style={styles.placeholder} />
+        </SkeletonPulse>
+      </ContentColumn>
+    );
+  }
+  if (data.totalCount === 0) {
+    return (
+      <ScreenStateView
+        icon="checkmark-done-outline"
+        title={t("contacts.suggestions.empty")}
+        description={t("contacts.suggestions.emptyDescription")}
+      />
+    );
+  }
+
+  const remainingCount = data.totalCount - data.suggestions.length;
+  return (
+    <ContentColumn>
+      <Text variant="snippet" color="textSecondary">
+        {t("contacts.suggestions.introduction")}
+      </Text>
+      {data.suggestions.map(suggestion => (
+        <SuggestionCard key={suggestion.id} suggestion={suggestion} />
+      ))}
+      {remainingCount > 0 && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {t("contacts.suggestions.remaining", { count: remainingCount })}
+        </Text>
+      )}
+    </ContentColumn>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholders: { gap: spacing.lg },
+  placeholder: {
+    height: 224,
+    borderRadius: radii.card,
+    backgroundColor: colors.controlBackground
+  }
+}));
