@@ -21,6 +21,8 @@ export interface VerificationService {
   state: Observable<VerificationState>;
   /** Asks `deviceId`, or without it all of the user's verified devices. */
   startVerification(deviceId?: string): Promise<void>;
+  /** Asks the device of the last verification again. */
+  retryVerification(): Promise<void>;
   acceptRequest(): Promise<void>;
   confirmMatch(): Promise<void>;
   reportMismatch(): Promise<void>;
@@ -42,6 +44,7 @@ export function createVerificationService(
   const state = createObservable<VerificationState>(IDLE);
   const enqueueTask = createTaskQueue();
   let activeFlow: VerificationFlow | null = null;
+  let otherDeviceId: string | undefined;
 
   async function runStep(step: FlowStep) {
     const flow = activeFlow;
@@ -64,6 +67,7 @@ export function createVerificationService(
     activeFlow ??= await engine.runOperation(findIncomingFlow);
     const flow = activeFlow;
     if (!flow) return;
+    otherDeviceId = flow.request.otherDeviceId?.toString() ?? otherDeviceId;
     // The SDK queues some of its replies, and advances only once they are sent.
     await keyExchange.flushRequests();
     const nextState = await engine.runOperation(context =>
@@ -104,25 +108,29 @@ export function createVerificationService(
     await keyExchange.establishSessions([userId]);
   }
 
+  function startVerification(deviceId?: string) {
+    return enqueueAction(async () => {
+      otherDeviceId = deviceId;
+      state.setValue({ phase: "requested" });
+      await cancelFlow();
+      await prepareDevices();
+      const [request, outgoingRequest] = await engine.runOperation(context =>
+        requestVerification(context, deviceId)
+      );
+      activeFlow = { request };
+      await keyExchange.sendRequests([outgoingRequest]);
+    });
+  }
+
   return {
     state,
+    startVerification,
+    retryVerification: () => startVerification(otherDeviceId),
     processEvents: () =>
       enqueueStep((flow, context) => advanceFlow(context, flow)),
     confirmMatch: () => enqueueStep(async ({ sas }) => sas?.confirm()),
     reportMismatch: () =>
       enqueueStep(async ({ sas }) => sas?.cancelWithCode("m.mismatched_sas")),
-
-    startVerification: deviceId =>
-      enqueueAction(async () => {
-        state.setValue({ phase: "requested" });
-        await cancelFlow();
-        await prepareDevices();
-        const [request, outgoingRequest] = await engine.runOperation(context =>
-          requestVerification(context, deviceId)
-        );
-        activeFlow = { request };
-        await keyExchange.sendRequests([outgoingRequest]);
-      }),
 
     acceptRequest: () =>
       enqueueAction(async () => {

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { Spinner, Text } from "../../components/ui";
+import { MIN_TOUCH_TARGET, spacing } from "../../theme";
+
+/** A spinner that says what it waits for. */
+export function BusyLine({ label }: { label: string }) {
+  return (
+    <View aria-live="polite" style={styles.line}>
+      <Spinner />
+      <Text variant="snippet" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.smPlus
+  },
+  label: { flexShrink: 1 }
+});

@@ -1,0 +1,46 @@
+import type { AccountDevice } from "@sheaf/core/crypto";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSession } from "../../app/hooks";
+import { Button, TextField, useSnackbar } from "../../components/ui";
+import { describeSecurityError } from "./security-errors";
+import { useIsServerReachable } from "./security-queries";
+
+/** Synapse refuses a longer name. */
+const MAX_NAME_LENGTH = 100;
+
+export function DeviceNameForm({ device }: { device: AccountDevice }) {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const { devices } = useSession().security;
+  const isReachable = useIsServerReachable();
+  const [name, setName] = useState(device.name);
+  const renameMutation = useMutation({
+    mutationFn: () => devices.renameDevice(device.deviceId, name),
+    onSuccess: () => showSnackbar({ message: t("security.device.renamed") })
+  });
+
+  return (
+    <>
+      <TextField
+        label={t("security.device.name")}
+        icon="pencil-outline"
+        value={name}
+        error={describeSecurityError(renameMutation.error)}
+        maxLength={MAX_NAME_LENGTH}
+        readOnly={!isReachable || renameMutation.isPending}
+        enterKeyHint="done"
+        onChangeText={setName}
+      />
+      {name.trim() !== device.name && (
+        <Button
+          label={t("security.device.saveName")}
+          busy={renameMutation.isPending}
+          disabled={!isReachable || name.trim() === ""}
+          onPress={() => renameMutation.mutate()}
+        />
+      )}
+    </>
+  );
+}
