@@ -1,0 +1,152 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { startTestDeployment } from "../support";
+import {
+  acceptVerification,
+  createBackedUpAccount,
+  createEncryptedPortal
+} from "../support/encryption";
+import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
+import { findOwnMessage, openThread, sendMessage } from "./support/chat";
+
+async function renderNewAccount() {
+  const deployment = await startTestDeployment();
+  await createEncryptedPortal(deployment);
+  return renderSignedInApp(deployment.homeserver, deployment.account);
+}
+
+async function renderSecondDevice() {
+  const deployment = await startTestDeployment();
+  const backedUpAccount = await createBackedUpAccount(deployment);
+  await renderSignedInApp(deployment.homeserver, deployment.account);
+  return { ...deployment, ...backedUpAccount };
+}
+
+async function checkBox(name: string) {
+  fireEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
+test("a new account is verified once its recovery key is saved", async () => {
+  const { clipboard } = await renderNewAccount();
+  await pressButton("Verify");
+  await pressButton("Set up key backup");
+  await pressButton("Create recovery key");
+  await pressButton("Copy");
+  expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+
+  await checkBox("I've saved it");
+  await pressButton("Done");
+
+  expect(await screen.findByText("Device verified")).toBeOnTheScreen();
+  expect(await clipboard.readText()).toMatch(/^Es\w\w( \w{4}){11}$/);
+});
+
+test("matching emoji verify the device", async () => {
+  const { firstDevice } = await renderSecondDevice();
+  await pressButton("Verify");
+  const otherSymbols = acceptVerification(firstDevice);
+  await pressButton("Compare emoji");
+  const shownEmoji = await screen.findAllByTestId("verification-emoji");
+  const shownSymbols = shownEmoji.map(element => element.props.children);
+  await waitFor(async () => expect(await otherSymbols).toEqual(shownSymbols));
+
+  void firstDevice.session.security.verification.confirmMatch();
+  await pressButton("They match");
+
+  expect(await screen.findByText("Device verified")).toBeOnTheScreen();
+});
+
+test("a mistyped recovery key is explained and stays in the field", async () => {
+  const { recoveryKey } = await renderSecondDevice();
+  await pressButton("Verify");
+  await pressButton("Enter recovery key");
+
+  await fillField("Recovery key", recoveryKey.slice(1));
+  await pressButton("Unlock");
+
+  expect(
+    await screen.findByText(/missing or mistyped characters/)
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("Recovery key")).toHaveDisplayValue(
+    recoveryKey.slice(1)
+  );
+});
+
+test("a reset needs an acknowledgement and the password", async () => {
+  const { account } = await renderSecondDevice();
+  await pressButton("Verify");
+  await pressButton("Lost your key and devices?");
+  expect(
+    await screen.findByRole("button", { name: "Reset identity" })
+  ).toBeDisabled();
+
+  await checkBox("I understand this can't be undone");
+  await pressButton("Reset identity");
+  await fillField("Account password", account.password);
+  await pressButton("Reset identity");
+
+  expect(await screen.findByText("Save your recovery key")).toBeOnTheScreen();
+});
+
+describe("Devices", () => {
+  async function openOtherDevice() {
+    const scenario = await renderSecondDevice();
+    await openTab("Settings");
+    await pressButton("Devices");
+    await pressButton(/Last seen/);
+    return scenario;
+  }
+
+  test("the list shows a device's new name", async () => {
+    await openOtherDevice();
+
+    await fillField("Device name", " Old phone ");
+    await pressButton("Save name");
+    await pressButton("Back");
+
+    expect(await screen.findByText("Old phone")).toBeOnTheScreen();
+  });
+
+  test("only the right password signs another device out", async () => {
+    const { account } = await openOtherDevice();
+    await pressButton("Sign out this device");
+    await pressButton("Sign out");
+    await fillField("Account password", "wrong");
+    await pressButton("Sign out this device");
+    await screen.findByText("Wrong password");
+
+    await fillField("Account password", account.password);
+    await pressButton("Sign out this device");
+
+    expect(await screen.findByText("No other devices")).toBeOnTheScreen();
+  });
+});
+
+test("a thread says that its encryption ends at the bridge", async () => {
+  await renderNewAccount();
+  await openThread("Mira");
+
+  await pressButton(/^Encryption/);
+
+  expect(
+    await screen.findByText("Encrypted up to your bridge")
+  ).toBeOnTheScreen();
+});
+
+test("Sign out warns about keys without a backup and about unsent messages", async () => {
+  const { connectivity } = await renderNewAccount();
+  await openThread("Mira");
+  await sendMessage("Sent");
+  await findOwnMessage("Sent", "Sent");
+  act(() => connectivity.setValue(false));
+  await sendMessage("Unsent");
+  await findOwnMessage("Unsent", "Queued");
+  await pressButton("Back");
+  await openTab("Settings");
+
+  await pressButton("Sign out");
+
+  expect(
+    await screen.findByText(/^1 message key isn't backed up/)
+  ).toBeOnTheScreen();
+  expect(screen.getByText("1 message hasn't been sent.")).toBeOnTheScreen();
+});
