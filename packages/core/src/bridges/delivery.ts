@@ -100,6 +100,8 @@ export async function applyDeliveryReports(
      SET status = excluded.status, reason = excluded.reason, reportTs = excluded.reportTs
      WHERE excluded.reportTs >= reportTs`
   );
+  if (reports.some(report => report.status !== "delivered"))
+    transaction.markChanged("bridges");
 
   // The message itself shows its failure. A notice about anything else, such as an edit, stays.
   for (const { event, eventId, roomId } of reports) {
@@ -146,5 +148,6 @@ export async function claimUndeliveredEvent(
     "UPDATE delivery_reports SET isResent = 1 WHERE eventId = ?",
     [eventId]
   );
+  transaction.markChanged("bridges");
   return { ...event, content: parseContent(event.content) };
 }
