@@ -1,7 +1,9 @@
 import { startDeployment, type Deployment } from "../../test/bridges";
+import { registerContactCommands } from "../../test/bridges/bot/contact-commands";
 import { startAutoReplies } from "./auto-replies";
 import { demoThreads } from "./data";
 import { bridgeOutage, demoAccount } from "./data/account";
+import { reachablePeople } from "./data/address-book";
 import { ana } from "./data/people";
 import { EncryptionDevices } from "./encryption-devices";
 import { resolveTimestamp } from "./relative-time";
@@ -65,6 +67,8 @@ export async function startDemoServer({
   const rooms = await secondDevice.backUpKeysAfter(() =>
     seedAccount(deployment, now)
   );
+  for (const bridge of Object.values(deployment.bridges))
+    registerContactCommands(bridge, reachablePeople);
   if (contactsReply) await startAutoReplies(deployment, rooms);
 
   const { username, password } = demoAccount;

@@ -2,6 +2,7 @@ import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { version } from "@sheaf/mobile/package.json";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { createBrowserCryptoRuntime } from "../crypto/browser-crypto-runtime";
+import { addressBook } from "./address-book";
 import { openAuthSession, ssoRedirectUrl } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./CodeScanner";
@@ -23,6 +24,7 @@ export function createBrowserPlatform(): AppPlatform {
     settingsStore,
     mediaStore: createMediaStore(),
     connectivity: createConnectivity(),
+    addressBook,
     clipboard,
     // The stand-ins use no device, so there is nothing to refuse.
     permissions: {

@@ -2,11 +2,13 @@ import { directThreads } from "./direct-threads";
 import { groupThreads } from "./group-threads";
 import { longThread } from "./long-thread";
 import { mergedThreads } from "./merged-threads";
+import { suggestedThreads } from "./suggested-threads";
 import type { DemoThread } from "./types";
 
 export const demoThreads: DemoThread[] = [
   ...mergedThreads,
   ...directThreads,
+  ...suggestedThreads,
   ...groupThreads,
   longThread
 ];

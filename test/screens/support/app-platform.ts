@@ -1,3 +1,4 @@
+import type { AddressBookContact } from "@sheaf/core/contacts";
 import type { Database } from "@sheaf/core/storage";
 import type { PermissionName } from "@sheaf/mobile/src/platform/permissions";
 import type {
@@ -14,6 +15,7 @@ import {
 export type TestAppPlatform = TestPlatform &
   AppPlatform & {
     settings: Map<string, string>;
+    deviceContacts: AddressBookContact[];
     hapticEffects: HapticEffect[];
     refusedPermissions: Set<PermissionName>;
     openDatabases: Set<Database>;
@@ -23,6 +25,7 @@ export type TestAppPlatform = TestPlatform &
 export function createTestAppPlatform(): TestAppPlatform {
   const platform = createTestPlatform();
   const settings = new Map<string, string>();
+  const deviceContacts: AddressBookContact[] = [];
   const hapticEffects: HapticEffect[] = [];
   const refusedPermissions = new Set<PermissionName>();
   const openDatabases = new Set<Database>();
@@ -51,6 +54,11 @@ export function createTestAppPlatform(): TestAppPlatform {
       setString: (key, value) => settings.set(key, value),
       deleteAllValues: () => settings.clear()
     },
+    addressBook: {
+      readContacts: async () =>
+        refusedPermissions.has("contacts") ? null : deviceContacts,
+      deleteCachedPhotos: async () => {}
+    },
     clipboard: {
       readText: async () => clipboardText,
       writeText(text) {
@@ -68,6 +76,7 @@ export function createTestAppPlatform(): TestAppPlatform {
     appVersion: "1.2.3",
     triggerHaptic: effect => hapticEffects.push(effect),
     settings,
+    deviceContacts,
     hapticEffects,
     refusedPermissions,
     openDatabases

@@ -1,5 +1,14 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
+import { ContactScreen } from "../features/contacts/detail/ContactScreen";
+import { MergeWithScreen } from "../features/contacts/detail/MergeWithScreen";
+import { NicknameScreen } from "../features/contacts/detail/NicknameScreen";
+import { NewChatScreen } from "../features/contacts/new-chat/NewChatScreen";
+import { NewGroupScreen } from "../features/contacts/new-chat/NewGroupScreen";
+import { ContactListScreen } from "../features/contacts/settings/ContactListScreen";
+import { ContactSettingsScreen } from "../features/contacts/settings/ContactSettingsScreen";
+import { useAddressBookRefresh } from "../features/contacts/settings/useAddressBook";
+import { MergeSuggestionsScreen } from "../features/contacts/suggestions/MergeSuggestionsScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -16,6 +25,7 @@ import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
+  useAddressBookRefresh();
   const animation = useReducedMotion() ? "fade" : "slide_from_right";
   const initialRouteName = useVerificationPrompt().isPending
     ? "VerifyDevice"
@@ -28,6 +38,20 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="Contact" component={ContactScreen} />
+        <Stack.Screen name="Nickname" component={NicknameScreen} />
+        <Stack.Screen name="MergeWith" component={MergeWithScreen} />
+        <Stack.Screen
+          name="MergeSuggestions"
+          component={MergeSuggestionsScreen}
+        />
+        <Stack.Screen name="NewChat" component={NewChatScreen} />
+        <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+        <Stack.Screen
+          name="ContactSettings"
+          component={ContactSettingsScreen}
+        />
+        <Stack.Screen name="ContactList" component={ContactListScreen} />
         <Stack.Screen name="VerifyDevice" component={VerifyDeviceScreen} />
         <Stack.Screen
           name="EnterRecoveryKey"

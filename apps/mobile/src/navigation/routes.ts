@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ContactListStatus } from "@sheaf/core/contacts";
 import type { Homeserver } from "@sheaf/core/session";
 
 export type AuthParamList = {
@@ -19,6 +20,14 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
+  Contact: { threadId: string };
+  Nickname: { threadId: string; nickname: string | null };
+  MergeWith: { threadId: string };
+  MergeSuggestions: undefined;
+  NewChat: undefined;
+  NewGroup: undefined;
+  ContactSettings: undefined;
+  ContactList: Pick<ContactListStatus, "botUserId" | "network" | "url">;
   VerifyDevice: undefined;
   EnterRecoveryKey: undefined;
   CreateRecoveryKey: { mode: "setUp" | "change" | "reset" };

@@ -16,6 +16,7 @@ jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock")
 );
 jest.mock("expo-web-browser", () => ({}));
+jest.mock("react-native-contacts", () => ({}));
 jest.mock("react-native-device-info", () => ({
   getModel: () => "Pixel 9",
   getVersion: () => "1.2.3"

@@ -1,6 +1,7 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { Appearance } from "react-native";
 import { subtle } from "react-native-quick-crypto";
+import { addressBook } from "./address-book";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
@@ -29,6 +30,7 @@ export function createNativePlatform(): AppPlatform {
   });
 
   return {
+    addressBook,
     appVersion: getAppVersion(),
     clipboard,
     clock: systemClock,

@@ -8,7 +8,11 @@ import {
 
 /** Each entry also needs its line in the Podfile, Info.plist and AndroidManifest.xml. */
 const NATIVE_PERMISSIONS = {
-  camera: { ios: PERMISSIONS.IOS.CAMERA, android: PERMISSIONS.ANDROID.CAMERA }
+  camera: { ios: PERMISSIONS.IOS.CAMERA, android: PERMISSIONS.ANDROID.CAMERA },
+  contacts: {
+    ios: PERMISSIONS.IOS.CONTACTS,
+    android: PERMISSIONS.ANDROID.READ_CONTACTS
+  }
 };
 
 export type PermissionName = keyof typeof NATIVE_PERMISSIONS;

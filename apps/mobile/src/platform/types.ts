@@ -1,5 +1,6 @@
 import type { CorePlatform } from "@sheaf/core/session";
 import type { ComponentType } from "react";
+import type { AddressBook } from "./address-book";
 import type { CodeScannerProps } from "./code-scanner/types";
 import type { Permissions } from "./permissions";
 
@@ -21,6 +22,7 @@ export interface Clipboard {
 /** Every device capability. Each entry point builds one and hands it to `App`. */
 export interface AppPlatform extends CorePlatform {
   settingsStore: SettingsStore;
+  addressBook: AddressBook;
   clipboard: Clipboard;
   permissions: Permissions;
   /** A camera view that fills its parent and reads QR codes. Needs the `camera` permission. */

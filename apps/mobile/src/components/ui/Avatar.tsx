@@ -15,12 +15,21 @@ interface AvatarProps {
   /** A thread or user ID, which selects the placeholder's colour. */
   colorKey: string;
   mxcUrl: string | null;
+  /** An image on the device, which covers the one at `mxcUrl`. Never a URL from the network. */
+  photoUri?: string | null;
   size: number;
   isGroup?: boolean;
 }
 
 /** Shows a placeholder until, and unless, the image at `mxcUrl` has loaded. */
-export function Avatar({ name, colorKey, mxcUrl, size, isGroup }: AvatarProps) {
+export function Avatar({
+  name,
+  colorKey,
+  mxcUrl,
+  photoUri,
+  size,
+  isGroup
+}: AvatarProps) {
   const styles = useStyles();
   const initial = isGroup ? null : getAvatarInitial(name);
   return (
@@ -55,6 +64,9 @@ export function Avatar({ name, colorKey, mxcUrl, size, isGroup }: AvatarProps) {
         />
       )}
       {mxcUrl !== null && <AvatarImage key={mxcUrl} mxcUrl={mxcUrl} />}
+      {photoUri ? (
+        <Image source={{ uri: photoUri }} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -18,6 +18,7 @@ export * from "./ModalSheet";
 export * from "./PressableRow";
 export * from "./Screen";
 export * from "./ScreenStateView";
+export * from "./SearchField";
 export * from "./Separator";
 export * from "./SettingsGroup";
 export * from "./SettingsRow";

@@ -8,7 +8,10 @@ export function useSignOut() {
     mutationFn: () => {
       appearance.setValue("system");
       platform.settingsStore.deleteAllValues();
-      return sessionManager.signOut();
+      return Promise.all([
+        sessionManager.signOut(),
+        platform.addressBook.deleteCachedPhotos()
+      ]);
     }
   });
 }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatNetworkNames, NetworkBadges } from "../../components/network";
 import {
-  Avatar,
   CountBadge,
   Icon,
   PressableRow,
@@ -13,6 +12,7 @@ import {
 } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { avatarSizes, iconSizes, spacing } from "../../theme";
+import { ThreadAvatar } from "../contacts/ThreadAvatar";
 import { SendStateIcon } from "../thread/SendStateIcon";
 import { getThreadTitle } from "../thread/thread-title";
 import { buildRowPreview, type RowPreview } from "./row-preview";
@@ -53,13 +53,7 @@ export const InboxRow = memo(function InboxRow({
       onPress={() => onOpen(thread.id)}
       style={styles.row}
     >
-      <Avatar
-        name={thread.title}
-        colorKey={thread.id}
-        mxcUrl={thread.avatarUrl}
-        size={avatarSizes.inbox}
-        isGroup={thread.kind === "group"}
-      />
+      <ThreadAvatar thread={thread} size={avatarSizes.inbox} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.title}>

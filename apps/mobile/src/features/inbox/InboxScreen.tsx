@@ -15,6 +15,8 @@ import {
 } from "../../components/ui";
 import type { TabScreenProps } from "../../navigation/routes";
 import { spacing, useTheme } from "../../theme";
+import { NewChatButton } from "../contacts/new-chat/NewChatButton";
+import { SuggestionsBanner } from "../contacts/suggestions/SuggestionsBanner";
 import { RestoreProgressBar } from "../security/RestoreProgressBar";
 import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 import { InboxRow, InboxRowSeparator } from "./InboxRow";
@@ -83,9 +85,15 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
     <Screen>
       <LargeHeader
         title={t("inbox.title")}
-        accessory={isUpdating && <UpdatingIndicator />}
+        accessory={
+          <>
+            {isUpdating && <UpdatingIndicator />}
+            <NewChatButton />
+          </>
+        }
       />
       <UrgentBanner candidates={[unverifiedBanner]} />
+      <SuggestionsBanner />
       <RestoreProgressBar style={styles.banner} />
       {hasThreads && inbox.isError && (
         <View style={styles.banner}>

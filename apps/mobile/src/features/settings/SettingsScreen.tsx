@@ -11,6 +11,7 @@ import {
 } from "../../components/ui";
 import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
+import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         <ProfileSummary />
         <SettingsGroup label={t("settings.preferences")}>
           <AppearanceRow />
+          <ContactSettingsRow />
         </SettingsGroup>
         <SecuritySettingsGroup />
         <SettingsGroup label={t("settings.account.title")}>

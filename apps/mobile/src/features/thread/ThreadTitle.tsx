@@ -1,21 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Thread } from "@sheaf/core/threads";
-import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
 import { formatNetworkNames } from "../../components/network";
-import { Avatar, Text } from "../../components/ui";
-import { avatarSizes, spacing } from "../../theme";
+import { Text } from "../../components/ui";
+import {
+  avatarSizes,
+  MIN_TOUCH_TARGET,
+  pressedStyle,
+  spacing
+} from "../../theme";
+import { ThreadAvatar } from "../contacts/ThreadAvatar";
 import { getThreadTitle } from "./thread-title";
 
-/** The avatar, name and networks in a thread's header. */
+/** The avatar, name and networks in a thread's header. A tap opens its details. */
 export function ThreadTitle({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <View style={styles.title}>
-      <Avatar
-        name={thread.title}
-        colorKey={thread.id}
-        mxcUrl={thread.avatarUrl}
-        size={avatarSizes.header}
-        isGroup={thread.kind === "group"}
-      />
+    <Pressable
+      role="button"
+      aria-label={t("contacts.detail.open", { name: getThreadTitle(thread) })}
+      onPress={() => navigation.navigate("Contact", { threadId: thread.id })}
+      style={({ pressed }) => [styles.title, pressed && pressedStyle]}
+    >
+      <ThreadAvatar thread={thread} size={avatarSizes.header} />
       <View style={styles.lines}>
         <Text role="heading" variant="itemTitle" weight="800" numberOfLines={1}>
           {getThreadTitle(thread)}
@@ -29,13 +38,14 @@ export function ThreadTitle({ thread }: { thread: Thread }) {
           {formatNetworkNames(thread.networks)}
         </Text>
       </View>
-    </View>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   title: {
     flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.smPlus

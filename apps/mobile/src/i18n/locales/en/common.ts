@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancel",
   back: "Back",
   close: "Close",
+  clear: "Clear",
   details: "Details",
   hideDetails: "Hide details",
   loading: "Loading",

@@ -3,6 +3,7 @@ export { auth } from "./auth";
 export { common } from "./common";
 export { composer } from "./composer";
 export { connection } from "./connection";
+export { contacts } from "./contacts";
 export { inbox } from "./inbox";
 export { networks } from "./networks";
 export { permissions } from "./permissions";

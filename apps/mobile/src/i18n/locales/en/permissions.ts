@@ -2,6 +2,11 @@ export const permissions = {
   openSettings: "Open settings",
   notNow: "Not now",
   settingsFailed: "Couldn't open the settings",
+  contacts: {
+    title: "Contacts access is off",
+    reason:
+      "Sheaf needs it to show names and photos from your address book. Everything else works without it."
+  },
   camera: {
     title: "Camera access is off",
     reason:
