@@ -150,6 +150,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs
   },
-  senderName: { maxWidth: "45%" },
+  senderName: { maxWidth: "65%" },
   truncated: { flexShrink: 1 }
 });
