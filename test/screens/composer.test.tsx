@@ -101,9 +101,16 @@ describe("a draft", () => {
   });
 
   test("is saved when the app enters the background", async () => {
+    // A phone suspends timers in the background, so the debounce must not be what saves it.
+    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
+    fireEvent.changeText(screen.getByLabelText("Message"), "Last words");
+    for (const { value: timer } of setTimeoutSpy.mock.results)
+      clearTimeout(timer);
+    setTimeoutSpy.mockRestore();
+
     setAppState("background");
 
-    expect(await findStoredDraft("Half a thought")).toBeOnTheScreen();
+    expect(await findStoredDraft("Last words")).toBeOnTheScreen();
   });
 
   test("returns to the input after leaving the thread", async () => {

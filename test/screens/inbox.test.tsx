@@ -2,7 +2,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { startDeployment, type Deployment } from "../bridges";
 import { errorResponses } from "../homeserver";
 import { pressButton, renderSignedInApp } from "./support";
-import { findInboxRow, getListIndex, scrollList } from "./support/chat";
+import {
+  findInboxRow,
+  getListIndex,
+  restartWithFailingSql,
+  scrollList
+} from "./support/chat";
 
 const EMPTY_TITLE = "No chats yet — connect a network.";
 const SYNC_ROUTE = { path: "/sync" };
@@ -42,17 +47,28 @@ test("an account without chats shows the empty state", async () => {
   expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
 });
 
-test("a failed first sync offers Retry instead of the empty state", async () => {
-  await createChatWithMessage("Mira");
+test("a failed first sync does not claim that there are no chats", async () => {
   deployment.homeserver.faults.respond(
     { ...SYNC_ROUTE, times: Infinity },
     errorResponses.badGateway
   );
-  await signIn();
-  await screen.findByText("Waiting for your server");
 
+  await signIn();
+
+  expect(await screen.findByText("Waiting for your server")).toBeOnTheScreen();
+  expect(screen.getByText("Can't reach your server")).toBeOnTheScreen();
+});
+
+test("Retry reads the threads again after a database error", async () => {
+  await createChatWithMessage("Mira");
+  const platform = await signIn();
+  await findInboxRow("Mira");
+  platform.connectivity.setValue(false);
+  const stopFailing = await restartWithFailingSql(platform, /FROM threads/);
+  await screen.findByText("Couldn't load your chats");
+
+  stopFailing();
   await pressButton("Retry");
-  deployment.homeserver.faults.clear();
 
   expect(await findInboxRow("Mira")).toBeOnTheScreen();
 });

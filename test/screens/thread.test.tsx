@@ -16,6 +16,7 @@ import {
   findOwnMessage,
   getListIndex,
   openThread,
+  restartWithFailingSql,
   scrollList,
   SEND_ROUTE,
   sendMessage
@@ -79,6 +80,32 @@ test("a thread that the user leaves on another device no longer exists", async (
   expect(screen.queryByLabelText("Message")).toBeNull();
 });
 
+test("Retry reads the messages again after a database error", async () => {
+  await createHistory(1);
+  const platform = await signInAndOpenThread();
+  platform.connectivity.setValue(false);
+  const stopFailing = await restartWithFailingSql(platform, /FROM gaps WHERE/);
+  await openThread("Mira");
+  await screen.findByText("Couldn't load this chat");
+
+  stopFailing();
+  await pressButton("Retry");
+
+  expect(await findBubble("Message 1")).toBeOnTheScreen();
+});
+
+test("a burst of new messages is followed to the newest", async () => {
+  await createHistory(1);
+  await signInAndOpenThread();
+  await findBubble("Message 1");
+
+  for (let number = 1; number <= 15; number++) {
+    await chat.contact.sendText(`New ${number}`);
+  }
+
+  expect(await findBubble("New 15")).toBeOnTheScreen();
+});
+
 test("a group names the sender once for consecutive messages", async () => {
   const group = await deployment.bridges.signal.createGroupChat({
     name: "Choir",
@@ -118,7 +145,7 @@ describe("unread messages", () => {
     {
       condition: "the timeline is scrolled back",
       hideNewest: () => scrollList("timeline", 5 * ROW_HEIGHT),
-      showNewest: () => scrollList("timeline", 0)
+      showNewest: () => pressButton("Jump to latest")
     }
   ])(
     "are not marked read while $condition",
@@ -133,10 +160,9 @@ describe("unread messages", () => {
       const newestEventId = await chat.contact.sendText("Second unread");
       await screen.findByLabelText(/^Mira, Signal, 2 unread/, { hidden: true });
 
-      await waitFor(() => {
-        showNewest();
-        expect(listReadEventIds()).toEqual([newestEventId]);
-      });
+      await showNewest();
+
+      await waitFor(() => expect(listReadEventIds()).toEqual([newestEventId]));
     }
   );
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { ReactTestInstance } from "react-test-renderer";
+import type { TestAppPlatform } from "./app-platform";
+import { closeApp, renderApp } from "./render-app";
 import { fillField, pressButton } from "./user-actions";
 
 export const SEND_ROUTE = { method: "PUT", path: "/send/" } as const;
@@ -51,4 +53,28 @@ export function getListIndex(element: ReactTestInstance): number {
   if (typeof element.props.index === "number") return element.props.index;
   if (!element.parent) throw new Error("element is not inside a list cell");
   return getListIndex(element.parent);
+}
+
+/** Restarts the app on a database that rejects each statement matching `sqlPattern`, until the returned function is called. */
+export async function restartWithFailingSql(
+  platform: TestAppPlatform,
+  sqlPattern: RegExp
+): Promise<() => void> {
+  await closeApp(platform);
+  const { openDatabase } = platform.databases;
+  let isFailing = true;
+  platform.databases.openDatabase = async (name, encryptionKey) => {
+    const database = await openDatabase(name, encryptionKey);
+    return {
+      ...database,
+      execute: (sql, parameters) =>
+        isFailing && sqlPattern.test(sql)
+          ? Promise.reject(new Error("disk I/O error"))
+          : database.execute(sql, parameters)
+    };
+  };
+  renderApp(platform);
+  return () => {
+    isFailing = false;
+  };
 }

@@ -85,7 +85,7 @@ export function MessageContent({ message, footer }: MessageContentProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.xsPlus },
   icon: { height: typography.body.lineHeight, justifyContent: "center" },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   italic: { fontStyle: "italic" },
   footer: {
     position: "absolute",

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSession } from "../../app/hooks";
@@ -20,6 +20,8 @@ import { ThreadTitle } from "./ThreadTitle";
 import { Timeline, type TimelineHandle } from "./Timeline";
 import { TimelineSkeleton } from "./TimelineSkeleton";
 import { Wallpaper } from "./Wallpaper";
+
+const EMPTY_COMPOSER_HEIGHT = 96;
 
 /** Nothing is cached between visits, because the unread marker and the input keep their first values. */
 function useThread(threadId: string) {
@@ -97,7 +99,10 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
               />
             </>
           ) : (
-            <TimelineSkeleton />
+            <>
+              <TimelineSkeleton />
+              <View style={{ height: EMPTY_COMPOSER_HEIGHT + insets.bottom }} />
+            </>
           )}
         </KeyboardAvoidingView>
       </>

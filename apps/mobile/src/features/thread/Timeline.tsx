@@ -13,12 +13,7 @@ import { TimelineRow } from "./TimelineRow";
 import { TimelineSkeleton } from "./TimelineSkeleton";
 import { useMarkThreadRead } from "./useMarkThreadRead";
 import { useTimeline } from "./useTimeline";
-import {
-  LATEST_OFFSET_THRESHOLD,
-  useTimelineScroll
-} from "./useTimelineScroll";
-
-const CONTENT_POSITION = { autoscrollToTopThreshold: LATEST_OFFSET_THRESHOLD };
+import { ANCHOR_HEIGHT, useTimelineScroll } from "./useTimelineScroll";
 
 export interface TimelineHandle {
   scrollToLatest: () => void;
@@ -35,13 +30,20 @@ export function Timeline({ thread, ref }: TimelineProps) {
   const { items, historyStatus } = timeline;
   const {
     listRef,
-    isAtLatest,
-    isFarFromLatest,
+    listItems,
+    position,
     scrollToUnreadMarker,
     scrollToLatest,
     handleScroll
   } = useTimelineScroll(items);
-  useMarkThreadRead(thread, isAtLatest);
+  const isEmpty = timeline.hasLoaded && items.length === 0;
+  const showsJumpButton =
+    position === "farFromLatest" ||
+    (position === "nearLatest" && thread.unread > 0);
+  useMarkThreadRead(
+    thread,
+    !timeline.isError && (isEmpty || position === "atLatest")
+  );
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
   const isGroup = thread.kind === "group";
@@ -55,7 +57,7 @@ export function Timeline({ thread, ref }: TimelineProps) {
 
   function renderContent() {
     if (!timeline.hasLoaded) return !timeline.isError && <TimelineSkeleton />;
-    if (items.length === 0) {
+    if (isEmpty) {
       if (historyStatus === "loading") return <TimelineSkeleton />;
       return (
         <View style={styles.empty}>
@@ -73,11 +75,11 @@ export function Timeline({ thread, ref }: TimelineProps) {
         testID="timeline"
         // Anchors the list at its newest message while the keyboard or the input changes its height.
         inverted
-        data={items}
+        data={listItems}
+        style={styles.list}
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
-        maintainVisibleContentPosition={CONTENT_POSITION}
         ListFooterComponent={historyPill}
         ListFooterComponentStyle={styles.listFooter}
         keyboardShouldPersistTaps="handled"
@@ -105,7 +107,7 @@ export function Timeline({ thread, ref }: TimelineProps) {
         </View>
       )}
       {renderContent()}
-      {isFarFromLatest && (
+      {showsJumpButton && (
         <JumpToLatestButton
           unreadCount={thread.unread}
           onPress={scrollToLatest}
@@ -116,7 +118,8 @@ export function Timeline({ thread, ref }: TimelineProps) {
 }
 
 const styles = StyleSheet.create({
-  timeline: { flex: 1 },
+  timeline: { flex: 1, overflow: "hidden" },
+  list: { marginBottom: -ANCHOR_HEIGHT },
   banner: { padding: spacing.sm },
   empty: { flex: 1, justifyContent: "center" },
   listFooter: { paddingTop: spacing.xsPlus }

@@ -1,12 +1,14 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useCurrentTime } from "../../app/hooks";
 import { formatDayLabel } from "../../i18n";
 import { summarizeMessage } from "./message-summary";
 import { MessageRow } from "./MessageRow";
 import type { TimelineItem } from "./timeline-items";
 import { TimelinePill } from "./TimelinePill";
+import { ANCHOR_HEIGHT } from "./useTimelineScroll";
 
 interface TimelineRowProps {
   item: TimelineItem;
@@ -35,6 +37,8 @@ export const TimelineRow = memo(function TimelineRow({
       return <TimelinePill label={summarizeMessage(item.message).text} />;
     case "date":
       return <DateDivider dayTs={item.dayTs} />;
+    case "anchor":
+      return <View style={{ height: ANCHOR_HEIGHT }} />;
     case "unread":
       return (
         <TimelinePill

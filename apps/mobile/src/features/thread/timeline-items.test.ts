@@ -86,9 +86,18 @@ test("a bridge notice from another network is not a network change", () => {
   expect(
     listField(
       [{}, { network: "sms", direction: "system" }, {}],
+      "showsNetworkName"
+    )
+  ).toEqual([true, false]);
+});
+
+test("only adjacent messages are set apart by a network change", () => {
+  expect(
+    listField(
+      [{}, { network: "sms" }, { ts: TUESDAY_MORNING_TS }],
       "followsNetworkChange"
     )
-  ).toEqual([false, false]);
+  ).toEqual([false, true, false]);
 });
 
 test("a sender's run ends at another sender and at a divider", () => {

@@ -7,6 +7,7 @@ export interface MessageItem {
   message: Message;
   /** True on the first message of a day and on the first after a network change. */
   showsNetworkName: boolean;
+  /** True when the item above is a message on another network. */
   followsNetworkChange: boolean;
   /** True unless the item above is a message of the same sender. */
   startsSenderRun: boolean;
@@ -16,7 +17,8 @@ export type TimelineItem =
   | MessageItem
   | { type: "system"; key: string; message: Message }
   | { type: "date"; key: string; dayTs: number }
-  | { type: "unread"; key: string; unreadCount: number };
+  | { type: "unread"; key: string; unreadCount: number }
+  | { type: "anchor"; key: string };
 
 export interface UnreadMarker {
   /** The `Message.key` of the oldest unread message. */
@@ -29,7 +31,7 @@ function createMessageItem(
   previousMessage: Message | undefined,
   previousItem: TimelineItem | undefined
 ): MessageItem {
-  const followsNetworkChange =
+  const hasNetworkChanged =
     previousMessage !== undefined &&
     previousMessage.network !== message.network;
   const startsDay =
@@ -39,8 +41,8 @@ function createMessageItem(
     type: "message",
     key: message.key,
     message,
-    showsNetworkName: startsDay || followsNetworkChange,
-    followsNetworkChange,
+    showsNetworkName: startsDay || hasNetworkChanged,
+    followsNetworkChange: hasNetworkChanged && previousItem?.type === "message",
     startsSenderRun:
       previousItem?.type !== "message" ||
       previousItem.message.sender !== message.sender

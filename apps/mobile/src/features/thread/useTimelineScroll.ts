@@ -1,65 +1,55 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import type { TimelineItem } from "./timeline-items";
 
-/** Up to this scroll offset, the newest message counts as shown and new ones are followed. */
-export const LATEST_OFFSET_THRESHOLD = 32;
-const JUMP_BUTTON_OFFSET_THRESHOLD = 300;
+/**
+ * FlashList holds its first visible row still when rows are inserted. While that
+ * row is this blank one below the newest message, new messages come into view;
+ * once the user scrolls past it, they do not move what is being read.
+ */
+const ANCHOR_ITEM: TimelineItem = { type: "anchor", key: "anchor" };
+export const ANCHOR_HEIGHT = 32;
 
-/** Positions the inverted timeline, whose offset 0 and index 0 are the newest message. */
+const NEAR_LATEST_OFFSET = 300;
+
+/** `unknown` until the first layout shows whether the unread messages fit on the screen. */
+type ScrollPosition = "unknown" | "atLatest" | "nearLatest" | "farFromLatest";
+
+/** Positions the inverted timeline, whose offset 0 shows the newest message. */
 export function useTimelineScroll(items: readonly TimelineItem[]) {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
-  const isMotionReduced = useReducedMotion();
-  const [isAtLatest, setIsAtLatest] = useState(false);
-  const [isFarFromLatest, setIsFarFromLatest] = useState(false);
+  const listItems = useMemo(() => [ANCHOR_ITEM, ...items], [items]);
+  const [position, setPosition] = useState<ScrollPosition>("unknown");
 
-  // The list holds its visible rows still when one is inserted, which leaves a new message below the edge.
-  useEffect(() => {
-    const list = listRef.current;
-    if (
-      isAtLatest &&
-      list &&
-      list.getAbsoluteLastScrollOffset() > LATEST_OFFSET_THRESHOLD
-    ) {
-      void list.scrollToIndex({ index: 0, animated: false });
-    }
-  }, [items, isAtLatest]);
+  function trackOffset(offset: number) {
+    if (offset < ANCHOR_HEIGHT) setPosition("atLatest");
+    else
+      setPosition(offset < NEAR_LATEST_OFFSET ? "nearLatest" : "farFromLatest");
+  }
 
   function scrollToUnreadMarker() {
     const list = listRef.current;
-    const markerIndex = items.findIndex(item => item.type === "unread");
-    const markerLayout = list?.getLayout(markerIndex);
-    if (!list || !markerLayout) return setIsAtLatest(true);
+    const index = listItems.findIndex(item => item.type === "unread");
+    const layout = list?.getLayout(index);
+    if (!list || !layout) return trackOffset(0);
 
-    const offset =
-      markerLayout.y + markerLayout.height - list.getWindowSize().height;
+    const offset = layout.y + layout.height - list.getWindowSize().height;
     trackOffset(offset);
-    if (offset > 0) {
-      void list.scrollToIndex({
-        index: markerIndex,
-        viewPosition: 1,
-        animated: false
-      });
-    }
-  }
-
-  function trackOffset(offset: number) {
-    setIsAtLatest(offset <= LATEST_OFFSET_THRESHOLD);
-    setIsFarFromLatest(offset > JUMP_BUTTON_OFFSET_THRESHOLD);
+    if (offset > 0)
+      void list.scrollToIndex({ index, viewPosition: 1, animated: false });
   }
 
   return {
     listRef,
-    isAtLatest,
-    isFarFromLatest,
+    listItems,
+    position,
     scrollToUnreadMarker,
-    scrollToLatest: () =>
-      void listRef.current?.scrollToIndex({
-        index: 0,
-        animated: !isMotionReduced
-      }),
+    scrollToLatest() {
+      trackOffset(0);
+      // Not animated, because a message that arrives meanwhile would stop the animation short.
+      void listRef.current?.scrollToIndex({ index: 0, animated: false });
+    },
     handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
       trackOffset(event.nativeEvent.contentOffset.y)
   };
