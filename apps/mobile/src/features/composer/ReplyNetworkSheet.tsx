@@ -64,7 +64,13 @@ export function ReplyNetworkSheet({
       )}
       <SheetOption
         label={t("composer.sheet.automatic")}
-        description={t("composer.sheet.automaticDescription")}
+        description={
+          isBlocked && route.mode === "auto"
+            ? t("composer.sheet.automaticBlocked", {
+                network: getNetworkName(route.network)
+              })
+            : t("composer.sheet.automaticDescription")
+        }
         leading={
           <View style={styles.automaticTile}>
             <Icon name="swap-horizontal" color="linkText" />

@@ -150,6 +150,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs
   },
-  senderName: { maxWidth: "65%" },
+  senderName: { flexShrink: 0, maxWidth: "60%" },
   truncated: { flexShrink: 1 }
 });

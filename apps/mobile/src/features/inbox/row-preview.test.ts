@@ -25,11 +25,17 @@ test("a message of several lines becomes one", () => {
   expect(buildPreview({ snippet })).toEqual({ text: "Milk Eggs" });
 });
 
-test("a group names the sender", () => {
-  expect(buildPreview({ kind: "group" })).toEqual({
-    text: "Hello",
-    senderName: "Mira"
-  });
+test.each([
+  ["Mira", "Mira"],
+  ["Tomás Ribeiro", "Tomás"],
+  ["Dr. Weber", "Dr. Weber"],
+  ["+49 1555 0000001", "+49 1555 0000001"]
+])("a group names the sender %s as %s", (senderName, expectedName) => {
+  const snippet = { ...SNIPPET, senderName };
+
+  expect(buildPreview({ kind: "group", snippet }).senderName).toBe(
+    expectedName
+  );
 });
 
 test("an own message has its send state instead of a sender", () => {

@@ -19,6 +19,11 @@ function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ").trim();
 }
 
+/** The first word of `name`, unless that is a title such as "Dr." or part of a phone number. */
+function getFirstName(name: string): string {
+  return /^[\p{L}\p{M}'-]{2,}(?= )/u.exec(name)?.[0] ?? name;
+}
+
 export function buildRowPreview({
   kind,
   snippet,
@@ -40,7 +45,7 @@ export function buildRowPreview({
     snippet.direction === "outbound" && snippet.kind !== "deleted";
   return {
     text: collapseWhitespace(text),
-    senderName: showsSender ? snippet.senderName : undefined,
+    senderName: showsSender ? getFirstName(snippet.senderName) : undefined,
     sendState: showsSendState ? snippet.sendState : undefined,
     icon: icon ?? undefined
   };

@@ -13,11 +13,12 @@ export const composer = {
   sheet: {
     title: "Reply on",
     blockedTitle: "Pick another network",
-    blocked: "{{network}} isn't connected, so nothing can be sent on it.",
+    blocked: "{{network}} isn't connected right now.",
     blockedWithoutAlternative:
       "{{network}} isn't connected, and this chat has no other connected network. Reconnect its bridge to send.",
     automatic: "Automatic",
     automaticDescription: "Follows the latest incoming message",
+    automaticBlocked: "Currently {{network}} · Not connected",
     notConnected: "{{handle}} · Not connected",
     pinFailed: "Couldn't change the reply network"
   },
