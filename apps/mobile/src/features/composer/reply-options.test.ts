@@ -15,7 +15,7 @@ const ROOM: ThreadRoom = {
 
 test("two logins on one network are one option, connected if either is", () => {
   expect(listReplyOptions([{ ...ROOM, bridgeState: "error" }, ROOM])).toEqual([
-    { network: "signal", handle: "+4915550000001", isConnected: true }
+    { network: "signal", handle: "+49 15550 000001", isConnected: true }
   ]);
 });
 
@@ -23,6 +23,12 @@ test("a network whose bridge is still connecting is not connected", () => {
   expect(
     listReplyOptions([{ ...ROOM, bridgeState: "connecting" }])
   ).toMatchObject([{ isConnected: false }]);
+});
+
+test("a Matrix ID that contains a phone number is shown unchanged", () => {
+  const handle = "@+4915550000001:example.org";
+
+  expect(listReplyOptions([{ ...ROOM, handle }])).toMatchObject([{ handle }]);
 });
 
 test("a room without a handle shows its name", () => {

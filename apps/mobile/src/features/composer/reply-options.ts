@@ -1,5 +1,6 @@
 import type { Network } from "@sheaf/core/bridges";
 import type { ThreadRoom } from "@sheaf/core/threads";
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 
 export interface ReplyOption {
   network: Network;
@@ -8,12 +9,18 @@ export interface ReplyOption {
   isConnected: boolean;
 }
 
+function formatHandle({ handle, displayName }: ThreadRoom): string {
+  if (handle === null) return displayName;
+  const phoneNumber = parsePhoneNumberFromString(handle, { extract: false });
+  return phoneNumber?.formatInternational() ?? handle;
+}
+
 /** One option per network, in an order that does not change when a message arrives. */
 export function listReplyOptions(rooms: readonly ThreadRoom[]): ReplyOption[] {
   const networks = [...new Set(rooms.map(room => room.network))].sort();
   return networks.map(network => {
     const networkRooms = rooms.filter(room => room.network === network);
-    const handles = networkRooms.map(room => room.handle ?? room.displayName);
+    const handles = networkRooms.map(formatHandle);
     return {
       network,
       handle: [...new Set(handles)].join(", "),

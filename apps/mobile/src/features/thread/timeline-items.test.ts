@@ -64,7 +64,7 @@ test("the unread marker precedes the first unread message", () => {
 
   expect(items.slice(1).map(item => item.key)).toEqual([
     "0",
-    "unread",
+    "unread:1",
     "1",
     "2"
   ]);

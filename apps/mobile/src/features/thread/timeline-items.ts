@@ -71,7 +71,7 @@ export function buildTimelineItems(
     }
     if (message.key === unreadMarker.messageKey) {
       const { unreadCount } = unreadMarker;
-      items.push({ type: "unread", key: "unread", unreadCount });
+      items.push({ type: "unread", key: `unread:${message.key}`, unreadCount });
     }
     if (message.direction === "system") {
       items.push({ type: "system", key: message.key, message });

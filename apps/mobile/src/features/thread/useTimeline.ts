@@ -44,11 +44,31 @@ function useRemoteHistory(threadId: string, messageCount: number) {
   return { status: getStatus(), retry: () => void query.refetch() };
 }
 
+/**
+ * The unread messages that `thread` was opened with. Downloaded history can reveal
+ * an earlier one, but once the thread is marked read the result no longer changes.
+ */
+function useOpeningUnreadState({ firstUnreadKey, unread }: Thread) {
+  const [state, setState] = useState({
+    firstUnreadKey,
+    unread,
+    isFinal: false
+  });
+  if (state.isFinal) return state;
+  if (unread === 0) {
+    setState({ ...state, isFinal: true });
+  } else if (firstUnreadKey !== state.firstUnreadKey) {
+    setState({ firstUnreadKey, unread, isFinal: false });
+  }
+  return state;
+}
+
 /** The newest messages of `thread`, in a window that `loadOlderMessages` extends. */
 export function useTimeline(thread: Thread) {
   const { timeline } = useSession();
-  // Kept from the moment of opening, so that neither a merge nor marking the thread read moves the list.
-  const [{ id: threadId, firstUnreadKey, unread }] = useState(thread);
+  // A merge can change `thread.id`, which must not reload the list.
+  const [threadId] = useState(thread.id);
+  const { firstUnreadKey, unread } = useOpeningUnreadState(thread);
   const [requestedPageCount, setRequestedPageCount] = useState(1);
   const query = useInfiniteQuery({
     queryKey: ["thread", threadId, "timeline"],

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import type { TimelineItem } from "./timeline-items";
 
@@ -39,6 +39,17 @@ export function useTimelineScroll(items: readonly TimelineItem[]) {
     if (offset > 0)
       void list.scrollToIndex({ index, viewPosition: 1, animated: false });
   }
+
+  const markerKey = items.find(item => item.type === "unread")?.key;
+  const followUnreadMarker = useEffectEvent(() => {
+    if (position === "nearLatest" || position === "farFromLatest")
+      scrollToUnreadMarker();
+  });
+
+  // The marker moves when downloaded history holds earlier unread messages.
+  useEffect(() => {
+    if (markerKey !== undefined) followUnreadMarker();
+  }, [markerKey]);
 
   return {
     listRef,
