@@ -3,7 +3,7 @@ import { sendHttpRequest, type HttpRequest } from "./http";
 
 export type MatrixRequest<Response> = Omit<
   HttpRequest<Response>,
-  "url" | "headers"
+  "url" | "headers" | "onServerTime"
 > & { path: string };
 
 /** The only holder of the access token, which it sends to the homeserver alone. */
@@ -11,6 +11,8 @@ export interface MatrixClient {
   sendRequest<Response>(request: MatrixRequest<Response>): Promise<Response>;
   /** The URL and headers for a transfer that native code performs. */
   authorizePath(path: string): { url: string; headers: Record<string, string> };
+  /** The homeserver's time at its latest response, rounded down to a second. 0 while unknown. */
+  getLatestServerTs(): number;
 }
 
 interface MatrixClientOptions {
@@ -27,6 +29,7 @@ export function createMatrixClient({
   signal,
   onTokenRejected
 }: MatrixClientOptions): MatrixClient {
+  let latestServerTs = 0;
   const authorizePath = (path: string) => ({
     url: baseUrl + path,
     headers: { Authorization: `Bearer ${accessToken}` }
@@ -34,12 +37,16 @@ export function createMatrixClient({
 
   return {
     authorizePath,
+    getLatestServerTs: () => latestServerTs,
     async sendRequest({ path, ...request }) {
       try {
         return await sendHttpRequest({
           ...request,
           ...authorizePath(path),
-          signal: request.signal ?? signal
+          signal: request.signal ?? signal,
+          onServerTime(serverTs) {
+            latestServerTs = serverTs;
+          }
         });
       } catch (error) {
         if (error instanceof MatrixError && isTokenRejected(error)) {

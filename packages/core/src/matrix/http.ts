@@ -16,6 +16,8 @@ export interface HttpRequest<Response> {
   schema: z.ZodType<Response>;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Receives the time in the `Date` header of a successful response, if it has one. */
+  onServerTime?: (serverTs: number) => void;
 }
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -72,11 +74,16 @@ export async function sendHttpRequest<Response>(
       headers: request.headers,
       data: request.body,
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-      signal: request.signal
+      signal: request.signal,
+      // React Native stores cookies by default, and they would outlast sign-out.
+      withCredentials: false
     })
     .catch((error: unknown) => {
       throw isAxiosError(error) ? convertAxiosError(error) : error;
     });
+
+  const serverTs = Date.parse(String(response.headers.date));
+  if (serverTs > 0) request.onServerTime?.(serverTs);
 
   const result = request.schema.safeParse(response.data);
   if (!result.success) {

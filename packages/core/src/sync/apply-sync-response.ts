@@ -2,6 +2,7 @@ import {
   parseSyncedRoom,
   peekLastEventTs,
   type BasicEvent,
+  type MatrixClient,
   type SyncedRoom,
   type SyncResponse
 } from "../matrix";
@@ -27,12 +28,14 @@ import {
 } from "../threads";
 import { appendTimelines } from "./append-timelines";
 import type { Decryptor } from "./decryptor";
+import { getMaxEventTs } from "./event-time";
 
 /** Enough for the first inbox page, and short enough not to hold up the screens' reads. */
 const ROOMS_PER_TRANSACTION = 50;
 
 export interface ApplySyncDependencies {
   store: Store;
+  client: MatrixClient;
   decryptor: Decryptor;
   userId: string;
   clock: Clock;
@@ -79,7 +82,7 @@ async function applyGlobalAccountData(
 async function applyRooms(
   transaction: Transaction,
   rooms: readonly SyncedRoom[],
-  { userId, clock }: ApplySyncDependencies
+  { userId, clock, client }: ApplySyncDependencies
 ) {
   await saveRooms(transaction, rooms);
   await saveAccountData(
@@ -88,7 +91,12 @@ async function applyRooms(
       account_data.map(event => ({ ...event, roomId }))
     )
   );
-  await appendTimelines(transaction, userId, rooms, clock.getTime());
+  await appendTimelines(
+    transaction,
+    userId,
+    rooms,
+    getMaxEventTs(clock, client)
+  );
   await saveOwnReceipts(transaction, userId, rooms);
 
   const rebuiltRoomIds = rooms.filter(hasStateChanges).map(room => room.roomId);

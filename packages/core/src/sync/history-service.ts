@@ -1,12 +1,14 @@
 import {
   fetchHistoryPage,
   hasStatus,
+  isPermanentRefusal,
   type MatrixClient,
   type OnlineJobFactory
 } from "../matrix";
 import type { Clock } from "../runtime";
 import type { Store } from "../storage";
 import type { Decryptor } from "./decryptor";
+import { getMaxEventTs } from "./event-time";
 import {
   applyHistoryPage,
   readThreadGaps,
@@ -39,25 +41,39 @@ export function createHistoryService({
     await store.write(transaction =>
       applyHistoryPage(transaction, gap, page, {
         userId,
-        nowTs: clock.getTime()
+        nowTs: getMaxEventTs(clock, client)
       })
     );
   }
 
-  // Each stored page changes the inbox, which requests the run that fetches the next.
-  const job = createJob("gaps", async () => {
-    const errors: unknown[] = [];
-    for (const gap of await store.read(readUrgentGaps)) {
-      try {
-        await fetchGapPage(gap);
-      } catch (error) {
-        // One room that the homeserver cannot serve must not hold up the others.
-        if (!hasStatus(error, 400, 403, 404, 500)) throw error;
-        errors.push(error);
+  /** Only opening their thread requests these again. */
+  const refusedGapIds = new Set<number>();
+
+  /** One room that the homeserver cannot serve does not hold up the others. */
+  async function fillUrgentGaps() {
+    const errorsByGapId = new Map<number, unknown>();
+    const readGaps = async () =>
+      (await store.read(readUrgentGaps)).filter(
+        ({ id }) => !refusedGapIds.has(id) && !errorsByGapId.has(id)
+      );
+
+    for (
+      let gaps = await readGaps();
+      gaps.length > 0;
+      gaps = await readGaps()
+    ) {
+      for (const gap of gaps) {
+        await fetchGapPage(gap).catch((error: unknown) => {
+          if (!hasStatus(error, 400, 403, 404, 500)) throw error;
+          if (isPermanentRefusal(error)) refusedGapIds.add(gap.id);
+          errorsByGapId.set(gap.id, error);
+        });
       }
     }
-    if (errors.length > 0) throw errors[0];
-  });
+    if (errorsByGapId.size > 0) throw [...errorsByGapId.values()][0];
+  }
+
+  const job = createJob("gaps", fillUrgentGaps);
   store.changes.subscribe(changeSet => {
     if (changeSet.has("inbox")) job.requestRun();
   });
