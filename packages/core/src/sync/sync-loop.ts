@@ -4,6 +4,7 @@ import {
   hasErrorCode,
   hasStatus,
   isRequestError,
+  TransportError,
   type MatrixClient,
   type SyncResponse
 } from "../matrix";
@@ -68,6 +69,8 @@ export function startSyncLoop(
   let attempt = new AbortController();
   let isCatchingUp = false;
   let failureCount = 0;
+  /** Set during the delay of a 429, which nothing shortens. */
+  let rateLimitStatus: SyncStatus | null = null;
   const syncNowResolvers: (() => void)[] = [];
 
   function setStatus(nextStatus: SyncStatus) {
@@ -99,7 +102,13 @@ export function startSyncLoop(
       failureCount += 1;
       logger.warn("sync.failed", error, { failureCount });
       const delayMs = getRetryDelayMs(error, failureCount);
-      setStatus(getFailureStatus(error, clock.getTime() + delayMs));
+      // A phone drops its long-poll whenever it suspends the app or changes network.
+      const isRoutineDrop = isLongPoll && error instanceof TransportError;
+      setStatus(
+        isRoutineDrop
+          ? getCatchUpStatus()
+          : getFailureStatus(error, clock.getTime() + delayMs)
+      );
       return delayMs;
     }
   }
@@ -107,7 +116,9 @@ export function startSyncLoop(
   async function waitBeforeNextAttempt(delayMs: number) {
     isCatchingUp = false;
     if (status.getValue().phase === "rateLimited") {
+      rateLimitStatus = status.getValue();
       await clock.waitFor(delayMs, signal);
+      rateLimitStatus = null;
     } else if (delayMs > 0 && syncNowResolvers.length === 0) {
       await clock.waitFor(delayMs, attempt.signal);
     }
@@ -129,6 +140,7 @@ export function startSyncLoop(
 
   const unsubscribe = connectivity.subscribe(isConnected => {
     if (!isConnected) setStatus(OFFLINE);
+    else if (rateLimitStatus) setStatus(rateLimitStatus);
     attempt.abort();
   });
   signal.addEventListener("abort", () => {
