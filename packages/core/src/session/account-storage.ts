@@ -72,10 +72,11 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
   async function deleteAllData() {
     await closeDatabase();
     await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
-    await mediaStore.deleteAllFiles();
+    // Without their key the databases are unreadable, even if a later step fails or the process dies.
+    await secretStore.deleteSecret(DATABASE_KEY_SECRET);
     await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);
     await databases.deleteDatabase(DATABASE_NAME);
-    await secretStore.deleteSecret(DATABASE_KEY_SECRET);
+    await mediaStore.deleteAllFiles();
   }
 
   return {

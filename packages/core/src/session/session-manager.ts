@@ -102,7 +102,8 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
     isSoftLogout: boolean
   ) {
     if (controller.signal.aborted) return;
-    // The rejected request's caller records its outcome before the store closes.
+    // Before the store closes, the screens save their drafts and the rejected request's caller records its outcome.
+    state.setValue({ status: "loading" });
     await platform.clock.waitFor(0);
     await reloadState(() => storage.expireAccessToken(isSoftLogout));
   }
