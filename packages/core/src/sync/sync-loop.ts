@@ -103,7 +103,10 @@ export function startSyncLoop(
       logger.warn("sync.failed", error, { failureCount });
       const delayMs = getRetryDelayMs(error, failureCount);
       // A phone drops its long-poll whenever it suspends the app or changes network.
-      const isRoutineDrop = isLongPoll && error instanceof TransportError;
+      const isRoutineDrop =
+        isLongPoll &&
+        error instanceof TransportError &&
+        error.reason === "connectionFailed";
       setStatus(
         isRoutineDrop
           ? getCatchUpStatus()
