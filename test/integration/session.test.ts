@@ -152,6 +152,22 @@ describe("401", () => {
     expect(await fixture.chat.getUserTexts()).toEqual(["Still here"]);
   });
 
+  test("a draft that a closing screen saves is kept", async () => {
+    const fixture = await createSignedInFixture();
+    const { device, chat } = fixture;
+    const { threads } = device.session;
+    const draftSave = new Promise(resolve =>
+      device.manager.state.subscribe(resolve)
+    ).then(() => threads.saveDraft(chat.roomId, "Half a sentence"));
+    await Promise.all([expireSession(fixture, false), draftSave]);
+
+    await device.signIn(fixture.deployment);
+
+    expect(await device.session.threads.getDraft(chat.roomId)).toBe(
+      "Half a sentence"
+    );
+  });
+
   test("another user cannot take over an expired session", async () => {
     const fixture = await createSignedInFixture();
     const account = { username: "ben", password: "another password" };
@@ -192,6 +208,18 @@ describe("sign-out", () => {
 
     expect(readdirSync(device.platform.dataDirectory)).toEqual([]);
     expect(device.platform.mediaStore.files.size).toBe(0);
+    expect(device.platform.secretStore.secrets.size).toBe(0);
+  });
+
+  test("deletes the databases and secrets even if the media cannot be deleted", async () => {
+    const { device } = await createSignedInFixture();
+    jest
+      .spyOn(device.platform.mediaStore, "deleteAllFiles")
+      .mockRejectedValue(new Error("The directory is read-only"));
+
+    await device.manager.signOut();
+
+    expect(readdirSync(device.platform.dataDirectory)).toEqual([]);
     expect(device.platform.secretStore.secrets.size).toBe(0);
   });
 

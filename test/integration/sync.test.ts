@@ -55,6 +55,31 @@ test("a gap is filled after a restart", async () => {
   );
 });
 
+test("a room whose history is refused is not asked again while another gap fills", async () => {
+  const refusedChat = await deployment.bridges.telegram.createDirectChat({
+    name: "Jo"
+  });
+  const refusedRoute = { path: `${refusedChat.roomId}/messages` };
+  const device = await signInDevice(deployment);
+  await device.session.sync.fetchHistory(refusedChat.roomId, 1);
+  device.setConnected(false);
+  await sendNumberedTexts(refusedChat.contact, 21);
+  const texts = await sendNumberedTexts(chat.contact, 230);
+  const { faults, findRequests } = deployment.homeserver;
+  const earlierRequestCount = findRequests(refusedRoute).length;
+  faults.respond(
+    { ...refusedRoute, times: Infinity },
+    { status: 403, body: { errcode: "M_FORBIDDEN" } }
+  );
+
+  device.setConnected(true);
+
+  await waitUntil(async () =>
+    expect(await device.getTexts(chat.roomId)).toEqual(texts)
+  );
+  expect(findRequests(refusedRoute)).toHaveLength(earlierRequestCount + 1);
+});
+
 test("history is paged back to the start of the room", async () => {
   const texts = await sendNumberedTexts(chat.contact, 230);
   const device = await signInDevice(deployment);
@@ -133,6 +158,40 @@ test("sync waits for retry_after_ms after a 429", async () => {
   expect(device.session.sync.status.getValue().phase).toBe("live");
 });
 
+test("the offline status ends on reconnecting during a 429 delay", async () => {
+  const device = await signInDevice(deployment);
+  deployment.homeserver.faults.respond(
+    { path: "/sync", times: Infinity },
+    errorResponses.rateLimited(DAY_MS)
+  );
+  await chat.contact.sendText("Hello");
+  await device.waitForSyncPhase("rateLimited");
+  device.setConnected(false);
+
+  device.setConnected(true);
+
+  expect(device.session.sync.status.getValue().phase).toBe("rateLimited");
+});
+
+test("one dropped long-poll is not reported as an unreachable server", async () => {
+  const device = await signInDevice(deployment);
+  const { faults, findRequests } = deployment.homeserver;
+  const statusListener = jest.fn();
+  await waitUntil(() =>
+    expect(findRequests({ path: "/sync" }).at(-1).query.timeout).toBe("30000")
+  );
+  device.session.sync.status.subscribe(statusListener);
+  faults.dropRequest({ path: "/sync" });
+
+  await chat.contact.sendText("Hello");
+
+  await waitUntil(() => expect(statusListener).toHaveBeenCalledTimes(2));
+  expect(statusListener.mock.calls.flat()).toEqual([
+    { phase: "updating" },
+    { phase: "live" }
+  ]);
+});
+
 test("the long-poll asks the server to wait 30 s", async () => {
   await signInDevice(deployment);
 
@@ -158,6 +217,32 @@ test("a message dated in the future does not stay below later ones", async () =>
     "From the present"
   ]);
 });
+
+test.each([
+  ["signal", "whatsapp"],
+  ["whatsapp", "signal"]
+])(
+  "with a slow device clock, a reply after messages on %s and then %s uses the latter",
+  async (earlierNetwork, laterNetwork) => {
+    const chats = {
+      signal: chat,
+      whatsapp: await deployment.bridges.whatsapp.createDirectChat(MIRA)
+    };
+    await chats[earlierNetwork].contact.sendText("Earlier", {
+      timestamp: Date.now() - 120_000
+    });
+    await chats[laterNetwork].contact.sendText("Later", {
+      timestamp: Date.now() - 60_000
+    });
+    const device = new TestDevice();
+    device.platform.clock.advanceTime(-DAY_MS);
+
+    await device.signIn(deployment);
+
+    const { replyRoute } = await device.getThread(chat.roomId);
+    expect(replyRoute.network).toBe(laterNetwork);
+  }
+);
 
 test("malformed content is shown as unsupported and does not stop sync", async () => {
   await chat.contact.sendEvent("m.room.message", {
