@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { PressableRow, Text } from "../../components/ui";
+import { spacing, type ColorToken } from "../../theme";
+
+interface DetailRowProps {
+  leading: ReactNode;
+  title: string;
+  detail?: string | null;
+  detailColor?: ColorToken;
+  trailing?: ReactNode;
+  expanded?: boolean;
+  onPress?: () => void;
+}
+
+/** A row of a `SettingsGroup` with a second line. */
+export function DetailRow({
+  leading,
+  title,
+  detail,
+  detailColor = "textSecondary",
+  trailing,
+  expanded,
+  onPress
+}: DetailRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="label">{title}</Text>
+        {detail ? (
+          <Text variant="footnote" color={detailColor} numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <PressableRow aria-expanded={expanded} onPress={onPress} style={styles.row}>
+      {content}
+    </PressableRow>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 62,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.md
+  },
+  text: { flex: 1 }
+});

@@ -1,0 +1,62 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet } from "react-native";
+import { useSession } from "../../../app/hooks";
+import { Banner, Spinner, Text } from "../../../components/ui";
+import { formatBotText } from "./bot-text";
+import { CODE_SIZE, CodePlaceholder } from "./DisplayedCode";
+
+interface BotInstructionProps {
+  text: string | null;
+  imageUrl: string | null;
+}
+
+/** What the bot sent before its question: text, and an image such as a captcha or a rendered QR code. */
+export function BotInstruction({ text, imageUrl }: BotInstructionProps) {
+  return (
+    <>
+      {text !== null && <Text selectable>{formatBotText(text)}</Text>}
+      {imageUrl !== null && <BotImage imageUrl={imageUrl} />}
+    </>
+  );
+}
+
+function BotImage({ imageUrl }: { imageUrl: string }) {
+  const { t } = useTranslation();
+  const { media } = useSession();
+  const imageQuery = useQuery({
+    queryKey: ["botImage", imageUrl],
+    queryFn: () => media.loadAvatar(imageUrl)
+  });
+  if (imageQuery.isError) {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={t("connect.imageFailed")}
+        action={{
+          label: t("common.retry"),
+          onPress: () => void imageQuery.refetch()
+        }}
+      />
+    );
+  }
+  return (
+    <CodePlaceholder>
+      {imageQuery.data ? (
+        <Image
+          alt={t("connect.botImage")}
+          source={{ uri: imageQuery.data }}
+          resizeMode="contain"
+          style={styles.image}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </CodePlaceholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: CODE_SIZE, height: CODE_SIZE }
+});
