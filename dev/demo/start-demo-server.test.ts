@@ -59,6 +59,19 @@ test("the bridge outage blocks only replies on that bridge", async () => {
   });
 });
 
+test("the demo has a bridge in each state", async () => {
+  const { session } = await signInDevice(server.deployment);
+
+  await session.bridges.discoverBridges();
+
+  const states = (await session.bridges.listBridges()).map(
+    bridge => bridge.state
+  );
+  expect(new Set(states)).toEqual(
+    new Set(["found", "connecting", "connected", "error"])
+  );
+});
+
 test("a contact answers the user's message", async () => {
   const device = await signInDevice(server.deployment);
   const thread = await getThreadWith(device, jonas);

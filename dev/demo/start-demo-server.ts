@@ -2,11 +2,15 @@ import { startDeployment, type Deployment } from "../../test/bridges";
 import { registerContactCommands } from "../../test/bridges/bot/contact-commands";
 import { startAutoReplies } from "./auto-replies";
 import { demoThreads } from "./data";
-import { bridgeOutage, demoAccount } from "./data/account";
+import { demoAccount } from "./data/account";
 import { reachablePeople } from "./data/address-book";
 import { ana } from "./data/people";
+import {
+  seedBridges,
+  slackRegistration,
+  startLoginConfirmations
+} from "./demo-bridges";
 import { EncryptionDevices } from "./encryption-devices";
-import { resolveTimestamp } from "./relative-time";
 import { RoomFactory, uploadAvatar, type DemoRoom } from "./room-factory";
 import { startSecondDevice, type SecondDevice } from "./second-device";
 import { seedThread } from "./seed-thread";
@@ -14,7 +18,7 @@ import { seedThread } from "./seed-thread";
 export interface DemoServerOptions {
   /** Defaults to an ephemeral port. */
   port?: number;
-  /** Whether contacts answer the user's messages. Defaults to true. */
+  /** Whether contacts answer the user's messages, and displayed login codes get scanned. Defaults to true. */
   contactsReply?: boolean;
   /** The time at which the seeded history ends. Defaults to the current time. */
   now?: number;
@@ -34,7 +38,7 @@ async function seedAccount(
   deployment: Deployment,
   now: number
 ): Promise<DemoRoom[]> {
-  const { user, bridges } = deployment;
+  const { user } = deployment;
   await user.setProfile({ avatar_url: await uploadAvatar(user, ana.avatar) });
 
   const encryptionDevices = new EncryptionDevices(deployment);
@@ -43,12 +47,6 @@ async function seedAccount(
     demoThreads.map(thread => seedThread(roomFactory, thread, now))
   );
   await encryptionDevices.logOutOwnDevice();
-
-  const { bridge, start, ...details } = bridgeOutage;
-  await bridges[bridge].sendBridgeState("BAD_CREDENTIALS", {
-    ...details,
-    timestamp: resolveTimestamp(start, now)
-  });
   return roomsByThread.flat();
 }
 
@@ -61,7 +59,11 @@ export async function startDemoServer({
   const deployment = await startDeployment({
     account: demoAccount,
     phoneNumbersInProfiles: true,
-    homeserver: { port, settings: { loginMethods: ["password", "sso"] } }
+    homeserver: {
+      port,
+      appservices: [slackRegistration],
+      settings: { loginMethods: ["password", "sso"] }
+    }
   });
   const secondDevice = await startSecondDevice(deployment);
   const rooms = await secondDevice.backUpKeysAfter(() =>
@@ -69,7 +71,11 @@ export async function startDemoServer({
   );
   for (const bridge of Object.values(deployment.bridges))
     registerContactCommands(bridge, reachablePeople);
-  if (contactsReply) await startAutoReplies(deployment, rooms);
+  const bridges = await seedBridges(deployment, now);
+  if (contactsReply) {
+    await startAutoReplies(deployment, rooms);
+    startLoginConfirmations(bridges, deployment.homeserver.closeSignal);
+  }
 
   const { username, password } = demoAccount;
   return {

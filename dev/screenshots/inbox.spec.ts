@@ -67,6 +67,10 @@ test("first sync of an empty account", async ({
   await screenshots.captureState("not-synced");
 
   await context.setOffline(false);
+  await waitForText(page, "Pick a network");
+  await screenshots.captureState("first-run");
+
+  await page.getByRole("tab", { name: "Inbox" }).click();
   await waitForText(page, "No chats yet");
   await screenshots.captureState("empty");
 });

@@ -78,7 +78,7 @@ export async function signIn(page: Page, login: Login) {
   } else {
     await getButton(page, "Skip for now").click();
   }
-  await expect(page.getByRole("heading", { name: "Inbox" })).toBeVisible();
+  await expect(page.getByRole("tab", { name: "Inbox" })).toBeVisible();
 }
 
 /** Turns the mouse wheel over the screen's list. A negative `deltaY` scrolls up. */
@@ -97,6 +97,10 @@ export async function openThread(page: Page, title: string) {
   await scrollUntilVisible(getInboxRow(page, title), 400);
   await getInboxRow(page, title).click();
   await expect(getField(page, "Message")).toBeVisible();
+}
+
+export async function openBridges(page: Page) {
+  await page.getByRole("tab", { name: "Bridges" }).click();
 }
 
 export async function openSettings(page: Page) {

@@ -1,3 +1,4 @@
+import { FIRST_RUN_KEY } from "@sheaf/mobile/src/features/bridges/useFirstRunRedirect";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Account, TestHomeserver } from "../../homeserver/types";
 import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
@@ -33,12 +34,13 @@ export async function submitCredentials({
   await pressButton("Sign in");
 }
 
-/** Starts the app, signs in through its screens, skips verification and waits for the tabs. */
+/** Starts the app, signs in through its screens, skips verification and stays on the inbox. */
 export async function renderSignedInApp(
   server: TestHomeserver,
   account: Account,
   platform = createTestAppPlatform()
 ): Promise<TestAppPlatform> {
+  platform.settingsStore.setString(FIRST_RUN_KEY, "true");
   renderApp(platform);
   await submitServerAddress(server.baseUrl);
   await submitCredentials(account);

@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
+import { AddBridgeScreen } from "../features/bridges/AddBridgeScreen";
+import { BridgeScreen } from "../features/bridges/BridgeScreen";
+import { ConnectNetworkScreen } from "../features/bridges/connect/ConnectNetworkScreen";
+import { JoinQueueScreen } from "../features/bridges/invites/JoinQueueScreen";
+import { RequestsScreen } from "../features/bridges/invites/RequestsScreen";
 import { ContactScreen } from "../features/contacts/detail/ContactScreen";
 import { MergeWithScreen } from "../features/contacts/detail/MergeWithScreen";
 import { NicknameScreen } from "../features/contacts/detail/NicknameScreen";
@@ -38,6 +43,11 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen name="Bridge" component={BridgeScreen} />
+        <Stack.Screen name="AddBridge" component={AddBridgeScreen} />
+        <Stack.Screen name="ConnectNetwork" component={ConnectNetworkScreen} />
+        <Stack.Screen name="Requests" component={RequestsScreen} />
+        <Stack.Screen name="JoinQueue" component={JoinQueueScreen} />
         <Stack.Screen name="Contact" component={ContactScreen} />
         <Stack.Screen name="Nickname" component={NicknameScreen} />
         <Stack.Screen name="MergeWith" component={MergeWithScreen} />

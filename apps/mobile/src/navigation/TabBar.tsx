@@ -18,6 +18,9 @@ import {
 
 const FOCUSED_ICON_SCALE = 1.1;
 
+/** The `tabBarBadge` of a tab in which something has failed. */
+export const FAILURE_BADGE = "!";
+
 export function createTabBarIcon(
   focusedIcon: IconName,
   unfocusedIcon: IconName
@@ -105,6 +108,11 @@ function TabBarItem({ options, focused, onPress }: TabBarItemProps) {
           <CountBadge count={options.tabBarBadge} compact />
         </View>
       )}
+      {options.tabBarBadge === FAILURE_BADGE && (
+        <View style={[styles.badge, styles.failureBadge]}>
+          <Icon name="alert-circle" color="error" />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -134,5 +142,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.xxs,
     borderRadius: radii.full,
     backgroundColor: colors.cardBackground
-  }
+  },
+  failureBadge: { padding: 0 }
 }));

@@ -2,16 +2,19 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../app/hooks";
+import { BridgesScreen } from "../features/bridges/BridgesScreen";
+import { useFailedBridges } from "../features/bridges/useBridges";
 import { InboxScreen } from "../features/inbox/InboxScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import type { TabParamList } from "./routes";
-import { createTabBarIcon, TabBar } from "./TabBar";
+import { createTabBarIcon, FAILURE_BADGE, TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { t } = useTranslation();
   const unreadThreadCount = useUnreadThreadCount();
+  const failedBridges = useFailedBridges();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -28,6 +31,18 @@ export function TabNavigator() {
             tabBarAccessibilityLabel: t("app.tabs.inboxUnread", {
               count: unreadThreadCount
             })
+          })
+        }}
+      />
+      <Tab.Screen
+        name="Bridges"
+        component={BridgesScreen}
+        options={{
+          title: t("bridges.title"),
+          tabBarIcon: createTabBarIcon("git-network", "git-network-outline"),
+          ...(failedBridges.length > 0 && {
+            tabBarBadge: FAILURE_BADGE,
+            tabBarAccessibilityLabel: t("bridges.tabNeedsAttention")
           })
         }}
       />

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { LoginRequest } from "@sheaf/core/bridge-management";
 import type { ContactListStatus } from "@sheaf/core/contacts";
 import type { Homeserver } from "@sheaf/core/session";
 
@@ -14,12 +15,18 @@ export type AuthParamList = {
 
 export type TabParamList = {
   Inbox: undefined;
+  Bridges: undefined;
   Settings: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
+  Bridge: { botUserId: string };
+  AddBridge: undefined;
+  ConnectNetwork: LoginRequest;
+  Requests: undefined;
+  JoinQueue: undefined;
   Contact: { threadId: string };
   Nickname: { threadId: string; nickname: string | null };
   MergeWith: { threadId: string };

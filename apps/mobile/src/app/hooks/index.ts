@@ -2,5 +2,6 @@ export * from "./useAppServices";
 export * from "./useCurrentTime";
 export * from "./useForegroundEffect";
 export * from "./useIsAppActive";
+export * from "./useIsServerReachable";
 export * from "./useObservable";
 export * from "./useSession";

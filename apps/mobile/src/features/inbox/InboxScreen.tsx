@@ -15,6 +15,9 @@ import {
 } from "../../components/ui";
 import type { TabScreenProps } from "../../navigation/routes";
 import { spacing, useTheme } from "../../theme";
+import { InviteRows } from "../bridges/invites/InviteRows";
+import { useBridgeBanner } from "../bridges/useBridgeBanner";
+import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
 import { NewChatButton } from "../contacts/new-chat/NewChatButton";
 import { SuggestionsBanner } from "../contacts/suggestions/SuggestionsBanner";
 import { RestoreProgressBar } from "../security/RestoreProgressBar";
@@ -34,16 +37,15 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
   const nowTs = useCurrentTime();
   const inbox = useInbox();
   const unverifiedBanner = useUnverifiedBanner();
+  const bridgeBanner = useBridgeBanner();
+  useFirstRunRedirect();
   const refreshMutation = useMutation({ mutationFn: () => sync.syncNow() });
   const openThread = useCallback(
     (threadId: string) => navigation.navigate("Thread", { threadId }),
     [navigation]
   );
   const hasThreads = inbox.threads.length > 0;
-  const isUpdating =
-    phase === "initial" ||
-    phase === "updating" ||
-    (!hasThreads && refreshMutation.isPending);
+  const isUpdating = phase === "initial" || phase === "updating";
   const retryAction = { label: t("common.retry"), onPress: inbox.retryLoad };
 
   function renderPlaceholder() {
@@ -75,7 +77,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
         description={t("inbox.empty.description")}
         action={{
           label: t("inbox.empty.action"),
-          onPress: () => refreshMutation.mutate()
+          onPress: () => navigation.navigate("Bridges")
         }}
       />
     );
@@ -92,7 +94,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
           </>
         }
       />
-      <UrgentBanner candidates={[unverifiedBanner]} />
+      <UrgentBanner candidates={[unverifiedBanner, bridgeBanner]} />
       <SuggestionsBanner />
       <RestoreProgressBar style={styles.banner} />
       {hasThreads && inbox.isError && (
@@ -105,6 +107,7 @@ export function InboxScreen({ navigation }: TabScreenProps<"Inbox">) {
           />
         </View>
       )}
+      <InviteRows />
       {hasThreads ? (
         <FlashList
           testID="inbox"

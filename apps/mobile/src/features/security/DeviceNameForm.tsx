@@ -2,10 +2,9 @@ import type { AccountDevice } from "@sheaf/core/crypto";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSession } from "../../app/hooks";
+import { useIsServerReachable, useSession } from "../../app/hooks";
 import { Button, TextField, useSnackbar } from "../../components/ui";
 import { describeSecurityError } from "./security-errors";
-import { useIsServerReachable } from "./security-queries";
 
 /** Synapse refuses a longer name. */
 const MAX_NAME_LENGTH = 100;

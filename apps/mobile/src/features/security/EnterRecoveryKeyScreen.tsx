@@ -2,12 +2,12 @@ import { formatRecoveryInput } from "@sheaf/core/crypto";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePlatform, useSession } from "../../app/hooks";
+import { useIsServerReachable, usePlatform, useSession } from "../../app/hooks";
 import { OnboardingLayout } from "../../components/onboarding";
 import { Button, TextField } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { describeSecurityError } from "./security-errors";
-import { useIsServerReachable, useRecoveryOptions } from "./security-queries";
+import { useRecoveryOptions } from "./security-queries";
 import { UnreachableBanner } from "./UnreachableBanner";
 
 export function EnterRecoveryKeyScreen({

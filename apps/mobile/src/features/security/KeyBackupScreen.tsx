@@ -1,11 +1,15 @@
 import type { BackupStatus, RecoveryOptions } from "@sheaf/core/crypto";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useObservable, useSession } from "../../app/hooks";
+import {
+  useIsServerReachable,
+  useObservable,
+  useSession
+} from "../../app/hooks";
 import { Banner, Button, Text, useSnackbar } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { BackupStatusCard } from "./BackupStatusCard";
-import { useBackupOverview, useIsServerReachable } from "./security-queries";
+import { useBackupOverview } from "./security-queries";
 import { SecurityErrorBanner } from "./SecurityErrorBanner";
 import { SecurityPage } from "./SecurityPage";
 import { SetUpBackupButton } from "./SetUpBackupButton";

@@ -1,8 +1,8 @@
 import type { Message } from "@sheaf/core/messages";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { StatusPill } from "../../components/ui";
 import { spacing } from "../../theme";
-import { StatusPill } from "./StatusPill";
 
 const WARNING_APPEARANCE = {
   senderMismatch: { icon: "warning", tone: "error" },

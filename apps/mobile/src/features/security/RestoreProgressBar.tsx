@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useObservable, useSession } from "../../app/hooks";
-import { Text } from "../../components/ui";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { ProgressBar, Text } from "../../components/ui";
+import { spacing } from "../../theme";
 
 /** Renders nothing unless keys are being restored from the backup. */
 export function RestoreProgressBar({
@@ -11,7 +11,6 @@ export function RestoreProgressBar({
   style?: StyleProp<ViewStyle>;
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const progress = useObservable(useSession().security.backup.restoreProgress);
   if (!progress) return null;
 
@@ -36,19 +35,11 @@ export function RestoreProgressBar({
       <Text variant="footnote" color="textSecondary" tabular>
         {label}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar fraction={percent / 100} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  container: { gap: spacing.xsPlus },
-  track: {
-    height: 4,
-    borderRadius: radii.full,
-    backgroundColor: colors.controlBackground
-  },
-  fill: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primary }
-}));
+const styles = StyleSheet.create({
+  container: { gap: spacing.xsPlus }
+});

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsServerReachable } from "../../app/hooks";
 import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
@@ -19,7 +20,6 @@ import {
   radii,
   spacing
 } from "../../theme";
-import { useIsServerReachable } from "./security-queries";
 
 /** Keeps the button below the focused field above the keyboard. */
 const KEYBOARD_OFFSET = 112;

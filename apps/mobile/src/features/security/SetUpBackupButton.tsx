@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { RecoveryOptions } from "@sheaf/core/crypto";
 import { useTranslation } from "react-i18next";
+import { useIsServerReachable } from "../../app/hooks";
 import { Button } from "../../components/ui";
-import { useIsServerReachable } from "./security-queries";
 
 /** Setup issues a new recovery key, so an account that has one is told that it will be replaced. */
 export function SetUpBackupButton({ options }: { options: RecoveryOptions }) {

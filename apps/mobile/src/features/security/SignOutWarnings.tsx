@@ -1,8 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSession } from "../../app/hooks";
-import { Banner } from "../../components/ui";
-import { BusyLine } from "./BusyLine";
+import { Banner, BusyLine } from "../../components/ui";
 
 /** Backs up pending keys, then names what signing out would still lose. */
 export function SignOutWarnings() {

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "../../components/ui";
+import {
+  Icon,
+  STATUS_COLORS,
+  type IconName,
+  type StatusTone
+} from "../../components/ui";
 import { iconSizes, radii, useTheme } from "../../theme";
-import { STATUS_COLORS, type StatusTone } from "./status-colors";
 
 interface StatusIconProps {
   icon: IconName;

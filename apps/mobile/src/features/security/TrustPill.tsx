@@ -1,7 +1,7 @@
 import type { AccountDevice } from "@sheaf/core/crypto";
 import { useTranslation } from "react-i18next";
+import { StatusPill } from "../../components/ui";
 import { useIsDeviceVerified } from "./security-queries";
-import { StatusPill } from "./StatusPill";
 
 const TRUST_APPEARANCE = {
   verified: { icon: "shield-checkmark", tone: "success" },

@@ -3,9 +3,14 @@ import { useEffect, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useObservable, usePlatform, useSession } from "../../app/hooks";
-import { Button, ModalSheet, Text, useSnackbar } from "../../components/ui";
+import {
+  BusyLine,
+  Button,
+  ModalSheet,
+  Text,
+  useSnackbar
+} from "../../components/ui";
 import { spacing } from "../../theme";
-import { BusyLine } from "./BusyLine";
 import { EmojiGrid } from "./EmojiGrid";
 import { StatusIcon } from "./StatusIcon";
 

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { AccountDevice } from "@sheaf/core/crypto";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useSession } from "../../app/hooks";
+import { useIsServerReachable, useSession } from "../../app/hooks";
 import { Button } from "../../components/ui";
 import { useCardStyles } from "./card-styles";
-import { useIsDeviceVerified, useIsServerReachable } from "./security-queries";
+import { useIsDeviceVerified } from "./security-queries";
 
 /** The footer of an unverified device's card. */
 export function VerifyButton({ device }: { device: AccountDevice }) {

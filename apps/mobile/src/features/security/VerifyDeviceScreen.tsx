@@ -1,14 +1,10 @@
 import { useTranslation } from "react-i18next";
+import { useIsServerReachable } from "../../app/hooks";
 import { OnboardingLayout } from "../../components/onboarding";
-import { Banner, Button } from "../../components/ui";
+import { Banner, BusyLine, Button } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { BusyLine } from "./BusyLine";
 import { RestoreProgressBar } from "./RestoreProgressBar";
-import {
-  useIsDeviceVerified,
-  useIsServerReachable,
-  useRecoveryOptions
-} from "./security-queries";
+import { useIsDeviceVerified, useRecoveryOptions } from "./security-queries";
 import { SetUpBackupButton } from "./SetUpBackupButton";
 import { StatusIcon } from "./StatusIcon";
 import { UnreachableBanner } from "./UnreachableBanner";

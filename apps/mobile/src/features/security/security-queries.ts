@@ -1,11 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useSession, useSyncStatus } from "../../app/hooks";
-
-/** True during the first sync too, which can take minutes. */
-export function useIsServerReachable(): boolean {
-  const { phase } = useSyncStatus();
-  return phase !== "offline" && phase !== "unreachable";
-}
+import { useIsServerReachable, useSession } from "../../app/hooks";
 
 /** Keeps its last result while the homeserver is unreachable. */
 function useServerQuery<Result>(

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { useIsServerReachable } from "../../app/hooks";
 import { isPasswordError } from "./security-errors";
-import { useIsServerReachable } from "./security-queries";
 
 export interface AuthenticatedAction {
   /** Undefined until the homeserver has asked for it. */

@@ -7,7 +7,7 @@ export const inbox = {
     title: "No chats yet — connect a network.",
     description:
       "Log in to a bridge on your server, and its chats will appear here.",
-    action: "Check again"
+    action: "Connect a network"
   },
   notSynced: {
     title: "Waiting for your server",

@@ -1,10 +1,13 @@
 export { app } from "./app";
 export { auth } from "./auth";
+export { bridges } from "./bridges";
 export { common } from "./common";
 export { composer } from "./composer";
+export { connect } from "./connect";
 export { connection } from "./connection";
 export { contacts } from "./contacts";
 export { inbox } from "./inbox";
+export { invites } from "./invites";
 export { networks } from "./networks";
 export { permissions } from "./permissions";
 export { security } from "./security";
