@@ -69,7 +69,7 @@ export function readListedPhoneNumbers(
   );
 }
 
-/** Stores the peer of each direct room, and forgets it for a room that is no longer direct. */
+/** Stores the peer of each direct room. Only the proven peer of a trusted portal keeps its stored numbers. */
 export async function saveIdentities(
   transaction: Transaction,
   rooms: readonly ClassifiedRoom[]
@@ -79,7 +79,13 @@ export async function saveIdentities(
   );
   await transaction.execute(
     `DELETE FROM identities WHERE roomId IN ${JSON_LIST}`,
-    [JSON.stringify(rooms.filter(room => !room.peer).map(room => room.roomId))]
+    [
+      JSON.stringify(
+        rooms
+          .filter(room => !room.botUserId || !room.peer?.contactKey)
+          .map(room => room.roomId)
+      )
+    ]
   );
   if (peers.length === 0) return;
 
