@@ -56,7 +56,7 @@ const roomMapSchema = jsonObjectSchema.default({});
 const userIdListSchema = createLenientArraySchema(z.string()).default([]);
 
 /** Rooms stay unvalidated until `parseSyncedRoom`, so that a large response is validated in batches. */
-const syncResponseSchema = z.object({
+export const syncResponseSchema = z.object({
   next_batch: z.string(),
   account_data: createEventListSchema(basicEventSchema),
   to_device: createEventListSchema(

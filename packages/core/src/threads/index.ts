@@ -11,6 +11,7 @@ export { saveOwnReceipts } from "./read-markers";
 export { deleteLeftRooms, rebuildThreads } from "./rebuild-threads";
 export { refreshThreads } from "./refresh-threads";
 export { selectReplyNetwork } from "./reply-network";
+export { indexRooms } from "./room-index";
 export * from "./room-preferences";
 export * from "./search-tokens";
 export { updateRoomSummaries, updateThreadSummaries } from "./summaries";
