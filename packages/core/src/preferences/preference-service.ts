@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { createObservable, type Observable } from "../runtime";
+
+/** Synchronous storage for settings that are not secret. */
+export interface SettingsStore {
+  getString(key: string): string | undefined;
+  setString(key: string, value: string): void;
+  deleteAllValues(): void;
+}
+
+const SETTING_KEY = "preferences";
+
+/** Each preference with its default, which also replaces a stored value of another type. */
+const preferencesSchema = z.object({
+  sendsReadReceipts: z.boolean().catch(true),
+  sendsTypingIndicators: z.boolean().catch(true),
+  /** The modifier character for emoji that have skin tones. Empty for the yellow default. */
+  emojiSkinTone: z.string().catch("")
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** The user's choices for this device. */
+export interface PreferenceService extends Observable<Preferences> {
+  updatePreferences(changes: Partial<Preferences>): void;
+}
+
+export function createPreferenceService(
+  settingsStore: SettingsStore
+): PreferenceService {
+  const { getValue, setValue, subscribe } = createObservable(
+    preferencesSchema.parse(
+      JSON.parse(settingsStore.getString(SETTING_KEY) ?? "{}")
+    )
+  );
+  return {
+    getValue,
+    subscribe,
+    updatePreferences(changes) {
+      const preferences = { ...getValue(), ...changes };
+      settingsStore.setString(SETTING_KEY, JSON.stringify(preferences));
+      setValue(preferences);
+    }
+  };
+}
