@@ -27,6 +27,25 @@ export const composer = {
     messageTooLong: "Not sent: this message is too long. Send it in parts.",
     bridgeNotConnected: "Not sent: {{network}} isn't connected",
     roomUnavailable: "Not sent: you can no longer write in this chat",
+    textTooLong: "{{network}} allows up to {{limit}} characters in a message",
+    fileTypeUnsupported: "{{network}} doesn't accept this type of file",
+    fileTooLargeForNetwork: "{{network}} accepts files up to {{limit}}",
+    captionUnsupported: "{{network}} doesn't allow a caption on this file",
+    captionTooLong:
+      "{{network}} allows up to {{limit}} characters in a caption",
+    locationUnsupported: "{{network}} doesn't support locations",
+    pollUnsupported: "{{network}} doesn't support polls in this chat",
+    replyUnsupported: "{{network}} doesn't support replies",
+    reactionUnsupported: "{{network}} doesn't support reactions",
+    reactionNotAllowed: "{{network}} doesn't allow this reaction",
+    editUnsupported: "{{network}} doesn't support editing",
+    editTooOld: "{{network}} only allows editing within {{limit}}",
+    editLimitReached: "{{network}} allows up to {{limit}} edits of a message",
+    deletionUnsupported: "{{network}} doesn't support deleting",
+    deletionTooOld: "{{network}} only allows deleting within {{limit}}",
+    targetNotSent: "Available once the message is sent",
+    targetUnavailable: "That message is no longer available",
+    sentFromNetworkApp: "Sent from {{network}}, so only that app can change it",
     storageFailed: "Not sent: couldn't save the message on this device"
   }
 } as const;

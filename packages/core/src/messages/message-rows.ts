@@ -1,0 +1,65 @@
+import { MESSAGE_SEND_STATE_SQL } from "../bridges";
+import type { Reader, SqlValue } from "../storage";
+import { MESSAGE_WARNING_SQL } from "./message-warning";
+import { IS_VALID_EDIT_SQL } from "./refresh-messages";
+import type { Message, RedactionCause, TimelineCursor } from "./types";
+
+export const MESSAGE_KEY_SQL = "coalesce(txnId, eventId)";
+
+export const NEWEST_FIRST_SQL = "ORDER BY ts DESC, position DESC, id DESC";
+
+type AssembledField =
+  "content" | "details" | "replyTo" | "reactions" | "isRead" | "failedChange";
+
+/** A message as one row, before it is combined with the rows that relate to it. */
+export interface MessageRow extends Omit<Message, AssembledField> {
+  type: string;
+  content: string;
+  preparation: string | null;
+  redaction: RedactionCause | null;
+  replyToEventId: string | null;
+  /** Null for an outbox entry. */
+  position: number | null;
+}
+
+export type StoredMessageRow = MessageRow & TimelineCursor;
+
+/** Reads the messages whose row IDs `idQuery` selects, newest first. */
+export function readStoredRows(
+  reader: Reader,
+  idQuery: string,
+  parameters: SqlValue[]
+): Promise<StoredMessageRow[]> {
+  return reader.selectRows<StoredMessageRow>(
+    `SELECT ${MESSAGE_KEY_SQL} AS key, id, position, eventId, txnId, messages.roomId, network,
+       messages.sender, coalesce(members.displayName, messages.sender) AS senderName,
+       members.avatarUrl AS senderAvatarUrl, direction, ts, type, kind, body, mediaUrl,
+       coalesce(editedContent, content) AS content, NULL AS preparation, redaction, replyToEventId,
+       iif(editedContent IS NULL, 0, (
+         SELECT count(*) FROM events AS original CROSS JOIN events AS edit ON ${IS_VALID_EDIT_SQL}
+         WHERE original.id = messages.id)) AS editCount,
+       ${MESSAGE_SEND_STATE_SQL} AS sendState, ${MESSAGE_WARNING_SQL} AS warning
+     FROM messages
+     LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
+     WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`,
+    parameters
+  );
+}
+
+/** Reads the outbox's messages that meet `condition`, newest first. */
+export function readOutboxRows(
+  reader: Reader,
+  condition: string,
+  parameters: SqlValue[]
+): Promise<MessageRow[]> {
+  return reader.selectRows<MessageRow>(
+    `SELECT txnId AS key, NULL AS position, eventId, txnId, roomId, network, account.userId AS sender,
+       account.userId AS senderName, NULL AS senderAvatarUrl, 'outbound' AS direction,
+       ts, type, outbox.kind, body, mediaUrl, content, preparation, NULL AS redaction, replyToEventId,
+       0 AS editCount, sendState, NULL AS warning
+     FROM outbox JOIN rooms USING (roomId), account
+     WHERE ${condition} AND outbox.kind IS NOT NULL
+     ORDER BY outbox.id DESC`,
+    parameters
+  );
+}

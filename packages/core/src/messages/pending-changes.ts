@@ -1,0 +1,64 @@
+import { parseContent, readObject } from "../matrix";
+import { JSON_LIST, type Reader } from "../storage";
+import { createEmptyContent, parseMessageContent } from "./message-content";
+import type { MessageRow } from "./message-rows";
+import type { FailedChange, SendState } from "./types";
+
+/** An edit, deletion or reaction that is still in the outbox. */
+export interface PendingChange extends FailedChange {
+  targetEventId: string;
+  content: string;
+  sendState: SendState;
+}
+
+/** Oldest first. */
+export function readPendingChanges(
+  reader: Reader,
+  eventIds: readonly string[]
+): Promise<PendingChange[]> {
+  return reader.selectRows<PendingChange>(
+    `SELECT txnId, action, targetEventId, content, sendState FROM outbox
+     WHERE targetEventId IN ${JSON_LIST} ORDER BY id`,
+    [JSON.stringify(eventIds)]
+  );
+}
+
+/** `row` as it will be once the user's pending edit or deletion is sent. */
+export function applyPendingChanges(
+  row: MessageRow,
+  changes: readonly PendingChange[]
+): MessageRow {
+  const change = changes
+    .filter(({ targetEventId }) => targetEventId === row.eventId)
+    .filter(({ action }) => action !== "react")
+    .filter(({ sendState }) => sendState !== "failed")
+    .at(-1);
+  if (!change) return row;
+
+  const { sendState } = change;
+  if (change.action === "delete") {
+    const content = createEmptyContent("deleted");
+    return { ...row, ...content, content: "{}", editCount: 0, sendState };
+  }
+  const content =
+    readObject(parseContent(change.content), "m.new_content") ?? {};
+  return {
+    ...row,
+    ...parseMessageContent(row.type, content),
+    kind: row.kind,
+    content: JSON.stringify(content),
+    editCount: row.editCount + 1,
+    sendState
+  };
+}
+
+export function findFailedChange(
+  row: MessageRow,
+  changes: readonly PendingChange[]
+): FailedChange | null {
+  const change = changes.find(
+    ({ targetEventId, sendState }) =>
+      targetEventId === row.eventId && sendState === "failed"
+  );
+  return change ? { txnId: change.txnId, action: change.action } : null;
+}
