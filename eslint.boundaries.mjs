@@ -1,12 +1,14 @@
 /** A core directory may import only from those before it, which rules out cycles. */
 const coreLayers = [
   "runtime",
+  "preferences",
   "storage",
   "matrix",
   "bridges",
   "rooms",
   "media",
   "messages",
+  "rich-text",
   "threads",
   "outbox",
   "sync",

@@ -1,4 +1,4 @@
-import type { SettingsStore } from "@sheaf/mobile/src/platform/types";
+import type { SettingsStore } from "@sheaf/core/preferences";
 
 const KEY_PREFIX = "setting:";
 

@@ -22,6 +22,7 @@ import {
   createMemorySecretStore,
   type MemorySecretStore
 } from "./memory-secret-store";
+import { createMemorySettingsStore } from "./memory-settings-store";
 import { createNodeDatabaseProvider } from "./node-databases";
 
 /** One device. Reuse it with a second session manager to simulate a restart. */
@@ -30,6 +31,7 @@ export interface TestPlatform extends CorePlatform {
   mediaStore: MemoryMediaStore;
   connectivity: MutableObservable<boolean>;
   clock: AdjustableClock;
+  settings: Map<string, string>;
   logEntries: LogEntry[];
   dataDirectory: string;
   deleteDataDirectory(): void;
@@ -39,11 +41,13 @@ export function createTestPlatform(): TestPlatform {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "sheaf-device-"));
   const clock = createAdjustableClock();
   const logEntries: LogEntry[] = [];
+  const settings = new Map<string, string>();
   return {
     databases: createNodeDatabaseProvider(dataDirectory),
     cryptoRuntime: createNodeCryptoRuntime(dataDirectory),
     subtleCrypto: subtle,
     secretStore: createMemorySecretStore(),
+    settingsStore: createMemorySettingsStore(settings),
     mediaStore: createMemoryMediaStore(),
     connectivity: createObservable(true),
     clock,
@@ -53,6 +57,7 @@ export function createTestPlatform(): TestPlatform {
     openAuthSession: () =>
       Promise.reject(new Error("The test did not configure openAuthSession")),
     ssoRedirectUrl: "sheaf://sso",
+    settings,
     logEntries,
     dataDirectory,
     deleteDataDirectory: () =>

@@ -14,7 +14,6 @@ import {
 
 export type TestAppPlatform = TestPlatform &
   AppPlatform & {
-    settings: Map<string, string>;
     deviceContacts: AddressBookContact[];
     hapticEffects: HapticEffect[];
     refusedPermissions: Set<PermissionName>;
@@ -24,7 +23,6 @@ export type TestAppPlatform = TestPlatform &
 /** The core's test device, with the capabilities that only screens use. */
 export function createTestAppPlatform(): TestAppPlatform {
   const platform = createTestPlatform();
-  const settings = new Map<string, string>();
   const deviceContacts: AddressBookContact[] = [];
   const hapticEffects: HapticEffect[] = [];
   const refusedPermissions = new Set<PermissionName>();
@@ -49,11 +47,6 @@ export function createTestAppPlatform(): TestAppPlatform {
   return {
     ...platform,
     databases: { ...platform.databases, openDatabase },
-    settingsStore: {
-      getString: key => settings.get(key),
-      setString: (key, value) => settings.set(key, value),
-      deleteAllValues: () => settings.clear()
-    },
     addressBook: {
       readContacts: async () =>
         refusedPermissions.has("contacts") ? null : deviceContacts,
@@ -75,7 +68,6 @@ export function createTestAppPlatform(): TestAppPlatform {
     setColorScheme: jest.fn(),
     appVersion: "1.2.3",
     triggerHaptic: effect => hapticEffects.push(effect),
-    settings,
     deviceContacts,
     hapticEffects,
     refusedPermissions,

@@ -1,5 +1,5 @@
+import type { SettingsStore } from "@sheaf/core/preferences";
 import { createMMKV } from "react-native-mmkv";
-import type { SettingsStore } from "./types";
 
 export function createSettingsStore(): SettingsStore {
   const storage = createMMKV({ id: "settings" });

@@ -4,13 +4,6 @@ import type { AddressBook } from "./address-book";
 import type { CodeScannerProps } from "./code-scanner/types";
 import type { Permissions } from "./permissions";
 
-/** Synchronous storage for settings that are not secret. */
-export interface SettingsStore {
-  getString(key: string): string | undefined;
-  setString(key: string, value: string): void;
-  deleteAllValues(): void;
-}
-
 export type HapticEffect =
   "light" | "medium" | "heavy" | "success" | "warning" | "error";
 
@@ -21,7 +14,6 @@ export interface Clipboard {
 
 /** Every device capability. Each entry point builds one and hands it to `App`. */
 export interface AppPlatform extends CorePlatform {
-  settingsStore: SettingsStore;
   addressBook: AddressBook;
   clipboard: Clipboard;
   permissions: Permissions;

@@ -1,5 +1,5 @@
+import type { SettingsStore } from "@sheaf/core/preferences";
 import { createObservable, type MutableObservable } from "@sheaf/core/runtime";
-import type { SettingsStore } from "../platform/types";
 
 export const APPEARANCE_MODES = ["system", "light", "dark"] as const;
 

@@ -45,7 +45,7 @@ export interface OutgoingEvent {
   content: JsonObject;
 }
 
-const sentEventSchema = z
+export const sentEventSchema = z
   .object({ event_id: z.string() })
   .transform(response => response.event_id);
 
@@ -64,13 +64,36 @@ export function putRoomEvent(
 
 export async function sendReadReceipt(
   client: MatrixClient,
-  roomId: string,
-  eventId: string
+  {
+    roomId,
+    eventId,
+    type
+  }: { roomId: string; eventId: string; type: "m.read" | "m.read.private" }
 ): Promise<void> {
   await client.sendRequest({
     method: "POST",
-    path: buildClientPath`/rooms/${roomId}/receipt/m.read/${eventId}`,
+    path: buildClientPath`/rooms/${roomId}/receipt/${type}/${eventId}`,
     body: {},
+    schema: z.object({})
+  });
+}
+
+/** Reports that `userId` is typing for `timeoutMs`, or has stopped if that is null. */
+export async function sendTypingState(
+  client: MatrixClient,
+  {
+    roomId,
+    userId,
+    timeoutMs
+  }: { roomId: string; userId: string; timeoutMs: number | null }
+): Promise<void> {
+  await client.sendRequest({
+    method: "PUT",
+    path: buildClientPath`/rooms/${roomId}/typing/${userId}`,
+    body:
+      timeoutMs === null
+        ? { typing: false }
+        : { typing: true, timeout: timeoutMs },
     schema: z.object({})
   });
 }

@@ -1,7 +1,5 @@
-import { z } from "zod";
 import { buildClientPath, type MatrixClient } from "./client";
-
-const sentEventSchema = z.object({ event_id: z.string() });
+import { sentEventSchema } from "./room-api";
 
 export interface Redaction {
   roomId: string;
@@ -9,11 +7,12 @@ export interface Redaction {
   txnId: string;
 }
 
-export async function redactEvent(
+/** Returns the event ID of the redaction. */
+export function redactEvent(
   client: MatrixClient,
   { roomId, eventId, txnId }: Redaction
-): Promise<void> {
-  await client.sendRequest({
+): Promise<string> {
+  return client.sendRequest({
     method: "PUT",
     path: buildClientPath`/rooms/${roomId}/redact/${eventId}/${txnId}`,
     body: {},

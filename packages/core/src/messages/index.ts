@@ -1,6 +1,17 @@
+export * from "./action-rules";
+export * from "./content-limits";
+export * from "./mention-service";
+export * from "./mentions";
 export * from "./message-content";
+export * from "./message-details";
 export * from "./message-queries";
+export { MESSAGE_KEY_SQL } from "./message-rows";
 export type { MessageWarning } from "./message-warning";
+export * from "./participants";
+export * from "./reactions";
+export { REDACTION_EVENT_TYPE } from "./redactions";
+export * from "./room-features";
 export * from "./save-events";
+export * from "./send-refusal";
 export * from "./timeline-service";
 export * from "./types";

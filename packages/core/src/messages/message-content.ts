@@ -79,7 +79,17 @@ function isUncaptioned(kind: MessageKind, content: JsonObject): boolean {
   );
 }
 
-export function createEmptyContent(kind: MessageKind | null): MessageContent {
+/** A message in a Matrix thread names its predecessor only for clients without threads. */
+export function readReplyToEventId(content: JsonObject): string | null {
+  const relation = readObject(content, "m.relates_to");
+  return relation?.is_falling_back === true
+    ? null
+    : readString(readObject(relation, "m.in_reply_to"), "event_id");
+}
+
+export function createEmptyContent<Kind extends MessageKind | null>(
+  kind: Kind
+): MessageContent & { kind: Kind } {
   return { kind, body: "", mediaUrl: null };
 }
 

@@ -11,31 +11,41 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
+import { saveMembershipChanges } from "./membership-changes";
 import {
   createEmptyContent,
   parseMessageContent,
+  readReplyToEventId,
   type MessageContent
 } from "./message-content";
-
-/** An event with its location in a room's stored timeline. */
-export interface TimelineEvent {
-  roomId: string;
-  position: number;
-  /** `origin_server_ts`, clamped if it lies in the future. */
-  ts: number;
-  event: RoomEvent;
-}
+import { getRedactionCause, REDACTION_EVENT_TYPE } from "./redactions";
+import { refreshMessages } from "./refresh-messages";
+import type { TimelineEvent } from "./types";
 
 function getDisplayedContent(event: RoomEvent): MessageContent {
   if (isStateEvent(event)) return createEmptyContent(null);
   const content = parseMessageContent(event.type, event.content);
-  return content.kind && event.unsigned?.redacted_because
+  return content.kind && readObject(event.unsigned, "redacted_because")
     ? createEmptyContent("deleted")
     : content;
 }
 
+function getRelation(event: RoomEvent) {
+  const content = isStateEvent(event) ? {} : event.content;
+  const relation = readObject(content, "m.relates_to");
+  if (event.type === REDACTION_EVENT_TYPE) {
+    const eventId = event.redacts ?? readString(content, "redacts");
+    return { type: null, eventId };
+  }
+  return {
+    type: readString(relation, "rel_type"),
+    eventId: readString(relation, "event_id")
+  };
+}
+
 function createEventRow({ roomId, position, ts, event }: TimelineEvent) {
-  const relation = readObject(event.content, "m.relates_to");
+  const relation = getRelation(event);
+  const redaction = readObject(event.unsigned, "redacted_because");
   const { kind, body, mediaUrl } = getDisplayedContent(event);
   const isCiphertext =
     event.type === "m.room.encrypted" && !isStateEvent(event);
@@ -48,8 +58,12 @@ function createEventRow({ roomId, position, ts, event }: TimelineEvent) {
     type: event.type,
     content: JSON.stringify(event.content),
     txnId: readString(event.unsigned, "transaction_id"),
-    relationType: readString(relation, "rel_type"),
-    relatedEventId: readString(relation, "event_id"),
+    relationType: relation.type,
+    relatedEventId: relation.eventId,
+    replyToEventId: readReplyToEventId(event.content),
+    redaction: redaction
+      ? getRedactionCause(readObject(redaction, "content"))
+      : null,
     isEncrypted: Number(isCiphertext || event.senderKey !== undefined),
     senderKey: event.senderKey ?? null,
     missingSessionId: isCiphertext
@@ -66,6 +80,7 @@ const DECRYPTED_COLUMNS = [
   "content",
   "relationType",
   "relatedEventId",
+  "replyToEventId",
   "senderKey",
   "missingSessionId",
   "kind",
@@ -77,16 +92,21 @@ const REPLACE_CIPHERTEXT_SQL = `ON CONFLICT (eventId) DO UPDATE
   SET ${DECRYPTED_COLUMNS.map(column => `${column} = excluded.${column}`).join()}
   WHERE missingSessionId IS NOT NULL AND excluded.senderKey IS NOT NULL`;
 
-/** A decrypted event replaces its stored ciphertext. Any other stored event is left unchanged. */
-export function saveEvents(
+/** A decrypted event replaces its stored ciphertext. Edits and redactions take effect here. */
+export async function saveEvents(
   transaction: Transaction,
   events: readonly TimelineEvent[]
 ): Promise<void> {
-  return insertRows(
+  await insertRows(
     transaction,
     "events",
     events.map(createEventRow),
     REPLACE_CIPHERTEXT_SQL
+  );
+  await saveMembershipChanges(transaction, events);
+  await refreshMessages(
+    transaction,
+    events.map(({ event }) => event.event_id)
   );
 }
 

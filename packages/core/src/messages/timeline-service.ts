@@ -1,13 +1,19 @@
 import { JSON_LIST, type Store } from "../storage";
+import { assembleMessages } from "./assemble-messages";
+import { readMembershipChanges } from "./membership-changes";
 import {
   readOutboxMessages,
   readThreadMessages,
   readThreadRoomIds
 } from "./message-queries";
+import { readRoomFeatures } from "./room-features";
 import { TIMELINE_PAGE_SIZE, type TimelineService } from "./types";
 
 export function createTimelineService(store: Store): TimelineService {
   return {
+    getRoomFeatures: roomId =>
+      store.read(reader => readRoomFeatures(reader, roomId)),
+
     getTimelinePage: (threadId, cursor) =>
       store.read(async reader => {
         const roomIds = await readThreadRoomIds(reader, threadId);
@@ -33,8 +39,12 @@ export function createTimelineService(store: Store): TimelineService {
         return {
           messages: [
             ...outboxMessages,
-            ...pageRows.map(({ id, position, ...message }) => message)
+            ...(await assembleMessages(reader, pageRows))
           ],
+          membershipChanges: await readMembershipChanges(reader, roomIds, {
+            fromTs: lastRow?.ts ?? 0,
+            toTs: cursor?.ts ?? Number.MAX_SAFE_INTEGER
+          }),
           nextCursor: lastRow
             ? { ts: lastRow.ts, position: lastRow.position, id: lastRow.id }
             : null,

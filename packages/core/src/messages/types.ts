@@ -1,4 +1,7 @@
 import type { Network } from "../bridges";
+import type { JsonObject, RoomEvent } from "../matrix";
+import type { MessageDetails } from "./message-details";
+import type { RoomFeatures } from "./room-features";
 import type { MessageWarning } from "./message-warning";
 
 export type MessageKind =
@@ -24,6 +27,29 @@ export type MessageDirection = "inbound" | "outbound" | "system";
 export type SendState =
   "queued" | "sending" | "sent" | "failed" | "undelivered";
 
+/** `disappeared`: the bridge removed the message when the chat's timer ran out. */
+export type RedactionCause = "deleted" | "disappeared";
+
+export interface Quote {
+  eventId: string;
+  /** Null while the quoted message is not stored. */
+  message: Pick<Message, "kind" | "body" | "direction" | "senderName"> | null;
+}
+
+export interface Reaction {
+  key: string;
+  count: number;
+  isOwn: boolean;
+  /** The people other than the user. */
+  senderNames: string[];
+}
+
+/** The user's edit, deletion or reaction that could not be sent. */
+export interface FailedChange {
+  txnId: string;
+  action: "edit" | "delete" | "react";
+}
+
 export interface Message {
   /** Stays the same when an outbox entry is replaced by its echo. */
   key: string;
@@ -41,8 +67,36 @@ export interface Message {
   kind: MessageKind;
   body: string;
   mediaUrl: string | null;
+  /** The event's content after edits. Its sender can give any field any type. */
+  content: JsonObject;
+  details: MessageDetails | null;
+  editCount: number;
+  replyTo: Quote | null;
+  /** Most frequent first. */
+  reactions: Reaction[];
+  /** While an edit or deletion is in the outbox, its state. */
   sendState: SendState;
+  /** Whether another person has read the user's message. */
+  isRead: boolean;
+  failedChange: FailedChange | null;
   warning: MessageWarning | null;
+}
+
+export interface MembershipChange {
+  eventId: string;
+  ts: number;
+  action: "joined" | "left" | "invited" | "removed";
+  /** Null for the user. */
+  memberName: string | null;
+}
+
+/** An event with its location in a room's stored timeline. */
+export interface TimelineEvent {
+  roomId: string;
+  position: number;
+  /** `origin_server_ts`, clamped if it lies in the future. */
+  ts: number;
+  event: RoomEvent;
 }
 
 /** The sort key of a message within a thread. */
@@ -55,6 +109,8 @@ export interface TimelineCursor {
 export interface TimelinePage {
   /** Newest first. The first page starts with the thread's outbox entries. */
   messages: Message[];
+  /** Those of a group within the time that the page covers, newest first. */
+  membershipChanges: MembershipChange[];
   /** Null when no older message is stored. */
   nextCursor: TimelineCursor | null;
   /** True while the homeserver may have messages of this thread that are not stored. */
@@ -67,6 +123,7 @@ export interface TimelineService {
     threadId: string,
     cursor: TimelineCursor | null
   ): Promise<TimelinePage>;
+  getRoomFeatures(roomId: string): Promise<RoomFeatures>;
 }
 
 export const TIMELINE_PAGE_SIZE = 50;

@@ -1,4 +1,5 @@
+export type { EventSender } from "./deliver-event";
+export * from "./message-actions";
 export { deleteEchoedEntries } from "./outbox-entries";
 export { createOutboxService } from "./outbox-service";
-export type { EventSender } from "./room-queue";
 export * from "./types";

@@ -1,5 +1,10 @@
-import { readString, type OutgoingEvent, type RoomEvent } from "../matrix";
-import { parseMessageContent, type SendState } from "../messages";
+import { readString, type RoomEvent } from "../matrix";
+import {
+  parseMessageContent,
+  readReplyToEventId,
+  type FailedChange,
+  type SendState
+} from "../messages";
 import {
   insertRows,
   JSON_LIST,
@@ -8,12 +13,16 @@ import {
   type Transaction
 } from "../storage";
 import { updateThreadSummaries } from "../threads";
+import type { NewEvent } from "./types";
 
 export interface OutboxEntry {
   txnId: string;
   roomId: string;
   type: string;
   content: string;
+  preparation: string | null;
+  action: FailedChange["action"] | null;
+  targetEventId: string | null;
   sendState: SendState;
   failureCount: number;
   firstAttemptTs: number | null;
@@ -26,32 +35,52 @@ const IS_PENDING_SQL = "sendState IN ('queued', 'sending')";
 
 export async function insertEntry(
   transaction: Transaction,
-  event: OutgoingEvent,
+  event: NewEvent & { txnId: string },
   ts: number
 ): Promise<void> {
+  const { roomId, txnId, type, replyToEventId, preparation, change } = event;
+  const content = replyToEventId
+    ? {
+        ...event.content,
+        "m.relates_to": { "m.in_reply_to": { event_id: replyToEventId } }
+      }
+    : event.content;
+  if (change) {
+    // Retrying the failed change later would undo the new one.
+    await transaction.execute(
+      "DELETE FROM outbox WHERE targetEventId = ? AND action = ? AND sendState = 'failed'",
+      [change.targetEventId, change.action]
+    );
+  }
   await insertRows(transaction, "outbox", [
     {
-      ...event,
-      ...parseMessageContent(event.type, event.content),
-      content: JSON.stringify(event.content),
-      ts
+      roomId,
+      txnId,
+      type,
+      ts,
+      ...change,
+      ...parseMessageContent(type, content),
+      content: JSON.stringify(content),
+      preparation: preparation ? JSON.stringify(preparation) : null,
+      replyToEventId: readReplyToEventId(content)
     }
   ]);
-  await updateThreadSummaries(transaction, [event.roomId]);
+  await updateThreadSummaries(transaction, [roomId]);
 }
 
-/** Does nothing if the entry's echo has already replaced it. */
+/** Returns false if the entry has been discarded, or replaced by its echo. */
 export async function updateEntry(
   transaction: Transaction,
   entry: OutboxEntry,
   changes: Partial<OutboxEntry>
-): Promise<void> {
+): Promise<boolean> {
   const assignments = Object.keys(changes).map(column => `${column} = ?`);
-  await transaction.execute(
-    `UPDATE outbox SET ${assignments.join()} WHERE txnId = ?`,
+  const updatedRows = await transaction.selectRows(
+    `UPDATE outbox SET ${assignments.join()} WHERE txnId = ? RETURNING id`,
     [...Object.values(changes), entry.txnId]
   );
   await updateThreadSummaries(transaction, [entry.roomId]);
+  return updatedRows.length > 0;
 }
 
 export async function deleteEntry(
@@ -70,6 +99,18 @@ export async function readFailedEntry(
 ): Promise<OutboxEntry | undefined> {
   const [entry] = await reader.selectRows<OutboxEntry>(
     "SELECT * FROM outbox WHERE txnId = ? AND sendState = 'failed'",
+    [txnId]
+  );
+  return entry;
+}
+
+/** An entry that has failed for good, or of which the homeserver has seen nothing. */
+export async function readDiscardableEntry(
+  reader: Reader,
+  txnId: string
+): Promise<OutboxEntry | undefined> {
+  const [entry] = await reader.selectRows<OutboxEntry>(
+    "SELECT * FROM outbox WHERE txnId = ? AND (sendState = 'failed' OR firstAttemptTs IS NULL)",
     [txnId]
   );
   return entry;

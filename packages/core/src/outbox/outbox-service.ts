@@ -1,19 +1,24 @@
-import { claimUndeliveredEvent, ROOM_BRIDGE_STATE_SQL } from "../bridges";
-import type { JsonObject, OnlineJob, OnlineJobFactory } from "../matrix";
-import { selectValues, type Reader } from "../storage";
+import { claimUndeliveredEvent } from "../bridges";
+import type { OnlineJob, OnlineJobFactory } from "../matrix";
+import type { Transaction } from "../storage";
 import { replaceDraft } from "../threads";
 import {
   deleteEntry,
   insertEntry,
+  readDiscardableEntry,
   readFailedEntry,
   readPendingRoomIds,
   updateEntry
 } from "./outbox-entries";
 import { flushRoomQueue, type RoomQueueDependencies } from "./room-queue";
-import { SendRefusedError, type OutboxService } from "./types";
+import {
+  assertRelationAllowed,
+  assertRoomReachable,
+  assertSendable
+} from "./send-checks";
+import { createTextContent } from "./text-content";
+import type { EventQueue, NewEvent, OutboxService } from "./types";
 
-/** Leaves room for encryption and federation within the 65,536 bytes of an event. */
-const MAX_CONTENT_BYTES = 40_000;
 const TXN_ID_BYTES = 16;
 
 interface OutboxDependencies extends RoomQueueDependencies {
@@ -21,39 +26,23 @@ interface OutboxDependencies extends RoomQueueDependencies {
   createRandomHex: (byteCount: number) => string;
 }
 
-function assertContentFits(roomId: string, content: JsonObject): void {
-  if (
-    new TextEncoder().encode(JSON.stringify(content)).length > MAX_CONTENT_BYTES
-  ) {
-    throw new SendRefusedError("messageTooLong", roomId);
-  }
-}
-
-async function assertRoomReachable(
-  reader: Reader,
-  roomId: string
-): Promise<void> {
-  const [bridgeState] = await selectValues<string>(
-    reader,
-    `SELECT ${ROOM_BRIDGE_STATE_SQL} FROM rooms WHERE roomId = ? AND membership = 'join'`,
-    [roomId]
-  );
-  if (!bridgeState) throw new SendRefusedError("roomUnavailable", roomId);
-  if (bridgeState !== "connected")
-    throw new SendRefusedError("bridgeNotConnected", roomId);
-}
-
 export function createOutboxService(
   dependencies: OutboxDependencies
-): OutboxService {
+): OutboxService & EventQueue {
   const { store, clock, createJob, createRandomHex } = dependencies;
+  const preparationsByTxnId = new Map<string, AbortController>();
+  dependencies.signal.addEventListener("abort", () => {
+    for (const preparation of preparationsByTxnId.values()) preparation.abort();
+  });
 
   // One job per room keeps its messages in order without holding up other rooms.
   const jobsByRoomId = new Map<string, OnlineJob>();
   function requestFlush(roomId: string) {
     const job =
       jobsByRoomId.get(roomId) ??
-      createJob("outbox.room", () => flushRoomQueue(roomId, dependencies));
+      createJob("outbox.room", () =>
+        flushRoomQueue(roomId, preparationsByTxnId, dependencies)
+      );
     jobsByRoomId.set(roomId, job);
     job.requestRun();
   }
@@ -63,54 +52,67 @@ export function createOutboxService(
       requestFlush(roomId);
   });
 
-  return {
-    async sendText(roomId, text) {
-      const content = { msgtype: "m.text", body: text.trim() };
-      if (content.body === "")
-        throw new SendRefusedError("emptyMessage", roomId);
-      assertContentFits(roomId, content);
+  async function queueEventInTransaction(
+    transaction: Transaction,
+    event: NewEvent
+  ) {
+    const txnId = createRandomHex(TXN_ID_BYTES);
+    await assertSendable(transaction, event, clock.getTime());
+    await insertEntry(transaction, { ...event, txnId }, clock.getTime());
+    // The job's first read waits for this transaction.
+    requestFlush(event.roomId);
+    return txnId;
+  }
 
-      const event = {
-        roomId,
-        txnId: createRandomHex(TXN_ID_BYTES),
-        type: "m.room.message",
-        content
-      };
-      await store.write(async transaction => {
-        await assertRoomReachable(transaction, roomId);
-        await insertEntry(transaction, event, clock.getTime());
+  return {
+    queueEventInTransaction,
+
+    queueEvent: event =>
+      store.write(transaction => queueEventInTransaction(transaction, event)),
+
+    sendText: (roomId, text, options) =>
+      store.write(async transaction => {
+        await queueEventInTransaction(transaction, {
+          ...options,
+          roomId,
+          type: "m.room.message",
+          content: await createTextContent(transaction, roomId, text)
+        });
         await replaceDraft(transaction, roomId, "");
-      });
-      requestFlush(roomId);
-    },
+      }),
 
     retryMessage: txnId =>
       store.write(async transaction => {
         const entry = await readFailedEntry(transaction, txnId);
         if (!entry) return;
-        await assertRoomReachable(transaction, entry.roomId);
+        const { roomId, action, targetEventId } = entry;
+        await assertRoomReachable(transaction, roomId);
+        // The network's time limit for an edit or deletion may have passed since.
+        if (action && targetEventId) {
+          const relation = { roomId, action, targetEventId };
+          await assertRelationAllowed(transaction, relation, clock.getTime());
+        }
         await updateEntry(transaction, entry, {
           sendState: "queued",
           failureCount: 0,
           firstAttemptTs: null
         });
-        requestFlush(entry.roomId);
+        requestFlush(roomId);
       }),
 
     resendMessage: eventId =>
       store.write(async transaction => {
         const event = await claimUndeliveredEvent(transaction, eventId);
-        if (!event) return;
-        await assertRoomReachable(transaction, event.roomId);
-        const txnId = createRandomHex(TXN_ID_BYTES);
-        await insertEntry(transaction, { ...event, txnId }, clock.getTime());
-        requestFlush(event.roomId);
+        if (event) await queueEventInTransaction(transaction, event);
       }),
 
     discardMessage: txnId =>
       store.write(async transaction => {
-        const entry = await readFailedEntry(transaction, txnId);
-        if (entry) await deleteEntry(transaction, entry);
+        const entry = await readDiscardableEntry(transaction, txnId);
+        if (!entry) return false;
+        await deleteEntry(transaction, entry);
+        preparationsByTxnId.get(txnId)?.abort();
+        return true;
       })
   };
 }

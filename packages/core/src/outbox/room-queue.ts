@@ -1,7 +1,7 @@
 import { getRetryDelayMs, parseContent, type OutgoingEvent } from "../matrix";
 import { findStoredEventIds } from "../messages";
 import type { Clock, Logger, Observable } from "../runtime";
-import type { Store } from "../storage";
+import { deliverEvent, type DeliveryDependencies } from "./deliver-event";
 import {
   deleteEntry,
   readNextPendingEntry,
@@ -12,13 +12,10 @@ import {
   canAttemptWithoutDuplicate,
   getChangesAfterError
 } from "./retry-policy";
+import type { ContentPreparer } from "./types";
 
-/** Delivers an event to the homeserver and returns its event ID. */
-export type EventSender = (event: OutgoingEvent) => Promise<string>;
-
-export interface RoomQueueDependencies {
-  store: Store;
-  sendEvent: EventSender;
+export interface RoomQueueDependencies extends DeliveryDependencies {
+  prepareContent?: ContentPreparer;
   deviceId: string;
   isOnline: Observable<boolean>;
   clock: Clock;
@@ -26,59 +23,82 @@ export interface RoomQueueDependencies {
   signal: AbortSignal;
 }
 
-/** Sends a room's pending entries one at a time and in order, until none is left or the app is offline. */
+function createOutgoingEvent(entry: OutboxEntry): OutgoingEvent {
+  const { roomId, txnId, type } = entry;
+  return { roomId, txnId, type, content: parseContent(entry.content) };
+}
+
+/**
+ * Sends a room's pending entries one at a time and in order, until none is left or
+ * the app is offline. A running preparation is listed in `preparationsByTxnId`.
+ */
 export async function flushRoomQueue(
   roomId: string,
-  {
-    store,
-    sendEvent,
-    deviceId,
-    isOnline,
-    clock,
-    logger,
-    signal
-  }: RoomQueueDependencies
+  preparationsByTxnId: Map<string, AbortController>,
+  dependencies: RoomQueueDependencies
 ): Promise<void> {
+  const { store, prepareContent, deviceId, isOnline, clock, logger, signal } =
+    dependencies;
   const saveChanges = (entry: OutboxEntry, changes: Partial<OutboxEntry>) =>
     store.write(transaction => updateEntry(transaction, entry, changes));
 
-  function recordSuccess(entry: OutboxEntry, eventId: string) {
+  function recordSuccess(entry: OutboxEntry, eventId: string | null) {
     return store.write(async transaction => {
-      const isEchoStored = (
-        await findStoredEventIds(transaction, [eventId])
-      ).has(eventId);
-      if (isEchoStored) await deleteEntry(transaction, entry);
-      else
+      const awaitsEcho =
+        eventId !== null &&
+        !(await findStoredEventIds(transaction, [eventId])).has(eventId);
+      if (awaitsEcho)
         await updateEntry(transaction, entry, { sendState: "sent", eventId });
+      else await deleteEntry(transaction, entry);
     });
   }
 
   async function recordError(entry: OutboxEntry, error: unknown) {
     const changes = getChangesAfterError(entry, error);
-    await saveChanges(entry, changes);
+    const isInOutbox = await saveChanges(entry, changes);
     logger.warn("outbox.attemptFailed", error);
-    if (changes.sendState === "queued")
+    if (isInOutbox && changes.sendState === "queued")
       await clock.waitFor(
         getRetryDelayMs(error, entry.failureCount + 1),
         signal
       );
   }
 
+  async function prepareEntry(entry: OutboxEntry, preparation: string) {
+    const controller = new AbortController();
+    preparationsByTxnId.set(entry.txnId, controller);
+    try {
+      const isInOutbox = await saveChanges(entry, { sendState: "sending" });
+      if (!isInOutbox) return;
+      if (!prepareContent) throw new Error("prepareContent is not set");
+      const content = await prepareContent(
+        createOutgoingEvent(entry),
+        parseContent(preparation),
+        controller.signal
+      );
+      await saveChanges(entry, {
+        content: JSON.stringify(content),
+        preparation: null
+      });
+    } catch (error) {
+      await recordError(entry, error);
+    } finally {
+      preparationsByTxnId.delete(entry.txnId);
+    }
+  }
+
   async function attemptEntry(entry: OutboxEntry) {
     if (!canAttemptWithoutDuplicate(entry, deviceId, clock.getTime())) {
-      return saveChanges(entry, { sendState: "failed" });
+      await saveChanges(entry, { sendState: "failed" });
+      return;
     }
-    await saveChanges(entry, {
+    const isInOutbox = await saveChanges(entry, {
       sendState: "sending",
       firstAttemptTs: entry.firstAttemptTs ?? clock.getTime(),
       attemptDeviceId: deviceId
     });
-    await sendEvent({
-      roomId,
-      txnId: entry.txnId,
-      type: entry.type,
-      content: parseContent(entry.content)
-    }).then(
+    if (!isInOutbox) return;
+    await deliverEvent(createOutgoingEvent(entry), dependencies).then(
       eventId => recordSuccess(entry, eventId),
       error => recordError(entry, error)
     );
@@ -89,6 +109,8 @@ export async function flushRoomQueue(
       readNextPendingEntry(reader, roomId)
     );
     if (!entry) return;
-    await attemptEntry(entry);
+    if (entry.preparation !== null)
+      await prepareEntry(entry, entry.preparation);
+    else await attemptEntry(entry);
   }
 }

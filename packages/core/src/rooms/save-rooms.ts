@@ -148,3 +148,19 @@ export function saveHistoricMembers(
     }));
   return insertRows(transaction, "members", rows);
 }
+
+/** Adds the members that sync has not reported. What sync has reported may be newer, so it stays. */
+export function saveFetchedMembers(
+  transaction: Transaction,
+  roomId: string,
+  memberEvents: readonly StateEvent[]
+): Promise<void> {
+  return insertRows(
+    transaction,
+    "members",
+    memberEvents.map(event => createMemberRow(roomId, event)),
+    `ON CONFLICT (roomId, userId) DO UPDATE
+     SET membership = excluded.membership, displayName = excluded.displayName, avatarUrl = excluded.avatarUrl
+     WHERE membership = 'unknown'`
+  );
+}

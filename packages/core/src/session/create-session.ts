@@ -9,15 +9,20 @@ import {
   readString
 } from "../matrix";
 import { createMediaService } from "../media";
-import { createTimelineService } from "../messages";
-import { createOutboxService } from "../outbox";
+import { createMentionService, createTimelineService } from "../messages";
+import { createMessageActionService, createOutboxService } from "../outbox";
+import { createPreferenceService } from "../preferences";
 import { createObservable } from "../runtime";
 import {
   applySyncResponse,
   createHistoryService,
   startSyncLoop
 } from "../sync";
-import { createThreadService, startProfilePhoneJob } from "../threads";
+import {
+  createThreadService,
+  createTypingService,
+  startProfilePhoneJob
+} from "../threads";
 import type { StoredAccount } from "./account-storage";
 import type { CorePlatform } from "./platform";
 import { getSignOutRisks } from "./sign-out-risks";
@@ -56,6 +61,7 @@ export function createSession(
     deviceId,
     isOnline,
     createJob,
+    preferences: createPreferenceService(platform.settingsStore),
     signal
   };
   const { decryptor, sendEvent, security } = startEncryption({
@@ -74,6 +80,7 @@ export function createSession(
   const bridges = createBridgeService({ ...dependencies, homeserver, syncNow });
   const invites = createInviteService({ ...dependencies, syncNow });
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
+  const outbox = createOutboxService(dependencies);
 
   return {
     account,
@@ -85,7 +92,11 @@ export function createSession(
     newChats: createNewChatService(contactDependencies),
     threads: createThreadService(dependencies),
     timeline: createTimelineService(store),
-    outbox: createOutboxService(dependencies),
+    outbox,
+    messageActions: createMessageActionService({ store, outbox }),
+    mentions: createMentionService(dependencies),
+    typing: createTypingService(dependencies),
+    preferences: dependencies.preferences,
     media: createMediaService(dependencies),
     security,
     getSignOutRisks: () => getSignOutRisks(store, security.backup),

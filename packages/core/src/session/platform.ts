@@ -1,6 +1,7 @@
 import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaStore } from "../media";
+import type { SettingsStore } from "../preferences";
 import type { Clock, Logger, Observable } from "../runtime";
 import type { DatabaseProvider } from "../storage";
 
@@ -18,6 +19,7 @@ export interface CorePlatform {
   cryptoRuntime: CryptoRuntime;
   subtleCrypto: SubtleCrypto;
   secretStore: SecretStore;
+  settingsStore: SettingsStore;
   mediaStore: MediaStore;
   /** Whether the device has a network connection. */
   connectivity: Observable<boolean>;

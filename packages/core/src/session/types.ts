@@ -3,12 +3,13 @@ import type { ContactService, NewChatService } from "../contacts";
 import type { SecurityServices } from "../crypto";
 import type { InviteService } from "../invites";
 import type { MediaService } from "../media";
-import type { TimelineService } from "../messages";
-import type { OutboxService } from "../outbox";
+import type { MentionService, TimelineService } from "../messages";
+import type { MessageActionService, OutboxService } from "../outbox";
+import type { PreferenceService } from "../preferences";
 import type { Observable, Subscribable } from "../runtime";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
-import type { ThreadService } from "../threads";
+import type { ThreadService, TypingService } from "../threads";
 import type { SignOutRisks } from "./sign-out-risks";
 
 export interface Homeserver {
@@ -42,6 +43,10 @@ export interface Session {
   newChats: NewChatService;
   timeline: TimelineService;
   outbox: OutboxService;
+  messageActions: MessageActionService;
+  mentions: MentionService;
+  typing: TypingService;
+  preferences: PreferenceService;
   media: MediaService;
   security: SecurityServices;
   fetchOwnProfile(): Promise<Profile>;

@@ -23,7 +23,8 @@ import {
   applySyncedPreferences,
   deleteLeftRooms,
   rebuildThreads,
-  saveOwnReceipts,
+  saveReceipts,
+  saveTypingStates,
   updateRoomSummaries
 } from "../threads";
 import { appendTimelines } from "./append-timelines";
@@ -97,7 +98,8 @@ async function applyRooms(
     rooms,
     getMaxEventTs(clock, client)
   );
-  await saveOwnReceipts(transaction, userId, rooms);
+  await saveReceipts(transaction, userId, rooms);
+  await saveTypingStates(transaction, rooms, clock.getTime());
 
   const rebuiltRoomIds = rooms.filter(hasStateChanges).map(room => room.roomId);
   await rebuildThreads(transaction, rebuiltRoomIds);

@@ -7,7 +7,7 @@ export {
   type RoomPreferences
 } from "./preference-record";
 export { startProfilePhoneJob } from "./profile-phone-job";
-export { saveOwnReceipts } from "./read-markers";
+export { saveReceipts } from "./read-markers";
 export { deleteLeftRooms, rebuildThreads } from "./rebuild-threads";
 export { refreshThreads } from "./refresh-threads";
 export { selectReplyNetwork } from "./reply-network";
@@ -18,3 +18,4 @@ export { updateRoomSummaries, updateThreadSummaries } from "./summaries";
 export * from "./thread-rooms";
 export { createThreadService } from "./thread-service";
 export * from "./types";
+export * from "./typing-service";

@@ -7,6 +7,7 @@ import {
   type SyncedRoom
 } from "../matrix";
 import { MESSAGE_KEY_SQL, THREAD_ID_SQL } from "../messages";
+import type { PreferenceService } from "../preferences";
 import {
   selectValues,
   upsertRows,
@@ -19,27 +20,44 @@ import { IS_UNREAD_SQL, updateRoomSummaries } from "./summaries";
 const RECEIPT_TYPES = ["m.read", "m.read.private"];
 
 /** `content` maps event ID to receipt type to user ID. */
-function listOwnReceipts(content: JsonObject, userId: string) {
+function listReceipts(roomId: string, content: JsonObject) {
   return Object.keys(content).flatMap(eventId =>
-    RECEIPT_TYPES.filter(type =>
-      readObject(readObject(readObject(content, eventId), type), userId)
-    ).map(source => ({ source, eventId }))
+    RECEIPT_TYPES.flatMap(source => {
+      const receiptsByUserId = readObject(readObject(content, eventId), source);
+      return Object.keys(receiptsByUserId ?? {}).map(userId => ({
+        roomId,
+        eventId,
+        source,
+        userId
+      }));
+    })
   );
 }
 
-/** Stores what the user has read on any of their devices. */
-export function saveOwnReceipts(
+/** Stores what the user has read on any of their devices, and what the other members have read. */
+export async function saveReceipts(
   transaction: Transaction,
-  userId: string,
+  ownUserId: string,
   rooms: readonly SyncedRoom[]
 ): Promise<void> {
-  const rows = rooms.flatMap(({ roomId, ephemeral }) =>
+  const receipts = rooms.flatMap(({ roomId, ephemeral }) =>
     ephemeral
       .filter(event => event.type === "m.receipt")
-      .flatMap(event => listOwnReceipts(event.content, userId))
-      .map(receipt => ({ roomId, ...receipt }))
+      .flatMap(event => listReceipts(roomId, event.content))
   );
-  return upsertRows(transaction, "read_markers", ["roomId", "source"], rows);
+  const ownRows = receipts
+    .filter(({ userId }) => userId === ownUserId)
+    .map(({ userId, ...row }) => row);
+  const peerRows = receipts
+    .filter(({ userId }) => userId !== ownUserId)
+    .map(({ source, ...row }) => row);
+  await upsertRows(transaction, "read_markers", ["roomId", "source"], ownRows);
+  await upsertRows(
+    transaction,
+    "peer_receipts",
+    ["roomId", "userId"],
+    peerRows
+  );
 }
 
 /** Moves the local marker of each unread room to its last event, and queues a receipt for it. */
@@ -59,18 +77,27 @@ export async function advanceReadMarkers(
   await updateRoomSummaries(transaction, roomIds);
 }
 
-export async function sendPendingReceipts(
-  store: Store,
-  client: MatrixClient
-): Promise<void> {
+export async function sendPendingReceipts({
+  store,
+  client,
+  preferences
+}: {
+  store: Store;
+  client: MatrixClient;
+  preferences: PreferenceService;
+}): Promise<void> {
   const receipts = await store.read(reader =>
     reader.selectRows<{ roomId: string; eventId: string }>(
       "SELECT roomId, eventId FROM read_markers WHERE isReceiptPending"
     )
   );
   for (const { roomId, eventId } of receipts) {
+    // A private receipt still clears the unread count on the user's other devices.
+    const type = preferences.getValue().sendsReadReceipts
+      ? "m.read"
+      : "m.read.private";
     try {
-      await sendReadReceipt(client, roomId, eventId);
+      await sendReadReceipt(client, { roomId, eventId, type });
     } catch (error) {
       // A refused receipt, as in a room that the user has left, must not block the others.
       if (!isPermanentRefusal(error)) throw error;

@@ -1,4 +1,5 @@
 import type { MatrixClient, OnlineJobFactory } from "../matrix";
+import type { PreferenceService } from "../preferences";
 import type { Clock } from "../runtime";
 import { selectValues, type Store } from "../storage";
 import { joinDrafts, replaceDraft } from "./drafts";
@@ -15,6 +16,7 @@ import type { ThreadService } from "./types";
 interface ThreadDependencies {
   store: Store;
   client: MatrixClient;
+  preferences: PreferenceService;
   clock: Clock;
   createJob: OnlineJobFactory;
 }
@@ -22,11 +24,12 @@ interface ThreadDependencies {
 export function createThreadService({
   store,
   client,
+  preferences,
   clock,
   createJob
 }: ThreadDependencies): ThreadService {
   const receiptJob = createJob("receipts", () =>
-    sendPendingReceipts(store, client)
+    sendPendingReceipts({ store, client, preferences })
   );
 
   return {

@@ -31,5 +31,6 @@ export * from "./Spinner";
 export * from "./StackHeader";
 export * from "./status-colors";
 export * from "./StatusPill";
+export * from "./SwitchRow";
 export * from "./Text";
 export * from "./TextField";

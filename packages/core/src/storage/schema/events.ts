@@ -12,13 +12,19 @@ export const EVENT_SCHEMA = [
      content TEXT NOT NULL,
      txnId TEXT,
      relationType TEXT,
+     -- The target of a relation or redaction.
      relatedEventId TEXT,
+     replyToEventId TEXT,
      -- Whether the event arrived as ciphertext. type and content are the decrypted ones.
      isEncrypted INTEGER NOT NULL,
      senderKey TEXT,
      -- Set while the event waits for its room key. Only such a row can be overwritten.
      missingSessionId TEXT,
      isDecryptionDue INTEGER NOT NULL DEFAULT 1,
+     -- The m.new_content of the latest valid edit.
+     editedContent TEXT,
+     -- A RedactionCause once the content is erased.
+     redaction TEXT,
      -- Null unless the event is shown as a message.
      kind TEXT,
      body TEXT NOT NULL,
@@ -40,6 +46,32 @@ export const EVENT_SCHEMA = [
      END AS direction
    FROM rooms JOIN events USING (roomId)
    WHERE events.kind IS NOT NULL`,
+
+  `CREATE TABLE membership_changes (
+     eventId TEXT PRIMARY KEY,
+     roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     ts INTEGER NOT NULL,
+     action TEXT NOT NULL,
+     userId TEXT NOT NULL,
+     displayName TEXT
+   ) STRICT, WITHOUT ROWID`,
+  "CREATE INDEX membership_changes_by_time ON membership_changes (roomId, ts)",
+
+  // The latest event that each other member has read.
+  `CREATE TABLE peer_receipts (
+     roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
+     userId TEXT NOT NULL,
+     eventId TEXT NOT NULL,
+     PRIMARY KEY (roomId, userId)
+   ) STRICT, WITHOUT ROWID`,
+
+  `CREATE TABLE typing_states (
+     roomId TEXT PRIMARY KEY REFERENCES rooms ON DELETE CASCADE,
+     -- A JSON array.
+     userIds TEXT NOT NULL,
+     expiresTs INTEGER NOT NULL
+   ) STRICT, WITHOUT ROWID`,
 
   // A range of events that is not stored, just before the event at (position, ts).
   `CREATE TABLE gaps (

@@ -6,6 +6,12 @@ export const OUTBOX_SCHEMA = [
      roomId TEXT NOT NULL,
      type TEXT NOT NULL,
      content TEXT NOT NULL,
+     -- Local input for a step before sending, such as an upload, which replaces content. Null once it is done.
+     preparation TEXT,
+     replyToEventId TEXT,
+     -- 'edit', 'delete' or 'react', and the message on which it shows.
+     action TEXT,
+     targetEventId TEXT,
      kind TEXT,
      body TEXT NOT NULL,
      mediaUrl TEXT,
@@ -17,6 +23,8 @@ export const OUTBOX_SCHEMA = [
      eventId TEXT
    ) STRICT`,
   "CREATE INDEX outbox_by_room ON outbox (roomId)",
+  `CREATE TRIGGER delete_changes_of_redacted_event AFTER UPDATE OF redaction ON events
+   BEGIN DELETE FROM outbox WHERE targetEventId = NEW.eventId; END`,
 
   `CREATE TABLE drafts (
      roomId TEXT PRIMARY KEY,
