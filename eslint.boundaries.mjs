@@ -11,6 +11,7 @@ const coreLayers = [
   "rich-text",
   "threads",
   "outbox",
+  "attachments",
   "sync",
   "crypto",
   "bridge-management",
@@ -47,7 +48,8 @@ const userInterfaceLibraries = [
   "safe-area-context",
   "screens",
   "svg",
-  "worklets"
+  "worklets",
+  "zoom-toolkit"
 ];
 
 const deviceImports = {

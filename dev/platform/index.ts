@@ -10,19 +10,19 @@ import { setColorScheme } from "./color-scheme";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { writeLogEntry } from "./log-sink";
-import { createMediaStore } from "./media-store";
+import { createBrowserMedia } from "./media";
 import { createRandomHex } from "./random";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
 
 export function createBrowserPlatform(): AppPlatform {
   return {
+    ...createBrowserMedia(),
     databases: createDatabaseProvider(),
     cryptoRuntime: createBrowserCryptoRuntime(),
     subtleCrypto: crypto.subtle,
     secretStore,
     settingsStore,
-    mediaStore: createMediaStore(),
     connectivity: createConnectivity(),
     addressBook,
     clipboard,

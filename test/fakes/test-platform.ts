@@ -1,4 +1,4 @@
-import { randomBytes, subtle } from "node:crypto";
+import { createHash, randomBytes, subtle } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -14,6 +14,7 @@ import {
   createAdjustableClock,
   type AdjustableClock
 } from "./adjustable-clock";
+import { createFakeMediaEncoder } from "./fake-media-encoder";
 import {
   createMemoryMediaStore,
   type MemoryMediaStore
@@ -42,13 +43,16 @@ export function createTestPlatform(): TestPlatform {
   const clock = createAdjustableClock();
   const logEntries: LogEntry[] = [];
   const settings = new Map<string, string>();
+  const mediaStore = createMemoryMediaStore();
   return {
     databases: createNodeDatabaseProvider(dataDirectory),
     cryptoRuntime: createNodeCryptoRuntime(dataDirectory),
     subtleCrypto: subtle,
     secretStore: createMemorySecretStore(),
     settingsStore: createMemorySettingsStore(settings),
-    mediaStore: createMemoryMediaStore(),
+    mediaStore,
+    mediaEncoder: createFakeMediaEncoder(mediaStore),
+    createSha256: () => createHash("sha256"),
     connectivity: createObservable(true),
     clock,
     logger: createLogger(entry => logEntries.push(entry), clock),

@@ -8,8 +8,9 @@ const containerDirectory = fs.mkdtempSync(path.join(os.tmpdir(), "sheaf-fs-"));
 
 export const CachesDirectoryPath = path.join(containerDirectory, "Caches");
 export const DocumentDirectoryPath = path.join(containerDirectory, "Documents");
+export const TemporaryDirectoryPath = path.join(containerDirectory, "tmp/");
 
-export const { stat } = fs.promises;
+export const { copyFile, stat } = fs.promises;
 export const appendFile = jest.fn(fs.promises.appendFile);
 export const writeFile = jest.fn(fs.promises.writeFile);
 
@@ -26,6 +27,42 @@ export async function moveFile(sourcePath: string, destinationPath: string) {
     throw new Error(`destinationPath exists: ${destinationPath}`);
   }
   fs.renameSync(sourcePath, destinationPath);
+}
+
+export async function read(
+  filePath: string,
+  length: number,
+  position: number,
+  encoding: BufferEncoding
+) {
+  return fs
+    .readFileSync(filePath)
+    .toString(encoding, position, position + length);
+}
+
+export async function write(
+  filePath: string,
+  content: string,
+  position: number,
+  encoding: BufferEncoding
+) {
+  const descriptor = fs.openSync(
+    filePath,
+    fs.existsSync(filePath) ? "r+" : "w"
+  );
+  fs.writeSync(descriptor, content, position, encoding);
+  fs.closeSync(descriptor);
+}
+
+export async function readDir(directoryPath: string) {
+  return fs.readdirSync(directoryPath).map(name => {
+    const { size, mtime } = fs.statSync(path.join(directoryPath, name));
+    return { name, size, mtime };
+  });
+}
+
+export async function touch(filePath: string, mtime: Date) {
+  fs.utimesSync(filePath, mtime, mtime);
 }
 
 export async function unlink(filePath: string) {

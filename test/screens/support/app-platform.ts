@@ -11,6 +11,7 @@ import {
   createTestPlatform,
   type TestPlatform
 } from "../../fakes/test-platform";
+import { createFakeMediaCapabilities } from "./media-capabilities";
 
 export type TestAppPlatform = TestPlatform &
   AppPlatform & {
@@ -46,6 +47,7 @@ export function createTestAppPlatform(): TestAppPlatform {
 
   return {
     ...platform,
+    ...createFakeMediaCapabilities(),
     databases: { ...platform.databases, openDatabase },
     addressBook: {
       readContacts: async () =>

@@ -15,8 +15,16 @@ jest.mock("@react-native-clipboard/clipboard", () =>
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock")
 );
+jest.mock("@react-native-camera-roll/camera-roll", () => ({}));
+jest.mock("@react-native-documents/picker", () => ({}));
+jest.mock("expo-file-system", () => ({}));
+jest.mock("expo-image-manipulator", () => ({}));
+jest.mock("expo-video-thumbnails", () => ({}));
 jest.mock("expo-web-browser", () => ({}));
 jest.mock("react-native-contacts", () => ({}));
+jest.mock("react-native-image-picker", () => ({}));
+jest.mock("react-native-share", () => ({}));
+jest.mock("react-native-video", () => ({}));
 jest.mock("react-native-device-info", () => ({
   getModel: () => "Pixel 9",
   getVersion: () => "1.2.3"

@@ -12,7 +12,7 @@ import { getAppVersion, getDeviceName } from "./device";
 import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
 import { createLogSink } from "./log-sink";
-import { createMediaStore } from "./media-store";
+import { createNativeMedia } from "./media";
 import { permissions } from "./permissions";
 import { createRandomHex } from "./random";
 import { secretStore } from "./secret-store";
@@ -30,6 +30,7 @@ export function createNativePlatform(): AppPlatform {
   });
 
   return {
+    ...createNativeMedia(logger),
     addressBook,
     appVersion: getAppVersion(),
     clipboard,
@@ -41,7 +42,6 @@ export function createNativePlatform(): AppPlatform {
     databases: createDatabaseProvider(),
     getDeviceName,
     logger,
-    mediaStore: createMediaStore(),
     openAuthSession,
     permissions,
     secretStore,

@@ -12,7 +12,9 @@ const NATIVE_PERMISSIONS = {
   contacts: {
     ios: PERMISSIONS.IOS.CONTACTS,
     android: PERMISSIONS.ANDROID.READ_CONTACTS
-  }
+  },
+  // The camera roll library reads a saved asset back, which add-only access forbids.
+  photos: { ios: PERMISSIONS.IOS.PHOTO_LIBRARY, android: null }
 };
 
 export type PermissionName = keyof typeof NATIVE_PERMISSIONS;
@@ -27,7 +29,9 @@ export interface Permissions {
 export const permissions: Permissions = {
   async requestPermission(name) {
     const { ios, android } = NATIVE_PERMISSIONS[name];
-    const status = await request(Platform.OS === "ios" ? ios : android);
+    const permission = Platform.OS === "ios" ? ios : android;
+    if (permission === null) return true;
+    const status = await request(permission);
     return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
   },
   openSettings: () => openSettings("application")

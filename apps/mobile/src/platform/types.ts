@@ -2,6 +2,7 @@ import type { CorePlatform } from "@sheaf/core/session";
 import type { ComponentType } from "react";
 import type { AddressBook } from "./address-book";
 import type { CodeScannerProps } from "./code-scanner/types";
+import type { MediaCapabilities } from "./media/types";
 import type { Permissions } from "./permissions";
 
 export type HapticEffect =
@@ -13,7 +14,7 @@ export interface Clipboard {
 }
 
 /** Every device capability. Each entry point builds one and hands it to `App`. */
-export interface AppPlatform extends CorePlatform {
+export interface AppPlatform extends CorePlatform, MediaCapabilities {
   addressBook: AddressBook;
   clipboard: Clipboard;
   permissions: Permissions;

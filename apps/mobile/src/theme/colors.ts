@@ -31,7 +31,10 @@ export const lightColors = {
   controlOutline: "#7D8C96",
   cardBorder: "rgba(148, 163, 184, 0.22)",
   listSeparator: "rgba(148, 163, 184, 0.35)",
-  scrim: "rgba(0, 0, 0, 0.4)"
+  scrim: "rgba(0, 0, 0, 0.4)",
+  mediaBackground: "#000000",
+  mediaScrim: "rgba(0, 0, 0, 0.6)",
+  onMedia: "#FFFFFF"
 };
 
 export type Colors = typeof lightColors;
@@ -68,7 +71,10 @@ export const darkColors: Colors = {
   controlOutline: "#7D8C96",
   cardBorder: "rgba(255, 255, 255, 0.08)",
   listSeparator: "rgba(255, 255, 255, 0.12)",
-  scrim: "rgba(0, 0, 0, 0.7)"
+  scrim: "rgba(0, 0, 0, 0.7)",
+  mediaBackground: "#000000",
+  mediaScrim: "rgba(0, 0, 0, 0.6)",
+  onMedia: "#FFFFFF"
 };
 
 /** The same in both themes. */

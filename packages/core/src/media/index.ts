@@ -1,2 +1,18 @@
+export * from "./attachment-content";
+export {
+  DownloadError,
+  getDownloadFailure,
+  type DownloadFailure
+} from "./errors";
+export { CHUNK_BYTES } from "./file-cipher";
+export { createMediaCache, MAX_CACHE_BYTES } from "./media-cache";
+export {
+  createRandomPath,
+  deleteDownloadedMedia,
+  getFileUri,
+  type FileDependencies
+} from "./media-files";
 export * from "./media-service";
+export { getSourceId } from "./media-sources";
+export * from "./mime-types";
 export * from "./types";

@@ -1,41 +1,93 @@
-import type { MatrixClient } from "../matrix";
-import type { MediaService, MediaStore } from "./types";
+import { createDownloader } from "./downloader";
+import type { CipherDependencies } from "./file-cipher";
+import { createMediaCache, MAX_CACHE_BYTES } from "./media-cache";
+import { getFileUri } from "./media-files";
+import { getSourceId } from "./media-sources";
+import { getExtension } from "./mime-types";
+import { createTransferProgress } from "./transfer-progress";
+import type {
+  MediaPath,
+  MediaService,
+  MediaSource,
+  RemoteSource
+} from "./types";
+import {
+  createUploadLimitReader,
+  type UploadLimitDependencies
+} from "./upload-limit";
+import { uploadStoredFile, type Upload } from "./uploader";
 
 /** The largest cropped thumbnail that Synapse generates by default is too small for a dense screen. */
-const AVATAR_QUERY = "width=320&height=240&method=scale";
+const AVATAR_SIZE = { width: 320, height: 240 };
+const EXPORT_SUFFIX_BYTES = 4;
 
-const MXC_URL_PATTERN =
-  /^mxc:\/\/([A-Za-z0-9[][A-Za-z0-9.:\]-]*)\/([A-Za-z0-9_-]+)$/;
-
-interface MediaDependencies {
-  client: MatrixClient;
-  mediaStore: MediaStore;
+interface MediaDependencies
+  extends CipherDependencies, UploadLimitDependencies {
   signal: AbortSignal;
 }
 
-export function createMediaService({
-  client,
-  mediaStore,
-  signal
-}: MediaDependencies): MediaService {
+/** The operations that only the core uses. */
+export interface MediaRepository {
+  /** Downloads `upload.source` first if it is not on the device. */
+  uploadFile(upload: Upload): Promise<RemoteSource>;
+  /** Deletes the local copies of each URL, and stops its downloads. */
+  deleteMedia(mxcUrls: readonly string[]): Promise<void>;
+}
+
+export function createMediaService(
+  dependencies: MediaDependencies
+): MediaService & MediaRepository {
+  const { mediaStore, createRandomHex } = dependencies;
+  const cache = createMediaCache(dependencies, MAX_CACHE_BYTES);
+  const progress = createTransferProgress();
+  const transferDependencies = { ...dependencies, cache, progress };
+  const downloader = createDownloader(transferDependencies);
+
+  function loadFile(source: MediaSource, maxBytes = Infinity) {
+    return source.location === "remote"
+      ? downloader.loadFile(source, maxBytes)
+      : getFileUri(mediaStore, cache.getPath(source));
+  }
+
   return {
-    async loadAvatar(mxcUrl) {
-      const [, serverName, mediaId] = MXC_URL_PATTERN.exec(mxcUrl) ?? [];
-      if (!serverName || !mediaId)
-        throw new Error(`mxcUrl is not a valid mxc:// URL: ${mxcUrl}`);
+    loadFile,
+    progress: progress.fractions,
+    getUploadLimit: createUploadLimitReader(dependencies),
+    getCacheSize: () => cache.getSize(),
+    clearCache: () => cache.deleteAllMedia(),
+    findFile: source => mediaStore.findFile(cache.getPath(source)),
 
-      const fileName = `avatar+${serverName.replace(/[:[\]]/g, "_")}+${mediaId}`;
-      const cachedUri = await mediaStore.findFile(fileName);
-      if (cachedUri) return cachedUri;
+    // Image decoders go by the content, so the extension need not match it.
+    loadAvatar: mxcUrl =>
+      loadFile({
+        location: "remote",
+        mxcUrl,
+        encryption: null,
+        extension: "png",
+        scaledSize: AVATAR_SIZE
+      }),
 
-      const path = `/_matrix/client/v1/media/thumbnail/${encodeURIComponent(serverName)}/${mediaId}?${AVATAR_QUERY}`;
-      const uri = await mediaStore.downloadFile({
-        ...client.authorizePath(path),
-        fileName
-      });
-      // A download that outlasts sign-out must not leave its file behind.
-      if (signal.aborted) await mediaStore.deleteAllFiles();
-      return uri;
+    cancelDownload(source) {
+      downloader.cancelDownloads(
+        candidate => getSourceId(candidate) === getSourceId(source)
+      );
+    },
+
+    async exportFile({ source, mimeType, fileName }) {
+      const name = `Sheaf-${createRandomHex(EXPORT_SUFFIX_BYTES)}.${getExtension(mimeType, fileName)}`;
+      const path: MediaPath = { directory: "exports", name };
+      await mediaStore.copyFile(await loadFile(source), path);
+      return getFileUri(mediaStore, path);
+    },
+
+    async uploadFile(upload) {
+      await loadFile(upload.source);
+      return uploadStoredFile(transferDependencies, upload);
+    },
+
+    deleteMedia(mxcUrls) {
+      downloader.cancelDownloads(source => mxcUrls.includes(source.mxcUrl));
+      return cache.deleteMedia(mxcUrls);
     }
   };
 }

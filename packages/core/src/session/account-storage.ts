@@ -1,4 +1,5 @@
 import type { CryptoStore } from "../crypto/wasm";
+import { deleteDownloadedMedia } from "../media";
 import { openStore, type Store } from "../storage";
 import {
   markDeviceRevoked,
@@ -103,7 +104,7 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
         await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);
         store = await openExistingStore();
         await store?.write(markDeviceRevoked);
-        await mediaStore.deleteAllFiles();
+        await deleteDownloadedMedia(mediaStore);
       }
       await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
     }

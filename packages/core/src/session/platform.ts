@@ -1,6 +1,6 @@
 import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
-import type { MediaStore } from "../media";
+import type { MediaPlatform } from "../media";
 import type { SettingsStore } from "../preferences";
 import type { Clock, Logger, Observable } from "../runtime";
 import type { DatabaseProvider } from "../storage";
@@ -14,13 +14,12 @@ export interface SecretStore {
 }
 
 /** The device capabilities that the core uses. */
-export interface CorePlatform {
+export interface CorePlatform extends MediaPlatform {
   databases: DatabaseProvider;
   cryptoRuntime: CryptoRuntime;
   subtleCrypto: SubtleCrypto;
   secretStore: SecretStore;
   settingsStore: SettingsStore;
-  mediaStore: MediaStore;
   /** Whether the device has a network connection. */
   connectivity: Observable<boolean>;
   clock: Clock;

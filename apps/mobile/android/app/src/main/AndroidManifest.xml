@@ -52,6 +52,14 @@
                     android:host="sso"
                     android:scheme="sheaf" />
             </intent-filter>
+
+            <!-- Text, links and files from other apps' share sheets. -->
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <action android:name="android.intent.action.SEND_MULTIPLE" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="*/*" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>

@@ -10,6 +10,11 @@ export const permissions = {
   camera: {
     title: "Camera access is off",
     reason:
-      "Sheaf needs the camera to scan a code. Turn it on in your phone's settings."
+      "Sheaf needs the camera to take photos and scan codes. Turn it on in your phone's settings."
+  },
+  photos: {
+    title: "Photo access is off",
+    reason:
+      "Sheaf needs access to save to your library. Turn it on in your phone's settings."
   }
 } as const;

@@ -1,0 +1,21 @@
+export type DownloadFailure = "cancelled" | "tooLarge" | "hashMismatch";
+
+export class DownloadError extends Error {
+  override name = "DownloadError";
+  readonly reason: DownloadFailure;
+
+  constructor(reason: DownloadFailure, mxcUrl: string) {
+    super(`Cannot download mxcUrl ${mxcUrl}: ${reason}`);
+    this.reason = reason;
+  }
+}
+
+/** Null for any other error, such as a lost connection. */
+export function getDownloadFailure(error: unknown): DownloadFailure | null {
+  return error instanceof DownloadError ? error.reason : null;
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error("The transfer's signal was aborted");
+}
