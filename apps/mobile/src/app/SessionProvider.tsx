@@ -1,7 +1,8 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { Session } from "@sheaf/core/session";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
+import { SnackbarProvider } from "../components/ui";
+import { SheetHost } from "../components/ui/SheetHost";
 import { SessionContext } from "./contexts";
 import { useForegroundEffect, usePlatform } from "./hooks";
 import {
@@ -16,7 +17,7 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-/** Provides `session`, a query cache that follows its changes, and the host of bottom sheets. */
+/** Provides `session`, a query cache that follows its changes, and the snackbars and sheets that end with it. */
 export function SessionProvider({ session, children }: SessionProviderProps) {
   const { logger } = usePlatform();
   const [queryClient] = useState(() => createQueryClient(logger));
@@ -41,7 +42,9 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SnackbarProvider>
+          <SheetHost>{children}</SheetHost>
+        </SnackbarProvider>
       </QueryClientProvider>
     </SessionContext>
   );
