@@ -39,12 +39,16 @@ export async function readAccountData(
   return content ? parseContent(content) : undefined;
 }
 
-export async function readDirectRoomIds(reader: Reader): Promise<Set<string>> {
+/** By room ID, the users under whom `m.direct` lists the room. */
+export async function readDirectPeerIds(
+  reader: Reader
+): Promise<Map<string, string[]>> {
   const roomIdsByUser =
     (await readAccountData(reader, GLOBAL_SCOPE, "m.direct")) ?? {};
-  return new Set(
-    Object.keys(roomIdsByUser).flatMap(userId =>
-      readStringList(roomIdsByUser, userId)
-    )
-  );
+  const peerIds = new Map<string, string[]>();
+  for (const userId of Object.keys(roomIdsByUser)) {
+    for (const roomId of readStringList(roomIdsByUser, userId))
+      peerIds.set(roomId, [...(peerIds.get(roomId) ?? []), userId]);
+  }
+  return peerIds;
 }

@@ -74,11 +74,11 @@ function getRoomKind(
   )
     return "management";
   const looksDirect =
-    account.directRoomIds.has(room.roomId) || !getRoomName(room);
+    account.directPeerIds.has(room.roomId) || !getRoomName(room);
   return personCount === 1 && looksDirect ? "direct" : "group";
 }
 
-/** A room that a third party set up, or a group that shrank to two, must not join the peer's thread. */
+/** A room that a third party set up or handed over, or a group that shrank to two, must not join the peer's thread. */
 function describePeer(
   room: RoomSnapshot,
   userId: string | null,
@@ -86,7 +86,7 @@ function describePeer(
 ): Peer {
   const isProven =
     userId &&
-    account.directRoomIds.has(room.roomId) &&
+    account.directPeerIds.get(room.roomId)?.includes(userId) &&
     isCreatedByEither(room, account.userId, userId);
   return {
     userId,

@@ -50,7 +50,7 @@ function classifyTestRoom({
     {
       userId: USER_ID,
       trustedBotIds: new Set([BOT_ID]),
-      directRoomIds: new Set(isListedAsDirect ? ["!room"] : [])
+      directPeerIds: new Map(isListedAsDirect ? [["!room", [MIRA.userId]]] : [])
     }
   );
 }

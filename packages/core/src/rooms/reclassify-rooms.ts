@@ -13,7 +13,7 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
-import { readDirectRoomIds } from "./account-data";
+import { readDirectPeerIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
 import { readRoomSnapshots } from "./room-snapshot";
 import type { ClassifiedRoom, RoomSnapshot } from "./types";
@@ -65,7 +65,7 @@ export async function reclassifyRooms(
   const account = {
     userId: await readOwnUserId(transaction),
     trustedBotIds: await readTrustedBotIds(transaction),
-    directRoomIds: await readDirectRoomIds(transaction)
+    directPeerIds: await readDirectPeerIds(transaction)
   };
   const snapshots = await readRoomSnapshots(transaction, roomIds);
   const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));

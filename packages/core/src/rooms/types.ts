@@ -24,8 +24,8 @@ export interface RoomSnapshot {
 export interface AccountContext {
   userId: string;
   trustedBotIds: ReadonlySet<string>;
-  /** The rooms listed in `m.direct`. */
-  directRoomIds: ReadonlySet<string>;
+  /** By room ID, the users under whom `m.direct` lists the room. */
+  directPeerIds: ReadonlyMap<string, readonly string[]>;
 }
 
 /** The other person of a direct room. */

@@ -9,15 +9,11 @@ import {
 import {
   GLOBAL_SCOPE,
   listStateEvents,
-  readDirectRoomIds,
+  readDirectPeerIds,
   saveAccountData,
   saveRooms
 } from "../rooms";
-import {
-  listSymmetricDifference,
-  splitIntoBatches,
-  type Clock
-} from "../runtime";
+import { splitIntoBatches, type Clock } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import {
   applySyncedPreferences,
@@ -66,16 +62,18 @@ async function applyGlobalAccountData(
   transaction: Transaction,
   events: readonly BasicEvent[]
 ) {
-  const previousDirectRoomIds = await readDirectRoomIds(transaction);
+  const previousPeerIds = await readDirectPeerIds(transaction);
   await saveAccountData(
     transaction,
     events.map(event => ({ ...event, roomId: GLOBAL_SCOPE }))
   );
+  const peerIds = await readDirectPeerIds(transaction);
+  const roomIds = new Set([...previousPeerIds.keys(), ...peerIds.keys()]);
   await rebuildThreads(
     transaction,
-    listSymmetricDifference(
-      previousDirectRoomIds,
-      await readDirectRoomIds(transaction)
+    [...roomIds].filter(
+      roomId =>
+        previousPeerIds.get(roomId)?.join() !== peerIds.get(roomId)?.join()
     )
   );
 }
