@@ -1,3 +1,4 @@
+import { createSessionManager } from "@sheaf/core/session";
 import { App } from "@sheaf/mobile/src/app/App";
 import { createRoot } from "react-dom/client";
 import {
@@ -18,4 +19,7 @@ invertTimelineWheel();
 unflipTimelineMeasurement();
 suppressClickAfterDrag();
 await acquireTabLock(() => root.render(<SecondTabNotice />));
-root.render(<App platform={createBrowserPlatform()} />);
+const platform = createBrowserPlatform();
+root.render(
+  <App platform={platform} sessionManager={createSessionManager(platform)} />
+);

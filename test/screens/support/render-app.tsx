@@ -1,3 +1,4 @@
+import { createSessionManager } from "@sheaf/core/session";
 import { App } from "@sheaf/mobile/src/app/App";
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
@@ -15,7 +16,9 @@ afterEach(async () => {
 /** Starts the real app on `platform`, and closes it after the test. */
 export function renderApp(platform = createTestAppPlatform()): TestAppPlatform {
   usedPlatforms.add(platform);
-  render(<App platform={platform} />);
+  render(
+    <App platform={platform} sessionManager={createSessionManager(platform)} />
+  );
   return platform;
 }
 

@@ -1,4 +1,4 @@
-import { createSessionManager } from "@sheaf/core/session";
+import type { SessionManager } from "@sheaf/core/session";
 import { useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -7,7 +7,6 @@ import {
   initialWindowMetrics,
   SafeAreaProvider
 } from "react-native-safe-area-context";
-import { SnackbarProvider } from "../components/ui";
 import { i18n } from "../i18n";
 import type { AppPlatform } from "../platform/types";
 import { createAppearanceSetting } from "../theme/appearance";
@@ -17,17 +16,22 @@ import { ErrorBoundary } from "./ErrorBoundary";
 import { useObservable } from "./hooks";
 import { SessionRouter } from "./SessionRouter";
 
-function createAppServices(platform: AppPlatform): AppServices {
-  return {
-    platform,
-    sessionManager: createSessionManager(platform),
-    appearance: createAppearanceSetting(platform.settingsStore)
-  };
+interface AppProps {
+  platform: AppPlatform;
+  /**
+   * One per process. Android mounts the app again when it recreates the activity,
+   * and only a shared manager closes the old session before it opens the next.
+   */
+  sessionManager: SessionManager;
 }
 
-/** `platform` is read once, on mount. */
-export function App({ platform }: { platform: AppPlatform }) {
-  const [services] = useState(() => createAppServices(platform));
+/** The props are read once, on mount. */
+export function App({ platform, sessionManager }: AppProps) {
+  const [services] = useState<AppServices>(() => ({
+    platform,
+    sessionManager,
+    appearance: createAppearanceSetting(platform.settingsStore)
+  }));
   const appearanceMode = useObservable(services.appearance);
 
   useEffect(() => {
@@ -55,9 +59,7 @@ export function App({ platform }: { platform: AppPlatform }) {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider mode={appearanceMode}>
                 <ErrorBoundary logger={platform.logger}>
-                  <SnackbarProvider>
-                    <SessionRouter />
-                  </SnackbarProvider>
+                  <SessionRouter />
                 </ErrorBoundary>
               </ThemeProvider>
             </I18nextProvider>
