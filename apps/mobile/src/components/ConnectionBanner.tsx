@@ -69,6 +69,7 @@ function RateLimitBanner({ retryTs }: { retryTs: number }) {
       tone="neutral"
       icon="hourglass-outline"
       message={t("connection.rateLimited", { seconds })}
+      spokenMessage={t("connection.busy")}
     />
   );
 }

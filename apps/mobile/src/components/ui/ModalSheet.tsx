@@ -7,6 +7,7 @@ import {
 import {
   useEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode
 } from "react";
@@ -26,6 +27,7 @@ import {
   radii,
   spacing
 } from "../../theme";
+import { useHiddenScreens } from "./SheetHost";
 import { Text } from "./Text";
 
 interface ModalSheetProps {
@@ -50,8 +52,11 @@ function PresentedSheet({
 }: Omit<ModalSheetProps, "visible">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // When this prop changes, the library reads a shared value while rendering.
+  const [topInset] = useState(insets.top + spacing.lg);
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  useHiddenScreens();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -81,7 +86,7 @@ function PresentedSheet({
       onDismiss={handleDismiss}
       // By default, VoiceOver treats the whole sheet as one element.
       accessible={false}
-      topInset={insets.top + spacing.lg}
+      topInset={topInset}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       style={{ marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }}

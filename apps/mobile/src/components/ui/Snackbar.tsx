@@ -1,5 +1,4 @@
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,6 +11,7 @@ import {
   spacing
 } from "../../theme";
 import type { Action } from "./action";
+import { announceOnIos } from "./announce";
 import { InlineButton } from "./InlineButton";
 import { Text } from "./Text";
 
@@ -44,7 +44,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!content) return;
-    AccessibilityInfo.announceForAccessibility(content.message);
+    announceOnIos(content.message);
     const timer = setTimeout(
       () => setContent(null),
       content.action ? DURATION_WITH_ACTION_MS : DURATION_MS
@@ -66,6 +66,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       >
         {content && (
           <Animated.View
+            aria-live="polite"
             entering={FadeIn.duration(durationsMs.fade)}
             exiting={FadeOut.duration(durationsMs.fade)}
             style={styles.snackbar}
