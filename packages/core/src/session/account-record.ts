@@ -4,13 +4,14 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
-import type { Account } from "./types";
+import type { Account, Profile } from "./types";
 
 /** What the user wrote and the homeserver does not have. Every other table is a cache. */
 const USER_DATA_TABLES = ["account", "outbox", "drafts", "room_preferences"];
 
 export interface AccountRecord {
   account: Account;
+  profile: Profile;
   isDeviceRevoked: boolean;
   syncToken: string | null;
 }
@@ -21,6 +22,8 @@ interface AccountRow {
   supportsPassword: number;
   supportsSso: number;
   userId: string;
+  ownDisplayName: string | null;
+  ownAvatarUrl: string | null;
   deviceId: string;
   isDeviceRevoked: number;
   syncToken: string | null;
@@ -39,6 +42,7 @@ export async function readAccountRecord(
   };
   return {
     account: { homeserver, userId: row.userId, deviceId: row.deviceId },
+    profile: { displayName: row.ownDisplayName, avatarUrl: row.ownAvatarUrl },
     isDeviceRevoked: Boolean(row.isDeviceRevoked),
     syncToken: row.syncToken
   };

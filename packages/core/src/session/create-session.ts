@@ -2,12 +2,7 @@ import { createBridgeService } from "../bridge-management";
 import { createContactService, createNewChatService } from "../contacts";
 import { startEncryption, type CryptoEngine } from "../crypto";
 import { createInviteService } from "../invites";
-import {
-  createMatrixClient,
-  createOnlineJobFactory,
-  fetchProfile,
-  readString
-} from "../matrix";
+import { createMatrixClient, createOnlineJobFactory } from "../matrix";
 import { createMediaService } from "../media";
 import { createMentionService, createTimelineService } from "../messages";
 import { createMessageActionService, createOutboxService } from "../outbox";
@@ -24,6 +19,7 @@ import {
   startProfilePhoneJob
 } from "../threads";
 import type { StoredAccount } from "./account-storage";
+import { trackOwnProfile } from "./own-profile";
 import type { CorePlatform } from "./platform";
 import { getSignOutRisks } from "./sign-out-risks";
 import type { Session } from "./types";
@@ -77,6 +73,7 @@ export function createSession(
     applyResponse: response => applySyncResponse(response, dependencies)
   });
   const { syncNow } = syncLoop;
+  const media = createMediaService(dependencies);
   const bridges = createBridgeService({ ...dependencies, homeserver, syncNow });
   const invites = createInviteService({ ...dependencies, syncNow });
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
@@ -97,15 +94,9 @@ export function createSession(
     mentions: createMentionService(dependencies),
     typing: createTypingService(dependencies),
     preferences: dependencies.preferences,
-    media: createMediaService(dependencies),
+    media,
     security,
     getSignOutRisks: () => getSignOutRisks(store, security.backup),
-    async fetchOwnProfile() {
-      const profile = (await fetchProfile(client, userId)) ?? {};
-      return {
-        displayName: readString(profile, "displayname"),
-        avatarUrl: readString(profile, "avatar_url")
-      };
-    }
+    profile: trackOwnProfile(options.profile, { ...dependencies, media })
   };
 }

@@ -49,7 +49,7 @@ export interface Session {
   preferences: PreferenceService;
   media: MediaService;
   security: SecurityServices;
-  fetchOwnProfile(): Promise<Profile>;
+  profile: Observable<Profile>;
   /** Tries to back up pending keys first. */
   getSignOutRisks(): Promise<SignOutRisks>;
 }

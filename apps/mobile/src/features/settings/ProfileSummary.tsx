@@ -1,20 +1,21 @@
+import { getLocalpart } from "@sheaf/core/matrix";
 import { StyleSheet, View } from "react-native";
-import { useSession } from "../../app/hooks";
+import { useObservable, useSession } from "../../app/hooks";
 import { Avatar, Text } from "../../components/ui";
 import { avatarSizes, spacing } from "../../theme";
 import { OwnTrustPill } from "../security/TrustPill";
-import { useOwnProfile } from "./useOwnProfile";
 
 export function ProfileSummary() {
-  const { userId } = useSession().account;
-  const { data: profile } = useOwnProfile();
-  const name = profile?.displayName || userId.slice(1, userId.indexOf(":"));
+  const session = useSession();
+  const { userId } = session.account;
+  const profile = useObservable(session.profile);
+  const name = profile.displayName ?? getLocalpart(userId);
   return (
     <View style={styles.summary}>
       <Avatar
         name={name}
         colorKey={userId}
-        mxcUrl={profile?.avatarUrl ?? null}
+        mxcUrl={profile.avatarUrl}
         size={avatarSizes.profile}
       />
       <Text

@@ -6,6 +6,8 @@ export const ACCOUNT_SCHEMA = [
      supportsPassword INTEGER NOT NULL,
      supportsSso INTEGER NOT NULL,
      userId TEXT NOT NULL,
+     ownDisplayName TEXT,
+     ownAvatarUrl TEXT,
      deviceId TEXT NOT NULL,
      -- The homeserver has destroyed deviceId, so it must not be used again.
      isDeviceRevoked INTEGER NOT NULL,
