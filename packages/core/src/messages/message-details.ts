@@ -1,4 +1,5 @@
 import type { JsonObject } from "../matrix";
+import { parseAttachment, type Attachment } from "../media";
 import type { MessageKind, RedactionCause } from "./types";
 
 interface DeletionDetails {
@@ -7,7 +8,7 @@ interface DeletionDetails {
 }
 
 /** What a kind of message needs beyond its text. */
-export type MessageDetails = DeletionDetails;
+export type MessageDetails = Attachment | DeletionDetails;
 
 export interface DetailsSource {
   kind: MessageKind;
@@ -20,7 +21,16 @@ export interface DetailsSource {
 
 type DetailsParser = (source: DetailsSource) => MessageDetails | null;
 
+const parseAttachmentDetails: DetailsParser = ({ content, preparation }) =>
+  parseAttachment(content, preparation);
+
 const DETAIL_PARSERS: Partial<Record<MessageKind, DetailsParser>> = {
+  image: parseAttachmentDetails,
+  video: parseAttachmentDetails,
+  audio: parseAttachmentDetails,
+  voice: parseAttachmentDetails,
+  file: parseAttachmentDetails,
+  sticker: parseAttachmentDetails,
   deleted: ({ redaction }) => ({
     type: "deletion",
     cause: redaction ?? "deleted"

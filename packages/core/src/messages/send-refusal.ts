@@ -6,6 +6,7 @@ export type SendRefusalReason =
   | "textTooLong"
   | "fileTypeUnsupported"
   | "fileTooLargeForNetwork"
+  | "fileTooLargeForServer"
   | "captionUnsupported"
   | "captionTooLong"
   | "locationUnsupported"

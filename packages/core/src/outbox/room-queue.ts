@@ -15,7 +15,7 @@ import {
 import type { ContentPreparer } from "./types";
 
 export interface RoomQueueDependencies extends DeliveryDependencies {
-  prepareContent?: ContentPreparer;
+  prepareContent: ContentPreparer;
   deviceId: string;
   isOnline: Observable<boolean>;
   clock: Clock;
@@ -70,7 +70,6 @@ export async function flushRoomQueue(
     try {
       const isInOutbox = await saveChanges(entry, { sendState: "sending" });
       if (!isInOutbox) return;
-      if (!prepareContent) throw new Error("prepareContent is not set");
       const content = await prepareContent(
         createOutgoingEvent(entry),
         parseContent(preparation),

@@ -1,3 +1,7 @@
+import {
+  createAttachmentPreparer,
+  createAttachmentService
+} from "../attachments";
 import { createBridgeService } from "../bridge-management";
 import { createContactService, createNewChatService } from "../contacts";
 import { startEncryption, type CryptoEngine } from "../crypto";
@@ -77,7 +81,9 @@ export function createSession(
   const bridges = createBridgeService({ ...dependencies, homeserver, syncNow });
   const invites = createInviteService({ ...dependencies, syncNow });
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
-  const outbox = createOutboxService(dependencies);
+  const media = createMediaService(dependencies);
+  const prepareContent = createAttachmentPreparer({ store, media });
+  const outbox = createOutboxService({ ...dependencies, prepareContent });
 
   return {
     account,

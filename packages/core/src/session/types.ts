@@ -1,3 +1,4 @@
+import type { AttachmentService } from "../attachments";
 import type { BridgeService } from "../bridge-management";
 import type { ContactService, NewChatService } from "../contacts";
 import type { SecurityServices } from "../crypto";
@@ -48,6 +49,7 @@ export interface Session {
   typing: TypingService;
   preferences: PreferenceService;
   media: MediaService;
+  attachments: AttachmentService;
   security: SecurityServices;
   profile: Observable<Profile>;
   /** Tries to back up pending keys first. */

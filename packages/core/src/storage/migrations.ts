@@ -3,6 +3,7 @@ import { BRIDGE_SCHEMA } from "./schema/bridges";
 import { CONTACT_SCHEMA } from "./schema/contacts";
 import { CRYPTO_SCHEMA } from "./schema/crypto";
 import { EVENT_SCHEMA } from "./schema/events";
+import { MEDIA_SCHEMA } from "./schema/media";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
 import { ROOM_SCHEMA } from "./schema/rooms";
 import { THREAD_SCHEMA } from "./schema/threads";
@@ -22,6 +23,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...BRIDGE_SCHEMA,
       ...ROOM_SCHEMA,
       ...EVENT_SCHEMA,
+      ...MEDIA_SCHEMA,
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...CONTACT_SCHEMA,

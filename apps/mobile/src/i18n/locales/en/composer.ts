@@ -30,6 +30,7 @@ export const composer = {
     textTooLong: "{{network}} allows up to {{limit}} characters in a message",
     fileTypeUnsupported: "{{network}} doesn't accept this type of file",
     fileTooLargeForNetwork: "{{network}} accepts files up to {{limit}}",
+    fileTooLargeForServer: "Your server accepts files up to {{limit}}",
     captionUnsupported: "{{network}} doesn't allow a caption on this file",
     captionTooLong:
       "{{network}} allows up to {{limit}} characters in a caption",
