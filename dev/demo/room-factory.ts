@@ -10,6 +10,7 @@ import {
 } from "../../test/bridges";
 import { enableEncryption } from "../../test/bridges/encryption-device";
 import type { SendOptions } from "../../test/bridges/room-member";
+import type { BasicEvent } from "../../test/homeserver";
 import { renderAvatar } from "./avatars/render-avatar";
 import { ana } from "./data/people";
 import type {
@@ -19,6 +20,7 @@ import type {
   Person
 } from "./data/types";
 import type { EncryptionDevices } from "./encryption-devices";
+import { uploadAttachment, type DemoAttachment } from "./media/attachments";
 
 export interface DemoRoom {
   roomId: string;
@@ -28,6 +30,12 @@ export interface DemoRoom {
   sendText(
     sender: Person,
     text: string,
+    options?: SendOptions
+  ): Promise<string>;
+  sendAttachment(
+    sender: Person,
+    attachment: DemoAttachment,
+    caption: string,
     options?: SendOptions
   ): Promise<string>;
 }
@@ -64,17 +72,35 @@ export class RoomFactory {
 
     const isEncrypted = network === "matrix" || thread.isEncrypted;
     if (isEncrypted) await enableEncryption(chat.creator);
+    const sendEvent = async (
+      sender: Person,
+      { type, content }: BasicEvent,
+      options?: SendOptions
+    ) => {
+      if (!isEncrypted)
+        return getMember(sender).sendEvent(type, content, options);
+      const device = await this.encryptionDevices.getDevice(
+        await this.getEncryptingUser(sender, network)
+      );
+      return device.sendEvent(getMember(sender), type, content, options);
+    };
+
     return {
       roomId: chat.roomId,
       thread,
       getMember,
-      sendText: async (sender, text, options) => {
-        if (!isEncrypted) return getMember(sender).sendText(text, options);
-        const device = await this.encryptionDevices.getDevice(
-          await this.getEncryptingUser(sender, network)
-        );
-        return device.sendText(getMember(sender), text, options);
-      }
+      sendText: (sender, body, options) =>
+        sendEvent(
+          sender,
+          { type: "m.room.message", content: { msgtype: "m.text", body } },
+          options
+        ),
+      sendAttachment: async (sender, attachment, caption, options) =>
+        sendEvent(
+          sender,
+          await uploadAttachment(this.deployment.user, attachment, caption),
+          options
+        )
     };
   }
 

@@ -1,9 +1,14 @@
 import { ana } from "./data/people";
-import type { DemoNetwork, DemoThread, Person } from "./data/types";
+import type {
+  DemoNetwork,
+  DemoThread,
+  MessageExtras,
+  Person
+} from "./data/types";
 import { MINUTE_MS, resolveTimestamp } from "./relative-time";
 import type { DemoRoom, RoomFactory } from "./room-factory";
 
-interface TimedMessage {
+interface TimedMessage extends MessageExtras {
   network: DemoNetwork;
   sender: Person;
   text: string;
@@ -16,7 +21,8 @@ function listMessages(
   now: number
 ): TimedMessage[] {
   const messages = conversations.flatMap(({ network, start, messages }) =>
-    messages.map(([sender, text], index) => ({
+    messages.map(([sender, text, extras], index) => ({
+      ...extras,
       network,
       sender,
       text,
@@ -34,8 +40,10 @@ async function sendMessages(
   messages: TimedMessage[]
 ): Promise<void> {
   let lastReadEventId: string | undefined;
-  for (const { sender, text, timestamp, isRead } of messages) {
-    const eventId = await room.sendText(sender, text, { timestamp });
+  for (const { sender, text, attachment, timestamp, isRead } of messages) {
+    const eventId = attachment
+      ? await room.sendAttachment(sender, attachment, text, { timestamp })
+      : await room.sendText(sender, text, { timestamp });
     if (isRead) lastReadEventId = eventId;
   }
   if (lastReadEventId) await room.getMember(ana).sendReceipt(lastReadEventId);

@@ -1,6 +1,7 @@
 import { directThreads } from "./direct-threads";
 import { groupThreads } from "./group-threads";
 import { longThread } from "./long-thread";
+import { mediaThread } from "./media-thread";
 import { mergedThreads } from "./merged-threads";
 import { suggestedThreads } from "./suggested-threads";
 import type { DemoThread } from "./types";
@@ -10,5 +11,6 @@ export const demoThreads: DemoThread[] = [
   ...directThreads,
   ...suggestedThreads,
   ...groupThreads,
+  mediaThread,
   longThread
 ];

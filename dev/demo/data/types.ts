@@ -1,4 +1,5 @@
 import type { BridgeName } from "../../../test/bridges";
+import type { DemoAttachment } from "../media/attachments";
 
 export type DemoNetwork = BridgeName | "matrix";
 
@@ -15,7 +16,16 @@ export interface Person {
 export type RelativeTime =
   { minutesAgo: number } | { daysAgo: number; time: string };
 
-export type DemoMessage = [sender: Person, text: string];
+export interface MessageExtras {
+  /** The message's text becomes its caption. */
+  attachment?: DemoAttachment;
+}
+
+export type DemoMessage = [
+  sender: Person,
+  text: string,
+  extras?: MessageExtras
+];
 
 /** Messages that follow each other a minute apart. */
 export interface Conversation {
