@@ -11,12 +11,21 @@ import type { SharingPolicy } from "./sharing-policy";
 
 const MICROSECONDS_PER_MS = 1000;
 
+const VISIBILITY_NAMES = {
+  joined: "Joined",
+  invited: "Invited",
+  shared: "Shared",
+  world_readable: "WorldReadable"
+} as const;
+
 function createEncryptionSettings(sdk: CryptoSdk, policy: SharingPolicy) {
   const settings = new sdk.EncryptionSettings();
   settings.rotationPeriod = BigInt(
     policy.rotationPeriodMs * MICROSECONDS_PER_MS
   );
   settings.rotationPeriodMessages = BigInt(policy.rotationMessageCount);
+  settings.historyVisibility =
+    sdk.HistoryVisibility[VISIBILITY_NAMES[policy.historyVisibility]];
   // Any stricter strategy excludes bridge bots, whose devices are not cross-signed by default.
   settings.sharingStrategy = sdk.CollectStrategy.allDevices();
   return settings;

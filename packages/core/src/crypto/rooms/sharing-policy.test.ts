@@ -39,3 +39,15 @@ test.each([
     );
   }
 );
+
+test.each([
+  ["invited", "invited"],
+  ["org.example.custom", "joined"],
+  [undefined, "shared"]
+])("history_visibility %p counts as %s", (setting, expectedVisibility) => {
+  const visibility = { history_visibility: setting };
+
+  expect(getSharingPolicy({ members, visibility }).historyVisibility).toBe(
+    expectedVisibility
+  );
+});

@@ -14,9 +14,16 @@ const rotationSchema = z.object({
     .catch(DEFAULT_MESSAGE_COUNT)
 });
 
+const visibilitySchema = z
+  .enum(["joined", "invited", "shared", "world_readable"])
+  .default("shared")
+  .catch("joined");
+
 /** Who receives a room's key, and when the key is replaced. */
 export interface SharingPolicy {
   recipientIds: string[];
+  /** Tells recipients whether they may pass the key on to later members. */
+  historyVisibility: z.infer<typeof visibilitySchema>;
   rotationPeriodMs: number;
   rotationMessageCount: number;
 }
@@ -34,13 +41,17 @@ export function getSharingPolicy({
   encryption = {},
   visibility
 }: RoomEncryptionState): SharingPolicy {
+  const historyVisibility = visibilitySchema.parse(
+    visibility?.history_visibility
+  );
   const memberships: unknown[] =
-    visibility?.history_visibility === "joined" ? ["join"] : ["join", "invite"];
+    historyVisibility === "joined" ? ["join"] : ["join", "invite"];
   const rotation = rotationSchema.parse(encryption);
   return {
     recipientIds: members
       .filter(member => memberships.includes(member.content.membership))
       .map(member => member.state_key),
+    historyVisibility,
     rotationPeriodMs: rotation.rotation_period_ms,
     rotationMessageCount: rotation.rotation_period_msgs
   };
