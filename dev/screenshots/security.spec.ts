@@ -57,6 +57,8 @@ test("verify with the recovery key", async ({
   homeserver,
   screenshots
 }) => {
+  // A completed sync would load the options again.
+  homeserver.faults.holdResponse({ method: "GET", path: "/sync" });
   const heldOptions = homeserver.faults.holdResponse(BACKUP_ROUTE);
   await openVerifyDevice(page, demo);
   await screenshots.captureState("verify-loading");
@@ -90,7 +92,7 @@ test("compare emoji", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("emoji-requested");
   await verification.acceptRequest();
   await waitForText(page, "They match");
-  await screenshots.captureStateOnAllDevices("emoji");
+  await screenshots.captureState("emoji");
   await getButton(page, "They match").click();
   await waitForText(page, "Waiting for your other device");
   await screenshots.captureState("emoji-confirmed");
@@ -107,6 +109,8 @@ test("unverified device", async ({ page, demo, screenshots }) => {
   await waitForText(page, "Waiting for keys");
   await screenshots.captureState("unverified-inbox");
   await openThread(page, "Kwame");
+  await waitForText(page, "Verify to read earlier messages");
+  await expect(page.getByText("Loading earlier messages")).toBeHidden();
   await screenshots.captureState("waiting-for-keys");
   await getButton(page, "Back").click();
 

@@ -154,7 +154,7 @@ function StepSummary({ title, description, ...iconProps }: StepSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
   summary: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

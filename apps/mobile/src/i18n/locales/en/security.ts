@@ -22,7 +22,7 @@ export const security = {
   thread: {
     title: "Encryption",
     button: "Encryption: {{level}}",
-    unverified: "Verify this device to read earlier messages",
+    unverified: "Verify to read earlier messages",
     identityChanged:
       "{{name}}'s identity has changed. Check with them before sharing anything private.",
     acceptIdentity: "OK",
@@ -34,7 +34,7 @@ export const security = {
   },
   verifyDevice: {
     title: "Verify this device",
-    description: "Confirm it's you to read your encrypted messages here.",
+    description: "Confirm it's you to read encrypted messages.",
     newAccount:
       "Set up key backup to verify this device and keep your encrypted messages if you lose it.",
     checking: "Checking your account…",
@@ -48,8 +48,7 @@ export const security = {
     reset: "Lost your key and devices?",
     skip: "Skip for now",
     verifiedTitle: "Device verified",
-    verifiedDescription:
-      "Your other devices and your contacts now trust this one.",
+    verifiedDescription: "Your account now trusts this device.",
     continue: "Continue"
   },
   comparison: {
