@@ -1,4 +1,4 @@
-import { startTestDeployment, type TestDevice } from "../support";
+import { startTestDeployment, TestDevice } from "../support";
 import {
   acceptVerification,
   BACKED_UP_TEXT,
@@ -135,6 +135,31 @@ describe("the device list", () => {
       { isCurrent: true, trust: "unverified" },
       { isCurrent: false, trust: "verified" }
     ]);
+  });
+
+  test("opens the account page of a server that delegates authentication", async () => {
+    const deployment = await startTestDeployment();
+    const { faults } = deployment.homeserver;
+    const device = new TestDevice();
+    device.platform.openAuthSession = jest.fn(async () => null);
+    await device.signIn(deployment);
+    faults.respond(
+      { method: "DELETE", path: "/devices/" },
+      { status: 404, body: { errcode: "M_UNRECOGNIZED" } }
+    );
+    faults.respond(
+      { method: "GET", path: "/auth_metadata" },
+      {
+        status: 200,
+        body: { account_management_uri: "https://example.org/account" }
+      }
+    );
+
+    await device.session.security.devices.signOutDevice("OLD");
+
+    expect(device.platform.openAuthSession).toHaveBeenCalledWith(
+      "https://example.org/account?action=org.matrix.device_delete&device_id=OLD"
+    );
   });
 
   test("signs a device out after confirmation through SSO", async () => {

@@ -130,6 +130,20 @@ describe("a portal whose bot is not cross-signed", () => {
   });
 });
 
+test("a redaction inside ciphertext is not accepted", async () => {
+  const { portal, device } = await startPortalScenario();
+  const eventId = await portal.sendContactText("Kept");
+
+  await portal.botDevice.sendEvent(portal.contact, "m.room.redaction", {
+    redacts: eventId
+  });
+
+  await waitForMessages(device, portal, [
+    { body: "Kept" },
+    { kind: "undecrypted" }
+  ]);
+});
+
 describe("sending", () => {
   test("two users exchange messages", async () => {
     const { chat, contactDevice, device } = await startMatrixScenario();

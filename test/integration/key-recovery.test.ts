@@ -1,3 +1,4 @@
+import { createNodeCryptoRuntime } from "../crypto/node-crypto-runtime";
 import { clientPath, errorResponses } from "../homeserver";
 import { startTestDeployment, waitUntil } from "../support";
 import {
@@ -74,6 +75,25 @@ describe("a new device", () => {
         path: "/keys/device_signing/upload"
       })
     ).toHaveLength(1);
+  });
+
+  test("restores the valid keys of a backup that has a corrupt one", async () => {
+    const { security, user, portal, recoveryKey } =
+      await startNewDeviceScenario();
+    await user.api.put(
+      clientPath`/room_keys/keys/${portal.roomId}/corrupt`,
+      {
+        first_message_index: 0,
+        forwarded_count: 0,
+        is_verified: false,
+        session_data: { ephemeral: "x", mac: "x", ciphertext: "x" }
+      },
+      { version: "1" }
+    );
+
+    await security.recovery.recoverWithKey(recoveryKey);
+
+    expect(await security.backup.restoreKeys()).toBe(1);
   });
 
   test("resumes an interrupted restore after a restart", async () => {
@@ -228,6 +248,29 @@ describe("sign-out", () => {
 });
 
 describe("the crypto store", () => {
+  test("receives a room key again after failing to store it", async () => {
+    const deployment = await startTestDeployment();
+    const portal = await createEncryptedPortal(deployment);
+    const device = await signInWithKeys(deployment);
+    const onStatement = jest.fn();
+    device.platform.cryptoRuntime = createNodeCryptoRuntime(
+      device.platform.dataDirectory,
+      { onStatement }
+    );
+    await device.restartApp();
+    await device.waitForSyncPhase("live");
+    onStatement.mockImplementation(() => {
+      throw new Error("disk I/O error");
+    });
+    await portal.sendContactText("Not lost");
+    await device.waitForSyncPhase("storageFailed");
+
+    onStatement.mockReset();
+    await device.syncNow();
+
+    await waitForTexts(device, portal.roomId, ["Not lost"]);
+  });
+
   test("survives a soft logout", async () => {
     const deployment = await startTestDeployment();
     const portal = await createEncryptedPortal(deployment);
