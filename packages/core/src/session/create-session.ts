@@ -81,7 +81,6 @@ export function createSession(
   const bridges = createBridgeService({ ...dependencies, homeserver, syncNow });
   const invites = createInviteService({ ...dependencies, syncNow });
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
-  const media = createMediaService(dependencies);
   const prepareContent = createAttachmentPreparer({ store, media });
   const outbox = createOutboxService({ ...dependencies, prepareContent });
 
@@ -101,6 +100,7 @@ export function createSession(
     typing: createTypingService(dependencies),
     preferences: dependencies.preferences,
     media,
+    attachments: createAttachmentService({ ...dependencies, media, outbox }),
     security,
     getSignOutRisks: () => getSignOutRisks(store, security.backup),
     profile: trackOwnProfile(options.profile, { ...dependencies, media })
