@@ -1,7 +1,7 @@
 import { KNOWN_NETWORKS } from "@sheaf/core/bridges";
 import { signInDevice, waitUntil, type TestDevice } from "../../test/support";
 import { demoThreads } from "./data";
-import { dad, jonas, mira } from "./data/people";
+import { dad, jonas, kwame, mira } from "./data/people";
 import type { Person } from "./data/types";
 import { startDemoServer, type DemoServer } from "./start-demo-server";
 
@@ -80,5 +80,18 @@ test("a contact answers the user's message", async () => {
 
   await waitUntil(async () =>
     expect((await device.getTexts(thread.id)).at(-1)).toBe("Home in ten")
+  );
+});
+
+test("the recovery key opens the encrypted history", async () => {
+  const device = await signInDevice(server.deployment);
+  const thread = await getThreadWith(device, kwame);
+
+  await device.session.security.recovery.recoverWithKey(server.recoveryKey);
+
+  await waitUntil(async () =>
+    expect(await device.getTexts(thread.id)).toContain(
+      "The scans from the lake came back"
+    )
   );
 });

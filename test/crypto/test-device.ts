@@ -94,9 +94,13 @@ export class TestDevice {
   }
 
   /** Shares the room key with `recipientId` if necessary, and returns the encrypted event as JSON. */
-  async encryptMessage(recipientId: string, body: string): Promise<string> {
+  async encryptMessage(
+    recipientId: string,
+    body: string,
+    roomIdText = ROOM_ID
+  ): Promise<string> {
     const { EncryptionSettings, RoomId, UserId } = this.sdk;
-    const roomId = new RoomId(ROOM_ID);
+    const roomId = new RoomId(roomIdText);
     await this.createOlmSessions(recipientId);
     const requests = await this.machine.shareRoomKey(
       roomId,

@@ -1,4 +1,5 @@
 import { createHash, randomBytes, subtle } from "node:crypto";
+import { setMaxListeners } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -25,6 +26,9 @@ import {
 } from "./memory-secret-store";
 import { createMemorySettingsStore } from "./memory-settings-store";
 import { createNodeDatabaseProvider } from "./node-databases";
+
+// Each request in flight listens to its session's signal, and Node 20 warns above 10 listeners.
+setMaxListeners(50);
 
 /** One device. Reuse it with a second session manager to simulate a restart. */
 export interface TestPlatform extends CorePlatform {
