@@ -1,0 +1,37 @@
+import { readString } from "../matrix";
+import type { Message } from "../messages";
+import { detectLinks } from "./links";
+import { parseHtml } from "./parse-html";
+import { PARAGRAPH_STYLE, type Link, type TextBlock } from "./types";
+
+/** Markup with more spans would stall the timeline, so its plain text is shown instead. */
+const MAX_SPAN_COUNT = 1000;
+
+type TextSource = Pick<Message, "body" | "content">;
+
+function parseFormattedBody({ content }: TextSource): TextBlock[] | null {
+  const html = readString(content, "formatted_body");
+  if (!html || content.format !== "org.matrix.custom.html") return null;
+  const blocks = parseHtml(html);
+  const spanCount = blocks.flatMap(block => block.spans).length;
+  return spanCount > 0 && spanCount <= MAX_SPAN_COUNT ? blocks : null;
+}
+
+/** A message's text or caption as at least one block, with its addresses as links. */
+export function parseRichText(source: TextSource): TextBlock[] {
+  const blocks = parseFormattedBody(source) ?? [
+    { ...PARAGRAPH_STYLE, listMarker: null, spans: [{ text: source.body }] }
+  ];
+  return blocks.map(block => ({
+    ...block,
+    spans: block.spans.flatMap(detectLinks)
+  }));
+}
+
+/** Each distinct link outside a spoiler, in order. */
+export function listLinks(source: TextSource): Link[] {
+  const links = parseRichText(source)
+    .flatMap(block => block.spans)
+    .flatMap(span => (span.link && !span.isSpoiler ? span.link : []));
+  return [...new Map(links.map(link => [link.url, link])).values()];
+}
