@@ -76,7 +76,7 @@ export async function readOutboxMessages(
 export async function readMessage(
   reader: Reader,
   eventId: string
-): Promise<Message | undefined> {
+): Promise<Message | null> {
   const rows = [
     ...(await readStoredRows(
       reader,
@@ -86,7 +86,7 @@ export async function readMessage(
     ...(await readOutboxRows(reader, "eventId = ?", [eventId]))
   ];
   const [message] = await assembleMessages(reader, rows);
-  return message;
+  return message ?? null;
 }
 
 export function readThreadRoomIds(

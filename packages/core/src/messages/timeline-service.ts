@@ -2,6 +2,7 @@ import { JSON_LIST, type Store } from "../storage";
 import { assembleMessages } from "./assemble-messages";
 import { readMembershipChanges } from "./membership-changes";
 import {
+  readMessage,
   readOutboxMessages,
   readThreadMessages,
   readThreadRoomIds
@@ -11,6 +12,8 @@ import { TIMELINE_PAGE_SIZE, type TimelineService } from "./types";
 
 export function createTimelineService(store: Store): TimelineService {
   return {
+    getMessage: eventId => store.read(reader => readMessage(reader, eventId)),
+
     getRoomFeatures: roomId =>
       store.read(reader => readRoomFeatures(reader, roomId)),
 

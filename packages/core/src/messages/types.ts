@@ -123,6 +123,7 @@ export interface TimelineService {
     threadId: string,
     cursor: TimelineCursor | null
   ): Promise<TimelinePage>;
+  getMessage(eventId: string): Promise<Message | null>;
   getRoomFeatures(roomId: string): Promise<RoomFeatures>;
 }
 

@@ -70,15 +70,15 @@ export function createOutboxService(
     queueEvent: event =>
       store.write(transaction => queueEventInTransaction(transaction, event)),
 
-    sendText: (roomId, text, options) =>
+    sendText: (roomId, text, { replyToEventId, keepsDraft } = {}) =>
       store.write(async transaction => {
         await queueEventInTransaction(transaction, {
-          ...options,
+          replyToEventId,
           roomId,
           type: "m.room.message",
           content: await createTextContent(transaction, roomId, text)
         });
-        await replaceDraft(transaction, roomId, "");
+        if (!keepsDraft) await replaceDraft(transaction, roomId, "");
       }),
 
     retryMessage: txnId =>

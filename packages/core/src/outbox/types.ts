@@ -45,12 +45,13 @@ export interface EventQueue {
 export interface OutboxService {
   /**
    * Queues `text` for `roomId`, the destination that the user was shown, and
-   * deletes the thread's draft. Resolves once stored; rejects with `SendRefusedError`.
+   * deletes the thread's draft unless `keepsDraft` is set. Resolves once stored;
+   * rejects with `SendRefusedError`.
    */
   sendText(
     roomId: string,
     text: string,
-    options?: Pick<NewEvent, "replyToEventId">
+    options?: Pick<NewEvent, "replyToEventId"> & { keepsDraft?: boolean }
   ): Promise<void>;
   /** Queues a failed entry again under the same `txnId`. Rejects with `SendRefusedError`. */
   retryMessage(txnId: string): Promise<void>;

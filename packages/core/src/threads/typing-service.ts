@@ -13,7 +13,12 @@ import {
   type Logger,
   type Observable
 } from "../runtime";
-import { upsertRows, type Store, type Transaction } from "../storage";
+import {
+  selectValues,
+  upsertRows,
+  type Store,
+  type Transaction
+} from "../storage";
 
 /** After this long without a renewal, the homeserver ends the user's typing state. */
 const OWN_TYPING_TIMEOUT_MS = 8000;
@@ -21,14 +26,9 @@ const RENEWAL_INTERVAL_MS = OWN_TYPING_TIMEOUT_MS / 2;
 /** Ends another person's typing state if the notice of its end is lost. */
 const PEER_TYPING_TIMEOUT_MS = 2 * 60_000;
 
-export interface Typist {
-  name: string;
-  expiresTs: number;
-}
-
 export interface TypingService {
   /** The other people who are typing in any of the thread's rooms. */
-  getTypists(threadId: string): Promise<Typist[]>;
+  getTypingNames(threadId: string): Promise<string[]>;
   /** Call on every keystroke. Sends nothing while offline or switched off. */
   reportTyping(roomId: string): void;
   stopTyping(): void;
@@ -98,20 +98,18 @@ export function createTypingService({
       sendState(roomId, OWN_TYPING_TIMEOUT_MS);
     },
 
-    async getTypists(threadId) {
-      const typists = await store.read(reader =>
-        reader.selectRows<Typist>(
-          `SELECT coalesce(members.displayName, value) AS name, expiresTs
+    async getTypingNames(threadId) {
+      const names = await store.read(reader =>
+        selectValues<string>(
+          reader,
+          `SELECT coalesce(members.displayName, value)
            FROM rooms JOIN typing_states USING (roomId) JOIN json_each(userIds)
            LEFT JOIN members ON members.roomId = rooms.roomId AND members.userId = value
            WHERE threadId = ${THREAD_ID_SQL} AND expiresTs > ? AND ${buildIsOtherPersonSql("value")}`,
           [threadId, clock.getTime()]
         )
       );
-      return typists.map(typist => ({
-        ...typist,
-        name: removeBridgeSuffix(typist.name)
-      }));
+      return names.map(removeBridgeSuffix);
     }
   };
 }

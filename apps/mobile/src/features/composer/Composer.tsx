@@ -1,110 +1,177 @@
-import type { Network } from "@sheaf/core/bridges";
-import type { ReplyRoute, Thread } from "@sheaf/core/threads";
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
+import type { Thread } from "@sheaf/core/threads";
+import { useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePlatform, useSession } from "../../app/hooks";
+import { usePlatform } from "../../app/hooks";
 import { getNetworkName } from "../../components/network";
-import { useSnackbar } from "../../components/ui";
-import { spacing } from "../../theme";
+import { IconButton, useSnackbar } from "../../components/ui";
+import { iconSizes, spacing } from "../../theme";
+import { useBlockedRouteCheck } from "../bridges/thread/useBlockedRouteCheck";
+import { useCommandWarning } from "../bridges/thread/useCommandWarning";
+import {
+  getDestination,
+  type ComposerActionProps,
+  type ComposerTarget
+} from "./destination";
+import { completeMention, findMentionQuery } from "./mention-completion";
+import { MentionSuggestions } from "./MentionSuggestions";
 import { MessageInput } from "./MessageInput";
+import { RefusalBanner } from "./RefusalBanner";
 import { ReplyNetworkChip } from "./ReplyNetworkChip";
 import { ReplyNetworkSheet } from "./ReplyNetworkSheet";
-import { describeSendError } from "./send-errors";
-import { useDraft } from "./useDraft";
+import { useComposerRefusal } from "./useComposerRefusal";
+import { useComposerText } from "./useComposerText";
+import { useDestinationNotice } from "./useDestinationNotice";
+
+const EMPTY_COMPOSER_HEIGHT = 96;
 
 interface ComposerProps {
   thread: Thread;
   initialDraft: string;
+  target: ComposerTarget | null;
+  onTargetChange: (target: ComposerTarget | null) => void;
   onMessageQueued: () => void;
+  /** Shown inside the input, except during an edit. */
+  AttachButton?: ComponentType<ComposerActionProps>;
+  /** Replaces the send button while the input is empty. */
+  MicrophoneButton?: ComponentType<ComposerActionProps>;
 }
 
-/** Announces a change of `network` that redirects text which is already typed. */
-function useNetworkChangeNotice(network: Network, hasText: boolean) {
-  const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const previousNetworkRef = useRef(network);
-
-  useEffect(() => {
-    if (hasText && network !== previousNetworkRef.current) {
-      showSnackbar({
-        message: t("composer.networkChanged", {
-          network: getNetworkName(network)
-        })
-      });
-    }
-    previousNetworkRef.current = network;
-  }, [network, hasText, showSnackbar, t]);
+/** Keeps the composer's space free while the thread or its draft loads. */
+export function ComposerPlaceholder() {
+  const insets = useSafeAreaInsets();
+  return <View style={{ height: EMPTY_COMPOSER_HEIGHT + insets.bottom }} />;
 }
 
 export function Composer({
   thread,
   initialDraft,
-  onMessageQueued
+  target,
+  onTargetChange,
+  onMessageQueued,
+  AttachButton,
+  MicrophoneButton
 }: ComposerProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const platform = usePlatform();
-  const { outbox } = useSession();
   const showSnackbar = useSnackbar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { replyRoute } = thread;
-  const draft = useDraft(replyRoute.roomId, initialDraft);
-  const hasText = draft.text.trim() !== "";
-  useNetworkChangeNotice(replyRoute.network, hasText);
+  const [cursorIndex, setCursorIndex] = useState(Infinity);
+  const { guardText, warningSheet } = useCommandWarning(thread);
+  useBlockedRouteCheck(thread);
 
-  // The route is a variable of the mutation, so that a later render cannot redirect the message.
-  const sendMutation = useMutation({
-    mutationFn: ({ route, text }: { route: ReplyRoute; text: string }) =>
-      outbox.sendText(route.roomId, text),
-    onSuccess: onMessageQueued,
-    onError: (error, { route, text }) => {
-      draft.restoreText(text);
-      platform.triggerHaptic("error");
-      showSnackbar({ message: describeSendError(error, route.network) });
-    }
-  });
+  const destination = getDestination(thread, target);
+  const { roomId, network } = destination;
+  const networkName = getNetworkName(network);
+  const clearTarget = () => onTargetChange(null);
 
-  function sendMessage() {
-    if (replyRoute.status === "blocked") {
-      platform.triggerHaptic("error");
-      setIsSheetVisible(true);
-      return;
-    }
-    // The second tap of a double tap finds the input empty.
-    const text = draft.takeText();
-    if (text !== "") sendMutation.mutate({ route: replyRoute, text });
+  function handleQueued() {
+    clearTarget();
+    onMessageQueued();
   }
+
+  const { text, changeText, submitText } = useComposerText({
+    initialDraft,
+    destination,
+    target,
+    onMessageQueued: handleQueued,
+    onEditQueued: clearTarget
+  });
+  const hasText = text.trim() !== "";
+  const isEditing = target?.action === "edit";
+  const refusal = useComposerRefusal(roomId, target, text);
+  const mentionQuery =
+    thread.kind === "group" ? findMentionQuery(text, cursorIndex) : null;
+  useDestinationNotice(thread, destination, hasText);
+
+  function offerNetworkChoice() {
+    if (!target) return setIsSheetVisible(true);
+    showSnackbar({
+      message: t(`composer.fixedNetwork.${destination.status}`, {
+        network: networkName
+      }),
+      action: {
+        label: t(`composer.cancel.${target.action}`),
+        onPress: clearTarget
+      }
+    });
+  }
+
+  function handleBlocked() {
+    platform.triggerHaptic("error");
+    offerNetworkChoice();
+  }
+
+  function handleSend() {
+    if (destination.status === "blocked") handleBlocked();
+    else guardText(roomId, text, submitText);
+  }
+
+  const actionProps = {
+    destination,
+    onBlocked: handleBlocked,
+    onQueued: handleQueued
+  };
 
   return (
     <View style={[styles.composer, { marginBottom: insets.bottom }]}>
-      <View style={styles.chipRow}>
-        <ReplyNetworkChip
-          route={replyRoute}
-          onPress={() => setIsSheetVisible(true)}
+      {mentionQuery && (
+        <MentionSuggestions
+          roomId={roomId}
+          query={mentionQuery}
+          onSelect={candidate => {
+            changeText(completeMention(text, mentionQuery, candidate));
+            setCursorIndex(Infinity);
+          }}
         />
+      )}
+      {refusal && (
+        <RefusalBanner refusal={refusal} network={network} text={text} />
+      )}
+      <ReplyNetworkChip route={destination} onPress={offerNetworkChoice} />
+      <View style={styles.inputRow}>
+        <MessageInput
+          text={text}
+          placeholder={t("composer.placeholder", { network: networkName })}
+          target={target}
+          action={
+            AttachButton && !isEditing && <AttachButton {...actionProps} />
+          }
+          onChangeText={changeText}
+          onCursorChange={setCursorIndex}
+          onCancelTarget={clearTarget}
+        />
+        {MicrophoneButton && !hasText && !isEditing ? (
+          <MicrophoneButton {...actionProps} />
+        ) : (
+          <IconButton
+            icon={isEditing ? "checkmark" : "send"}
+            label={t(isEditing ? "composer.saveEdit" : "composer.send")}
+            variant="primary"
+            iconSize={isEditing ? iconSizes.bar : iconSizes.row}
+            disabled={!hasText || refusal !== null}
+            onPress={handleSend}
+          />
+        )}
       </View>
-      <MessageInput
-        text={draft.text}
-        placeholder={t("composer.placeholder", {
-          network: getNetworkName(replyRoute.network)
-        })}
-        canSend={hasText}
-        onChangeText={draft.changeText}
-        onSend={sendMessage}
-      />
       <ReplyNetworkSheet
         thread={thread}
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
+      {warningSheet}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  chipRow: { flexDirection: "row", paddingVertical: spacing.xsPlus }
+  composer: {
+    gap: spacing.xsPlus,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xsPlus,
+    paddingBottom: spacing.sm
+  },
+  inputRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm }
 });

@@ -1,9 +1,8 @@
+import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { IconButton } from "../../components/ui";
 import {
   createThemedStyles,
-  iconSizes,
   MIN_TOUCH_TARGET,
   radii,
   shadows,
@@ -11,31 +10,46 @@ import {
   typography,
   useTheme
 } from "../../theme";
+import type { ComposerTarget } from "./destination";
+import { TargetPreview } from "./TargetPreview";
 
 const MAX_INPUT_HEIGHT = 132;
 
 interface MessageInputProps {
   text: string;
   placeholder: string;
-  canSend: boolean;
+  target: ComposerTarget | null;
+  /** A control inside the pill, after the text. */
+  action: ReactNode;
   onChangeText: (text: string) => void;
-  onSend: () => void;
+  onCursorChange: (cursorIndex: number) => void;
+  onCancelTarget: () => void;
 }
 
 export function MessageInput({
   text,
   placeholder,
-  canSend,
+  target,
+  action,
   onChangeText,
-  onSend
+  onCursorChange,
+  onCancelTarget
 }: MessageInputProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  useEffect(() => {
+    if (target) inputRef.current?.focus();
+  }, [target]);
+
   return (
-    <View style={styles.row}>
-      <View style={styles.pill}>
+    <View style={[styles.pill, target && styles.pillWithTarget]}>
+      {target && <TargetPreview target={target} onCancel={onCancelTarget} />}
+      <View style={styles.row}>
         <TextInput
+          ref={inputRef}
           aria-label={t("composer.inputLabel")}
           multiline
           value={text}
@@ -44,31 +58,32 @@ export function MessageInput({
           cursorColor={colors.linkText}
           keyboardAppearance={scheme}
           onChangeText={onChangeText}
+          onSelectionChange={event =>
+            onCursorChange(event.nativeEvent.selection.end)
+          }
           style={styles.input}
         />
+        {action}
       </View>
-      <IconButton
-        icon="send"
-        label={t("composer.send")}
-        variant="primary"
-        iconSize={iconSizes.row}
-        disabled={!canSend}
-        onPress={onSend}
-      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   pill: {
     flex: 1,
     borderRadius: radii.group,
     backgroundColor: colors.cardBackground,
     boxShadow: shadows.bubble
   },
+  pillWithTarget: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card
+  },
+  row: { flexDirection: "row", alignItems: "flex-end" },
   input: {
     ...typography.field,
+    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Network } from "@sheaf/core/bridges";
-import type { Thread } from "@sheaf/core/threads";
+import { selectReplyNetwork, type Thread } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,6 +14,7 @@ import {
   useSnackbar
 } from "../../components/ui";
 import { avatarSizes, createThemedStyles, radii, spacing } from "../../theme";
+import { ReconnectButton } from "../bridges/thread/ReconnectButton";
 import { listReplyOptions } from "./reply-options";
 
 interface ReplyNetworkSheetProps {
@@ -28,6 +30,7 @@ export function ReplyNetworkSheet({
 }: ReplyNetworkSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { threads } = useSession();
   const showSnackbar = useSnackbar();
   const pinMutation = useMutation({
@@ -88,6 +91,17 @@ export function ReplyNetworkSheet({
           }
           leading={<NetworkTile network={network} />}
           selected={route.mode === "pinned" && route.network === network}
+          trailing={
+            !isConnected && (
+              <ReconnectButton
+                roomId={selectReplyNetwork(thread.rooms, network).roomId}
+                onNavigate={request => {
+                  onClose();
+                  navigation.navigate("ConnectNetwork", request);
+                }}
+              />
+            )
+          }
           disabled={!isConnected}
           onPress={() => pinMutation.mutate(network)}
         />

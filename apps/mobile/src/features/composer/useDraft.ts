@@ -1,41 +1,39 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsAppActive, useSession } from "../../app/hooks";
+import { useIsAppActive, usePlatform, useSession } from "../../app/hooks";
 import { useSnackbar } from "../../components/ui";
 
-const SAVE_DEBOUNCE_MS = 500;
+const SAVE_INTERVAL_MS = 1000;
 
-/** The input's text, saved for `roomId` after a pause in typing, on backgrounding and on unmount. */
+/** The input's text, saved for `roomId` every second while it changes, on backgrounding and on unmount. */
 export function useDraft(roomId: string, initialText: string) {
   const { t } = useTranslation();
   const { threads } = useSession();
+  const { logger } = usePlatform();
   const showSnackbar = useSnackbar();
   const isAppActive = useIsAppActive();
   const [text, setText] = useState(initialText);
   // Unlike `text`, this is current for a second event that arrives before the next render.
   const draftRef = useRef({ text: initialText, isSaved: true });
-  const saveMutation = useMutation({
-    mutationFn: (draftText: string) => threads.saveDraft(roomId, draftText),
-    onError: () => {
-      draftRef.current.isSaved = false;
-      showSnackbar({ message: t("composer.draftNotSaved") });
-    }
-  });
 
+  // Queues the write at once, so that it precedes the read of a composer that replaces this one.
   function saveText() {
     if (draftRef.current.isSaved) return;
     draftRef.current.isSaved = true;
-    saveMutation.mutate(draftRef.current.text);
+    threads.saveDraft(roomId, draftRef.current.text).catch((error: unknown) => {
+      logger.warn("draft.saveFailed", error);
+      draftRef.current.isSaved = false;
+      showSnackbar({ message: t("composer.draftNotSaved") });
+    });
   }
 
   const saveTextFromEffect = useEffectEvent(saveText);
 
   useEffect(() => {
     if (!isAppActive) return saveTextFromEffect();
-    const timer = setTimeout(() => saveTextFromEffect(), SAVE_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text, isAppActive]);
+    const timer = setInterval(() => saveTextFromEffect(), SAVE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isAppActive]);
 
   useEffect(() => () => saveTextFromEffect(), []);
 

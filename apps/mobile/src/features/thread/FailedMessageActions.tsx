@@ -1,4 +1,5 @@
 import type { Network } from "@sheaf/core/bridges";
+import type { FailedChange } from "@sheaf/core/messages";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,11 +19,13 @@ const DISCARD_BUTTON_SIZE = 32;
 
 interface FailedMessageActionsProps {
   txnId: string;
+  action: "send" | FailedChange["action"];
   network: Network;
 }
 
 export function FailedMessageActions({
   txnId,
+  action,
   network
 }: FailedMessageActionsProps) {
   const { t } = useTranslation();
@@ -40,6 +43,8 @@ export function FailedMessageActions({
       showSnackbar({ message: t("thread.failedMessage.discardFailed") })
   });
 
+  const subject = action === "send" ? "message" : "change";
+
   function discardMessage() {
     setIsConfirmingDiscard(false);
     discardMutation.mutate();
@@ -49,7 +54,7 @@ export function FailedMessageActions({
     <View style={styles.actions}>
       <IconButton
         icon="trash-outline"
-        label={t("thread.failedMessage.discard")}
+        label={t(`thread.failedMessage.${subject}.discard`)}
         variant="floating"
         size={DISCARD_BUTTON_SIZE}
         iconSize={iconSizes.small}
@@ -57,16 +62,16 @@ export function FailedMessageActions({
       />
       <Chip
         tone="error"
-        label={t("thread.failedMessage.retry")}
+        label={t(`thread.failedMessage.retry.${action}`)}
         leading={<Icon name="refresh" size={iconSizes.inline} color="error" />}
         disabled={retryMutation.isPending}
         onPress={() => retryMutation.mutate()}
       />
       <ConfirmationSheet
         visible={isConfirmingDiscard}
-        title={t("thread.failedMessage.discardTitle")}
-        message={t("thread.failedMessage.discardDescription")}
-        confirmLabel={t("thread.failedMessage.discardConfirm")}
+        title={t(`thread.failedMessage.${subject}.title`)}
+        message={t("thread.deletion.unsent")}
+        confirmLabel={t(`thread.failedMessage.${subject}.confirm`)}
         destructive
         onConfirm={discardMessage}
         onClose={() => setIsConfirmingDiscard(false)}

@@ -1,23 +1,15 @@
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { getNetworkName } from "../../components/network";
-import { Avatar, Text } from "../../components/ui";
-import { formatMessageTime } from "../../i18n";
-import {
-  avatarSizes,
-  createThemedStyles,
-  radii,
-  shadows,
-  spacing
-} from "../../theme";
+import { isActionApplicable } from "@sheaf/core/messages";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "../../components/ui";
+import { avatarSizes, spacing } from "../../theme";
+import { UndeliveredActions } from "../bridges/thread/UndeliveredActions";
 import { MessageWarningPill } from "../security/MessageWarningPill";
 import { FailedMessageActions } from "./FailedMessageActions";
-import { summarizeMessage } from "./message-summary";
-import { MessageContent } from "./MessageContent";
-import { MessageFooter } from "./MessageFooter";
+import { useMessageHandlers } from "./message-handlers";
+import { MessageBubble } from "./MessageBubble";
+import { ReactionPills } from "./reactions/ReactionPills";
+import { SwipeToReply } from "./SwipeToReply";
 import type { MessageItem } from "./timeline-items";
-
-const MAX_BUBBLE_WIDTH = 520;
 
 interface MessageRowProps {
   item: MessageItem;
@@ -25,19 +17,12 @@ interface MessageRowProps {
 }
 
 export function MessageRow({ item, isGroup }: MessageRowProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const { startReply } = useMessageHandlers();
   const { message } = item;
+  const { eventId, txnId, network, sendState, failedChange } = message;
   const isOutbound = message.direction === "outbound";
   const hasAvatarColumn = isGroup && !isOutbound;
   const showsSender = hasAvatarColumn && item.startsSenderRun;
-  const accessibilityLabel = [
-    isOutbound ? t("thread.ownSenderName") : message.senderName,
-    summarizeMessage(message).text,
-    getNetworkName(message.network),
-    formatMessageTime(message.ts),
-    ...(isOutbound ? [t(`thread.sendStates.${message.sendState}`)] : [])
-  ].join(", ");
 
   return (
     <View
@@ -46,61 +31,58 @@ export function MessageRow({ item, isGroup }: MessageRowProps) {
         item.followsNetworkChange && styles.afterNetworkChange
       ]}
     >
-      <View style={[styles.row, isOutbound && styles.outboundRow]}>
-        {hasAvatarColumn && (
-          <View style={styles.avatarColumn}>
-            {showsSender && (
-              <Avatar
-                name={message.senderName}
-                colorKey={message.sender}
-                mxcUrl={message.senderAvatarUrl}
-                size={avatarSizes.sender}
-              />
-            )}
-          </View>
-        )}
-        <View style={styles.bubbleColumn}>
-          <View
-            accessible
-            aria-label={accessibilityLabel}
-            style={[styles.bubble, isOutbound && styles.outboundBubble]}
-          >
-            {showsSender && (
-              <Text
-                variant="caption"
-                weight="700"
-                color="linkText"
-                numberOfLines={1}
-              >
-                {message.senderName}
-              </Text>
-            )}
-            <MessageContent
-              message={message}
-              footer={
-                <MessageFooter
-                  message={message}
-                  showsNetworkName={item.showsNetworkName}
+      <SwipeToReply
+        enabled={eventId !== null && isActionApplicable("reply", message)}
+        onReply={() => startReply(message)}
+      >
+        <View style={[styles.row, isOutbound && styles.outboundRow]}>
+          {hasAvatarColumn && (
+            <View style={styles.avatarColumn}>
+              {showsSender && (
+                <Avatar
+                  name={message.senderName}
+                  colorKey={message.sender}
+                  mxcUrl={message.senderAvatarUrl}
+                  size={avatarSizes.sender}
                 />
-              }
+              )}
+            </View>
+          )}
+          <View style={styles.bubbleColumn}>
+            <MessageBubble
+              message={message}
+              showsNetworkName={item.showsNetworkName}
+              showsSender={showsSender}
             />
+            <ReactionPills message={message} />
           </View>
         </View>
-      </View>
+      </SwipeToReply>
       <MessageWarningPill message={message} />
-      {message.sendState === "failed" && message.txnId !== null && (
-        // The key keeps an open confirmation from passing to the next message of a recycled row.
+      {/* The keys keep an open confirmation from passing to the next message of a recycled row. */}
+      {sendState === "failed" && txnId !== null && (
         <FailedMessageActions
-          key={message.txnId}
-          txnId={message.txnId}
-          network={message.network}
+          key={txnId}
+          txnId={txnId}
+          action="send"
+          network={network}
         />
+      )}
+      {failedChange && (
+        <FailedMessageActions
+          key={failedChange.txnId}
+          {...failedChange}
+          network={network}
+        />
+      )}
+      {sendState === "undelivered" && eventId !== null && (
+        <UndeliveredActions key={eventId} eventId={eventId} network={network} />
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: {
     paddingHorizontal: spacing.mdPlus,
     paddingBottom: spacing.xsPlus
@@ -109,14 +91,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", gap: spacing.sm },
   outboundRow: { justifyContent: "flex-end" },
   avatarColumn: { width: avatarSizes.sender },
-  bubbleColumn: { maxWidth: "78%" },
-  bubble: {
-    maxWidth: MAX_BUBBLE_WIDTH,
-    paddingHorizontal: spacing.smPlus,
-    paddingVertical: spacing.xsPlus,
-    borderRadius: radii.bubble,
-    backgroundColor: colors.cardBackground,
-    boxShadow: shadows.bubble
-  },
-  outboundBubble: { backgroundColor: colors.outgoingBackground }
-}));
+  bubbleColumn: { maxWidth: "78%" }
+});

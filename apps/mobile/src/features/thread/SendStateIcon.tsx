@@ -6,6 +6,7 @@ import { iconSizes, type ColorToken } from "../../theme";
 const ICON_NAMES = {
   queued: "time-outline",
   sent: "checkmark",
+  read: "checkmark-done",
   failed: "alert-circle",
   undelivered: "alert-circle"
 } as const;
@@ -14,7 +15,7 @@ const ICON_NAMES = {
 const SPINNER_SCALE = 0.6;
 
 interface SendStateIconProps {
-  sendState: SendState;
+  sendState: SendState | "read";
   color: ColorToken;
 }
 

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSession } from "../../app/hooks";
@@ -13,15 +12,14 @@ import {
   StackHeader
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { Composer } from "../composer/Composer";
+import { MovedChatBanner } from "../bridges/thread/MovedChatBanner";
+import { ComposerPlaceholder } from "../composer/Composer";
 import { ThreadEncryptionButton } from "../security/ThreadEncryptionButton";
 import { ThreadSecurityBanner } from "../security/ThreadSecurityBanner";
+import { Conversation } from "./Conversation";
 import { ThreadTitle } from "./ThreadTitle";
-import { Timeline, type TimelineHandle } from "./Timeline";
 import { TimelineSkeleton } from "./TimelineSkeleton";
 import { Wallpaper } from "./Wallpaper";
-
-const EMPTY_COMPOSER_HEIGHT = 96;
 
 /** Nothing is cached between visits, because the unread marker and the input keep their first values. */
 function useThread(threadId: string) {
@@ -31,9 +29,12 @@ function useThread(threadId: string) {
     queryFn: () => threads.getThread(threadId),
     gcTime: 0
   });
+  // A merge or unmerge changes whose draft this is, so the composer starts again.
+  const roomIds = threadQuery.data?.rooms.map(room => room.roomId).sort();
   const draftQuery = useQuery({
-    queryKey: ["initialDraft", threadId],
+    queryKey: ["initialDraft", threadId, roomIds],
     queryFn: () => threads.getDraft(threadId),
+    enabled: roomIds !== undefined,
     gcTime: 0
   });
   return {
@@ -49,7 +50,6 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
   const { threadId } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const timelineRef = useRef<TimelineHandle>(null);
   const { thread, initialDraft, isLoadingError, retryLoad } =
     useThread(threadId);
   const goBack = () => navigation.goBack();
@@ -80,6 +80,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
       <>
         <ConnectionBanner offlineMessage={t("thread.offline")} />
         {thread && <ThreadSecurityBanner thread={thread} />}
+        {thread && <MovedChatBanner roomId={thread.replyRoute.roomId} />}
         <Separator />
         <KeyboardAvoidingView
           key={threadId}
@@ -89,19 +90,12 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
           style={styles.conversation}
         >
           <Wallpaper />
-          {thread && initialDraft !== undefined ? (
-            <>
-              <Timeline ref={timelineRef} thread={thread} />
-              <Composer
-                thread={thread}
-                initialDraft={initialDraft}
-                onMessageQueued={() => timelineRef.current?.scrollToLatest()}
-              />
-            </>
+          {thread ? (
+            <Conversation thread={thread} initialDraft={initialDraft} />
           ) : (
             <>
               <TimelineSkeleton />
-              <View style={{ height: EMPTY_COMPOSER_HEIGHT + insets.bottom }} />
+              <ComposerPlaceholder />
             </>
           )}
         </KeyboardAvoidingView>

@@ -12,15 +12,18 @@ import {
 } from "../../theme";
 import { ThreadAvatar } from "../contacts/ThreadAvatar";
 import { getThreadTitle } from "./thread-title";
+import { useTypingLabel } from "./useTypingLabel";
 
 /** The avatar, name and networks in a thread's header. A tap opens its details. */
 export function ThreadTitle({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const typingLabel = useTypingLabel(thread);
   return (
     <Pressable
       role="button"
       aria-label={t("contacts.detail.open", { name: getThreadTitle(thread) })}
+      aria-valuetext={typingLabel ?? undefined}
       onPress={() => navigation.navigate("Contact", { threadId: thread.id })}
       style={({ pressed }) => [styles.title, pressed && pressedStyle]}
     >
@@ -32,10 +35,10 @@ export function ThreadTitle({ thread }: { thread: Thread }) {
         <Text
           variant="caption"
           weight="500"
-          color="textSecondary"
+          color={typingLabel ? "linkText" : "textSecondary"}
           numberOfLines={1}
         >
-          {formatNetworkNames(thread.networks)}
+          {typingLabel ?? formatNetworkNames(thread.networks)}
         </Text>
       </View>
     </Pressable>
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.smPlus
   },
-  lines: { flex: 1 }
+  // Keeps a right-to-left name beside the avatar.
+  lines: { flex: 1, alignItems: "flex-start" }
 });

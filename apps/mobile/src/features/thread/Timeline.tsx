@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useImperativeHandle, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "../../components/ui";
+import { Banner, Spinner } from "../../components/ui";
 import { spacing } from "../../theme";
 import { HistoryStatusPill } from "./HistoryStatusPill";
 import { JumpToLatestButton } from "./JumpToLatestButton";
@@ -11,12 +11,14 @@ import type { TimelineItem } from "./timeline-items";
 import { TimelinePill } from "./TimelinePill";
 import { TimelineRow } from "./TimelineRow";
 import { TimelineSkeleton } from "./TimelineSkeleton";
+import { useJumpToMessage } from "./useJumpToMessage";
 import { useMarkThreadRead } from "./useMarkThreadRead";
 import { useTimeline } from "./useTimeline";
 import { ANCHOR_HEIGHT, useTimelineScroll } from "./useTimelineScroll";
 
 export interface TimelineHandle {
   scrollToLatest: () => void;
+  jumpToMessage: (eventId: string) => void;
 }
 
 interface TimelineProps {
@@ -34,8 +36,13 @@ export function Timeline({ thread, ref }: TimelineProps) {
     position,
     scrollToUnreadMarker,
     scrollToLatest,
+    scrollToItem,
     handleScroll
   } = useTimelineScroll(items);
+  const { highlightedKey, isSeeking, jumpToMessage } = useJumpToMessage(
+    timeline,
+    scrollToItem
+  );
   const isEmpty = timeline.hasLoaded && items.length === 0;
   const showsJumpButton =
     position === "farFromLatest" ||
@@ -44,12 +51,18 @@ export function Timeline({ thread, ref }: TimelineProps) {
     thread,
     !timeline.isError && (isEmpty || position === "atLatest")
   );
-  useImperativeHandle(ref, () => ({ scrollToLatest }));
+  useImperativeHandle(ref, () => ({ scrollToLatest, jumpToMessage }));
 
   const isGroup = thread.kind === "group";
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
-    ({ item }) => <TimelineRow item={item} isGroup={isGroup} />,
-    [isGroup]
+    ({ item }) => (
+      <TimelineRow
+        item={item}
+        isGroup={isGroup}
+        isHighlighted={item.key === highlightedKey}
+      />
+    ),
+    [isGroup, highlightedKey]
   );
   const historyPill = (
     <HistoryStatusPill status={historyStatus} onRetry={timeline.retryHistory} />
@@ -107,6 +120,14 @@ export function Timeline({ thread, ref }: TimelineProps) {
         </View>
       )}
       {renderContent()}
+      {isSeeking && (
+        <View aria-live="polite" style={styles.seekStatus}>
+          <TimelinePill
+            label={t("thread.quote.seeking")}
+            leading={<Spinner />}
+          />
+        </View>
+      )}
       {showsJumpButton && (
         <JumpToLatestButton
           unreadCount={thread.unread}
@@ -120,6 +141,7 @@ export function Timeline({ thread, ref }: TimelineProps) {
 const styles = StyleSheet.create({
   timeline: { flex: 1, overflow: "hidden" },
   list: { marginBottom: -ANCHOR_HEIGHT },
+  seekStatus: { position: "absolute", top: spacing.sm, left: 0, right: 0 },
   banner: { padding: spacing.sm },
   empty: { flex: 1, justifyContent: "center" },
   listFooter: { paddingTop: spacing.xsPlus }

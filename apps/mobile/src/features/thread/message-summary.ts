@@ -1,6 +1,7 @@
 import type { Message, MessageKind } from "@sheaf/core/messages";
+import { getNetworkName } from "../../components/network";
 import type { IconName } from "../../components/ui";
-import { i18n } from "../../i18n";
+import { formatMessageTime, i18n } from "../../i18n";
 
 type TextKind = "text" | "notice" | "emote";
 
@@ -18,14 +19,15 @@ const KIND_ICONS: Record<Exclude<MessageKind, TextKind>, IconName> = {
   unsupported: "help-circle-outline"
 };
 
-/** The kinds whose `body` is a caption, file name, address or question. */
+/** The kinds whose `body` is a caption, file name, address, question or fallback text. */
 const KINDS_WITH_DETAIL: readonly MessageKind[] = [
   "image",
   "video",
   "audio",
   "file",
   "location",
-  "poll"
+  "poll",
+  "unsupported"
 ];
 
 export interface MessageSummary {
@@ -54,4 +56,31 @@ export function summarizeMessage({
     icon,
     text: i18n.t("thread.kindWithDetail", { label, detail: body })
   };
+}
+
+export function getSenderName({
+  direction,
+  senderName
+}: Pick<Message, "direction" | "senderName">): string {
+  return direction === "outbound" ? i18n.t("thread.ownSenderName") : senderName;
+}
+
+export function getSendStatus({ sendState, isRead }: Message) {
+  return sendState === "sent" && isRead ? "read" : sendState;
+}
+
+export function getAccessibilityLabel(message: Message): string {
+  const quotedMessage = message.replyTo?.message;
+  const parts = [
+    getSenderName(message),
+    summarizeMessage(message).text,
+    quotedMessage &&
+      i18n.t("thread.quote.label", { name: getSenderName(quotedMessage) }),
+    message.editCount > 0 && i18n.t("thread.edited"),
+    getNetworkName(message.network),
+    formatMessageTime(message.ts),
+    message.direction === "outbound" &&
+      i18n.t(`thread.sendStates.${getSendStatus(message)}`)
+  ];
+  return parts.filter(Boolean).join(", ");
 }

@@ -1,4 +1,4 @@
-import type { Message } from "@sheaf/core/messages";
+import type { MembershipChange, Message } from "@sheaf/core/messages";
 import {
   buildTimelineItems,
   type MessageItem,
@@ -10,7 +10,11 @@ const TUESDAY_MORNING_TS = new Date(2027, 0, 5, 0, 1).getTime();
 const NO_UNREAD: UnreadMarker = { messageKey: null, unreadCount: 0 };
 
 /** Takes and returns the oldest first, as the screen reads. The keys are "0", "1" and so on. */
-function buildItems(overrides: Partial<Message>[], unreadMarker = NO_UNREAD) {
+function buildItems(
+  overrides: Partial<Message>[],
+  unreadMarker = NO_UNREAD,
+  changes: MembershipChange[] = []
+) {
   const messages = overrides.map((override, index): Message => ({
     key: String(index),
     eventId: `$${index}`,
@@ -25,11 +29,22 @@ function buildItems(overrides: Partial<Message>[], unreadMarker = NO_UNREAD) {
     kind: "text",
     body: "Hello",
     mediaUrl: null,
+    content: {},
+    details: null,
+    editCount: 0,
+    replyTo: null,
+    reactions: [],
     sendState: "sent",
+    isRead: false,
+    failedChange: null,
     warning: null,
     ...override
   }));
-  return buildTimelineItems(messages.reverse(), unreadMarker).reverse();
+  return buildTimelineItems(
+    messages.reverse(),
+    changes.reverse(),
+    unreadMarker
+  ).reverse();
 }
 
 function listField(overrides: Partial<Message>[], field: keyof MessageItem) {
@@ -109,4 +124,34 @@ test("a sender's run ends at another sender and at a divider", () => {
       "startsSenderRun"
     )
   ).toEqual([true, false, true, true]);
+});
+
+test("membership changes between two messages share one line", () => {
+  const changes = ["Jo", "Sam"].map((memberName): MembershipChange => ({
+    eventId: `$${memberName}`,
+    ts: MONDAY_NIGHT_TS + 1,
+    action: "joined",
+    memberName
+  }));
+
+  const items = buildItems(
+    [{}, { ts: MONDAY_NIGHT_TS + 2 }],
+    NO_UNREAD,
+    changes
+  );
+
+  expect(items.map(item => item.type)).toEqual([
+    "date",
+    "message",
+    "membership",
+    "message"
+  ]);
+});
+
+test("consecutive disappeared messages share one line", () => {
+  const details = { type: "deletion", cause: "disappeared" } as const;
+
+  expect(buildItems([{ details }, { details }]).slice(1)).toEqual([
+    { type: "disappeared", key: "0", eventIds: ["$0", "$1"] }
+  ]);
 });

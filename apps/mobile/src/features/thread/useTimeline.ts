@@ -13,6 +13,9 @@ import { useNextPage } from "./useNextPage";
 /** The most pages that opening a thread reads in search of its first unread message. */
 const MAX_INITIAL_PAGE_COUNT = 10;
 
+/** The most pages that a jump to a quoted message loads. */
+const MAX_SEEK_PAGE_COUNT = 40;
+
 /** The state of the messages above the oldest one shown. */
 export type HistoryStatus = "idle" | "loading" | "offline" | "failed";
 
@@ -98,14 +101,26 @@ export function useTimeline(thread: Thread) {
     () =>
       buildTimelineItems(
         pages.flatMap(page => page.messages),
+        pages.flatMap(page => page.membershipChanges),
         { messageKey: firstUnreadKey, unreadCount: unread }
       ),
     [pages, firstUnreadKey, unread]
   );
   const endsAtRemoteHistory = !hasNextPage && pages.at(-1)?.hasRemoteHistory;
+  const canLoadOlderMessages =
+    !query.isError &&
+    (hasNextPage || (endsAtRemoteHistory && remoteHistory.status === "idle"));
 
   return {
     items,
+    isLoadingOlderMessages:
+      query.isFetching ||
+      remoteHistory.status === "loading" ||
+      (!query.isError && hasNextPage && pages.length < requestedPageCount),
+    canSeekFurther:
+      canLoadOlderMessages && requestedPageCount < MAX_SEEK_PAGE_COUNT,
+    seekFurther: () =>
+      setRequestedPageCount(Math.max(requestedPageCount, pages.length) + 1),
     hasLoaded,
     isError: query.isError,
     historyStatus: endsAtRemoteHistory ? remoteHistory.status : "idle",

@@ -61,6 +61,14 @@ export function useTimelineScroll(items: readonly TimelineItem[]) {
       // Not animated, because a message that arrives meanwhile would stop the animation short.
       void listRef.current?.scrollToIndex({ index: 0, animated: false });
     },
+    scrollToItem: async (itemKey: string) => {
+      const index = listItems.findIndex(item => item.key === itemKey);
+      await listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: false
+      });
+    },
     handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
       trackOffset(event.nativeEvent.contentOffset.y)
   };

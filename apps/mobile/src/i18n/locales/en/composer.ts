@@ -3,11 +3,23 @@ export const composer = {
   placeholder: "Message on {{network}}",
   send: "Send",
   networkChanged: "Now replying on {{network}}",
+  handleChanged: "Now replying to {{handle}} on {{network}}",
+  editing: "Editing message",
+  saveEdit: "Save edit",
+  cancel: { reply: "Cancel reply", edit: "Cancel edit" },
+  fixedNetwork: {
+    ready: "The original message is on {{network}}, so this goes there too",
+    blocked: "The original message is on {{network}}, which isn't connected"
+  },
+  mention: "Mention {{name}}",
+  overLimit: "{{reason}}. Remove {{count}} to send it.",
   draftNotSaved: "Couldn't save your draft",
   chip: {
     label: "Reply network: {{route}}",
     auto: "{{network}} · Auto",
     pinned: "{{network}} · Pinned",
+    reply: "{{network}} · Reply",
+    edit: "{{network}} · Edit",
     blocked: "{{network}} · Not connected"
   },
   sheet: {

@@ -1,0 +1,73 @@
+import type { Thread } from "@sheaf/core/threads";
+import { useMemo, useRef, useState } from "react";
+import { usePlatform } from "../../app/hooks";
+import { Composer, ComposerPlaceholder } from "../composer/Composer";
+import type { ComposerTarget } from "../composer/destination";
+import { MessageSheets, type MessageSheet } from "./actions/MessageSheets";
+import { useLinkOpener } from "./actions/useLinkOpener";
+import {
+  MessageHandlersContext,
+  type MessageHandlers
+} from "./message-handlers";
+import { Timeline, type TimelineHandle } from "./Timeline";
+
+interface ConversationProps {
+  thread: Thread;
+  /** Undefined while it loads, as it does again after a merge or unmerge. */
+  initialDraft: string | undefined;
+}
+
+/** The timeline and the composer, and the state that connects them. */
+export function Conversation({ thread, initialDraft }: ConversationProps) {
+  const platform = usePlatform();
+  const timelineRef = useRef<TimelineHandle>(null);
+  const { openLink, linkSheet } = useLinkOpener();
+  const [sheet, setSheet] = useState<MessageSheet | null>(null);
+  const [target, setTarget] = useState<ComposerTarget | null>(null);
+
+  // After an unmerge, the target's room may belong to another person's thread.
+  const targetRoomId = target?.message.roomId;
+  if (target && !thread.rooms.some(room => room.roomId === targetRoomId))
+    setTarget(null);
+
+  const handlers = useMemo<MessageHandlers>(
+    () => ({
+      openActions(message) {
+        platform.triggerHaptic("heavy");
+        setSheet({ type: "actions", message });
+      },
+      openReactions: message => setSheet({ type: "reactions", message }),
+      openLink,
+      startReply(message) {
+        platform.triggerHaptic("heavy");
+        setTarget({ action: "reply", message });
+      },
+      jumpToMessage: eventId => timelineRef.current?.jumpToMessage(eventId)
+    }),
+    [platform, openLink]
+  );
+
+  return (
+    <MessageHandlersContext value={handlers}>
+      <Timeline ref={timelineRef} thread={thread} />
+      {initialDraft === undefined ? (
+        <ComposerPlaceholder />
+      ) : (
+        <Composer
+          thread={thread}
+          initialDraft={initialDraft}
+          target={target}
+          onTargetChange={setTarget}
+          onMessageQueued={() => timelineRef.current?.scrollToLatest()}
+        />
+      )}
+      <MessageSheets
+        thread={thread}
+        sheet={sheet}
+        onSheetChange={setSheet}
+        onCompose={setTarget}
+      />
+      {linkSheet}
+    </MessageHandlersContext>
+  );
+}

@@ -1,0 +1,18 @@
+import { isTextMessage, type Message } from "@sheaf/core/messages";
+import { isLargeEmoji } from "./bubble-frame";
+import { LargeEmoji } from "./text/LargeEmoji";
+import { MessageText } from "./text/MessageText";
+import { SummaryText } from "./text/SummaryText";
+
+export interface MessageBodyProps {
+  message: Message;
+  showsNetworkName: boolean;
+}
+
+/** Selects the renderer for a message. Each renderer places the `MessageFooter` itself. */
+export function MessageBody(props: MessageBodyProps) {
+  const { message } = props;
+  if (isLargeEmoji(message)) return <LargeEmoji {...props} />;
+  if (isTextMessage(message)) return <MessageText {...props} />;
+  return <SummaryText {...props} />;
+}
