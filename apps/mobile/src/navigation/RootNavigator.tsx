@@ -22,6 +22,7 @@ import { KeyBackupScreen } from "../features/security/KeyBackupScreen";
 import { useVerificationPrompt } from "../features/security/useVerificationPrompt";
 import { VerificationSheet } from "../features/security/VerificationSheet";
 import { VerifyDeviceScreen } from "../features/security/VerifyDeviceScreen";
+import { ForwardScreen } from "../features/thread/actions/ForwardScreen";
 import { ThreadScreen } from "../features/thread/ThreadScreen";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -42,7 +43,13 @@ export function RootNavigator() {
         screenOptions={{ headerShown: false, animation }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Thread" component={ThreadScreen} />
+        <Stack.Screen
+          name="Thread"
+          component={ThreadScreen}
+          // A swipe to the right replies, so only one from the screen's edge goes back.
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="Forward" component={ForwardScreen} />
         <Stack.Screen name="Bridge" component={BridgeScreen} />
         <Stack.Screen name="AddBridge" component={AddBridgeScreen} />
         <Stack.Screen name="ConnectNetwork" component={ConnectNetworkScreen} />

@@ -6,6 +6,7 @@ import type {
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { LoginRequest } from "@sheaf/core/bridge-management";
 import type { ContactListStatus } from "@sheaf/core/contacts";
+import type { MessageReference } from "@sheaf/core/outbox";
 import type { Homeserver } from "@sheaf/core/session";
 
 export type AuthParamList = {
@@ -22,6 +23,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
+  Forward: MessageReference;
   Bridge: { botUserId: string };
   AddBridge: undefined;
   ConnectNetwork: LoginRequest;

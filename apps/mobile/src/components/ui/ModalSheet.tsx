@@ -93,7 +93,10 @@ function PresentedSheet({
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <BottomSheetScrollView alwaysBounceVertical={false}>
+      <BottomSheetScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           testID="modal-sheet"
           onAccessibilityEscape={onClose}

@@ -15,6 +15,7 @@ import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
+import { PrivacySettingsGroup } from "./PrivacySettingsGroup";
 import { ProfileSummary } from "./ProfileSummary";
 
 export function SettingsScreen() {
@@ -30,6 +31,7 @@ export function SettingsScreen() {
           <AppearanceRow />
           <ContactSettingsRow />
         </SettingsGroup>
+        <PrivacySettingsGroup />
         <SecuritySettingsGroup />
         <SettingsGroup label={t("settings.account.title")}>
           <SettingsRow

@@ -7,7 +7,7 @@ import { ConfirmationSheet } from "../../../components/ui";
 import { useBridges } from "../useBridges";
 
 /** A bridge takes any text that starts with its prefix, such as "!wait" for "!wa", as a command. */
-export function useCommandWarning(thread: Thread) {
+export function useCommandWarning(thread: Pick<Thread, "rooms">) {
   const { t } = useTranslation();
   const { data: bridges = [] } = useBridges();
   const [heldMessage, setHeldMessage] = useState<{
