@@ -1,0 +1,91 @@
+import type { InboxThread } from "@sheaf/core/threads";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { useCurrentTime, usePlatform } from "../../app/hooks";
+import { InboxRowSeparator } from "./InboxRow";
+import { SwipeableInboxRow } from "./SwipeableInboxRow";
+import { ThreadActionSheet } from "./ThreadActionSheet";
+import { useThreadActions, type ThreadActionRequest } from "./useThreadActions";
+
+/** By default the list follows its first visible row, which hides a thread that moves above it. */
+const CONTENT_POSITION = { disabled: true };
+
+type ThreadListProps = Pick<
+  FlashListProps<InboxThread>,
+  | "testID"
+  | "data"
+  | "onEndReached"
+  | "refreshControl"
+  | "ListHeaderComponent"
+  | "contentContainerStyle"
+>;
+
+/** Inbox rows with their swipe and long-press actions. */
+export function ThreadList(listProps: ThreadListProps) {
+  const navigation = useNavigation();
+  const platform = usePlatform();
+  const nowTs = useCurrentTime();
+  const runAction = useThreadActions();
+  const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
+  const [sheetThread, setSheetThread] = useState<InboxThread | null>(null);
+
+  const openThread = useCallback(
+    (threadId: string) => navigation.navigate("Thread", { threadId }),
+    [navigation]
+  );
+  const openSheet = useCallback(
+    (thread: InboxThread) => {
+      platform.triggerHaptic("heavy");
+      setSheetThread(thread);
+    },
+    [platform]
+  );
+  const endSwipe = useCallback(
+    (threadId: string) =>
+      setSwipedThreadId(currentId =>
+        currentId === threadId ? null : currentId
+      ),
+    []
+  );
+  const selectAction = useCallback(
+    (request: ThreadActionRequest) => {
+      setSwipedThreadId(null);
+      setSheetThread(null);
+      runAction(request);
+    },
+    [runAction]
+  );
+
+  return (
+    <>
+      <FlashList
+        {...listProps}
+        renderItem={({ item }) => (
+          <SwipeableInboxRow
+            thread={item}
+            nowTs={nowTs}
+            isSwiped={item.id === swipedThreadId}
+            onOpen={openThread}
+            onLongPress={openSheet}
+            onSwipeStart={setSwipedThreadId}
+            onSwipeEnd={endSwipe}
+            onAction={selectAction}
+          />
+        )}
+        keyExtractor={thread => thread.id}
+        ItemSeparatorComponent={InboxRowSeparator}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        onEndReachedThreshold={1}
+        onScrollBeginDrag={() => setSwipedThreadId(null)}
+      />
+      {sheetThread && (
+        <ThreadActionSheet
+          thread={sheetThread}
+          onAction={selectAction}
+          onClose={() => setSheetThread(null)}
+        />
+      )}
+    </>
+  );
+}
