@@ -63,6 +63,8 @@ export async function seedThread(
       room,
       messages.filter(message => message.network === network)
     );
+    if (thread.tag) await room.getMember(ana).addTag(thread.tag);
+    if (thread.isMuted) await room.getMember(ana).muteRoom();
     rooms.push(room);
   }
   return rooms;

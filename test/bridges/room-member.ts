@@ -90,6 +90,26 @@ export class RoomMember {
     );
   }
 
+  async addTag(tag: string): Promise<void> {
+    await this.api.put(
+      clientPath`/user/${this.userId}/rooms/${this.roomId}/tags/${tag}`,
+      {}
+    );
+  }
+
+  /** With a `room` rule, as a bridge mutes a chat. */
+  async muteRoom(): Promise<void> {
+    await this.api.put(clientPath`/pushrules/global/room/${this.roomId}`, {
+      actions: []
+    });
+  }
+
+  getAccountData(type: string): Promise<JsonObject> {
+    return this.api.get(
+      clientPath`/user/${this.userId}/rooms/${this.roomId}/account_data/${type}`
+    );
+  }
+
   invite(userId: string, extraContent?: JsonObject): Promise<string> {
     return this.sendState(
       "m.room.member",

@@ -1,10 +1,11 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { startDeployment, type Deployment } from "../bridges";
 import { errorResponses } from "../homeserver";
 import { pressButton, renderSignedInApp } from "./support";
 import {
   findInboxRow,
   getListIndex,
+  openThread,
   restartWithFailingSql,
   scrollList
 } from "./support/chat";
@@ -124,4 +125,53 @@ test("scrolling reaches threads beyond the first page", async () => {
   scrollList("inbox", 2200);
 
   expect(await findInboxRow("Contact 31")).toBeOnTheScreen();
+});
+
+describe("a row's actions", () => {
+  async function chooseAction(title: string, label: string) {
+    fireEvent(await findInboxRow(title), "longPress");
+    await pressButton(label);
+  }
+
+  beforeEach(async () => {
+    await createChatWithMessage("Mira");
+    await signIn();
+  });
+
+  test("an archived chat is listed under Archived", async () => {
+    await chooseAction("Mira", "Archive");
+    await screen.findByText("All your chats are archived");
+
+    await pressButton("Archived, 1 chat, 1 unread");
+
+    expect(await findInboxRow("Mira")).toBeOnTheScreen();
+  });
+
+  test("Undo restores an archived chat with its pin", async () => {
+    await chooseAction("Mira", "Pin to top");
+    await chooseAction("Mira, .*Pinned", "Archive");
+    await screen.findByText("All your chats are archived");
+
+    await pressButton("Undo");
+
+    expect(await findInboxRow("Mira, .*Pinned")).toBeOnTheScreen();
+  });
+
+  test("a chat that is marked read leaves the Unread filter", async () => {
+    await pressButton("Unread");
+
+    await chooseAction("Mira", "Mark as read");
+
+    expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+  });
+
+  test("opening a chat clears its unread mark", async () => {
+    await chooseAction("Mira", "Mark as read");
+    await chooseAction("Mira, Signal, Hello", "Mark as unread");
+
+    await openThread("Mira, Signal, Marked unread");
+    await pressButton("Back");
+
+    expect(await findInboxRow("Mira, Signal, Hello")).toBeOnTheScreen();
+  });
 });

@@ -211,6 +211,7 @@ export const directThreads: DirectThread[] = [
   },
   {
     contact: oskar,
+    tag: "m.lowpriority",
     conversations: [
       {
         network: "telegram",
@@ -226,6 +227,7 @@ export const directThreads: DirectThread[] = [
   },
   {
     contact: elif,
+    tag: "m.lowpriority",
     conversations: [
       {
         network: "matrix",

@@ -55,6 +55,7 @@ export const groupThreads: GroupThread[] = [
   },
   {
     name: "Ribeiro family",
+    tag: "m.favourite",
     avatar: scenes.sailboat,
     members: [mum, dad, tomas],
     conversations: [
@@ -118,6 +119,7 @@ export const groupThreads: GroupThread[] = [
   },
   {
     name: "Book club",
+    isMuted: true,
     avatar: scenes.books,
     members: [amara, yuki, oskar],
     unreadCount: 6,

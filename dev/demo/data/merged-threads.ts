@@ -5,6 +5,7 @@ import type { DirectThread } from "./types";
 export const mergedThreads: DirectThread[] = [
   {
     contact: mira,
+    tag: "m.favourite",
     unreadCount: 2,
     conversations: [
       {

@@ -41,6 +41,8 @@ interface BaseThread {
   isEncrypted?: boolean;
   /** How many of the last messages are unread. */
   unreadCount?: number;
+  tag?: "m.favourite" | "m.lowpriority";
+  isMuted?: boolean;
   /** Sent in rotation, one for each message from the user. */
   replies?: DemoMessage[];
 }

@@ -14,6 +14,7 @@ import { ContactListScreen } from "../features/contacts/settings/ContactListScre
 import { ContactSettingsScreen } from "../features/contacts/settings/ContactSettingsScreen";
 import { useAddressBookRefresh } from "../features/contacts/settings/useAddressBook";
 import { MergeSuggestionsScreen } from "../features/contacts/suggestions/MergeSuggestionsScreen";
+import { ArchivedScreen } from "../features/inbox/ArchivedScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -55,6 +56,7 @@ export function RootNavigator() {
         <Stack.Screen name="ConnectNetwork" component={ConnectNetworkScreen} />
         <Stack.Screen name="Requests" component={RequestsScreen} />
         <Stack.Screen name="JoinQueue" component={JoinQueueScreen} />
+        <Stack.Screen name="Archived" component={ArchivedScreen} />
         <Stack.Screen name="Contact" component={ContactScreen} />
         <Stack.Screen name="Nickname" component={NicknameScreen} />
         <Stack.Screen name="MergeWith" component={MergeWithScreen} />

@@ -29,6 +29,7 @@ export type RootStackParamList = {
   ConnectNetwork: LoginRequest;
   Requests: undefined;
   JoinQueue: undefined;
+  Archived: undefined;
   Contact: { threadId: string };
   Nickname: { threadId: string; nickname: string | null };
   MergeWith: { threadId: string };

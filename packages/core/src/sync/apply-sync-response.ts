@@ -16,10 +16,12 @@ import {
 import { splitIntoBatches, type Clock } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import {
+  applySyncedMutes,
   applySyncedPreferences,
   deleteLeftRooms,
   rebuildThreads,
   saveReceipts,
+  saveSyncedFlags,
   saveTypingStates,
   updateRoomSummaries
 } from "../threads";
@@ -67,6 +69,7 @@ async function applyGlobalAccountData(
     transaction,
     events.map(event => ({ ...event, roomId: GLOBAL_SCOPE }))
   );
+  await applySyncedMutes(transaction, events);
   const peerIds = await readDirectPeerIds(transaction);
   const roomIds = new Set([...previousPeerIds.keys(), ...peerIds.keys()]);
   await rebuildThreads(
@@ -90,6 +93,7 @@ async function applyRooms(
       account_data.map(event => ({ ...event, roomId }))
     )
   );
+  await saveSyncedFlags(transaction, rooms);
   await appendTimelines(
     transaction,
     userId,

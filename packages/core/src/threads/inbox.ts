@@ -1,19 +1,57 @@
+import type { Network } from "../bridges";
 import {
   readLatestMessages,
   readOutboxMessages,
   type Message
 } from "../messages";
 import { groupByKey } from "../runtime";
-import type { Reader } from "../storage";
+import { selectValues, type Reader } from "../storage";
 import { joinDrafts } from "./drafts";
 import {
   assembleThread,
   readThreadRooms,
   type ThreadRoomRow
 } from "./thread-rooms";
-import type { InboxCursor, InboxPage, InboxThread, Snippet } from "./types";
+import type {
+  InboxCursor,
+  InboxFilter,
+  InboxOverview,
+  InboxPage,
+  InboxThread,
+  Snippet,
+  ThreadFlag,
+  ThreadFlags
+} from "./types";
 
 const INBOX_PAGE_SIZE = 30;
+
+/** Sorts before every thread. */
+const START_CURSOR: InboxCursor = {
+  pinned: 1,
+  lastActivityTs: Number.MAX_SAFE_INTEGER,
+  id: ""
+};
+
+const FILTER_CONDITIONS: Record<InboxFilter["kind"], string> = {
+  all: "archived = 0",
+  unread: "archived = 0 AND isUnread",
+  groups:
+    "archived = 0 AND EXISTS (SELECT 1 FROM rooms WHERE threadId = id AND kind = 'group')",
+  network:
+    "archived = 0 AND EXISTS (SELECT 1 FROM rooms WHERE threadId = id AND network = ?)",
+  archived: "archived = 1"
+};
+
+type FlagColumns = Record<ThreadFlag, number>;
+
+function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
+  return {
+    pinned: Boolean(row?.pinned),
+    muted: Boolean(row?.muted),
+    archived: Boolean(row?.archived),
+    markedUnread: Boolean(row?.markedUnread)
+  };
+}
 
 function createSnippet({
   kind,
@@ -27,6 +65,7 @@ function createSnippet({
 
 function assembleInboxThread(
   rows: readonly ThreadRoomRow[],
+  flags: ThreadFlags,
   newestFirstMessages: readonly Message[]
 ): InboxThread | null {
   const thread = assembleThread(rows);
@@ -54,6 +93,7 @@ function assembleInboxThread(
     networks,
     unread,
     lastActivityTs,
+    flags,
     snippet,
     draft: joinDrafts(rows) || null
   };
@@ -61,18 +101,23 @@ function assembleInboxThread(
 
 export async function readInboxPage(
   reader: Reader,
-  cursor: InboxCursor | null
+  cursor: InboxCursor | null,
+  filter: InboxFilter
 ): Promise<InboxPage> {
+  const { pinned, lastActivityTs, id } = cursor ?? START_CURSOR;
+  const filterParameters = filter.kind === "network" ? [filter.network] : [];
   // One extra row shows whether another page exists.
-  const cursors = await reader.selectRows<InboxCursor>(
-    `SELECT id, lastActivityTs FROM threads WHERE (lastActivityTs, id) < (?, ?)
-     ORDER BY lastActivityTs DESC, id DESC LIMIT ${INBOX_PAGE_SIZE + 1}`,
-    [cursor?.lastActivityTs ?? Number.MAX_SAFE_INTEGER, cursor?.id ?? ""]
+  const rows = await reader.selectRows<InboxCursor & FlagColumns>(
+    `SELECT * FROM threads WHERE (pinned, lastActivityTs, id) < (?, ?, ?) AND ${FILTER_CONDITIONS[filter.kind]}
+     ORDER BY pinned DESC, lastActivityTs DESC, id DESC LIMIT ${INBOX_PAGE_SIZE + 1}`,
+    [pinned, lastActivityTs, id, ...filterParameters]
   );
-  const pageCursors = cursors.slice(0, INBOX_PAGE_SIZE);
-  const threadIds = pageCursors.map(({ id }) => id);
+  const pageRows = rows.slice(0, INBOX_PAGE_SIZE);
 
-  const rooms = await readThreadRooms(reader, threadIds);
+  const rooms = await readThreadRooms(
+    reader,
+    pageRows.map(row => row.id)
+  );
   const roomIds = rooms.map(room => room.roomId);
   const roomsByThreadId = groupByKey(rooms, room => room.threadId);
   const messages = [
@@ -81,10 +126,52 @@ export async function readInboxPage(
   ];
 
   return {
-    threads: threadIds.flatMap(
-      id => assembleInboxThread(roomsByThreadId.get(id) ?? [], messages) ?? []
+    threads: pageRows.flatMap(row => {
+      const threadRooms = roomsByThreadId.get(row.id) ?? [];
+      const flags = convertFlagColumns(row);
+      return assembleInboxThread(threadRooms, flags, messages) ?? [];
+    }),
+    nextCursor: rows.length > INBOX_PAGE_SIZE ? (pageRows.at(-1) ?? null) : null
+  };
+}
+
+/** `id` is the thread's own ID, not that of any of its rooms. */
+export async function readThreadFlags(
+  reader: Reader,
+  id: string
+): Promise<ThreadFlags> {
+  const [row] = await reader.selectRows<FlagColumns>(
+    "SELECT * FROM threads WHERE id = ?",
+    [id]
+  );
+  return convertFlagColumns(row);
+}
+
+async function countThreads(reader: Reader, condition: string) {
+  const [count = 0] = await selectValues<number>(
+    reader,
+    `SELECT count(*) FROM threads WHERE ${condition}`
+  );
+  return count;
+}
+
+export function countUnreadThreads(reader: Reader): Promise<number> {
+  return countThreads(
+    reader,
+    `${FILTER_CONDITIONS.unread} AND (markedUnread OR NOT muted)`
+  );
+}
+
+export async function readInboxOverview(
+  reader: Reader
+): Promise<InboxOverview> {
+  return {
+    networks: await selectValues<Network>(
+      reader,
+      `SELECT network FROM rooms JOIN threads ON id = threadId WHERE NOT archived
+       GROUP BY network ORDER BY count(*) DESC, network`
     ),
-    nextCursor:
-      cursors.length > INBOX_PAGE_SIZE ? (pageCursors.at(-1) ?? null) : null
+    archivedCount: await countThreads(reader, "archived = 1"),
+    archivedUnreadCount: await countThreads(reader, "archived = 1 AND isUnread")
   };
 }

@@ -13,9 +13,14 @@ export { deleteLeftRooms, rebuildThreads } from "./rebuild-threads";
 export { refreshThreads } from "./refresh-threads";
 export { selectReplyNetwork } from "./reply-network";
 export { indexRooms } from "./room-index";
+export { applySyncedMutes, saveSyncedFlags } from "./room-flags";
 export * from "./room-preferences";
 export * from "./search-tokens";
-export { updateRoomSummaries, updateThreadSummaries } from "./summaries";
+export {
+  IS_UNREAD_SQL,
+  updateRoomSummaries,
+  updateThreadSummaries
+} from "./summaries";
 export * from "./thread-rooms";
 export { createThreadService } from "./thread-service";
 export * from "./types";

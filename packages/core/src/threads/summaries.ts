@@ -1,4 +1,5 @@
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
+import type { ThreadFlag } from "./types";
 
 /** Selects, from `messages`, those after the read marker of the current row of `rooms`. */
 const AFTER_READ_MARKER_SQL = `
@@ -10,7 +11,7 @@ const AFTER_READ_MARKER_SQL = `
  * because bridges deliver old messages late.
  */
 export const IS_UNREAD_SQL = `
-  ${AFTER_READ_MARKER_SQL} AND direction = 'inbound'
+  ${AFTER_READ_MARKER_SQL} AND direction = 'inbound' AND messages.kind != 'deleted'
   AND (rooms.answeredPosition IS NULL OR position > rooms.answeredPosition OR ts > rooms.answeredTs)`;
 
 /** Applied in order: each assignment reads the result of the one before. */
@@ -37,7 +38,15 @@ const ROOM_SUMMARY_ASSIGNMENTS = [
        AND position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})))`
 ];
 
-/** Recomputes the totals of the threads that hold `roomIds`, and announces the change. */
+/** Whether the current row of `rooms` has `flag`. */
+function buildHasFlagSql(flag: ThreadFlag): string {
+  return `EXISTS (SELECT 1 FROM room_flags WHERE roomId = rooms.roomId AND flag = '${flag}' AND isSet)`;
+}
+
+/**
+ * Recomputes the totals of the threads that hold `roomIds`, and announces the change.
+ * A thread is archived only if all of its rooms are, so that a merge hides no chat.
+ */
 export async function updateThreadSummaries(
   transaction: Transaction,
   roomIds: readonly string[]
@@ -45,9 +54,13 @@ export async function updateThreadSummaries(
   const inAffectedThread = `threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST})`;
   const parameters = [JSON.stringify(roomIds)];
   await transaction.execute(
-    `INSERT OR REPLACE INTO threads (id, unread, lastActivityTs)
+    `INSERT OR REPLACE INTO threads (id, unread, lastActivityTs, pinned, muted, markedUnread, archived)
      SELECT threadId, sum(unread),
-       max(max(lastEventTs, coalesce((SELECT max(ts) FROM outbox WHERE roomId = rooms.roomId), 0)))
+       max(max(lastEventTs, coalesce((SELECT max(ts) FROM outbox WHERE roomId = rooms.roomId AND outbox.kind IS NOT NULL), 0))),
+       max(${buildHasFlagSql("pinned")}),
+       max(${buildHasFlagSql("muted")}),
+       max(${buildHasFlagSql("markedUnread")}),
+       min(${buildHasFlagSql("archived")} AND NOT ${buildHasFlagSql("pinned")})
      FROM rooms WHERE ${inAffectedThread} GROUP BY threadId`,
     parameters
   );

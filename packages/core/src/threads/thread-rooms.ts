@@ -4,7 +4,7 @@ import { JSON_LIST, type Reader } from "../storage";
 import { findLastInboundRoom, selectReplyNetwork } from "./reply-network";
 import type { Thread, ThreadKind, ThreadRoom } from "./types";
 
-export type ThreadSummary = Omit<Thread, "firstUnreadKey">;
+export type ThreadSummary = Omit<Thread, "firstUnreadKey" | "flags">;
 
 export interface ThreadRoomRow extends Omit<ThreadRoom, "encrypted"> {
   threadId: string;

@@ -1,49 +1,49 @@
-import type { MatrixClient, OnlineJobFactory } from "../matrix";
+import type { OnlineJobFactory } from "../matrix";
 import type { PreferenceService } from "../preferences";
 import type { Clock } from "../runtime";
-import { selectValues, type Store } from "../storage";
 import { joinDrafts, replaceDraft } from "./drafts";
-import { readInboxPage } from "./inbox";
+import {
+  countUnreadThreads,
+  readInboxOverview,
+  readInboxPage,
+  readThreadFlags
+} from "./inbox";
 import {
   advanceReadMarkers,
   readFirstUnreadKey,
   sendPendingReceipts
 } from "./read-markers";
+import { changeThreadFlag } from "./room-flags";
 import { savePinnedNetwork } from "./room-preferences";
 import { assembleThread, readThreadRooms } from "./thread-rooms";
 import type { ThreadService } from "./types";
+import {
+  uploadPendingFlags,
+  type FlagUploadDependencies
+} from "./upload-flags";
 
-interface ThreadDependencies {
-  store: Store;
-  client: MatrixClient;
+interface ThreadDependencies extends FlagUploadDependencies {
   preferences: PreferenceService;
   clock: Clock;
   createJob: OnlineJobFactory;
 }
 
-export function createThreadService({
-  store,
-  client,
-  preferences,
-  clock,
-  createJob
-}: ThreadDependencies): ThreadService {
+export function createThreadService(
+  dependencies: ThreadDependencies
+): ThreadService {
+  const { store, clock, createJob } = dependencies;
+  const flagJob = createJob("flags", () => uploadPendingFlags(dependencies));
   const receiptJob = createJob("receipts", () =>
-    sendPendingReceipts({ store, client, preferences })
+    sendPendingReceipts(dependencies)
   );
 
   return {
-    getInboxPage: cursor => store.read(reader => readInboxPage(reader, cursor)),
+    getInboxPage: (cursor, filter = { kind: "all" }) =>
+      store.read(reader => readInboxPage(reader, cursor, filter)),
 
-    async countUnreadThreads() {
-      const [count = 0] = await store.read(reader =>
-        selectValues<number>(
-          reader,
-          "SELECT count(*) FROM threads WHERE unread > 0"
-        )
-      );
-      return count;
-    },
+    getInboxOverview: () => store.read(readInboxOverview),
+
+    countUnreadThreads: () => store.read(countUnreadThreads),
 
     getThread: threadId =>
       store.read(async reader => {
@@ -53,6 +53,7 @@ export function createThreadService({
         return (
           thread && {
             ...thread,
+            flags: await readThreadFlags(reader, thread.id),
             firstUnreadKey: await readFirstUnreadKey(reader, threadId)
           }
         );
@@ -63,10 +64,24 @@ export function createThreadService({
         savePinnedNetwork(transaction, threadId, network, clock.getTime())
       ),
 
+    async setThreadFlag(threadId, flag, isSet) {
+      await store.write(async transaction => {
+        // Unpinning must not reveal an archive tag that the pin has overruled.
+        if (flag === "pinned")
+          await changeThreadFlag(transaction, threadId, "archived", false);
+        if (flag === "archived")
+          await changeThreadFlag(transaction, threadId, "pinned", false);
+        await changeThreadFlag(transaction, threadId, flag, isSet);
+      });
+      flagJob.requestRun();
+    },
+
     async markThreadRead(threadId) {
-      await store.write(transaction =>
-        advanceReadMarkers(transaction, threadId)
-      );
+      await store.write(async transaction => {
+        await advanceReadMarkers(transaction, threadId);
+        await changeThreadFlag(transaction, threadId, "markedUnread", false);
+      });
+      flagJob.requestRun();
       receiptJob.requestRun();
     },
 

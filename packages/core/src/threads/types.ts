@@ -8,6 +8,10 @@ export type Snippet = Pick<
   "kind" | "body" | "direction" | "senderName" | "sendState"
 >;
 
+export type ThreadFlag = "pinned" | "muted" | "archived" | "markedUnread";
+
+export type ThreadFlags = Record<ThreadFlag, boolean>;
+
 export interface InboxThread {
   /**
    * The ID of one of the thread's rooms. Every `threadId` parameter accepts the
@@ -24,11 +28,25 @@ export interface InboxThread {
   networks: Network[];
   unread: number;
   lastActivityTs: number;
+  flags: ThreadFlags;
   snippet: Snippet | null;
   draft: string | null;
 }
 
+/** Only `archived` includes archived threads. */
+export type InboxFilter =
+  | { kind: "all" | "unread" | "groups" | "archived" }
+  | { kind: "network"; network: Network };
+
+export interface InboxOverview {
+  /** The networks of the threads that are not archived, the one with most rooms first. */
+  networks: Network[];
+  archivedCount: number;
+  archivedUnreadCount: number;
+}
+
 export interface InboxCursor {
+  pinned: number;
   lastActivityTs: number;
   id: string;
 }
@@ -72,14 +90,25 @@ export interface Thread extends Omit<InboxThread, "snippet" | "draft"> {
 }
 
 export interface ThreadService {
-  /** Reads up to 30 threads, most recently active first. */
-  getInboxPage(cursor: InboxCursor | null): Promise<InboxPage>;
+  /** Reads up to 30 threads: the pinned ones, then the most recently active. */
+  getInboxPage(
+    cursor: InboxCursor | null,
+    filter?: InboxFilter
+  ): Promise<InboxPage>;
+  getInboxOverview(): Promise<InboxOverview>;
+  /** Leaves out archived threads, and muted ones unless they are marked unread. */
   countUnreadThreads(): Promise<number>;
   /** Null when the user has left all of the thread's rooms. */
   getThread(threadId: string): Promise<Thread | null>;
   /** Null restores automatic selection. */
   pinNetwork(threadId: string, network: Network | null): Promise<void>;
-  /** Clears the unread count at once, and sends a receipt per room when online. */
+  /** Changes all of the thread's rooms at once, and the homeserver when online. Pinning and archiving clear each other. */
+  setThreadFlag(
+    threadId: string,
+    flag: ThreadFlag,
+    isSet: boolean
+  ): Promise<void>;
+  /** Clears the unread count and mark at once, and sends a receipt per room when online. */
   markThreadRead(threadId: string): Promise<void>;
   /** Empty when the thread has no draft. */
   getDraft(threadId: string): Promise<string>;

@@ -7,12 +7,15 @@ const MAX_COUNT = 99;
 interface CountBadgeProps {
   count: number;
   compact?: boolean;
+  muted?: boolean;
 }
 
-export function CountBadge({ count, compact }: CountBadgeProps) {
+export function CountBadge({ count, compact, muted }: CountBadgeProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, compact && styles.compact]}>
+    <View
+      style={[styles.badge, compact && styles.compact, muted && styles.muted]}
+    >
       <Text
         variant={compact ? "micro" : "caption"}
         weight="700"
@@ -36,5 +39,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primary
   },
-  compact: { minWidth: 18, minHeight: 18, paddingHorizontal: spacing.xs }
+  compact: { minWidth: 18, minHeight: 18, paddingHorizontal: spacing.xs },
+  muted: { backgroundColor: colors.textTertiary }
 }));

@@ -3,40 +3,41 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatNetworkNames, NetworkBadges } from "../../components/network";
-import {
-  CountBadge,
-  Icon,
-  PressableRow,
-  Separator,
-  Text
-} from "../../components/ui";
+import { Icon, PressableRow, Separator, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { avatarSizes, iconSizes, spacing } from "../../theme";
 import { ThreadAvatar } from "../contacts/ThreadAvatar";
 import { SendStateIcon } from "../thread/SendStateIcon";
 import { getThreadTitle } from "../thread/thread-title";
 import { buildRowPreview, type RowPreview } from "./row-preview";
+import { RowIndicators } from "./RowIndicators";
+import { isThreadUnread } from "./thread-actions";
 
-interface InboxRowProps {
+export interface InboxRowProps {
   thread: InboxThread;
   nowTs: number;
   onOpen: (threadId: string) => void;
+  onLongPress: (thread: InboxThread) => void;
 }
 
 export const InboxRow = memo(function InboxRow({
   thread,
   nowTs,
-  onOpen
+  onOpen,
+  onLongPress
 }: InboxRowProps) {
   const { t } = useTranslation();
   const title = getThreadTitle(thread);
   const preview = buildRowPreview(thread);
   const time = formatRowTime(thread.lastActivityTs, nowTs);
-  const isUnread = thread.unread > 0;
+  const isUnread = isThreadUnread(thread);
   const accessibilityLabel = [
     title,
     formatNetworkNames(thread.networks),
-    isUnread && t("thread.unreadCount", { count: thread.unread }),
+    thread.unread > 0 && t("thread.unreadCount", { count: thread.unread }),
+    thread.flags.markedUnread && t("inbox.flags.markedUnread"),
+    thread.flags.pinned && t("inbox.flags.pinned"),
+    thread.flags.muted && t("inbox.flags.muted"),
     preview.sendState && t(`thread.sendStates.${preview.sendState}`),
     preview.senderName,
     preview.isDraft
@@ -51,6 +52,11 @@ export const InboxRow = memo(function InboxRow({
     <PressableRow
       aria-label={accessibilityLabel}
       onPress={() => onOpen(thread.id)}
+      onLongPress={() => onLongPress(thread)}
+      accessibilityActions={[
+        { name: "longpress", label: t("inbox.showActions") }
+      ]}
+      onAccessibilityAction={() => onLongPress(thread)}
       style={styles.row}
     >
       <ThreadAvatar thread={thread} size={avatarSizes.inbox} />
@@ -77,7 +83,7 @@ export const InboxRow = memo(function InboxRow({
         </View>
         <View style={styles.line}>
           <PreviewLine preview={preview} />
-          {isUnread && <CountBadge count={thread.unread} />}
+          <RowIndicators thread={thread} />
         </View>
       </View>
     </PressableRow>

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useIsAppActive, useSession } from "../../app/hooks";
 
-/** Marks `thread` read whenever it has unread messages and the user can see the newest. */
+/** Marks `thread` read whenever it is unread and the user can see its newest message. */
 export function useMarkThreadRead(
   thread: Thread,
   isNewestMessageShown: boolean
@@ -18,6 +18,7 @@ export function useMarkThreadRead(
   const isReading = isFocused && isAppActive && isNewestMessageShown;
 
   useEffect(() => {
-    if (isReading && thread.unread > 0) markThreadRead(thread.id);
+    const isUnread = thread.unread > 0 || thread.flags.markedUnread;
+    if (isReading && isUnread) markThreadRead(thread.id);
   }, [isReading, thread, markThreadRead]);
 }

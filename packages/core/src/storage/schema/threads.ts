@@ -2,10 +2,26 @@ export const THREAD_SCHEMA = [
   `CREATE TABLE threads (
      id TEXT PRIMARY KEY,
      unread INTEGER NOT NULL,
-     lastActivityTs INTEGER NOT NULL
+     lastActivityTs INTEGER NOT NULL,
+     pinned INTEGER NOT NULL,
+     muted INTEGER NOT NULL,
+     archived INTEGER NOT NULL,
+     markedUnread INTEGER NOT NULL,
+     isUnread INTEGER AS (unread > 0 OR markedUnread)
    ) STRICT, WITHOUT ROWID`,
-  "CREATE INDEX threads_by_activity ON threads (lastActivityTs, id)",
-  "CREATE INDEX unread_threads ON threads (id) WHERE unread > 0",
+  "CREATE INDEX threads_by_activity ON threads (archived, pinned, lastActivityTs, id)",
+  "CREATE INDEX unread_threads ON threads (archived, pinned, lastActivityTs, id) WHERE isUnread",
+
+  // It does not reference rooms, because a push rule can arrive before its room.
+  `CREATE TABLE room_flags (
+     roomId TEXT NOT NULL,
+     flag TEXT NOT NULL,
+     syncedValue INTEGER NOT NULL DEFAULT 0,
+     -- The user's change, until the homeserver has it.
+     pendingValue INTEGER,
+     isSet INTEGER AS (coalesce(pendingValue, syncedValue)),
+     PRIMARY KEY (roomId, flag)
+   ) STRICT, WITHOUT ROWID`,
 
   // The other person of a direct room.
   `CREATE TABLE identities (

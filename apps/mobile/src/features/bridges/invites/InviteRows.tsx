@@ -1,14 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import {
-  CountBadge,
-  Icon,
-  PressableRow,
-  ProgressBar,
-  Text
-} from "../../../components/ui";
-import { avatarSizes, iconSizes, spacing } from "../../../theme";
+import { CountBadge, Icon, ProgressBar } from "../../../components/ui";
+import { InboxLinkRow } from "../../inbox/InboxLinkRow";
 import { useInvites } from "./useInvites";
 
 /** The inbox's rows for requests and for the join queue. Each appears only while it has entries. */
@@ -33,19 +26,13 @@ function RequestsRow({ count }: { count: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <PressableRow
-      aria-label={t("invites.requests.label", { count })}
+    <InboxLinkRow
+      icon="mail-unread-outline"
+      title={t("invites.requests.title")}
+      label={t("invites.requests.label", { count })}
+      trailing={<CountBadge count={count} />}
       onPress={() => navigation.navigate("Requests")}
-      style={styles.row}
-    >
-      <View style={styles.icon}>
-        <Icon name="mail-unread-outline" size={iconSizes.bar} />
-      </View>
-      <Text variant="label" style={styles.content}>
-        {t("invites.requests.title")}
-      </Text>
-      <CountBadge count={count} />
-    </PressableRow>
+    />
   );
 }
 
@@ -56,35 +43,16 @@ function JoinProgressRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <PressableRow
+    <InboxLinkRow
+      icon="enter-outline"
+      title={t("invites.joining.progress", {
+        position: joinedCount + 1,
+        count: totalCount
+      })}
+      trailing={<Icon name="chevron-forward" color="textTertiary" />}
       onPress={() => navigation.navigate("JoinQueue")}
-      style={styles.row}
     >
-      <View style={styles.icon}>
-        <Icon name="enter-outline" size={iconSizes.bar} />
-      </View>
-      <View style={styles.content}>
-        <Text variant="label" tabular>
-          {t("invites.joining.progress", {
-            position: joinedCount + 1,
-            count: totalCount
-          })}
-        </Text>
-        <ProgressBar fraction={joinedCount / totalCount} />
-      </View>
-      <Icon name="chevron-forward" color="textTertiary" />
-    </PressableRow>
+      <ProgressBar fraction={joinedCount / totalCount} />
+    </InboxLinkRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg
-  },
-  icon: { width: avatarSizes.inbox, alignItems: "center" },
-  content: { flex: 1, gap: spacing.xsPlus, paddingVertical: spacing.sm }
-});

@@ -3,6 +3,49 @@ export const inbox = {
   updating: "Updating…",
   draftPrefix: "Draft:",
   senderPrefix: "{{senderName}}:",
+  flags: { pinned: "Pinned", muted: "Muted", markedUnread: "Marked unread" },
+  filters: {
+    all: "All",
+    unread: "Unread",
+    groups: "Groups",
+    noUnread: "You're all caught up",
+    noMatch: "No chats match this filter",
+    clear: "Show all chats"
+  },
+  showActions: "Chat options",
+  actions: {
+    markRead: "Mark as read",
+    markUnread: "Mark as unread",
+    pin: "Pin to top",
+    unpin: "Unpin",
+    mute: "Mute notifications",
+    unmute: "Unmute",
+    archive: "Archive",
+    unarchive: "Move to inbox"
+  },
+  swipeActions: {
+    markRead: "Read",
+    markUnread: "Unread",
+    pin: "Pin",
+    unpin: "Unpin",
+    mute: "Mute",
+    unmute: "Unmute",
+    archive: "Archive",
+    unarchive: "Unarchive"
+  },
+  actionFailed: "Couldn't change this chat. Try again.",
+  archived: {
+    title: "Archived",
+    label_one: "Archived, {{count}} chat",
+    label_other: "Archived, {{count}} chats",
+    confirmation: "Chat archived",
+    undo: "Undo",
+    allArchived: "All your chats are archived",
+    empty: {
+      title: "No archived chats",
+      description: "Swipe left on a chat, or hold it, to archive it."
+    }
+  },
   empty: {
     title: "No chats yet — connect a network.",
     description:
