@@ -1,0 +1,44 @@
+import { RoomMember } from "../bridges/room-member";
+import { signInDevice, startTestDeployment } from "../support";
+
+/** The user has started one direct chat with Mira and one with Eve, who then invited Mira and left. */
+async function createHandedOverChat() {
+  const deployment = await startTestDeployment();
+  const { user } = deployment;
+  const mira = await deployment.createMatrixUser({ username: "mira" });
+  const eve = await deployment.createMatrixUser({ username: "eve" });
+
+  async function startDirectChat(contact) {
+    const roomId = await user.createRoom();
+    await user.addDirectRoom(contact.userId, roomId);
+    return new RoomMember(user, roomId).addMember(contact);
+  }
+
+  const miraInChat = await startDirectChat(mira);
+  const eveInChat = await startDirectChat(eve);
+  await eveInChat.addMember(mira);
+  await eveInChat.leave();
+  return {
+    user,
+    mira,
+    miraRoomId: miraInChat.roomId,
+    eveRoomId: eveInChat.roomId,
+    device: await signInDevice(deployment)
+  };
+}
+
+test("a direct chat whose contact was replaced does not join the new member's thread", async () => {
+  const { device, miraRoomId } = await createHandedOverChat();
+
+  expect((await device.getThread(miraRoomId)).rooms).toHaveLength(1);
+});
+
+test("it joins that thread once m.direct lists it under the new member", async () => {
+  const { device, user, mira, miraRoomId, eveRoomId } =
+    await createHandedOverChat();
+
+  await user.addDirectRoom(mira.userId, eveRoomId);
+  await device.syncNow();
+
+  expect((await device.getThread(miraRoomId)).rooms).toHaveLength(2);
+});
