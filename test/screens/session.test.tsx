@@ -74,6 +74,18 @@ describe("after a 401", () => {
     ).toBeOnTheScreen();
   });
 
+  test("Sign-in offers SSO if the server has moved to it", async () => {
+    const server = await startEmptyHomeserver();
+    await renderSignedInApp(server, ACCOUNT);
+    server.settings.loginMethods = ["sso"];
+
+    server.expireTokens({ userId: USER_ID, softLogout: false });
+
+    expect(
+      await screen.findByRole("button", { name: "Continue with SSO" })
+    ).toBeOnTheScreen();
+  });
+
   test("signing out instead opens Server setup", async () => {
     await expireSession(false);
 

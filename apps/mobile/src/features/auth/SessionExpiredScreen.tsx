@@ -4,10 +4,12 @@ import { OnboardingLayout } from "../../components/onboarding";
 import { Banner } from "../../components/ui";
 import { SignInMethods } from "./SignInMethods";
 import { SignOutButton } from "./SignOutButton";
+import { useCurrentLoginMethods } from "./useCurrentLoginMethods";
 
 /** Sign-in for an account whose access token the homeserver has rejected. */
 export function SessionExpiredScreen({ account }: { account: Account }) {
   const { t } = useTranslation();
+  const homeserver = useCurrentLoginMethods(account.homeserver);
   return (
     <OnboardingLayout
       title={t("auth.signIn.title")}
@@ -20,10 +22,7 @@ export function SessionExpiredScreen({ account }: { account: Account }) {
         icon="time-outline"
         message={t("auth.expired.message")}
       />
-      <SignInMethods
-        homeserver={account.homeserver}
-        initialUsername={account.userId}
-      />
+      <SignInMethods homeserver={homeserver} initialUsername={account.userId} />
     </OnboardingLayout>
   );
 }
