@@ -42,7 +42,8 @@ export function ReplyNetworkSheet({
   const route = thread.replyRoute;
   const isBlocked = route.status === "blocked";
   const options = listReplyOptions(thread.rooms);
-  const blockedMessageKey = options.some(option => option.isConnected)
+  const hasConnectedNetwork = options.some(option => option.isConnected);
+  const blockedMessageKey = hasConnectedNetwork
     ? "composer.sheet.blocked"
     : "composer.sheet.blockedWithoutAlternative";
 
@@ -50,7 +51,9 @@ export function ReplyNetworkSheet({
     <ModalSheet
       visible={visible}
       title={t(
-        isBlocked ? "composer.sheet.blockedTitle" : "composer.sheet.title"
+        isBlocked && hasConnectedNetwork
+          ? "composer.sheet.blockedTitle"
+          : "composer.sheet.title"
       )}
       onClose={onClose}
     >
