@@ -15,6 +15,10 @@ import { ContactSettingsScreen } from "../features/contacts/settings/ContactSett
 import { useAddressBookRefresh } from "../features/contacts/settings/useAddressBook";
 import { MergeSuggestionsScreen } from "../features/contacts/suggestions/MergeSuggestionsScreen";
 import { ArchivedScreen } from "../features/inbox/ArchivedScreen";
+import { IncomingShareScreen } from "../features/media/compose/IncomingShareScreen";
+import { SendAttachmentsScreen } from "../features/media/compose/SendAttachmentsScreen";
+import { SharedMediaScreen } from "../features/media/shared/SharedMediaScreen";
+import { MediaViewerScreen } from "../features/media/viewer/MediaViewerScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -51,6 +55,15 @@ export function RootNavigator() {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Forward" component={ForwardScreen} />
+        <Stack.Screen name="IncomingShare" component={IncomingShareScreen} />
+        <Stack.Screen name="SharedMedia" component={SharedMediaScreen} />
+        <Stack.Group screenOptions={{ animation: "fade" }}>
+          <Stack.Screen
+            name="SendAttachments"
+            component={SendAttachmentsScreen}
+          />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+        </Stack.Group>
         <Stack.Screen name="Bridge" component={BridgeScreen} />
         <Stack.Screen name="AddBridge" component={AddBridgeScreen} />
         <Stack.Screen name="ConnectNetwork" component={ConnectNetworkScreen} />

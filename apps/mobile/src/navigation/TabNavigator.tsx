@@ -5,6 +5,7 @@ import { useSession } from "../app/hooks";
 import { BridgesScreen } from "../features/bridges/BridgesScreen";
 import { useFailedBridges } from "../features/bridges/useBridges";
 import { InboxScreen } from "../features/inbox/InboxScreen";
+import { useIncomingShare } from "../features/media/compose/useIncomingShare";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import type { TabParamList } from "./routes";
 import { createTabBarIcon, FAILURE_BADGE, TabBar } from "./TabBar";
@@ -12,6 +13,7 @@ import { createTabBarIcon, FAILURE_BADGE, TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useIncomingShare();
   const { t } = useTranslation();
   const unreadThreadCount = useUnreadThreadCount();
   const failedBridges = useFailedBridges();

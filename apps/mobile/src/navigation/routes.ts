@@ -8,6 +8,8 @@ import type { LoginRequest } from "@sheaf/core/bridge-management";
 import type { ContactListStatus } from "@sheaf/core/contacts";
 import type { MessageReference } from "@sheaf/core/outbox";
 import type { Homeserver } from "@sheaf/core/session";
+import type { AttachmentSelection } from "../features/media/compose/useAttachmentDrafts";
+import type { IncomingShare } from "../platform/media/types";
 
 export type AuthParamList = {
   ServerSetup: undefined;
@@ -24,6 +26,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Thread: { threadId: string };
   Forward: MessageReference;
+  IncomingShare: IncomingShare;
+  SendAttachments: AttachmentSelection;
+  MediaViewer: { roomId: string; messageKey: string };
+  SharedMedia: { threadId: string };
   Bridge: { botUserId: string };
   AddBridge: undefined;
   ConnectNetwork: LoginRequest;

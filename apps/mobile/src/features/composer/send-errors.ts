@@ -8,6 +8,7 @@ import { formatFileSize } from "../../i18n/file-size";
 function formatLimit({ reason, limit = 0 }: SendRefusal): string {
   switch (reason) {
     case "fileTooLargeForNetwork":
+    case "fileTooLargeForServer":
       return formatFileSize(limit);
     case "editTooOld":
     case "deletionTooOld":

@@ -12,6 +12,7 @@ import {
 import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
 import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
+import { StorageRow } from "../media/StorageRow";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
@@ -30,6 +31,7 @@ export function SettingsScreen() {
         <SettingsGroup label={t("settings.preferences")}>
           <AppearanceRow />
           <ContactSettingsRow />
+          <StorageRow />
         </SettingsGroup>
         <PrivacySettingsGroup />
         <SecuritySettingsGroup />

@@ -3,6 +3,7 @@ import { useMemo, useRef, useState } from "react";
 import { usePlatform } from "../../app/hooks";
 import { Composer, ComposerPlaceholder } from "../composer/Composer";
 import type { ComposerTarget } from "../composer/destination";
+import { AttachButton } from "../media/compose/AttachButton";
 import { MessageSheets, type MessageSheet } from "./actions/MessageSheets";
 import { useLinkOpener } from "./actions/useLinkOpener";
 import {
@@ -57,6 +58,7 @@ export function Conversation({ thread, initialDraft }: ConversationProps) {
           thread={thread}
           initialDraft={initialDraft}
           target={target}
+          AttachButton={AttachButton}
           onTargetChange={setTarget}
           onMessageQueued={() => timelineRef.current?.scrollToLatest()}
         />

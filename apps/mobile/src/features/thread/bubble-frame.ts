@@ -1,14 +1,23 @@
-import type { Message } from "@sheaf/core/messages";
+import { isAttachmentMessage } from "@sheaf/core/attachments";
+import type { Message, MessageKind } from "@sheaf/core/messages";
 import { isLargeEmojiText } from "@sheaf/core/rich-text";
 
 /** `flush` content reaches the bubble's edges; `none` stands directly on the wallpaper. */
 export type BubbleFrame = "padded" | "flush" | "none";
+
+const ATTACHMENT_FRAMES: Partial<Record<MessageKind, BubbleFrame>> = {
+  image: "flush",
+  video: "flush",
+  sticker: "none"
+};
 
 export function isLargeEmoji({ kind, body, content }: Message): boolean {
   return kind === "text" && !content.formatted_body && isLargeEmojiText(body);
 }
 
 export function getBubbleFrame(message: Message): BubbleFrame {
+  if (isAttachmentMessage(message))
+    return ATTACHMENT_FRAMES[message.kind] ?? "padded";
   return isLargeEmoji(message) ? "none" : "padded";
 }
 

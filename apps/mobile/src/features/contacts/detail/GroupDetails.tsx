@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { Button, ConfirmationSheet, useSnackbar } from "../../../components/ui";
+import { SharedMediaGroup } from "../../media/shared/SharedMediaGroup";
 import { getThreadTitle } from "../../thread/thread-title";
 import { EncryptionGroup } from "./EncryptionGroup";
 import { MemberGroup } from "./MemberGroup";
@@ -44,6 +45,7 @@ export function GroupDetails({
           }
         ]}
       />
+      <SharedMediaGroup threadId={thread.id} />
       <MemberGroup roomId={thread.id} showsUserIds={!isBridged} />
       <EncryptionGroup identities={identities} />
       <Button

@@ -3,6 +3,7 @@ import type { Contact } from "@sheaf/core/contacts";
 import { useTranslation } from "react-i18next";
 import { formatNetworkNames } from "../../../components/network";
 import { Banner } from "../../../components/ui";
+import { SharedMediaGroup } from "../../media/shared/SharedMediaGroup";
 import { BlockButton } from "./BlockButton";
 import { EncryptionGroup } from "./EncryptionGroup";
 import { IdentityGroup } from "./IdentityGroup";
@@ -55,6 +56,7 @@ export function PersonDetails({ contact }: { contact: Contact }) {
       )}
       <IdentityGroup identities={identities} />
       {networkCount > 1 && <ReplyNetworkGroup thread={thread} />}
+      <SharedMediaGroup threadId={threadId} />
       <EncryptionGroup identities={identities} />
       <LookupGroup identities={identities} />
       {blockState !== "unavailable" && (

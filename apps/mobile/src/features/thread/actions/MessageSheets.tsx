@@ -9,6 +9,7 @@ import {
   isRoomConnected,
   type ComposerTarget
 } from "../../composer/destination";
+import { useShareMessage } from "../../media/useShareMessage";
 import { useMessageHandlers } from "../message-handlers";
 import { EmojiPickerSheet } from "../reactions/EmojiPickerSheet";
 import { ReactionsSheet } from "../reactions/ReactionsSheet";
@@ -37,7 +38,8 @@ export function MessageSheets({
 }: MessageSheetsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clipboard, sharing } = usePlatform();
+  const { clipboard } = usePlatform();
+  const shareMessage = useShareMessage();
   const showSnackbar = useSnackbar();
   const { jumpToMessage, openLink } = useMessageHandlers();
   const { toggleReaction, deleteMessage } = useMessageMutations();
@@ -57,7 +59,7 @@ export function MessageSheets({
       showSnackbar({ message: t("thread.actions.copied") });
     },
     forward: () => navigation.navigate("Forward", { roomId, eventId }),
-    share: () => void sharing.shareText(message.body),
+    share: () => shareMessage(message),
     edit: () => onCompose({ action: "edit", message }),
     delete: () => onSheetChange({ type: "deletion", message })
   };

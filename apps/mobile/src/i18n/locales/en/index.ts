@@ -8,6 +8,7 @@ export { connection } from "./connection";
 export { contacts } from "./contacts";
 export { inbox } from "./inbox";
 export { invites } from "./invites";
+export { media } from "./media";
 export { networks } from "./networks";
 export { permissions } from "./permissions";
 export { security } from "./security";

@@ -1,0 +1,102 @@
+import type {
+  AttachmentMessage,
+  SharedMediaCategory
+} from "@sheaf/core/attachments";
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useCurrentTime } from "../../../app/hooks";
+import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
+import { formatRowTime } from "../../../i18n";
+import { spacing } from "../../../theme";
+import { FileCard } from "../bubbles/FileCard";
+import { MediaTile } from "./MediaTile";
+import { useSharedMedia } from "./useSharedMedia";
+
+const MIN_COLUMN_COUNT = 3;
+const PREFERRED_TILE_WIDTH = 160;
+
+function FileRow({ message }: { message: AttachmentMessage }) {
+  const nowTs = useCurrentTime();
+  return (
+    <View style={styles.fileRow}>
+      <View style={styles.file}>
+        <FileCard message={message} />
+      </View>
+      <Text variant="footnote" color="textTertiary">
+        {formatRowTime(message.ts, nowTs)}
+      </Text>
+    </View>
+  );
+}
+
+interface SharedMediaListProps {
+  threadId: string;
+  category: SharedMediaCategory;
+}
+
+export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const {
+    data: messages,
+    isLoadingError,
+    refetch,
+    fetchNextPage
+  } = useSharedMedia(threadId, category);
+  const isGrid = category === "media";
+
+  if (isLoadingError) {
+    return (
+      <ScreenStateView
+        tone="error"
+        icon="alert-circle-outline"
+        title={t("media.shared.error")}
+        action={{ label: t("common.retry"), onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (!messages) return <ListSkeleton />;
+  if (messages.length === 0) {
+    return (
+      <ScreenStateView
+        icon={isGrid ? "images-outline" : "document-outline"}
+        title={t(`media.shared.${category}.emptyTitle`)}
+        description={t("media.shared.emptyDescription")}
+      />
+    );
+  }
+
+  const Item = isGrid ? MediaTile : FileRow;
+  return (
+    <FlashList
+      data={messages}
+      numColumns={
+        isGrid
+          ? Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_TILE_WIDTH))
+          : 1
+      }
+      keyExtractor={message => message.key}
+      // The key keeps a picture or download from passing to the next message of a recycled cell.
+      renderItem={({ item }) => <Item key={item.key} message={item} />}
+      onEndReached={() => void fetchNextPage({ cancelRefetch: false })}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.mdPlus,
+        paddingBottom: insets.bottom
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fileRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm
+  },
+  file: { flex: 1 }
+});

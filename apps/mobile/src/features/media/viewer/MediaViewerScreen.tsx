@@ -1,0 +1,94 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useCurrentTime, useSession } from "../../../app/hooks";
+import { getNetworkName } from "../../../components/network";
+import { IconButton, ScreenStateView, Text } from "../../../components/ui";
+import { formatDayLabel, formatMessageTime } from "../../../i18n";
+import type { RootScreenProps } from "../../../navigation/routes";
+import { spacing } from "../../../theme";
+import { MediaScreen } from "../MediaScreen";
+import { useShareMessage } from "../useShareMessage";
+import { SaveButton } from "./SaveButton";
+import { ViewerContent } from "./ViewerContent";
+
+export function MediaViewerScreen({
+  route,
+  navigation
+}: RootScreenProps<"MediaViewer">) {
+  const { roomId, messageKey } = route.params;
+  const { t } = useTranslation();
+  const { attachments } = useSession();
+  const nowTs = useCurrentTime();
+  const shareMessage = useShareMessage();
+  const {
+    data: message,
+    isError,
+    refetch
+  } = useQuery({
+    queryKey: ["thread", roomId, "attachment", messageKey],
+    queryFn: () => attachments.getMessage(roomId, messageKey),
+    gcTime: 0
+  });
+  const goBack = () => navigation.goBack();
+
+  if (!message) {
+    return (
+      <MediaScreen onClose={goBack}>
+        {message === null && (
+          <ScreenStateView
+            icon="image-outline"
+            title={t("media.viewer.missing")}
+          />
+        )}
+        {isError && (
+          <ScreenStateView
+            tone="error"
+            icon="alert-circle-outline"
+            title={t("media.viewer.error")}
+            action={{ label: t("common.retry"), onPress: () => void refetch() }}
+          />
+        )}
+      </MediaScreen>
+    );
+  }
+  return (
+    <MediaScreen
+      title={
+        message.direction === "outbound"
+          ? t("thread.ownSenderName")
+          : message.senderName
+      }
+      subtitle={t("thread.networkAndTime", {
+        network: getNetworkName(message.network),
+        time: `${formatDayLabel(message.ts, nowTs)} ${formatMessageTime(message.ts)}`
+      })}
+      actions={
+        <>
+          <IconButton
+            icon="share-outline"
+            color="onMedia"
+            label={t("media.share")}
+            onPress={() => shareMessage(message)}
+          />
+          <SaveButton message={message} />
+        </>
+      }
+      onClose={goBack}
+    >
+      <ViewerContent message={message} />
+      {message.details.hasCaption && (
+        <ScrollView style={styles.caption}>
+          <Text color="onMedia" align="center" style={styles.captionText}>
+            {message.body}
+          </Text>
+        </ScrollView>
+      )}
+    </MediaScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexGrow: 0, maxHeight: "20%" },
+  captionText: { padding: spacing.lg }
+});
