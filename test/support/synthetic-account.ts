@@ -1,6 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { createDecisionService } from "@sheaf/core/contacts";
-import { syncResponseSchema, type JsonObject } from "@sheaf/core/matrix";
+import {
+  createMatrixClient,
+  syncResponseSchema,
+  type JsonObject
+} from "@sheaf/core/matrix";
 import { openStore, type Database } from "@sheaf/core/storage";
 import { applySyncResponse } from "@sheaf/core/sync";
 import { PREFERENCES_EVENT_TYPE } from "@sheaf/core/threads";
@@ -68,6 +72,8 @@ export async function createSyntheticAccount(database: Database) {
   );
   const dependencies: Parameters<typeof applySyncResponse>[1] = {
     store,
+    // Applying a response sends no request.
+    client: createMatrixClient({ baseUrl: "", accessToken: "" }),
     userId: USER_ID,
     clock: { getTime: Date.now, waitFor: async () => {} },
     decryptor: {
