@@ -222,3 +222,22 @@ test("state notices from a stranger and from a ghost change nothing", async () =
 
   expect(await device.session.bridges.listBridges()).toEqual(expectedBridges);
 });
+
+test("the bot's notice about another user's login changes nothing", async () => {
+  const { chat, device } = await signInConnected();
+
+  await chat.bot.sendEvent("m.room.message", {
+    msgtype: "m.text",
+    body: "State update",
+    "fi.mau.bridge_state": {
+      state_event: "BAD_CREDENTIALS",
+      remote_id: "eve",
+      user_id: "@eve:example.org"
+    }
+  });
+  await device.syncNow();
+
+  expect(await findBridge(device, BOT_ID)).toMatchObject({
+    state: "connected"
+  });
+});

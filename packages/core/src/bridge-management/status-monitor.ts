@@ -5,7 +5,8 @@ import {
   updateBridgeRecord,
   type BridgeLogin
 } from "../bridges";
-import type { Transaction } from "../storage";
+import { JSON_LIST, selectValues, type Transaction } from "../storage";
+import { rebuildThreads } from "../threads";
 import type { BotClient } from "./bot-client";
 import { parseLoginList } from "./bot-replies";
 import type { BridgeDependencies } from "./dependencies";
@@ -15,6 +16,23 @@ import { isHealthy, readCheckSchedule } from "./status-schedule";
 export type StatusChecker = (
   botUserId: string
 ) => Promise<BridgeLogin[] | null>;
+
+/** A direct chat with a guest counts as a group until its login proves to be the user's own. */
+async function applyLoginList(
+  transaction: Transaction,
+  botUserId: string,
+  logins: readonly BridgeLogin[],
+  listedTs: number
+) {
+  const affectedRoomIds = await selectValues<string>(
+    transaction,
+    `SELECT roomId FROM rooms WHERE botUserId = ? AND kind = 'group' AND loginId IN ${JSON_LIST}
+       AND loginId NOT IN (SELECT loginId FROM bridge_logins WHERE botUserId = rooms.botUserId)`,
+    [botUserId, JSON.stringify(logins.map(login => login.loginId))]
+  );
+  await saveLoginList(transaction, botUserId, logins, listedTs);
+  await rebuildThreads(transaction, affectedRoomIds);
+}
 
 async function recordCheck(
   transaction: Transaction,
@@ -47,7 +65,7 @@ export function createStatusChecker(
       const logins = parseLoginList(reply.body);
       if (logins)
         await store.write(transaction =>
-          saveLoginList(transaction, botUserId, logins, reply.ts)
+          applyLoginList(transaction, botUserId, logins, reply.ts)
         );
       return logins;
     } finally {

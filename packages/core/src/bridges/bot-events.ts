@@ -1,5 +1,5 @@
 import { isStateEvent, type RoomEvent } from "../matrix";
-import type { Transaction } from "../storage";
+import { readOwnUserId, type Transaction } from "../storage";
 import { applyDeliveryReports } from "./delivery";
 import { applyStateNotices } from "./login-state";
 import { readTrustedBotIds } from "./trust";
@@ -14,8 +14,10 @@ export async function applyBotEvents(
   const botEvents = timelineEvents.filter(
     ({ event }) => trustedBotIds.has(event.sender) && !isStateEvent(event)
   );
+  if (botEvents.length === 0) return;
   await applyStateNotices(
     transaction,
+    await readOwnUserId(transaction),
     botEvents.map(({ event }) => event)
   );
   await applyDeliveryReports(transaction, botEvents);

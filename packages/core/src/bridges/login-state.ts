@@ -50,11 +50,16 @@ export function mapStateEvent(stateEvent: string): BridgeLogin["state"] {
   }
 }
 
-function parseStateNotice({ content }: RoomEvent): BridgeLogin | null {
+function parseStateNotice(
+  { content }: RoomEvent,
+  userId: string
+): BridgeLogin | null {
   const notice = readObject(content, "fi.mau.bridge_state");
   const stateEvent = readString(notice, "state_event");
   const loginId = readString(notice, "remote_id");
-  if (!stateEvent || !loginId) return null;
+  // A room that the user shares with someone else also gets the notices about their logins.
+  const ownerId = readString(notice, "user_id") ?? userId;
+  if (!stateEvent || !loginId || ownerId !== userId) return null;
   return {
     loginId,
     name: readString(notice, "remote_name") ?? loginId,
@@ -84,10 +89,11 @@ function saveLogins(
 /** Stores the login states that `botEvents`, all from trusted bots, announce. */
 export async function applyStateNotices(
   transaction: Transaction,
+  userId: string,
   botEvents: readonly RoomEvent[]
 ): Promise<void> {
   for (const event of botEvents) {
-    const login = parseStateNotice(event);
+    const login = parseStateNotice(event, userId);
     if (!login) continue;
     const record = await readBridgeRecord(transaction, event.sender);
     // A notice from history must not bring back a login that has been removed since.

@@ -94,3 +94,25 @@ export function identifyPortalGhosts(
   }
   return { peerUserId, ownGhostIds };
 }
+
+/** Whether one of `memberIds` is named unlike the bridge's ghosts, and so is a person on Matrix. */
+export function includesMatrixUser(
+  { botUserId }: Portal,
+  { peerUserId, ownGhostIds }: PortalGhosts,
+  memberIds: readonly string[]
+): boolean {
+  const getNamespace = (userId: string) =>
+    `${getLocalpart(userId).split("_")[0]}:${getServerName(userId)}`;
+  const ghostNamespaces = [peerUserId ?? [], ownGhostIds]
+    .flat()
+    .map(getNamespace);
+  // A sole member is the peer, whatever the operator has named it.
+  return (
+    memberIds.length > 1 &&
+    memberIds.some(
+      userId =>
+        !isDefaultGhostId(botUserId, userId) &&
+        !ghostNamespaces.includes(getNamespace(userId))
+    )
+  );
+}

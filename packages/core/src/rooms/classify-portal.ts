@@ -1,6 +1,7 @@
 import {
   getPeerRemoteId,
   identifyPortalGhosts,
+  includesMatrixUser,
   readPortalPhoneNumber,
   removeBridgeSuffix,
   type Portal
@@ -25,6 +26,10 @@ import type {
 
 const WHATSAPP_STATUS_CHANNEL_ID = "status@broadcast";
 
+function areAllMembersKnown(room: RoomSnapshot): boolean {
+  return room.members.length >= (room.memberCount ?? 0);
+}
+
 function describeDeclaredPeer(
   room: RoomSnapshot,
   portal: Portal,
@@ -45,13 +50,12 @@ function inferPeer(
   people: Member[]
 ): Peer | null {
   const [person, ...furtherPeople] = people;
-  const areAllMembersKnown = room.members.length >= (room.memberCount ?? 0);
   const isDeclaredGroup =
     portal.roomType ?? getRoomName(room) ?? portal.channelName;
   if (
     !person ||
     furtherPeople.length > 0 ||
-    !areAllMembersKnown ||
+    !areAllMembersKnown(room) ||
     isDeclaredGroup
   )
     return null;
@@ -67,30 +71,64 @@ function getPortalKind(portal: Portal, peer: Peer | null): RoomKind {
   return peer ? "direct" : "group";
 }
 
+/** The portal's ghosts, of which none is the user's own if it may be another Matrix user's. */
+function identifyGhosts(
+  room: RoomSnapshot,
+  portal: Portal,
+  account: AccountContext
+) {
+  const selectThirdParties = (userIds: string[]) =>
+    userIds.filter(
+      userId => userId !== account.userId && userId !== portal.botUserId
+    );
+  const memberIds = selectThirdParties(
+    room.members.map(member => member.userId)
+  );
+  const powerLevels = readObject(
+    findStateEvent(room, "m.room.power_levels")?.content,
+    "users"
+  );
+  // A group's service members include the ghost of whoever bridged it first, who may be an omitted member.
+  const serviceMemberIds =
+    portal.loginId || areAllMembersKnown(room)
+      ? listServiceMemberIds(room, account.trustedBotIds)
+      : [];
+  const ghosts = identifyPortalGhosts(portal, {
+    memberIds,
+    serviceMemberIds: selectThirdParties(serviceMemberIds),
+    powerLevelUserIds: selectThirdParties(Object.keys(powerLevels ?? {}))
+  });
+
+  const isOwnLogin = account.logins.some(
+    ({ botUserId, loginId }) =>
+      botUserId === portal.botUserId && loginId === portal.loginId
+  );
+  const isOwnPortal =
+    isOwnLogin || !includesMatrixUser(portal, ghosts, memberIds);
+  return {
+    ...ghosts,
+    ownGhostIds: isOwnPortal ? ghosts.ownGhostIds : [],
+    isOwnPortal
+  };
+}
+
 export function classifyPortal(
   room: RoomSnapshot,
   portal: Portal,
   account: AccountContext
 ): ClassifiedRoom {
-  const isThirdParty = (userId: string) =>
-    userId !== account.userId && userId !== portal.botUserId;
-  const powerLevels = readObject(
-    findStateEvent(room, "m.room.power_levels")?.content,
-    "users"
+  const { peerUserId, ownGhostIds, isOwnPortal } = identifyGhosts(
+    room,
+    portal,
+    account
   );
-  const { peerUserId, ownGhostIds } = identifyPortalGhosts(portal, {
-    memberIds: room.members.map(member => member.userId).filter(isThirdParty),
-    serviceMemberIds: listServiceMemberIds(room, account.trustedBotIds).filter(
-      isThirdParty
-    ),
-    powerLevelUserIds: Object.keys(powerLevels ?? {}).filter(isThirdParty)
-  });
-
+  const excludedUserIds = [account.userId, portal.botUserId, ...ownGhostIds];
   const people = room.members.filter(
-    ({ userId }) => isThirdParty(userId) && !ownGhostIds.includes(userId)
+    ({ userId }) => !excludedUserIds.includes(userId)
   );
+  // Another user's direct chat is a group to their guest, and must not take the guest's replies to that contact.
   const peer =
-    portal.roomType === "dm"
+    portal.roomType === "dm" && isOwnPortal
       ? describeDeclaredPeer(room, portal, peerUserId)
       : inferPeer(room, portal, people);
   const peerMember = room.members.find(

@@ -49,6 +49,7 @@ function classifyTestRoom({
     },
     {
       userId: USER_ID,
+      logins: [],
       trustedBotIds: new Set([BOT_ID]),
       directPeerIds: new Map(isListedAsDirect ? [["!room", [MIRA.userId]]] : [])
     }

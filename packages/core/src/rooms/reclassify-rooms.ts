@@ -16,7 +16,7 @@ import {
 import { readDirectPeerIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
 import { readRoomSnapshots } from "./room-snapshot";
-import type { ClassifiedRoom, RoomSnapshot } from "./types";
+import type { AccountContext, ClassifiedRoom, RoomSnapshot } from "./types";
 
 interface Reclassification {
   rooms: ClassifiedRoom[];
@@ -62,9 +62,12 @@ export async function reclassifyRooms(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<Reclassification> {
-  const account = {
+  const account: AccountContext = {
     userId: await readOwnUserId(transaction),
     trustedBotIds: await readTrustedBotIds(transaction),
+    logins: await transaction.selectRows(
+      "SELECT botUserId, loginId FROM bridge_logins"
+    ),
     directPeerIds: await readDirectPeerIds(transaction)
   };
   const snapshots = await readRoomSnapshots(transaction, roomIds);

@@ -24,6 +24,8 @@ export interface RoomSnapshot {
 export interface AccountContext {
   userId: string;
   trustedBotIds: ReadonlySet<string>;
+  /** The logins that bridges have reported to be the user's. */
+  logins: readonly { botUserId: string; loginId: string }[];
   /** By room ID, the users under whom `m.direct` lists the room. */
   directPeerIds: ReadonlyMap<string, readonly string[]>;
 }
