@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { startFaultProxy } from "../../homeserver";
+import {
+  ApiClient,
+  clientPath,
+  startFaultProxy,
+  type Account,
+  type FaultProxy
+} from "../../homeserver";
 import { MIRA, registerCleanup, signInDevice, waitUntil } from "../../support";
 import {
   answerLoginField,
@@ -17,6 +23,27 @@ import {
 } from ".";
 
 type TestedNetwork = "whatsapp" | "telegram";
+
+/** Leaves, from another client, the first room to which the app has sent an event. */
+async function leaveFirstRoom(
+  { baseUrl, findRequests }: FaultProxy,
+  { username, password }: Account
+) {
+  const [, roomId = ""] =
+    /rooms\/([^/]+)/.exec(findRequests({ path: "/send/" })[0]?.path ?? "") ??
+    [];
+  const login = await new ApiClient({ baseUrl }).post<{ access_token: string }>(
+    clientPath`/login`,
+    {
+      type: "m.login.password",
+      identifier: { type: "m.id.user", user: username },
+      password
+    }
+  );
+  await new ApiClient({ baseUrl, accessToken: login.access_token }).post(
+    clientPath`/rooms/${roomId}/leave`
+  );
+}
 
 describe.each(["default", "recommended"] as const)(
   "with the %s configuration",
@@ -42,6 +69,7 @@ describe.each(["default", "recommended"] as const)(
       return {
         bridge,
         proxy,
+        account,
         botUserId: bridge.botUserId,
         request: { botUserId: bridge.botUserId, network },
         remoteAccount: await bridge.createAccount(userId),
@@ -206,6 +234,19 @@ describe.each(["default", "recommended"] as const)(
         state: "connected",
         lastError: null
       });
+    });
+
+    test("a later management room works, and is encrypted if the portals are", async () => {
+      const { device, request, proxy, account } = await connectWithChat();
+      await leaveFirstRoom(proxy, account);
+      await device.syncNow();
+
+      const attempt = startLogin(device, request);
+
+      await waitForLoginStep(attempt, { kind: "connected" });
+      expect(attempt.progress.getValue().isEncrypted).toBe(
+        configuration === "recommended"
+      );
     });
 
     test("a logout blocks replies", async () => {

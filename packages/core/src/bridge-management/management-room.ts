@@ -3,6 +3,7 @@ import { selectValues, type Reader } from "../storage";
 import { readBotMessages, type BotRoom } from "./bot-messages";
 import type { BridgeDependencies } from "./dependencies";
 import { BridgeCommandError } from "./errors";
+import { retryAfterRateLimit } from "./rate-limit";
 import { waitForBot } from "./wait-for-bot";
 
 interface ManagementRoom extends BotRoom {
@@ -57,10 +58,13 @@ async function hasEncryptedPortal(reader: Reader, botUserId: string) {
 }
 
 export async function encryptManagementRoom(
-  { client, syncNow }: BridgeDependencies,
+  dependencies: BridgeDependencies,
   { roomId }: BotRoom
 ): Promise<void> {
-  await enableRoomEncryption(client, roomId);
+  const { client, syncNow } = dependencies;
+  await retryAfterRateLimit(dependencies, () =>
+    enableRoomEncryption(client, roomId)
+  );
   // The event sender reads the room's encryption from the database.
   await syncNow();
 }
@@ -75,7 +79,10 @@ export async function openManagementRoom(
     readManagementRoom(reader, botUserId)
   );
   const roomId =
-    storedRoom?.roomId ?? (await createDirectRoom(client, botUserId));
+    storedRoom?.roomId ??
+    (await retryAfterRateLimit(dependencies, () =>
+      createDirectRoom(client, botUserId)
+    ));
   const room = { botUserId, roomId };
   if (storedRoom && !storedRoom.isBotInvited) return { ...room, isNew: false };
 

@@ -1,14 +1,14 @@
-import { getRetryDelayMs, hasStatus, type OutgoingEvent } from "../matrix";
+import type { OutgoingEvent } from "../matrix";
 import { upsertRows } from "../storage";
 import type { BotRoom } from "./bot-messages";
 import type { BridgeDependencies } from "./dependencies";
+import { retryAfterRateLimit } from "./rate-limit";
 import {
   redactPendingSecrets,
   type PendingRedaction
 } from "./secret-redaction";
 
 const TXN_ID_BYTES = 16;
-const MAX_ATTEMPT_COUNT = 5;
 
 export interface SentText extends BotRoom {
   eventId: string;
@@ -22,8 +22,7 @@ export type TextSender = (
 
 /** Sends without the outbox, so that the text is never stored. A secret is redacted once the bot has read it. */
 export function createTextSender(dependencies: BridgeDependencies): TextSender {
-  const { store, sendEvent, createJob, createRandomHex, clock, signal } =
-    dependencies;
+  const { store, sendEvent, createJob, createRandomHex, clock } = dependencies;
   const redactionJob = createJob("bridges.redactions", () =>
     redactPendingSecrets(dependencies)
   );
@@ -40,17 +39,11 @@ export function createTextSender(dependencies: BridgeDependencies): TextSender {
     );
   }
 
-  async function sendUntilAccepted(event: OutgoingEvent, isSecret: boolean) {
-    for (let attemptCount = 1; ; attemptCount++) {
+  function sendUntilAccepted(event: OutgoingEvent, isSecret: boolean) {
+    return retryAfterRateLimit(dependencies, async () => {
       if (isSecret) await scheduleRedaction(event);
-      try {
-        return await sendEvent(event);
-      } catch (error) {
-        if (!hasStatus(error, 429) || attemptCount === MAX_ATTEMPT_COUNT)
-          throw error;
-        await clock.waitFor(getRetryDelayMs(error, attemptCount), signal);
-      }
-    }
+      return sendEvent(event);
+    });
   }
 
   return async (
