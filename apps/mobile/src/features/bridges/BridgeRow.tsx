@@ -23,7 +23,7 @@ export function BridgeRow({ bridge, onPress }: BridgeRowProps) {
       title={getNetworkName(network)}
       detail={problem ?? botUserId}
       detailColor={problem && state === "error" ? "error" : undefined}
-      trailing={<BridgeStatePill state={state} />}
+      status={<BridgeStatePill state={state} />}
       onPress={onPress}
     />
   );

@@ -77,7 +77,7 @@ function BridgeDetails({ bridge }: { bridge: Bridge }) {
         disabled={!isReachable}
         onPress={() => openLogin(isInUse)}
       />
-      {isInUse && <SetupCheck botUserId={botUserId} />}
+      {isInUse && <SetupCheck {...bridge} />}
       {bridge.isUserAdded && <StopTrustingButton botUserId={botUserId} />}
     </PageContent>
   );

@@ -8,6 +8,8 @@ interface DetailRowProps {
   title: string;
   detail?: string | null;
   detailColor?: ColorToken;
+  /** Shares the title's line, which leaves the full width to `detail`. */
+  status?: ReactNode;
   trailing?: ReactNode;
   expanded?: boolean;
   onPress?: () => void;
@@ -19,6 +21,7 @@ export function DetailRow({
   title,
   detail,
   detailColor = "textSecondary",
+  status,
   trailing,
   expanded,
   onPress
@@ -27,7 +30,12 @@ export function DetailRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <View style={styles.titleLine}>
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          {status}
+        </View>
         {detail ? (
           <Text variant="footnote" color={detailColor} numberOfLines={3}>
             {detail}
@@ -56,5 +64,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md
   },
-  text: { flex: 1 }
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm
+  },
+  title: { flexShrink: 1 }
 });

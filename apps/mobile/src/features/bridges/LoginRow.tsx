@@ -51,7 +51,7 @@ export function LoginRow({
           lastError ?? (hasFailed ? t("bridges.problems.disconnected") : null)
         }
         detailColor={hasFailed ? "error" : undefined}
-        trailing={bridge.isResponding && <BridgeStatePill state={state} />}
+        status={bridge.isResponding && <BridgeStatePill state={state} />}
       />
       <RowActions>
         <Button

@@ -1,5 +1,6 @@
 import type { SetupFinding } from "@sheaf/core/bridge-management";
-import { useQuery } from "@tanstack/react-query";
+import type { Bridge } from "@sheaf/core/bridges";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -20,13 +21,17 @@ const STATUS_TILES = {
   unknown: { icon: "help", tint: "blue" }
 } as const;
 
-export function SetupCheck({ botUserId }: { botUserId: string }) {
+export function SetupCheck({
+  botUserId,
+  checkedTs
+}: Pick<Bridge, "botUserId" | "checkedTs">) {
   const { t } = useTranslation();
   const { bridges } = useSession();
-  // The evidence is in rooms and messages, so it follows the inbox.
+  // The evidence changes with rooms and messages, and with each status query.
   const { data: findings } = useQuery({
-    queryKey: ["inbox", "setupFindings", botUserId],
+    queryKey: ["inbox", "setupFindings", botUserId, checkedTs],
     queryFn: () => bridges.getSetupFindings(botUserId),
+    placeholderData: keepPreviousData,
     gcTime: 0
   });
   if (!findings) return null;

@@ -20,7 +20,7 @@ export function UnconfirmedBridgeRow({
         leading={<IconTile icon="help" tint="amber" />}
         title={botUserId}
         detail={getNetworkName(network)}
-        trailing={
+        status={
           <StatusPill
             icon="shield-outline"
             tone="warning"
