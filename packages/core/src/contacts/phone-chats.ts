@@ -111,14 +111,14 @@ export async function lookUpPhoneNumber(
   dependencies: ContactDependencies,
   botUserId: string,
   phone: string
-): Promise<boolean> {
+): Promise<string | null> {
   const reply = await runPhoneCommand(
     dependencies,
     botUserId,
     "resolve-identifier",
     phone
   );
-  if (isNotFoundReply(reply)) return false;
+  if (isNotFoundReply(reply)) return null;
   const remoteId = parseResolvedRemoteId(reply);
   if (!remoteId) throw new NewChatError("bridgeRefused", phone);
 
@@ -132,6 +132,6 @@ export async function lookUpPhoneNumber(
       transaction,
       roomIds.map(roomId => ({ roomId, source: "lookup", phone }))
     );
-    return roomIds.length > 0;
+    return roomIds[0] ?? null;
   });
 }

@@ -112,8 +112,8 @@ export interface ContactService extends DecisionService, ContactListService {
   listChatNetworks(): Promise<Network[]>;
   /** Nothing of `contacts` leaves the device. An empty list removes the stored copy. */
   replaceAddressBook(contacts: readonly AddressBookContact[]): Promise<void>;
-  /** Sends `phone` to the bridge's network. Resolves with whether a stored chat has that number. */
-  lookUpPhoneNumber(botUserId: string, phone: string): Promise<boolean>;
+  /** Sends `phone` to the bridge's network. Resolves with the stored room that has this number, or null. */
+  lookUpPhoneNumber(botUserId: string, phone: string): Promise<string | null>;
   setBlocked(threadId: string, isBlocked: boolean): Promise<void>;
   /** The stored members, which lazy loading can leave incomplete. */
   getGroupMembers(roomId: string): Promise<GroupMember[]>;

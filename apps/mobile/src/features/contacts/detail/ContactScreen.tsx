@@ -15,7 +15,7 @@ import {
   radii,
   spacing
 } from "../../../theme";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
 import { GroupDetails } from "./GroupDetails";
 import { PersonDetails } from "./PersonDetails";
 
@@ -62,7 +62,7 @@ export function ContactScreen({
       );
     }
     return (
-      <ContentColumn>
+      <PageContent>
         {!contact && <ContactSkeleton />}
         {contact?.thread.kind === "direct" && (
           <PersonDetails contact={contact} />
@@ -73,7 +73,7 @@ export function ContactScreen({
             onLeft={() => navigation.popToTop()}
           />
         )}
-      </ContentColumn>
+      </PageContent>
     );
   }
 

@@ -1,5 +1,5 @@
 import type { Network } from "@sheaf/core/bridges";
-import type { BridgeReference, Identity } from "@sheaf/core/contacts";
+import type { BridgeReference, Contact } from "@sheaf/core/contacts";
 import { formatHandle } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -20,17 +20,23 @@ const LOOKUP_NETWORKS: Network[] = ["whatsapp", "signal", "telegram"];
 
 interface LookupSheetProps {
   bridge: BridgeReference;
+  threadId: string;
   phone: string;
   onClose: () => void;
 }
 
-function LookupSheet({ bridge, phone, onClose }: LookupSheetProps) {
+function LookupSheet({ bridge, threadId, phone, onClose }: LookupSheetProps) {
   const { t } = useTranslation();
   const { contacts } = useSession();
   const showSnackbar = useSnackbar();
   const network = getNetworkName(bridge.network);
   const lookupMutation = useMutation({
-    mutationFn: () => contacts.lookUpPhoneNumber(bridge.botUserId, phone),
+    mutationFn: async () => {
+      const roomId = await contacts.lookUpPhoneNumber(bridge.botUserId, phone);
+      // Unlike the number, an explicit merge reaches other devices and overrides an earlier unmerge.
+      if (roomId) await contacts.mergeThreads(threadId, roomId);
+      return roomId !== null;
+    },
     onSuccess: isFound =>
       showSnackbar({
         message: t(
@@ -60,9 +66,9 @@ function LookupSheet({ bridge, phone, onClose }: LookupSheetProps) {
 
 /** Offers to find the person's chat on each connected network that the thread lacks. */
 export function LookupGroup({
-  identities
+  contact: { thread, identities }
 }: {
-  identities: readonly Identity[];
+  contact: Contact;
 }) {
   const { t } = useTranslation();
   const [selectedBridge, setSelectedBridge] = useState<BridgeReference | null>(
@@ -94,6 +100,7 @@ export function LookupGroup({
       {selectedBridge && (
         <LookupSheet
           bridge={selectedBridge}
+          threadId={thread.id}
           phone={phone}
           onClose={() => setSelectedBridge(null)}
         />

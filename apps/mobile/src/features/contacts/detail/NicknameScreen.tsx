@@ -10,7 +10,7 @@ import {
   TextField
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
 
 const MAX_NICKNAME_LENGTH = 100;
 
@@ -31,7 +31,7 @@ export function NicknameScreen({
   return (
     <Screen>
       <StackHeader title={t("contacts.nickname.title")} onBack={goBack} />
-      <ContentColumn>
+      <PageContent>
         <TextField
           autoFocus
           label={t("contacts.nickname.label")}
@@ -52,7 +52,7 @@ export function NicknameScreen({
           busy={saveMutation.isPending}
           onPress={saveNickname}
         />
-      </ContentColumn>
+      </PageContent>
     </Screen>
   );
 }

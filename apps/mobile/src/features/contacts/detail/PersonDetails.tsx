@@ -35,7 +35,7 @@ export function PersonDetails({ contact }: { contact: Contact }) {
             onPress: () => navigation.goBack()
           },
           {
-            icon: "pencil-outline",
+            icon: "pricetag-outline",
             label: t("contacts.nickname.title"),
             onPress: () =>
               navigation.navigate("Nickname", { threadId, nickname })
@@ -58,7 +58,7 @@ export function PersonDetails({ contact }: { contact: Contact }) {
       {networkCount > 1 && <ReplyNetworkGroup thread={thread} />}
       <SharedMediaGroup threadId={threadId} />
       <EncryptionGroup identities={identities} />
-      <LookupGroup identities={identities} />
+      <LookupGroup contact={contact} />
       {blockState !== "unavailable" && (
         <BlockButton thread={thread} isBlocked={blockState === "blocked"} />
       )}

@@ -17,7 +17,8 @@ import {
 import type { RootScreenProps } from "../../../navigation/routes";
 import { avatarSizes } from "../../../theme";
 import { CompactRow } from "../CompactRow";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
+import { DiscardGuard } from "../DiscardGuard";
 import { describeNewChatError } from "./new-chat-errors";
 import { useInvitees } from "./useInvitees";
 
@@ -56,7 +57,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
         onBack={() => navigation.goBack()}
       />
       <ConnectionBanner offlineMessage={t("contacts.newGroup.offline")} />
-      <ContentColumn>
+      <PageContent>
         <TextField
           autoFocus
           label={t("contacts.newGroup.name")}
@@ -133,7 +134,13 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
         <Text variant="footnote" color="textSecondary" align="center">
           {t("contacts.newGroup.hint")}
         </Text>
-      </ContentColumn>
+      </PageContent>
+      <DiscardGuard
+        hasInput={
+          (name !== "" || invitees.length > 0) &&
+          (createMutation.isIdle || createMutation.isError)
+        }
+      />
     </Screen>
   );
 }

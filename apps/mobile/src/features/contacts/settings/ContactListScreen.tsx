@@ -16,7 +16,7 @@ import {
   TextField
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
 
 function getErrorKey(error: unknown) {
   if (error instanceof WrongBridgeError) return "wrongBridge";
@@ -65,7 +65,7 @@ export function ContactListScreen({
         onBack={goBack}
       />
       <ConnectionBanner />
-      <ContentColumn>
+      <PageContent>
         <TextField
           autoFocus
           label={t("contacts.contactList.address")}
@@ -88,7 +88,7 @@ export function ContactListScreen({
           busy={saveMutation.isPending}
           onPress={submitAddress}
         />
-      </ContentColumn>
+      </PageContent>
       <ConfirmationSheet
         destructive
         visible={isSheetVisible}

@@ -13,6 +13,7 @@ import {
   Screen,
   SettingsGroup,
   SettingsRow,
+  Spinner,
   StackHeader,
   SwitchRow,
   Text,
@@ -20,7 +21,7 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
 import { useAddressBook } from "./useAddressBook";
 
 export function ContactSettingsScreen({
@@ -33,10 +34,10 @@ export function ContactSettingsScreen({
         title={t("contacts.settings.title")}
         onBack={() => navigation.goBack()}
       />
-      <ContentColumn>
+      <PageContent>
         <AddressBookSection />
         <ContactListSection />
-      </ContentColumn>
+      </PageContent>
     </Screen>
   );
 }
@@ -121,7 +122,8 @@ function ContactListSection() {
       />
     );
   }
-  if (!lists?.length) return null;
+  if (!lists) return <Spinner />;
+  if (lists.length === 0) return null;
   return (
     <View>
       <SettingsGroup label={t("contacts.settings.lists")}>

@@ -9,7 +9,7 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { createThemedStyles, radii, spacing } from "../../../theme";
-import { ContentColumn } from "../ContentColumn";
+import { PageContent } from "../../bridges/PageContent";
 import { SuggestionCard } from "./SuggestionCard";
 import { useSuggestions } from "./useSuggestions";
 
@@ -31,7 +31,7 @@ export function MergeSuggestionsScreen({
 function SuggestionCards() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data, isError, refetch } = useSuggestions();
+  const { data, dataUpdatedAt, isError, refetch } = useSuggestions();
   if (isError) {
     return (
       <ScreenStateView
@@ -44,12 +44,12 @@ function SuggestionCards() {
   }
   if (!data) {
     return (
-      <ContentColumn>
+      <PageContent>
         <SkeletonPulse style={styles.placeholders}>
           <View style={styles.placeholder} />
           <View style={styles.placeholder} />
         </SkeletonPulse>
-      </ContentColumn>
+      </PageContent>
     );
   }
   if (data.totalCount === 0) {
@@ -64,19 +64,23 @@ function SuggestionCards() {
 
   const remainingCount = data.totalCount - data.suggestions.length;
   return (
-    <ContentColumn>
+    <PageContent>
       <Text variant="snippet" color="textSecondary">
         {t("contacts.suggestions.introduction")}
       </Text>
       {data.suggestions.map(suggestion => (
-        <SuggestionCard key={suggestion.id} suggestion={suggestion} />
+        <SuggestionCard
+          key={suggestion.id}
+          suggestion={suggestion}
+          listedTs={dataUpdatedAt}
+        />
       ))}
       {remainingCount > 0 && (
         <Text variant="footnote" color="textSecondary" align="center">
           {t("contacts.suggestions.remaining", { count: remainingCount })}
         </Text>
       )}
-    </ContentColumn>
+    </PageContent>
   );
 }
 

@@ -44,17 +44,24 @@ function CandidateRow({ thread }: { thread: ThreadSummary }) {
   );
 }
 
-export function SuggestionCard({
-  suggestion: { threadA, threadB, reason }
-}: {
+interface SuggestionCardProps {
   suggestion: MergeSuggestion;
-}) {
+  /** When the list that holds `suggestion` was read. */
+  listedTs: number;
+}
+
+export function SuggestionCard({
+  suggestion: { threadA, threadB, reason },
+  listedTs
+}: SuggestionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { mergeMutation, separationMutation } = useDecisions();
   // A second tap before the card disappears would replace what Undo restores.
   const isDecided = [mergeMutation, separationMutation].some(
-    mutation => mutation.isPending || mutation.isSuccess
+    mutation =>
+      mutation.isPending ||
+      (mutation.isSuccess && mutation.submittedAt > listedTs)
   );
   return (
     <Animated.View

@@ -2,6 +2,12 @@ export const contacts = {
   save: "Save",
   saveFailed: "Couldn't save that. Try again.",
   networkAndHandle: "{{network}} · {{handle}}",
+  discard: {
+    title: "Discard your changes?",
+    message: "What you typed here hasn't been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing"
+  },
   decisions: {
     merged: "Chats merged",
     mergeFailed: "Couldn't merge",
