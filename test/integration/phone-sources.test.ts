@@ -79,7 +79,9 @@ describe("with a number that only Signal shows", () => {
       access_token: "open-id-token"
     });
     serveProvisioning("/telegram/_matrix/provision/v3/whoami", {
-      bridge_bot: botUserId
+      bridge_bot: botUserId,
+      command_prefix: "!tg",
+      network: { network_id: "telegram", displayname: "Telegram" }
     });
     serveProvisioning("/telegram/_matrix/provision/v3/contacts", {
       contacts: [
@@ -123,6 +125,19 @@ describe("with a number that only Signal shows", () => {
     await syncTelegramChat();
 
     expect(await getNetworks()).toEqual(["signal", "telegram"]);
+  });
+
+  test("the contact list of a bridge in the well-known file is read without any setup", async () => {
+    await syncTelegramChat();
+    serveProvisioning("/.well-known/matrix/mautrix", {
+      "fi.mau.bridges": [url]
+    });
+
+    await device.restartApp();
+
+    await waitUntil(async () =>
+      expect(await getNetworks()).toEqual(["signal", "telegram"])
+    );
   });
 
   test("the URL of another bridge is refused", async () => {

@@ -1,0 +1,149 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from "@testing-library/react-native";
+import { startDeployment, type Deployment } from "../bridges";
+import { registerContactCommands } from "../bridges/bot/contact-commands";
+import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
+import { findInboxRow, openThread } from "./support/chat";
+
+const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
+
+let deployment: Deployment;
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+  const chat = await deployment.bridges.signal.createDirectChat(MIRA);
+  await chat.contact.sendText("Hello");
+});
+
+afterEach(() => deployment.close());
+
+function signIn() {
+  return renderSignedInApp(deployment.homeserver, deployment.account);
+}
+
+async function confirmSheet(name: string) {
+  const sheet = await screen.findByTestId("modal-sheet");
+  fireEvent.press(await within(sheet).findByRole("button", { name }));
+}
+
+async function toggleAddressBook() {
+  await openTab("Settings");
+  await pressButton("Contacts");
+  fireEvent.press(
+    await screen.findByRole("switch", { name: "Use address book" })
+  );
+}
+
+test("the open composer gains a merged chat's draft, and loses it on an unmerge", async () => {
+  await deployment.bridges.telegram.createDirectChat({ name: "Ben" });
+  await signIn();
+  await openThread("Ben, Telegram");
+  await fillField("Message", "Only for Ben");
+  await pressButton("Back");
+  await openThread("Mira, Signal");
+
+  await pressButton("Details of Mira");
+  await pressButton("Merge with…");
+  await pressButton("Ben, Telegram");
+  await confirmSheet("Merge");
+  await screen.findByText("On 2 networks");
+  await pressButton("Message");
+  expect(await screen.findByDisplayValue("Only for Ben")).toBeOnTheScreen();
+
+  await pressButton("Details of Mira");
+  const [, telegramButton] = await screen.findAllByRole("button", {
+    name: "Unmerge"
+  });
+  fireEvent.press(telegramButton);
+  await confirmSheet("Unmerge");
+  await screen.findByText("On Signal");
+  await pressButton("Message");
+  await waitFor(() =>
+    expect(screen.getByPlaceholderText("Message on Signal")).toHaveDisplayValue(
+      ""
+    )
+  );
+});
+
+test("a nickname becomes the chat's name", async () => {
+  await signIn();
+  await openThread("Mira, Signal");
+  await pressButton("Details of Mira");
+
+  await pressButton("Nickname");
+  await fillField("Name to show", "Sis");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("heading", { name: "Sis" })).toBeOnTheScreen();
+});
+
+test("a new group lists its members and can be left", async () => {
+  await deployment.createMatrixUser({ username: "ben", displayName: "Ben" });
+  await signIn();
+  await pressButton("New chat");
+  await pressButton("New Matrix group");
+  await fillField("Group name", "Book club");
+  await fillField("Invite by Matrix ID", "Ben");
+  await pressButton("Add");
+  await screen.findByText("@ben:example.org");
+  await pressButton("Create group");
+
+  await pressButton("Details of Book club");
+  expect(await screen.findByText("2 members")).toBeOnTheScreen();
+  await pressButton("Leave group");
+  await confirmSheet("Leave");
+
+  await findInboxRow("Mira, Signal");
+  await waitFor(() => expect(screen.queryByLabelText(/^Book club/)).toBeNull());
+});
+
+test("New chat says when a number is not on the network", async () => {
+  registerContactCommands(deployment.bridges.signal, []);
+  await deployment.bridges.signal.getManagementRoom();
+  await signIn();
+  await findInboxRow("Mira, Signal");
+
+  await pressButton("New chat");
+  await fillField("Name, number or Matrix ID", "0155 50000077");
+  await pressButton(/^Message \+49 .*77, on Signal$/);
+
+  expect(
+    await screen.findByText("This number isn't on Signal")
+  ).toBeOnTheScreen();
+});
+
+test("the address book names a chat, and no request contains any of it", async () => {
+  const platform = await signIn();
+  platform.deviceContacts.push({
+    contactId: "1",
+    name: "Sister",
+    phoneNumbers: [MIRA.phoneNumber, "+4915550000044"],
+    photoUri: null
+  });
+
+  await toggleAddressBook();
+  await pressButton("Back");
+  await openTab(/^Inbox/);
+
+  expect(await findInboxRow("Sister, Signal")).toBeOnTheScreen();
+  expect(JSON.stringify(deployment.homeserver.findRequests({}))).not.toMatch(
+    /Sister|15550000044/
+  );
+});
+
+test("a refused permission is explained and leaves the address book off", async () => {
+  const platform = await signIn();
+  platform.refusedPermissions.add("contacts");
+
+  await toggleAddressBook();
+  await screen.findByText("Contacts access is off");
+  await confirmSheet("Not now");
+
+  expect(
+    await screen.findByRole("switch", { name: "Use address book" })
+  ).not.toBeChecked();
+});
