@@ -49,6 +49,19 @@ test("connection problems", async ({
   await screenshots.captureState("rate-limited");
 });
 
+test("locked account", async ({ page, demo, homeserver, screenshots }) => {
+  await signIn(page, demo);
+  await waitForSyncedInbox(page);
+  homeserver.faults.respond(
+    { ...SYNC_ROUTE, times: Infinity },
+    { status: 401, body: { errcode: "M_USER_LOCKED", soft_logout: true } }
+  );
+  await page.reload();
+  await waitForText(page, "has locked this account");
+  await waitForSyncedInbox(page);
+  await screenshots.captureState("account-locked");
+});
+
 test("first sync of an empty account", async ({
   page,
   context,
