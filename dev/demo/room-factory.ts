@@ -9,9 +9,11 @@ import {
   type RoomMember
 } from "../../test/bridges";
 import { enableEncryption } from "../../test/bridges/encryption-device";
+import { declareFeatures } from "../../test/bridges/relations";
 import type { SendOptions } from "../../test/bridges/room-member";
 import type { BasicEvent } from "../../test/homeserver";
 import { renderAvatar } from "./avatars/render-avatar";
+import { getNetworkFeatures } from "./data/network-features";
 import { ana } from "./data/people";
 import type {
   DemoNetwork,
@@ -30,6 +32,11 @@ export interface DemoRoom {
   sendText(
     sender: Person,
     text: string,
+    options?: SendOptions
+  ): Promise<string>;
+  sendEvent(
+    sender: Person,
+    event: BasicEvent,
     options?: SendOptions
   ): Promise<string>;
   sendAttachment(
@@ -70,6 +77,9 @@ export class RoomFactory {
       return "contact" in chat ? chat.contact : chat.getMember(person.name);
     }
 
+    const features = getNetworkFeatures(network, "members" in thread);
+    if (features) await declareFeatures(chat.creator, features);
+
     const isEncrypted = network === "matrix" || thread.isEncrypted;
     if (isEncrypted) await enableEncryption(chat.creator);
     const sendEvent = async (
@@ -89,6 +99,7 @@ export class RoomFactory {
       roomId: chat.roomId,
       thread,
       getMember,
+      sendEvent,
       sendText: (sender, body, options) =>
         sendEvent(
           sender,

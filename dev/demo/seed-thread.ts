@@ -5,6 +5,7 @@ import type {
   MessageExtras,
   Person
 } from "./data/types";
+import { buildTextContent, sendActivity } from "./message-activity";
 import { MINUTE_MS, resolveTimestamp } from "./relative-time";
 import type { DemoRoom, RoomFactory } from "./room-factory";
 
@@ -39,11 +40,25 @@ async function sendMessages(
   room: DemoRoom,
   messages: TimedMessage[]
 ): Promise<void> {
+  const lastInboundMessage = messages
+    .filter(({ sender }) => sender !== ana)
+    .at(-1);
   let lastReadEventId: string | undefined;
-  for (const { sender, text, attachment, timestamp, isRead } of messages) {
+  const eventIdsByText = new Map<string, string>();
+  for (const message of messages) {
+    const { sender, text, attachment, timestamp, isRead } = message;
+    const content = buildTextContent(room, message, eventIdsByText);
     const eventId = attachment
       ? await room.sendAttachment(sender, attachment, text, { timestamp })
-      : await room.sendText(sender, text, { timestamp });
+      : await room.sendEvent(
+          sender,
+          { type: "m.room.message", content },
+          { timestamp }
+        );
+    eventIdsByText.set(text, eventId);
+    await sendActivity(room, eventId, message);
+    if (message === lastInboundMessage)
+      await room.getMember(sender).sendReceipt(eventId);
     if (isRead) lastReadEventId = eventId;
   }
   if (lastReadEventId) await room.getMember(ana).sendReceipt(lastReadEventId);
@@ -65,6 +80,9 @@ export async function seedThread(
     );
     if (thread.tag) await room.getMember(ana).addTag(thread.tag);
     if (thread.isMuted) await room.getMember(ana).muteRoom();
+    const leavingMembers = "members" in thread ? thread.leavingMembers : [];
+    for (const person of leavingMembers ?? [])
+      await room.getMember(person).leave();
     rooms.push(room);
   }
   return rooms;

@@ -23,7 +23,8 @@ export const groupThreads: GroupThread[] = [
   {
     name: "Weekend hikers",
     avatar: scenes.mountains,
-    members: [henrik, sofia, jonas, mira],
+    members: [henrik, sofia, jonas, mira, oskar],
+    leavingMembers: [oskar],
     unreadCount: 4,
     conversations: [
       {
@@ -33,7 +34,18 @@ export const groupThreads: GroupThread[] = [
           [henrik, "Two options: lake loop, 12 km, or the ridge, 18 km"],
           [sofia, "Which one ends at cake"],
           [henrik, "The ridge"],
-          [ana, "Then it's the ridge"]
+          [
+            ana,
+            "Then it's the ridge",
+            {
+              replyTo: "Which one ends at cake",
+              reactions: [
+                [sofia, "🍰"],
+                [mira, "🍰"],
+                [henrik, "👍"]
+              ]
+            }
+          ]
         ]
       },
       {
@@ -41,8 +53,26 @@ export const groupThreads: GroupThread[] = [
         start: { minutesAgo: 17 },
         messages: [
           [henrik, "Forecast says cold and clear ☀️"],
-          [jonas, "There's a train at 8:12, we'd be walking by half nine"],
-          [mira, "I'm in. Someone ring me at 7"],
+          [
+            jonas,
+            "There's a train at 8:21",
+            {
+              editedText:
+                "There's a train at 8:12, we'd be walking by half nine"
+            }
+          ],
+          [
+            mira,
+            "I'm in. Ana Ribeiro ring me at 7",
+            {
+              mentions: ana,
+              reactions: [
+                [ana, "😂"],
+                [jonas, "😂"],
+                [sofia, "⏰"]
+              ]
+            }
+          ],
           [sofia, "I'll bring the big thermos"]
         ]
       }
@@ -65,6 +95,7 @@ export const groupThreads: GroupThread[] = [
         messages: [
           [mum, "Avó turns 90 in June. Nobody make other plans"],
           [tomas, "Is it a surprise?"],
+          [dad, "Weather Cascais tomorrow", { redaction: "deleted" }],
           [mum, "She has already chosen the restaurant"]
         ]
       },
@@ -106,9 +137,21 @@ export const groupThreads: GroupThread[] = [
         network: "mattermost",
         start: { minutesAgo: 236 },
         messages: [
-          [daniel, "Dark mode is on staging"],
-          [priya, "Looks great. The charts need another pass"],
-          [daniel, "Agreed, added it to the review"]
+          [daniel, "Dark mode is on staging: https://staging.example.com"],
+          [
+            priya,
+            "Looks great. Before we ship:\n1. Charts need more contrast\n2. Logo fixed",
+            {
+              html: "<p>Looks great. <b>Before we ship:</b></p><ol><li>Charts need <i>more</i> contrast</li><li><del>Logo</del> fixed</li></ol>"
+            }
+          ],
+          [
+            daniel,
+            "Agreed, added it to the review. One line in theme.css",
+            {
+              html: '<blockquote>Charts need more contrast</blockquote><p>Agreed, added it to <a href="https://code.example.com/reviews/482">the review</a>. One line in <code>theme.css</code></p><pre><code>--chart-grid: #3b4a54;</code></pre>'
+            }
+          ]
         ]
       }
     ],
@@ -130,8 +173,14 @@ export const groupThreads: GroupThread[] = [
         messages: [
           [ana, "Chapter 12. Nobody tell me anything"],
           [amara, "Oh you sweet thing"],
-          [yuki, "I finished it on the tram and missed my stop"],
-          [oskar, "I have bought the book"],
+          [
+            yuki,
+            "I missed my stop when [Spoiler]",
+            {
+              html: "I missed my stop when <span data-mx-spoiler>the sister turned up</span>"
+            }
+          ],
+          [oskar, "has bought the book", { msgtype: "m.emote" }],
           [amara, "That's progress, Oskar"],
           [yuki, "My place on the 26th?"],
           [amara, "Works for me. No spoilers till then 🤐"]
@@ -168,7 +217,7 @@ export const groupThreads: GroupThread[] = [
         network: "matrix",
         start: { daysAgo: 6, time: "22:03" },
         messages: [
-          [elif, "Upgrading the server, back in five"],
+          [elif, "Upgrading the server, back in five", { msgtype: "m.notice" }],
           [kwame, "Famous last words"],
           [ana, "Did you test the backup?"],
           [elif, "Done, all green. And yes, I tested the backup"]

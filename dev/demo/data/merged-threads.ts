@@ -59,7 +59,9 @@ export const mergedThreads: DirectThread[] = [
         messages: [
           [jonas, "What's the code for the bike shed again?"],
           [ana, "Gate code 4821. Same as the last five times ❤️"],
-          [jonas, "In my defence it's dark"]
+          [jonas, "In my defence it's dark", { reactions: [[ana, "😂"]] }],
+          [jonas, "And the Wi-Fi password?", { redaction: "disappeared" }],
+          [ana, "It's on the fridge", { redaction: "disappeared" }]
         ]
       },
       {

@@ -1,5 +1,6 @@
 import type { BridgeName } from "../../../test/bridges";
 import type { DemoAttachment } from "../media/attachments";
+import type { MessageActivity } from "../message-activity";
 
 export type DemoNetwork = BridgeName | "matrix";
 
@@ -16,7 +17,7 @@ export interface Person {
 export type RelativeTime =
   { minutesAgo: number } | { daysAgo: number; time: string };
 
-export interface MessageExtras {
+export interface MessageExtras extends MessageActivity {
   /** The message's text becomes its caption. */
   attachment?: DemoAttachment;
 }
@@ -55,6 +56,8 @@ export interface GroupThread extends BaseThread {
   name: string;
   avatar?: string;
   members: Person[];
+  /** Those of `members` who leave after the last message. */
+  leavingMembers?: Person[];
 }
 
 export type DemoThread = DirectThread | GroupThread;
