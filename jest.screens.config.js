@@ -26,7 +26,10 @@ module.exports = {
   transform: {
     "\\.(m?js|tsx?)$": [
       "babel-jest",
-      { configFile: require.resolve("./apps/mobile/babel.config.js") }
+      {
+        configFile: require.resolve("./apps/mobile/babel.config.js"),
+        plugins: ["@babel/plugin-transform-dynamic-import"]
+      }
     ]
   },
   transformIgnorePatterns: [

@@ -27,6 +27,7 @@ import { uploadAttachment, type DemoAttachment } from "./media/attachments";
 export interface DemoRoom {
   roomId: string;
   thread: DemoThread;
+  uploader: MatrixUser;
   getMember(person: Person): RoomMember;
   /** Encrypts if the room is encrypted, unlike the member's own method. Returns the event ID. */
   sendText(
@@ -98,6 +99,7 @@ export class RoomFactory {
     return {
       roomId: chat.roomId,
       thread,
+      uploader: this.deployment.user,
       getMember,
       sendEvent,
       sendText: (sender, body, options) =>

@@ -36,6 +36,29 @@ function listMessages(
   }));
 }
 
+function sendMessage(
+  room: DemoRoom,
+  message: TimedMessage,
+  eventIdsByText: Map<string, string>
+): Promise<string> {
+  const { sender, text, attachment, sendCard, timestamp } = message;
+  if (sendCard)
+    return sendCard({
+      ...room,
+      member: room.getMember(sender),
+      text,
+      timestamp
+    });
+  if (attachment)
+    return room.sendAttachment(sender, attachment, text, { timestamp });
+  const content = buildTextContent(room, message, eventIdsByText);
+  return room.sendEvent(
+    sender,
+    { type: "m.room.message", content },
+    { timestamp }
+  );
+}
+
 async function sendMessages(
   room: DemoRoom,
   messages: TimedMessage[]
@@ -46,15 +69,8 @@ async function sendMessages(
   let lastReadEventId: string | undefined;
   const eventIdsByText = new Map<string, string>();
   for (const message of messages) {
-    const { sender, text, attachment, timestamp, isRead } = message;
-    const content = buildTextContent(room, message, eventIdsByText);
-    const eventId = attachment
-      ? await room.sendAttachment(sender, attachment, text, { timestamp })
-      : await room.sendEvent(
-          sender,
-          { type: "m.room.message", content },
-          { timestamp }
-        );
+    const { sender, text, isRead } = message;
+    const eventId = await sendMessage(room, message, eventIdsByText);
     eventIdsByText.set(text, eventId);
     await sendActivity(room, eventId, message);
     if (message === lastInboundMessage)

@@ -9,6 +9,8 @@ import { CodeScanner } from "./CodeScanner";
 import { setColorScheme } from "./color-scheme";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
+import { DateTimePicker } from "./DateTimePicker";
+import { location } from "./location";
 import { writeLogEntry } from "./log-sink";
 import { createBrowserMedia } from "./media";
 import { createRandomHex } from "./random";
@@ -17,6 +19,7 @@ import { settingsStore } from "./settings-store";
 
 export function createBrowserPlatform(): AppPlatform {
   return {
+    ...location,
     ...createBrowserMedia(),
     databases: createDatabaseProvider(),
     cryptoRuntime: createBrowserCryptoRuntime(),
@@ -32,6 +35,7 @@ export function createBrowserPlatform(): AppPlatform {
       openSettings: async () => {}
     },
     CodeScanner,
+    DateTimePicker,
     clock: systemClock,
     logger: createLogger(writeLogEntry, systemClock),
     createRandomHex,

@@ -8,23 +8,12 @@ const esModulePackages = [
   "content-type"
 ];
 
-const [[scriptPattern, [transformer, babelOptions]]] = Object.entries(
-  nodeConfig.transform
-);
-
-// matrix-js-sdk loads its Rust crypto with import().
-const plugins = [
-  ...babelOptions.plugins,
-  "@babel/plugin-transform-dynamic-import"
-];
-
 /** Tests against real servers. Each file starts its own, so the files run one at a time. */
 module.exports = {
   ...nodeConfig,
   displayName: "interop",
   testMatch: ["<rootDir>/test/interop/**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/"],
-  transform: { [scriptPattern]: [transformer, { ...babelOptions, plugins }] },
   transformIgnorePatterns: [
     `node_modules/(?!(${esModulePackages.join("|")})/)`
   ],

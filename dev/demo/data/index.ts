@@ -1,3 +1,4 @@
+import { cardThread } from "./card-thread";
 import { directThreads } from "./direct-threads";
 import { groupThreads } from "./group-threads";
 import { longThread } from "./long-thread";
@@ -12,5 +13,6 @@ export const demoThreads: DemoThread[] = [
   ...suggestedThreads,
   ...groupThreads,
   mediaThread,
+  cardThread,
   longThread
 ];

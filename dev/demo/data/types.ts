@@ -1,4 +1,4 @@
-import type { BridgeName } from "../../../test/bridges";
+import type { BridgeName, MatrixUser, RoomMember } from "../../../test/bridges";
 import type { DemoAttachment } from "../media/attachments";
 import type { MessageActivity } from "../message-activity";
 
@@ -17,7 +17,17 @@ export interface Person {
 export type RelativeTime =
   { minutesAgo: number } | { daysAgo: number; time: string };
 
+/** Sends a poll, location or invite whose title is `text`, and returns its event ID. */
+export type CardSender = (context: {
+  member: RoomMember;
+  text: string;
+  timestamp: number;
+  uploader: MatrixUser;
+  getMember: (person: Person) => RoomMember;
+}) => Promise<string>;
+
 export interface MessageExtras extends MessageActivity {
+  sendCard?: CardSender;
   /** The message's text becomes its caption. */
   attachment?: DemoAttachment;
 }

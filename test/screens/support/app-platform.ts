@@ -67,6 +67,17 @@ export function createTestAppPlatform(): TestAppPlatform {
     // A test scans a code by firing `codeScanned` on this view.
     CodeScanner: props =>
       createElement(View, { testID: "code-scanner", ...props }),
+    // A test picks a time by firing `change` on this view.
+    DateTimePicker: props =>
+      createElement(View, { testID: "date-time-picker", ...props }),
+    LocationMap: props =>
+      createElement(View, { testID: "location-map", ...props }),
+    getCurrentPosition: jest.fn(async () => ({
+      latitude: 52.52,
+      longitude: 13.405,
+      accuracyMeters: 12
+    })),
+    openMapsApp: jest.fn(async () => {}),
     setColorScheme: jest.fn(),
     appVersion: "1.2.3",
     triggerHaptic: effect => hapticEffects.push(effect),

@@ -19,6 +19,8 @@ import { IncomingShareScreen } from "../features/media/compose/IncomingShareScre
 import { SendAttachmentsScreen } from "../features/media/compose/SendAttachmentsScreen";
 import { SharedMediaScreen } from "../features/media/shared/SharedMediaScreen";
 import { MediaViewerScreen } from "../features/media/viewer/MediaViewerScreen";
+import { LocationMapScreen } from "../features/location/LocationMapScreen";
+import { NewPollScreen } from "../features/polls/NewPollScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -84,6 +86,8 @@ export function RootNavigator() {
           component={ContactSettingsScreen}
         />
         <Stack.Screen name="ContactList" component={ContactListScreen} />
+        <Stack.Screen name="NewPoll" component={NewPollScreen} />
+        <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen name="VerifyDevice" component={VerifyDeviceScreen} />
         <Stack.Screen
           name="EnterRecoveryKey"

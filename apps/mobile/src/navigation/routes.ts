@@ -7,9 +7,11 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { LoginRequest } from "@sheaf/core/bridge-management";
 import type { ContactListStatus } from "@sheaf/core/contacts";
 import type { MessageReference } from "@sheaf/core/outbox";
+import type { SharedLocation } from "@sheaf/core/location";
 import type { Homeserver } from "@sheaf/core/session";
 import type { AttachmentSelection } from "../features/media/compose/useAttachmentDrafts";
 import type { IncomingShare } from "../platform/media/types";
+import type { Destination } from "../features/composer/destination";
 
 export type AuthParamList = {
   ServerSetup: undefined;
@@ -44,6 +46,8 @@ export type RootStackParamList = {
   NewGroup: undefined;
   ContactSettings: undefined;
   ContactList: Pick<ContactListStatus, "botUserId" | "network" | "url">;
+  NewPoll: { destination: Destination };
+  LocationMap: { location: SharedLocation };
   VerifyDevice: undefined;
   EnterRecoveryKey: undefined;
   CreateRecoveryKey: { mode: "setUp" | "change" | "reset" };

@@ -16,13 +16,16 @@ jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock")
 );
 jest.mock("@react-native-camera-roll/camera-roll", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-documents/picker", () => ({}));
 jest.mock("expo-file-system", () => ({}));
 jest.mock("expo-image-manipulator", () => ({}));
+jest.mock("expo-location", () => ({}));
 jest.mock("expo-video-thumbnails", () => ({}));
 jest.mock("expo-web-browser", () => ({}));
 jest.mock("react-native-contacts", () => ({}));
 jest.mock("react-native-image-picker", () => ({}));
+jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-share", () => ({}));
 jest.mock("react-native-video", () => ({}));
 jest.mock("react-native-device-info", () => ({

@@ -8,9 +8,11 @@ import { CodeScanner } from "./code-scanner";
 import { createConnectivity } from "./connectivity";
 import { createNativeCryptoRuntime } from "./crypto/native-crypto-runtime";
 import { createDatabaseProvider } from "./databases";
+import { DateTimePicker } from "./date-time-picker";
 import { getAppVersion, getDeviceName } from "./device";
 import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
+import { nativeLocation } from "./location/native-location";
 import { createLogSink } from "./log-sink";
 import { createNativeMedia } from "./media";
 import { permissions } from "./permissions";
@@ -30,6 +32,7 @@ export function createNativePlatform(): AppPlatform {
   });
 
   return {
+    ...nativeLocation,
     ...createNativeMedia(logger),
     addressBook,
     appVersion: getAppVersion(),
@@ -40,6 +43,7 @@ export function createNativePlatform(): AppPlatform {
     createRandomHex,
     cryptoRuntime: createNativeCryptoRuntime(),
     databases: createDatabaseProvider(),
+    DateTimePicker,
     getDeviceName,
     logger,
     openAuthSession,

@@ -5,7 +5,9 @@ jest.mock("react-native-permissions", () =>
   jest.requireActual("react-native-permissions/mock")
 );
 
-const { request } = jest.requireMock("react-native-permissions");
+const { request, requestMultiple } = jest.requireMock(
+  "react-native-permissions"
+);
 
 test.each([
   ["granted", true],
@@ -28,4 +30,15 @@ test.each([
   await permissions.requestPermission("camera");
 
   expect(request).toHaveBeenLastCalledWith(expectedPermission);
+});
+
+test("on Android the approximate location is enough", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  requestMultiple.mockResolvedValueOnce({
+    "android.permission.ACCESS_COARSE_LOCATION": "granted",
+    "android.permission.ACCESS_FINE_LOCATION": "denied"
+  });
+  request.mockResolvedValue("denied");
+
+  expect(await permissions.requestPermission("location")).toBe(true);
 });

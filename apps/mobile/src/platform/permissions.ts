@@ -3,6 +3,7 @@ import {
   openSettings,
   PERMISSIONS,
   request,
+  requestMultiple,
   RESULTS
 } from "react-native-permissions";
 
@@ -12,6 +13,10 @@ const NATIVE_PERMISSIONS = {
   contacts: {
     ios: PERMISSIONS.IOS.CONTACTS,
     android: PERMISSIONS.ANDROID.READ_CONTACTS
+  },
+  location: {
+    ios: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
+    android: PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION
   },
   // The camera roll library reads a saved asset back, which add-only access forbids.
   photos: { ios: PERMISSIONS.IOS.PHOTO_LIBRARY, android: null }
@@ -26,11 +31,23 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
+/** Android 12 ignores a request for the precise location alone, and lets the user grant only the approximate one. */
+async function requestAndroidLocation(): Promise<boolean> {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
+  const statuses = await requestMultiple([
+    ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION
+  ]);
+  return statuses[ACCESS_COARSE_LOCATION] === RESULTS.GRANTED;
+}
+
 export const permissions: Permissions = {
   async requestPermission(name) {
     const { ios, android } = NATIVE_PERMISSIONS[name];
     const permission = Platform.OS === "ios" ? ios : android;
     if (permission === null) return true;
+    if (permission === PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)
+      return requestAndroidLocation();
     const status = await request(permission);
     return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
   },

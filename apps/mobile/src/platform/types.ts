@@ -2,6 +2,8 @@ import type { CorePlatform } from "@sheaf/core/session";
 import type { ComponentType } from "react";
 import type { AddressBook } from "./address-book";
 import type { CodeScannerProps } from "./code-scanner/types";
+import type { DateTimePickerProps } from "./date-time-picker/types";
+import type { LocationCapabilities } from "./location/types";
 import type { MediaCapabilities } from "./media/types";
 import type { Permissions } from "./permissions";
 
@@ -14,12 +16,14 @@ export interface Clipboard {
 }
 
 /** Every device capability. Each entry point builds one and hands it to `App`. */
-export interface AppPlatform extends CorePlatform, MediaCapabilities {
+export interface AppPlatform
+  extends CorePlatform, LocationCapabilities, MediaCapabilities {
   addressBook: AddressBook;
   clipboard: Clipboard;
   permissions: Permissions;
   /** A camera view that fills its parent and reads QR codes. Needs the `camera` permission. */
   CodeScanner: ComponentType<CodeScannerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   appVersion: string;
   triggerHaptic(effect: HapticEffect): void;
   /** Sets the scheme of native views. `auto` follows the system. */

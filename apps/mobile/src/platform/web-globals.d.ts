@@ -11,5 +11,6 @@ declare class TextEncoder {
 }
 
 declare class TextDecoder {
+  constructor(label?: "utf-8", options?: { fatal: boolean });
   decode(bytes: ArrayBuffer | Uint8Array): string;
 }

@@ -10,6 +10,7 @@ export {
   createRandomPath,
   deleteDownloadedMedia,
   getFileUri,
+  runWithTransferFile,
   type FileDependencies
 } from "./media-files";
 export * from "./media-service";

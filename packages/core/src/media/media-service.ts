@@ -1,4 +1,5 @@
 import { createDownloader } from "./downloader";
+import { DownloadError } from "./errors";
 import type { CipherDependencies } from "./file-cipher";
 import { createMediaCache, MAX_CACHE_BYTES } from "./media-cache";
 import { getFileUri } from "./media-files";
@@ -28,6 +29,8 @@ interface MediaDependencies
 
 /** The operations that only the core uses. */
 export interface MediaRepository {
+  /** The content of a small file. Rejects like `loadFile`. */
+  readFile(source: MediaSource, maxBytes: number): Promise<Uint8Array>;
   /** Downloads `upload.source` first if it is not on the device. */
   uploadFile(upload: Upload): Promise<RemoteSource>;
   /** Deletes the local copies of each URL, and stops its downloads. */
@@ -78,6 +81,17 @@ export function createMediaService(
       const path: MediaPath = { directory: "exports", name };
       await mediaStore.copyFile(await loadFile(source), path);
       return getFileUri(mediaStore, path);
+    },
+
+    async readFile(source, maxBytes) {
+      await loadFile(source, maxBytes);
+      const path = cache.getPath(source);
+      const sizeBytes = await mediaStore.getFileSize(path);
+      if (sizeBytes > maxBytes)
+        throw new DownloadError("tooLarge", getSourceId(source));
+      return sizeBytes === 0
+        ? new Uint8Array()
+        : mediaStore.readBytes(path, 0, sizeBytes);
     },
 
     async uploadFile(upload) {

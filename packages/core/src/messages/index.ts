@@ -8,6 +8,7 @@ export * from "./message-queries";
 export { MESSAGE_KEY_SQL } from "./message-rows";
 export type { MessageWarning } from "./message-warning";
 export * from "./participants";
+export * from "./power-levels";
 export * from "./reactions";
 export { REDACTION_EVENT_TYPE } from "./redactions";
 export * from "./room-features";

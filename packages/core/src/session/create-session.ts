@@ -3,13 +3,16 @@ import {
   createAttachmentService
 } from "../attachments";
 import { createBridgeService } from "../bridge-management";
+import { createCalendarService } from "../calendar";
 import { createContactService, createNewChatService } from "../contacts";
 import { startEncryption, type CryptoEngine } from "../crypto";
 import { createInviteService } from "../invites";
+import { createLocationService } from "../location";
 import { createMatrixClient, createOnlineJobFactory } from "../matrix";
 import { createMediaService } from "../media";
 import { createMentionService, createTimelineService } from "../messages";
 import { createMessageActionService, createOutboxService } from "../outbox";
+import { createPollService } from "../polls";
 import { createPreferenceService } from "../preferences";
 import { createObservable } from "../runtime";
 import {
@@ -83,6 +86,11 @@ export function createSession(
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
   const prepareContent = createAttachmentPreparer({ store, media });
   const outbox = createOutboxService({ ...dependencies, prepareContent });
+  const attachments = createAttachmentService({
+    ...dependencies,
+    media,
+    outbox
+  });
 
   return {
     account,
@@ -100,7 +108,15 @@ export function createSession(
     typing: createTypingService(dependencies),
     preferences: dependencies.preferences,
     media,
-    attachments: createAttachmentService({ ...dependencies, media, outbox }),
+    attachments,
+    polls: createPollService({ store, outbox }),
+    location: createLocationService({ ...dependencies, outbox }),
+    calendar: createCalendarService({
+      ...dependencies,
+      media,
+      outbox,
+      attachments
+    }),
     security,
     getSignOutRisks: () => getSignOutRisks(store, security.backup),
     profile: trackOwnProfile(options.profile, { ...dependencies, media })

@@ -1,11 +1,14 @@
 import type { AttachmentService } from "../attachments";
 import type { BridgeService } from "../bridge-management";
+import type { CalendarService } from "../calendar";
 import type { ContactService, NewChatService } from "../contacts";
 import type { SecurityServices } from "../crypto";
 import type { InviteService } from "../invites";
+import type { LocationService } from "../location";
 import type { MediaService } from "../media";
 import type { MentionService, TimelineService } from "../messages";
 import type { MessageActionService, OutboxService } from "../outbox";
+import type { PollService } from "../polls";
 import type { PreferenceService } from "../preferences";
 import type { Observable, Subscribable } from "../runtime";
 import type { ChangeSet } from "../storage";
@@ -50,6 +53,9 @@ export interface Session {
   preferences: PreferenceService;
   media: MediaService;
   attachments: AttachmentService;
+  polls: PollService;
+  location: LocationService;
+  calendar: CalendarService;
   security: SecurityServices;
   profile: Observable<Profile>;
   /** Tries to back up pending keys first. */

@@ -1,5 +1,6 @@
 import { ACCOUNT_SCHEMA } from "./schema/account";
 import { BRIDGE_SCHEMA } from "./schema/bridges";
+import { CALENDAR_SCHEMA } from "./schema/calendar";
 import { CONTACT_SCHEMA } from "./schema/contacts";
 import { CRYPTO_SCHEMA } from "./schema/crypto";
 import { EVENT_SCHEMA } from "./schema/events";
@@ -24,6 +25,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...ROOM_SCHEMA,
       ...EVENT_SCHEMA,
       ...MEDIA_SCHEMA,
+      ...CALENDAR_SCHEMA,
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...CONTACT_SCHEMA,

@@ -1,6 +1,7 @@
 import { isAttachmentMessage } from "@sheaf/core/attachments";
 import type { Message, MessageKind } from "@sheaf/core/messages";
 import { isLargeEmojiText } from "@sheaf/core/rich-text";
+import { parseMessageCard } from "./cards/message-card";
 
 /** `flush` content reaches the bubble's edges; `none` stands directly on the wallpaper. */
 export type BubbleFrame = "padded" | "flush" | "none";
@@ -22,6 +23,9 @@ export function getBubbleFrame(message: Message): BubbleFrame {
 }
 
 /** Whether the body holds buttons, which a screen reader could not reach in a bubble that is one element. */
-export function hasControls({ details }: Message): boolean {
-  return details !== null && details.type !== "deletion";
+export function hasControls(message: Message): boolean {
+  const { details } = message;
+  return details
+    ? details.type !== "deletion"
+    : parseMessageCard(message) !== null;
 }

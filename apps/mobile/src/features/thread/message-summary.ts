@@ -1,3 +1,4 @@
+import { extractLocationDescription } from "@sheaf/core/location";
 import type { Message, MessageKind } from "@sheaf/core/messages";
 import { getNetworkName } from "../../components/network";
 import type { IconName } from "../../components/ui";
@@ -36,6 +37,15 @@ export interface MessageSummary {
   text: string;
 }
 
+function extractDetail(kind: MessageKind, body: string): string {
+  if (!KINDS_WITH_DETAIL.includes(kind)) return "";
+  // The lines after a poll's question list its options.
+  if (kind === "poll") return body.replace(/\n[^]*/, "");
+  return kind === "location"
+    ? extractLocationDescription(body).replaceAll("\n", ", ")
+    : body;
+}
+
 /** Describes a message of any kind in words. */
 export function summarizeMessage({
   kind,
@@ -48,13 +58,10 @@ export function summarizeMessage({
   }
   const icon = KIND_ICONS[kind];
   const label = i18n.t(`thread.kinds.${kind}`);
-  if (body === "" || !KINDS_WITH_DETAIL.includes(kind))
-    return { icon, text: label };
-  // Bridges start some bodies with the kind already, as in "Location: Pier 4".
-  if (body.startsWith(`${label}:`)) return { icon, text: body };
+  const detail = extractDetail(kind, body);
   return {
     icon,
-    text: i18n.t("thread.kindWithDetail", { label, detail: body })
+    text: detail ? i18n.t("thread.kindWithDetail", { label, detail }) : label
   };
 }
 

@@ -15,6 +15,7 @@ import {
 } from "../../../components/ui";
 import type { MediaType } from "../../../platform/media/types";
 import type { ComposerActionProps } from "../../composer/destination";
+import { useCardTiles } from "../../composer/useCardTiles";
 import { AttachmentTile } from "./AttachmentTile";
 import type { AttachmentDestination } from "./useAttachmentDrafts";
 
@@ -35,6 +36,10 @@ export function AttachButton({
   >(null);
   const { roomId, network, replyToEventId } = destination;
   const closeSheet = () => setSheet(null);
+  const { cardTiles, locationSheet } = useCardTiles(
+    { destination, onQueued },
+    closeSheet
+  );
 
   useEffect(
     () =>
@@ -131,9 +136,11 @@ export function AttachButton({
               label={t("media.attach.file")}
               onPress={() => pickFrom("documents")}
             />
+            {cardTiles}
           </View>
         )}
       </ModalSheet>
+      {locationSheet}
       <PermissionRefusedSheet
         permission="camera"
         visible={sheet === "cameraRefused"}

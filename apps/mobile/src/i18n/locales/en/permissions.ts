@@ -12,6 +12,11 @@ export const permissions = {
     reason:
       "Sheaf needs the camera to take photos and scan codes. Turn it on in your phone's settings."
   },
+  location: {
+    title: "Location access is off",
+    reason:
+      "Sheaf needs it to send where you are, and reads it only when you share your location. Turn it on in your phone's settings."
+  },
   photos: {
     title: "Photo access is off",
     reason:

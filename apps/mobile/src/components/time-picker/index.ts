@@ -1,0 +1,2 @@
+export type { TimePreset } from "./time-presets";
+export * from "./TimePickerSheet";

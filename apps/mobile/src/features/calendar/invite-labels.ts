@@ -1,0 +1,168 @@
+import {
+  getEventTs,
+  isDateOnly,
+  type Answer,
+  type EventTime,
+  type Invite,
+  type Schedule,
+  type ScheduledEvent
+} from "@sheaf/core/calendar";
+import moment from "moment";
+import type { IconName } from "../../components/ui";
+import { formatMessageTime, i18n, isSameDay } from "../../i18n";
+import { formatDate, formatDateTime } from "../../i18n/date-formats";
+
+const MAX_REPLY_TITLE_LENGTH = 100;
+
+export const ANSWER_ICONS: Record<Answer["response"], IconName> = {
+  accepted: "checkmark-circle",
+  declined: "close-circle",
+  tentative: "help-circle",
+  proposed: "swap-horizontal"
+};
+
+export interface InviteNote {
+  icon: IconName;
+  text: string;
+}
+
+export function getInviteTitle({ title }: Pick<Invite, "title">): string {
+  return title || i18n.t("calendar.untitled");
+}
+
+function formatEventTime(time: EventTime, nowTs: number): string {
+  return (isDateOnly(time) ? formatDate : formatDateTime)(
+    getEventTs(time),
+    nowTs
+  );
+}
+
+function formatRange(start: string, end: string): string {
+  return start === end ? start : i18n.t("calendar.range", { start, end });
+}
+
+/** In the device's zone. The date and the times of a one-day event are on separate lines. */
+export function describeSchedule(
+  { start, end, isAllDay }: Schedule,
+  nowTs: number
+): string {
+  const startTs = getEventTs(start);
+  const endTs = getEventTs(end);
+  // The end is exclusive, so an event that ends at midnight does not reach the next day.
+  const lastTs = Math.max(startTs, endTs - 1);
+  if (!isAllDay && !isSameDay(startTs, lastTs))
+    return formatRange(
+      formatDateTime(startTs, nowTs),
+      formatDateTime(endTs, nowTs)
+    );
+  const dates = formatRange(
+    formatDate(startTs, nowTs),
+    formatDate(lastTs, nowTs)
+  );
+  const times = isAllDay
+    ? i18n.t("calendar.allDay")
+    : formatRange(formatMessageTime(startTs), formatMessageTime(endTs));
+  return `${dates}\n${times}`;
+}
+
+/** Without `name`, the answer of the message's own sender. */
+export function describeAnswer(
+  answer: Answer,
+  nowTs: number,
+  name = ""
+): string {
+  const time =
+    answer.response === "proposed"
+      ? formatEventTime(answer.proposedStart, nowTs)
+      : "";
+  return i18n.t(
+    `calendar.${name ? "otherAnswers" : "answers"}.${answer.response}`,
+    { name, time }
+  );
+}
+
+function describeChange(
+  change: Invite["changedOccurrences"][number],
+  nowTs: number
+): string {
+  const { recurrenceId, schedule, isCancelled, includesLaterOccurrences } =
+    change;
+  const date = formatDate(getEventTs(recurrenceId), nowTs);
+  if (schedule && !isCancelled)
+    return i18n.t("calendar.occurrenceMoved", {
+      date,
+      time: formatEventTime(schedule.start, nowTs)
+    });
+  return i18n.t(
+    includesLaterOccurrences
+      ? "calendar.laterOccurrencesCancelled"
+      : "calendar.occurrenceCancelled",
+    { date }
+  );
+}
+
+/** What is known about the invite beyond its title and time, most important first. */
+export function listInviteNotes(invite: Invite, nowTs: number): InviteNote[] {
+  const { schedule, location, recurrence, recurrenceId } = invite;
+  const notes: InviteNote[] = [];
+  const addNote = (icon: IconName, text: string) => notes.push({ icon, text });
+  if (schedule.unknownZone)
+    addNote(
+      "warning-outline",
+      i18n.t("calendar.unknownZone", { zone: schedule.unknownZone })
+    );
+  if (recurrenceId)
+    addNote(
+      "repeat",
+      i18n.t(
+        invite.includesLaterOccurrences
+          ? "calendar.laterOccurrences"
+          : "calendar.singleOccurrence"
+      )
+    );
+  if (invite.isCancelled) return notes;
+
+  if (invite.isUpdated) addNote("refresh", i18n.t("calendar.updated"));
+  if (location) addNote("location-outline", location);
+  if (recurrence)
+    addNote(
+      "repeat",
+      i18n.t(`calendar.repeats.${recurrence.frequency}`, {
+        count: recurrence.interval
+      })
+    );
+  for (const change of invite.changedOccurrences)
+    addNote("calendar-clear-outline", describeChange(change, nowTs));
+  for (const answer of invite.otherAnswers)
+    addNote(
+      ANSWER_ICONS[answer.response],
+      describeAnswer(answer, nowTs, answer.senderName)
+    );
+  return notes;
+}
+
+/** The recipient can be anywhere and read it at any time, so the time has its year and zone. */
+export function createReplyText(
+  invite: Pick<ScheduledEvent, "title" | "schedule">,
+  answer: Answer
+): string {
+  const { start, unknownZone } =
+    answer.response === "proposed"
+      ? { start: answer.proposedStart, unknownZone: null }
+      : invite.schedule;
+  const ts = getEventTs(start);
+  const date = moment(ts).format("ddd, ll");
+  const zone = unknownZone ?? moment(ts).format("[UTC]Z");
+  return i18n.t(`calendar.replies.${answer.response}`, {
+    title: [...getInviteTitle(invite)]
+      .slice(0, MAX_REPLY_TITLE_LENGTH)
+      .join(""),
+    time: isDateOnly(start)
+      ? date
+      : i18n.t("calendar.timeWithZone", {
+          date,
+          time: formatMessageTime(ts),
+          zone
+        })
+  });
+}

@@ -1,0 +1,3 @@
+export * from "./CardFrame";
+export * from "./CardNote";
+export * from "./message-card";

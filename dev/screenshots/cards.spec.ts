@@ -1,0 +1,212 @@
+import type { Page } from "@playwright/test";
+import {
+  createCalendarText,
+  createWhatsAppEventContent,
+  formatCalendarTime,
+  sendCalendarFile,
+  sendPoll,
+  sendPollEnd,
+  sendVote
+} from "../../test/bridges/card-messages";
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  openThread,
+  scrollUntilVisible,
+  signIn,
+  waitForText
+} from "../../test/e2e/support";
+import { errorResponses } from "../../test/homeserver";
+import type { DemoServer } from "../demo";
+import { test } from "./fixtures";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const formatDaysAhead = (dayCount: number) =>
+  formatCalendarTime(
+    new Date(Date.now() + dayCount * DAY_MS).setHours(18, 0, 0, 0)
+  );
+
+async function openNewChat(page: Page, demo: DemoServer) {
+  const chat = await demo.deployment.bridges.whatsapp.createDirectChat({
+    name: "Ines Duarte"
+  });
+  await chat.contact.sendText("A few things for next week");
+  await signIn(page, demo);
+  await openThread(page, "Ines Duarte");
+  return chat;
+}
+
+async function pressTile(page: Page, label: string) {
+  await getButton(page, "Attach").click();
+  await getButton(page, label).click();
+}
+
+test("answering an invite", async ({ page, demo, screenshots }) => {
+  await signIn(page, demo);
+  await openThread(page, "Supper club");
+  await getButton(page, /^Supper at Noor's/).waitFor();
+  await screenshots.captureStateOnAllDevices("invite");
+
+  await getButton(page, /^Supper at Noor's/).click();
+  await screenshots.captureState("invite-details");
+  await page.mouse.click(200, 100);
+
+  await page
+    .getByLabel(/^Noor de Vries, File/)
+    .getByRole("button", { name: "Propose new time" })
+    .click();
+  await screenshots.captureState("proposal-presets");
+  await getButton(page, "Pick a time").click();
+  await getField(page, "Date and time").fill("2020-01-01T10:00");
+  await getButton(page, "Propose this time").click();
+  await screenshots.captureState("proposal-too-early");
+
+  await getField(page, "Date and time").fill(
+    `${new Date(Date.now() + 6 * DAY_MS).toISOString().slice(0, 10)}T20:00`
+  );
+  await getButton(page, "Propose this time").click();
+  await waitForText(page, "reply.ics");
+  await screenshots.captureState("proposed");
+
+  await scrollUntilVisible(getVisibleText(page, "Market run"), -400);
+  await screenshots.captureState("whatsapp-event");
+});
+
+test("invite states", async ({ page, demo, context, screenshots }) => {
+  const { contact, user } = await openNewChat(page, demo);
+  const sendFile = (method: string, lines: string[], sender = contact) =>
+    sendCalendarFile(
+      demo.deployment.user,
+      sender,
+      createCalendarText(method, lines)
+    );
+
+  await sendFile("REQUEST", [
+    "UID:1",
+    "SUMMARY:Choir",
+    `DTSTART:${formatDaysAhead(2)}`,
+    "DURATION:PT2H",
+    "RRULE:FREQ=WEEKLY"
+  ]);
+  await sendFile("CANCEL", ["UID:1", `RECURRENCE-ID:${formatDaysAhead(9)}`]);
+  await sendFile("PUBLISH", [
+    "SUMMARY:Weekend on Öland",
+    "DTSTART;VALUE=DATE:20250510",
+    "DURATION:P2D"
+  ]);
+  await waitForText(page, "Ended");
+  await screenshots.captureState("recurring-cancelled-ended");
+
+  await sendFile(
+    "REQUEST",
+    [
+      "UID:2",
+      "SUMMARY:Planning the spring exhibition with the whole committee",
+      `DTSTART:${formatDaysAhead(3)}`,
+      "DURATION:P1D"
+    ],
+    user
+  );
+  await sendFile("COUNTER", ["UID:2", `DTSTART:${formatDaysAhead(4)}`]);
+  await sendFile("REQUEST", ["DTSTART:never"]);
+  await waitForText(page, "Couldn't read this as an invite");
+  await screenshots.captureState("own-invite-and-files");
+
+  await sendFile("REQUEST", [
+    "SUMMARY:Call",
+    `DTSTART;TZID=Office time:${formatDaysAhead(5).slice(0, -1)}`
+  ]);
+  await waitForText(page, "Unknown time zone");
+  await contact.sendEvent(
+    "m.room.message",
+    createWhatsAppEventContent({
+      titleHtml: "Picnic",
+      start: new Date(Date.now() + DAY_MS).toISOString()
+    })
+  );
+  const acceptButton = page
+    .getByTestId("timeline")
+    .getByLabel(/^Ines Duarte, Picnic/)
+    .getByRole("button", { name: "Accept" });
+  await acceptButton.waitFor();
+  await screenshots.captureState("unknown-zone");
+
+  await context.setOffline(true);
+  await acceptButton.click();
+  await waitForText(page, "Queued");
+  await screenshots.captureState("answer-queued");
+});
+
+test("polls", async ({ page, demo, context, homeserver, screenshots }) => {
+  const { contact, user } = await openNewChat(page, demo);
+  await pressTile(page, "Poll");
+  await getField(page, "Option 1").fill("Friday");
+  await getField(page, "Option 2").fill("friday");
+  await getButton(page, "Add option").click();
+  await getButton(page, "Send on WhatsApp").click();
+  await screenshots.captureState("poll-editor-errors");
+
+  await getField(page, "Question").fill("Which evenings work?");
+  await getField(page, "Option 2").fill(
+    "Saturday, but only after the football has finished"
+  );
+  await page.getByRole("switch", { name: "Allow several answers" }).click();
+  await getButton(page, "Send on WhatsApp").click();
+  await page.getByRole("checkbox", { name: /^Friday/ }).click();
+  const pollId = await sendPoll(contact, {
+    question: "Train or car?",
+    options: ["Train", "Car"],
+    maxSelections: 2
+  });
+  await sendVote(contact, pollId, ["Train", "Car"]);
+  await sendVote(user, pollId, ["Train"]);
+  await sendPollEnd(contact, pollId);
+  await waitForText(page, "Final results");
+  await screenshots.captureState("poll-own-and-closed");
+
+  await getButton(page, "End poll").click();
+  await screenshots.captureState("poll-end");
+  await getButton(page, "End now").click();
+
+  await sendPoll(contact, {
+    question: "Who should chair?",
+    options: ["Ana", "Ines"],
+    kind: "undisclosed"
+  });
+  await waitForText(page, "No votes yet");
+  await context.setOffline(true);
+  await page.getByRole("radio", { name: "Ines" }).click();
+  await waitForText(page, "Your vote is queued");
+  await screenshots.captureState("poll-hidden-queued");
+
+  homeserver.faults.respond(
+    { path: "poll.response", times: Infinity },
+    errorResponses.internalError
+  );
+  await context.setOffline(false);
+  await waitForText(page, "Vote not sent");
+  await screenshots.captureState("poll-vote-failed");
+});
+
+test("sharing a location", async ({ page, demo, context, screenshots }) => {
+  await openNewChat(page, demo);
+  await getButton(page, "Attach").click();
+  await screenshots.captureState("tiles");
+
+  await context.setOffline(true);
+  await getButton(page, "Location").click();
+  await waitForText(page, "Couldn't find your location");
+  await screenshots.captureState("location-failed");
+
+  await context.setOffline(false);
+  await getButton(page, "Retry").click();
+  await screenshots.captureState("location-finding");
+  await waitForText(page, "Accurate to 12 m");
+  await screenshots.captureState("location-found");
+
+  await getButton(page, "Send my location").click();
+  await waitForText(page, "Open in maps app");
+  await screenshots.captureState("location-sent");
+});

@@ -1,0 +1,2 @@
+export { parseCalendarFile } from "./parse-calendar";
+export { createAnswerFile, createEventFile } from "./write-calendar";

@@ -1,0 +1,5 @@
+export { isCalendarAttachment } from "./calendar-files";
+export { createCalendarService } from "./calendar-service";
+export * from "./event-times";
+export * from "./types";
+export { parseWhatsAppEvent } from "./whatsapp-event";

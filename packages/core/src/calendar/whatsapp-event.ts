@@ -1,0 +1,57 @@
+import { DomUtils, parseDocument } from "htmlparser2";
+import { readString } from "../matrix";
+import type { Message } from "../messages";
+import { formatInstant } from "./event-times";
+import type { ScheduledEvent } from "./types";
+
+const LOCATION_PREFIX = "Location:";
+
+/** Reads the HTML into which the WhatsApp bridge converts an event. Null for any other message. */
+export function parseWhatsAppEvent({
+  eventId,
+  network,
+  content
+}: Pick<Message, "eventId" | "network" | "content">): ScheduledEvent | null {
+  const html = readString(content, "formatted_body");
+  if (network !== "whatsapp" || !eventId || !html?.startsWith("<h4>"))
+    return null;
+
+  const document = parseDocument(html.replace(/<br\s*\/?>/g, "\n"));
+  const findElements = (tagName: string) =>
+    DomUtils.getElementsByTagName(tagName, document);
+  const headingNodes = findElements("h4")[0]?.children ?? [];
+  const times = findElements("time");
+  const [startTs = NaN, endTs = NaN] = times.map(time =>
+    Date.parse(time.attribs.datetime ?? "")
+  );
+  if (Number.isNaN(startTs)) return null;
+
+  const paragraphs = findElements("p")
+    .filter(paragraph => paragraph !== times[0]?.parent)
+    .map(paragraph => DomUtils.textContent(paragraph).trim());
+  const locationParagraph = paragraphs.find(text =>
+    text.startsWith(LOCATION_PREFIX)
+  );
+  return {
+    uid: eventId,
+    recurrenceId: null,
+    includesLaterOccurrences: false,
+    sequence: 0,
+    title: DomUtils.textContent(headingNodes.filter(DomUtils.isText)).trim(),
+    location: locationParagraph?.slice(LOCATION_PREFIX.length).trim() ?? "",
+    description: paragraphs
+      .filter(text => text !== locationParagraph)
+      .join("\n"),
+    schedule: {
+      start: formatInstant(startTs),
+      end: formatInstant(endTs > startTs ? endTs : startTs),
+      isAllDay: false,
+      unknownZone: null
+    },
+    recurrence: null,
+    // The bridge adds the word in an element of its own, so a title cannot imitate it.
+    isCancelled: DomUtils.textContent(
+      headingNodes.filter(DomUtils.isTag)
+    ).includes("(Canceled)")
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./location-content";
+export * from "./location-service";

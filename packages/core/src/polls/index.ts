@@ -1,0 +1,4 @@
+export { parsePoll } from "./poll-content";
+export * from "./poll-draft";
+export * from "./poll-service";
+export * from "./types";
