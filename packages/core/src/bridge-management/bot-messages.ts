@@ -4,6 +4,7 @@ import {
   readString,
   type JsonObject
 } from "../matrix";
+import { parseAttachmentSources, type MediaSource } from "../media";
 import type { Reader } from "../storage";
 
 export interface BotMessage {
@@ -14,8 +15,7 @@ export interface BotMessage {
   body: string;
   formattedBody: string | null;
   kind: "text" | "qrCode" | "image";
-  /** The `mxc://` URL of an unencrypted image. */
-  imageUrl: string | null;
+  image: MediaSource | null;
 }
 
 export interface BotRoom {
@@ -43,7 +43,7 @@ export function parseBotMessage(
     body,
     formattedBody: readString(content, "formatted_body"),
     kind: getMessageKind(content, body),
-    imageUrl: readString(content, "url")
+    image: parseAttachmentSources(content, null).source
   };
 }
 

@@ -30,7 +30,8 @@ async function readReconnectRequest(
   const [room] = await reader.selectRows<
     Record<"botUserId" | "loginId", string | null>
   >(
-    "SELECT botUserId, loginId FROM rooms WHERE roomId = ? AND membership = 'join'",
+    `SELECT botUserId, loginId FROM rooms WHERE roomId = ? AND membership = 'join'
+       AND NOT EXISTS (SELECT 1 FROM room_state WHERE roomId = rooms.roomId AND type = 'm.room.tombstone')`,
     [roomId]
   );
   const bridge = (await readBridges(reader)).find(

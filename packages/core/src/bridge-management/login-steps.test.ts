@@ -97,6 +97,6 @@ test("an image without a payload is shown with the question that follows it", ()
     deriveStep(WAITING_STEP, captcha, "Please enter your Captcha")
   ).toMatchObject({
     kind: "input",
-    imageUrl: "mxc://example.org/a"
+    image: { mxcUrl: "mxc://example.org/a" }
   });
 });

@@ -1,3 +1,4 @@
+import type { MediaSource } from "../media";
 import type { BotMessage } from "./bot-messages";
 import { isUnknownCommandReply } from "./bot-replies";
 import type { BridgeCommandFailure } from "./errors";
@@ -20,7 +21,7 @@ export interface InputStep {
   kind: "input";
   field: LoginField;
   instruction: string | null;
-  imageUrl: string | null;
+  image: MediaSource | null;
   /** Why the bot refused the previous value of this field. */
   error: string | null;
 }
@@ -29,7 +30,7 @@ export interface InputStep {
 export interface MessageStep {
   kind: "message";
   instruction: string | null;
-  imageUrl: string | null;
+  image: MediaSource | null;
 }
 
 export type LoginStep =
@@ -44,7 +45,7 @@ export type LoginStep =
   | { kind: "failed"; reason: string }
   | { kind: "unavailable"; cause: BridgeCommandFailure | "requestFailed" };
 
-type Reply = Pick<BotMessage, "kind" | "body" | "imageUrl">;
+type Reply = Pick<BotMessage, "kind" | "body" | "image">;
 
 export const WAITING_STEP: LoginStep = { kind: "waiting" };
 
@@ -120,8 +121,8 @@ function applyContent(
   reply: Reply,
   answeredStep: LoginStep
 ): LoginStep {
-  const { instruction, imageUrl } =
-    step.kind === "message" ? step : { instruction: null, imageUrl: null };
+  const { instruction, image } =
+    step.kind === "message" ? step : { instruction: null, image: null };
 
   const displayedValue = parseDisplayedValue(reply);
   if (displayedValue)
@@ -130,16 +131,16 @@ function applyContent(
       instruction: isDisplayStep(step) ? step.instruction : instruction
     };
   if (reply.kind === "image")
-    return { kind: "message", instruction, imageUrl: reply.imageUrl };
+    return { kind: "message", instruction, image: reply.image };
 
   const field = parseLoginField(reply.body);
   if (!field) {
     const text = instruction ? `${instruction}\n\n${reply.body}` : reply.body;
-    return { kind: "message", instruction: text, imageUrl };
+    return { kind: "message", instruction: text, image };
   }
   return answeredStep.kind === "input" && answeredStep.field.name === field.name
-    ? { ...answeredStep, field, imageUrl, error: instruction }
-    : { kind: "input", field, instruction, imageUrl, error: null };
+    ? { ...answeredStep, field, image, error: instruction }
+    : { kind: "input", field, instruction, image, error: null };
 }
 
 function isIgnoredReply(step: LoginStep, body: string): boolean {

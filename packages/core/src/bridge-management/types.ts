@@ -54,7 +54,7 @@ export interface BridgeService {
   runCommand(botUserId: string, command: string): Promise<BotMessage>;
   /** Has no effect until `startLogin` is called. */
   createLoginAttempt(request: LoginRequest): LoginAttempt;
-  /** The request that restores the login of a portal. Null for any other room. */
+  /** The request that restores the login of a portal. Null for a replaced portal and for any other room. */
   getReconnectRequest(roomId: string): Promise<LoginRequest | null>;
   logOut(botUserId: string, loginId: string): Promise<void>;
   getSetupFindings(botUserId: string): Promise<SetupFinding[]>;

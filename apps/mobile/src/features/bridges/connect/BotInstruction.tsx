@@ -1,3 +1,4 @@
+import { getSourceId, type MediaSource } from "@sheaf/core/media";
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
@@ -8,25 +9,25 @@ import { CODE_SIZE, CodePlaceholder } from "./DisplayedCode";
 
 interface BotInstructionProps {
   text: string | null;
-  imageUrl: string | null;
+  image: MediaSource | null;
 }
 
 /** What the bot sent before its question: text, and an image such as a captcha or a rendered QR code. */
-export function BotInstruction({ text, imageUrl }: BotInstructionProps) {
+export function BotInstruction({ text, image }: BotInstructionProps) {
   return (
     <>
       {text !== null && <Text selectable>{formatBotText(text)}</Text>}
-      {imageUrl !== null && <BotImage imageUrl={imageUrl} />}
+      {image !== null && <BotImage image={image} />}
     </>
   );
 }
 
-function BotImage({ imageUrl }: { imageUrl: string }) {
+function BotImage({ image }: { image: MediaSource }) {
   const { t } = useTranslation();
   const { media } = useSession();
   const imageQuery = useQuery({
-    queryKey: ["botImage", imageUrl],
-    queryFn: () => media.loadAvatar(imageUrl)
+    queryKey: ["botImage", getSourceId(image)],
+    queryFn: () => media.loadFile(image)
   });
   if (imageQuery.isError) {
     return (

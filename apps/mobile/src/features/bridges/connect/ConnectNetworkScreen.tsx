@@ -71,8 +71,8 @@ export function ConnectNetworkScreen({
           {isDisplayStep(step) && (
             <DisplayedCode attempt={attempt} step={step} network={network} />
           )}
-          {"imageUrl" in step && (
-            <BotInstruction text={step.instruction} imageUrl={step.imageUrl} />
+          {"image" in step && (
+            <BotInstruction text={step.instruction} image={step.image} />
           )}
           {step.kind === "input" && (
             <LoginInputForm

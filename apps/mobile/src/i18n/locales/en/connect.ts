@@ -12,7 +12,7 @@ export const connect = {
   guides: {
     qrCode: {
       whatsapp:
-        "Open WhatsApp on your phone\nGo to Linked devices and tap Link a device\nPoint that phone at this code",
+        "Open WhatsApp on your phone\nTap Linked devices, then Link a device\nPoint that phone at this code",
       signal:
         "Open Signal on your phone\nGo to Settings, Linked devices and tap Link a new device\nPoint that phone at this code",
       telegram:
@@ -20,7 +20,7 @@ export const connect = {
     },
     pairingCode: {
       whatsapp:
-        "Open WhatsApp on your phone\nGo to Linked devices and tap Link a device\nTap Link with phone number instead, and enter this code"
+        "Open WhatsApp on your phone\nTap Linked devices, then Link a device\nTap Link with phone number instead, and enter this code"
     }
   },
   flows: {
