@@ -1,0 +1,3 @@
+export { queueNotificationEvents } from "./notification-events";
+export { createNotificationService } from "./notification-service";
+export * from "./types";
