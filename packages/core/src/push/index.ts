@@ -1,0 +1,2 @@
+export { createPushService } from "./push-service";
+export * from "./types";
