@@ -1,0 +1,53 @@
+import type { Conversation } from "@sheaf/core/notifications";
+import { useEffect, useRef, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { NotifierRoot } from "react-native-notifier";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAppServices } from "../../app/hooks";
+import { durationsMs } from "../../theme";
+import { describeConversation, MessageBanner } from "./MessageBanner";
+
+const DURATION_MS = 4000;
+
+/** Drops in the messages that arrive in other threads. */
+export function MessageBanners() {
+  const { banners, pendingLink } = useAppServices();
+  const isMotionReduced = useReducedMotion();
+  const notifierRef = useRef<NotifierRoot>(null);
+  const [conversation, setConversation] = useState<Conversation | null>(null);
+
+  useEffect(() => banners.subscribe(setConversation), [banners]);
+
+  useEffect(() => {
+    if (!conversation) return;
+    const [{ roomId }] = conversation.messages;
+    const openThread = () => {
+      setConversation(null);
+      pendingLink.setValue({ kind: "room", roomId });
+    };
+    AccessibilityInfo.announceForAccessibility(
+      describeConversation(conversation)
+    );
+    notifierRef.current?.showNotification({
+      Component: MessageBanner,
+      componentProps: { conversation, onActivate: openThread },
+      onPress: openThread,
+      hideOnPress: false,
+      onHidden: () =>
+        setConversation(current => (current === conversation ? null : current))
+    });
+  }, [conversation, pendingLink]);
+
+  // One root per banner, because the library leaves a hidden banner within reach of screen readers.
+  return (
+    conversation && (
+      <NotifierRoot
+        key={conversation.messages[0].key}
+        ref={notifierRef}
+        omitGlobalMethodsHookup
+        duration={DURATION_MS}
+        animationDuration={isMotionReduced ? 0 : durationsMs.fade}
+      />
+    )
+  );
+}
