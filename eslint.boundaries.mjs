@@ -15,6 +15,8 @@ const coreLayers = [
   "polls",
   "location",
   "calendar",
+  "notifications",
+  "push",
   "sync",
   "crypto",
   "bridge-management",
@@ -46,6 +48,7 @@ const coreInternalImports = {
 const userInterfaceLibraries = [
   "gesture-handler",
   "keyboard-controller",
+  "notifier",
   "qrcode-svg",
   "reanimated",
   "safe-area-context",

@@ -1,5 +1,5 @@
-import { createSessionManager } from "@sheaf/core/session";
 import { App } from "@sheaf/mobile/src/app/App";
+import { startAppServices } from "@sheaf/mobile/src/app/app-services";
 import { createRoot } from "react-dom/client";
 import {
   invertTimelineWheel,
@@ -19,7 +19,4 @@ invertTimelineWheel();
 unflipTimelineMeasurement();
 suppressClickAfterDrag();
 await acquireTabLock(() => root.render(<SecondTabNotice />));
-const platform = createBrowserPlatform();
-root.render(
-  <App platform={platform} sessionManager={createSessionManager(platform)} />
-);
+root.render(<App services={startAppServices(createBrowserPlatform())} />);

@@ -12,6 +12,11 @@ jest.mock(
   () =>
     require("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings.web")
 );
+// The notifier's default view, which the app never shows, warns about its use of SafeAreaView.
+jest.mock(
+  "react-native-notifier/src/components/Notification",
+  () => () => null
+);
 // The real sheet opens and closes only after layout events, which the test renderer does not send.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 

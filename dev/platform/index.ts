@@ -1,5 +1,6 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { version } from "@sheaf/mobile/package.json";
+import { createForegroundState } from "@sheaf/mobile/src/platform/app-state";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { createBrowserCryptoRuntime } from "../crypto/browser-crypto-runtime";
 import { addressBook } from "./address-book";
@@ -13,6 +14,7 @@ import { DateTimePicker } from "./DateTimePicker";
 import { location } from "./location";
 import { writeLogEntry } from "./log-sink";
 import { createBrowserMedia } from "./media";
+import { createNotificationCapabilities } from "./notifications";
 import { createRandomHex } from "./random";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
@@ -27,6 +29,14 @@ export function createBrowserPlatform(): AppPlatform {
     secretStore,
     settingsStore,
     connectivity: createConnectivity(),
+    isForeground: createForegroundState(),
+    ...createNotificationCapabilities(),
+    // Open the preview with ?link=sheaf://room/… to follow a deep link.
+    incomingUrls: {
+      getInitialUrl: async () =>
+        new URLSearchParams(window.location.search).get("link"),
+      subscribe: () => () => {}
+    },
     addressBook,
     clipboard,
     // The stand-ins use no device, so there is nothing to refuse.

@@ -10,6 +10,7 @@ import {
   type MutableObservable
 } from "@sheaf/core/runtime";
 import type { CorePlatform } from "@sheaf/core/session";
+import { FakePushChannel } from "../../dev/FakePushChannel";
 import { createNodeCryptoRuntime } from "../crypto/node-crypto-runtime";
 import {
   createAdjustableClock,
@@ -20,6 +21,7 @@ import {
   createMemoryMediaStore,
   type MemoryMediaStore
 } from "./memory-media-store";
+import { MemoryNotifications } from "./memory-notifications";
 import {
   createMemorySecretStore,
   type MemorySecretStore
@@ -35,6 +37,9 @@ export interface TestPlatform extends CorePlatform {
   secretStore: MemorySecretStore;
   mediaStore: MemoryMediaStore;
   connectivity: MutableObservable<boolean>;
+  isForeground: MutableObservable<boolean>;
+  localNotifications: MemoryNotifications;
+  pushChannels: Record<"sync" | "unifiedpush", FakePushChannel>;
   clock: AdjustableClock;
   settings: Map<string, string>;
   logEntries: LogEntry[];
@@ -58,6 +63,12 @@ export function createTestPlatform(): TestPlatform {
     mediaEncoder: createFakeMediaEncoder(mediaStore),
     createSha256: () => createHash("sha256"),
     connectivity: createObservable(true),
+    isForeground: createObservable(true),
+    localNotifications: new MemoryNotifications(),
+    pushChannels: {
+      sync: new FakePushChannel(),
+      unifiedpush: new FakePushChannel()
+    },
     clock,
     logger: createLogger(entry => logEntries.push(entry), clock),
     createRandomHex: byteCount => randomBytes(byteCount).toString("hex"),

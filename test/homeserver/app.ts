@@ -14,6 +14,7 @@ import { createMediaRoutes } from "./routes/media";
 import { createMembershipRoutes } from "./routes/membership";
 import { createProfileRoutes } from "./routes/profile";
 import { createPushRuleRoutes } from "./routes/push-rules";
+import { createPusherRoutes } from "./routes/pushers";
 import { createSendRoutes } from "./routes/send";
 import { createSsoRoutes } from "./routes/sso";
 import { createStateRoutes } from "./routes/state";
@@ -43,6 +44,7 @@ export function createApp(store: Store): Express {
     createProfileRoutes(store),
     createAccountDataRoutes(store),
     createPushRuleRoutes(store),
+    createPusherRoutes(store),
     createDeviceRoutes(store),
     createToDeviceRoutes(store),
     createKeyRoutes(store),

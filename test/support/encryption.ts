@@ -28,15 +28,22 @@ export async function signInWithKeys(
   target: SignInTarget & { user: MatrixUser }
 ): Promise<TestDevice> {
   const device = await signInDevice(target);
+  await waitForUploadedKeys(device, target.user);
+  return device;
+}
+
+export async function waitForUploadedKeys(
+  device: TestDevice,
+  user: MatrixUser
+): Promise<void> {
   const { userId, deviceId } = device.session.account;
   await waitUntil(async () => {
-    const response = await target.user.api.post<KeysQueryResponse>(
+    const response = await user.api.post<KeysQueryResponse>(
       clientPath`/keys/query`,
       { device_keys: { [userId]: [] } }
     );
     expect(response.device_keys[userId]).toHaveProperty([deviceId]);
   });
-  return device;
 }
 
 /** Mira's WhatsApp chat, for which the bridge bot's device encrypts. */

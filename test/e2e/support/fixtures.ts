@@ -6,8 +6,12 @@ import {
 } from "../../../dev/demo";
 import type { FakeHomeserver } from "../../homeserver";
 
-/** Chromium's own report of a failed request, such as a 404 for an optional endpoint. */
-const REQUEST_FAILURE_PREFIX = "Failed to load resource";
+const EXPECTED_MESSAGE_PREFIXES = [
+  // Chromium's own report of a failed request, such as a 404 for an optional endpoint.
+  "Failed to load resource",
+  // react-native-notifier always asks for the native driver, which a browser lacks.
+  "Animated: `useNativeDriver` is not supported"
+];
 
 export interface Fixtures {
   demoOptions: DemoServerOptions;
@@ -35,7 +39,10 @@ export const test = baseTest.extend<Fixtures>({
       );
       context.on("console", message => {
         const isProblem = ["error", "warning"].includes(message.type());
-        if (isProblem && !message.text().startsWith(REQUEST_FAILURE_PREFIX)) {
+        const isExpected = EXPECTED_MESSAGE_PREFIXES.some(prefix =>
+          message.text().startsWith(prefix)
+        );
+        if (isProblem && !isExpected) {
           messages.push(message.text());
         }
       });

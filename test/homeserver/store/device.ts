@@ -19,6 +19,7 @@ export class Device {
   identityKeys?: SignedKey;
   /** To-device events that no sync token has acknowledged yet. */
   inbox: { event: ToDeviceEvent; position: number }[] = [];
+  readonly pushersByKey = new Map<string, JsonObject>();
   private readonly oneTimeKeys = new Map<string, unknown>();
   private readonly fallbackKeysByAlgorithm = new Map<string, FallbackKey>();
 

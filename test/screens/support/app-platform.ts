@@ -1,12 +1,12 @@
 import type { AddressBookContact } from "@sheaf/core/contacts";
-import type { Database } from "@sheaf/core/storage";
+import { createEmitter, type Emitter } from "@sheaf/core/runtime";
 import type { PermissionName } from "@sheaf/mobile/src/platform/permissions";
 import type {
   AppPlatform,
   HapticEffect
 } from "@sheaf/mobile/src/platform/types";
 import { createElement } from "react";
-import { View } from "react-native";
+import { AppState, View } from "react-native";
 import {
   createTestPlatform,
   type TestPlatform
@@ -15,10 +15,10 @@ import { createFakeMediaCapabilities } from "./media-capabilities";
 
 export type TestAppPlatform = TestPlatform &
   AppPlatform & {
+    incomingUrls: Emitter<string>;
     deviceContacts: AddressBookContact[];
     hapticEffects: HapticEffect[];
     refusedPermissions: Set<PermissionName>;
-    openDatabases: Set<Database>;
   };
 
 /** The core's test device, with the capabilities that only screens use. */
@@ -27,28 +27,14 @@ export function createTestAppPlatform(): TestAppPlatform {
   const deviceContacts: AddressBookContact[] = [];
   const hapticEffects: HapticEffect[] = [];
   const refusedPermissions = new Set<PermissionName>();
-  const openDatabases = new Set<Database>();
   let clipboardText = "";
-
-  async function openDatabase(
-    name: string,
-    encryptionKey: string
-  ): Promise<Database> {
-    const database = await platform.databases.openDatabase(name, encryptionKey);
-    openDatabases.add(database);
-    return {
-      ...database,
-      async close() {
-        await database.close();
-        openDatabases.delete(database);
-      }
-    };
-  }
+  AppState.addEventListener("change", state =>
+    platform.isForeground.setValue(state === "active")
+  );
 
   return {
     ...platform,
     ...createFakeMediaCapabilities(),
-    databases: { ...platform.databases, openDatabase },
     addressBook: {
       readContacts: async () =>
         refusedPermissions.has("contacts") ? null : deviceContacts,
@@ -63,6 +49,11 @@ export function createTestAppPlatform(): TestAppPlatform {
     permissions: {
       requestPermission: async name => !refusedPermissions.has(name),
       openSettings: jest.fn(async () => {})
+    },
+    batteryExemption: null,
+    incomingUrls: {
+      ...createEmitter<string>(),
+      getInitialUrl: async () => null
     },
     // A test scans a code by firing `codeScanned` on this view.
     CodeScanner: props =>
@@ -83,7 +74,6 @@ export function createTestAppPlatform(): TestAppPlatform {
     triggerHaptic: effect => hapticEffects.push(effect),
     deviceContacts,
     hapticEffects,
-    refusedPermissions,
-    openDatabases
+    refusedPermissions
   };
 }

@@ -1,29 +1,31 @@
-import { createSessionManager } from "@sheaf/core/session";
 import { App } from "@sheaf/mobile/src/app/App";
-import { render, screen, waitFor } from "@testing-library/react-native";
+import {
+  startAppServices,
+  type AppServices
+} from "@sheaf/mobile/src/app/app-services";
+import { render, screen } from "@testing-library/react-native";
 import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
 
-const usedPlatforms = new Set<TestAppPlatform>();
+const servicesByPlatform = new Map<TestAppPlatform, AppServices>();
 
 afterEach(async () => {
-  for (const platform of usedPlatforms) {
-    usedPlatforms.delete(platform);
+  for (const platform of servicesByPlatform.keys()) {
     await closeApp(platform);
+    servicesByPlatform.delete(platform);
     platform.deleteDataDirectory();
   }
 });
 
 /** Starts the real app on `platform`, and closes it after the test. */
 export function renderApp(platform = createTestAppPlatform()): TestAppPlatform {
-  usedPlatforms.add(platform);
-  render(
-    <App platform={platform} sessionManager={createSessionManager(platform)} />
-  );
+  const services = startAppServices(platform);
+  servicesByPlatform.set(platform, services);
+  render(<App services={services} />);
   return platform;
 }
 
 /** Resolves once the session has closed. Call `renderApp(platform)` next to simulate a restart. */
 export async function closeApp(platform: TestAppPlatform): Promise<void> {
   screen.unmount();
-  await waitFor(() => expect(platform.openDatabases.size).toBe(0));
+  await servicesByPlatform.get(platform)?.stopServices();
 }

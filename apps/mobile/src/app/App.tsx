@@ -1,5 +1,4 @@
-import type { SessionManager } from "@sheaf/core/session";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -8,48 +7,32 @@ import {
   SafeAreaProvider
 } from "react-native-safe-area-context";
 import { i18n } from "../i18n";
-import type { AppPlatform } from "../platform/types";
-import { createAppearanceSetting } from "../theme/appearance";
 import { ThemeProvider } from "../theme/ThemeProvider";
-import { AppServicesContext, type AppServices } from "./contexts";
+import type { AppServices } from "./app-services";
+import { AppServicesContext } from "./contexts";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { useObservable } from "./hooks";
 import { SessionRouter } from "./SessionRouter";
 
-interface AppProps {
-  platform: AppPlatform;
-  /**
-   * One per process. Android mounts the app again when it recreates the activity,
-   * and only a shared manager closes the old session before it opens the next.
-   */
-  sessionManager: SessionManager;
-}
-
-/** The props are read once, on mount. */
-export function App({ platform, sessionManager }: AppProps) {
-  const [services] = useState<AppServices>(() => ({
-    platform,
-    sessionManager,
-    appearance: createAppearanceSetting(platform.settingsStore)
-  }));
+/** `services` outlives the component, which Android mounts again with each new activity. */
+export function App({ services }: { services: AppServices }) {
+  const { platform, openUrl } = services;
   const appearanceMode = useObservable(services.appearance);
 
   useEffect(() => {
-    void services.sessionManager.restoreSession();
-    return () => {
-      services.sessionManager
-        .closeSession()
-        .catch(error =>
-          services.platform.logger.error("session.closeFailed", error)
-        );
-    };
-  }, [services]);
+    platform.incomingUrls
+      .getInitialUrl()
+      .then(url => {
+        if (url) openUrl(url);
+      })
+      .catch(error => platform.logger.warn("link.readFailed", error));
+  }, [platform, openUrl]);
 
   useEffect(() => {
-    services.platform.setColorScheme(
+    platform.setColorScheme(
       appearanceMode === "system" ? "auto" : appearanceMode
     );
-  }, [services, appearanceMode]);
+  }, [platform, appearanceMode]);
 
   return (
     <GestureHandlerRootView>

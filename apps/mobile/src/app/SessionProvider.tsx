@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { SnackbarProvider } from "../components/ui";
 import { SheetHost } from "../components/ui/SheetHost";
 import { SessionContext } from "./contexts";
-import { useForegroundEffect, usePlatform } from "./hooks";
+import { usePlatform } from "./hooks";
 import {
   createQueryClient,
   invalidateChangedQueries,
@@ -37,7 +37,6 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
     [session, queryClient]
   );
   useEffect(() => () => queryClient.clear(), [queryClient]);
-  useForegroundEffect(() => void session?.sync.syncNow());
 
   return (
     <SessionContext value={session}>

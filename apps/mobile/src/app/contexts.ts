@@ -1,15 +1,6 @@
-import type { MutableObservable } from "@sheaf/core/runtime";
-import type { Session, SessionManager } from "@sheaf/core/session";
+import type { Session } from "@sheaf/core/session";
 import { createContext } from "react";
-import type { AppPlatform } from "../platform/types";
-import type { AppearanceMode } from "../theme/appearance";
-
-/** The services that outlive a session. */
-export interface AppServices {
-  platform: AppPlatform;
-  sessionManager: SessionManager;
-  appearance: MutableObservable<AppearanceMode>;
-}
+import type { AppServices } from "./app-services";
 
 export const AppServicesContext = createContext<AppServices | null>(null);
 

@@ -5,7 +5,7 @@ import type { PermissionName } from "../platform/permissions";
 import { ConfirmationSheet, useSnackbar } from "./ui";
 
 interface PermissionRefusedSheetProps {
-  permission: PermissionName;
+  permission: PermissionName | "notifications";
   visible: boolean;
   onClose: () => void;
 }

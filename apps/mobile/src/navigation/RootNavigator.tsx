@@ -21,6 +21,8 @@ import { SharedMediaScreen } from "../features/media/shared/SharedMediaScreen";
 import { MediaViewerScreen } from "../features/media/viewer/MediaViewerScreen";
 import { LocationMapScreen } from "../features/location/LocationMapScreen";
 import { NewPollScreen } from "../features/polls/NewPollScreen";
+import { MessageBanners } from "../features/notifications/MessageBanners";
+import { NotificationSettingsScreen } from "../features/notifications/NotificationSettingsScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -31,6 +33,7 @@ import { VerificationSheet } from "../features/security/VerificationSheet";
 import { VerifyDeviceScreen } from "../features/security/VerifyDeviceScreen";
 import { ForwardScreen } from "../features/thread/actions/ForwardScreen";
 import { ThreadScreen } from "../features/thread/ThreadScreen";
+import { DeepLinkHandler } from "./DeepLinkHandler";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
@@ -88,6 +91,10 @@ export function RootNavigator() {
         <Stack.Screen name="ContactList" component={ContactListScreen} />
         <Stack.Screen name="NewPoll" component={NewPollScreen} />
         <Stack.Screen name="LocationMap" component={LocationMapScreen} />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
         <Stack.Screen name="VerifyDevice" component={VerifyDeviceScreen} />
         <Stack.Screen
           name="EnterRecoveryKey"
@@ -101,6 +108,8 @@ export function RootNavigator() {
         <Stack.Screen name="Device" component={DeviceScreen} />
         <Stack.Screen name="KeyBackup" component={KeyBackupScreen} />
       </Stack.Navigator>
+      <DeepLinkHandler />
+      <MessageBanners />
       <VerificationSheet />
     </ThemedNavigationContainer>
   );

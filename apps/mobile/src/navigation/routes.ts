@@ -44,6 +44,7 @@ export type RootStackParamList = {
   MergeSuggestions: undefined;
   NewChat: undefined;
   NewGroup: undefined;
+  NotificationSettings: undefined;
   ContactSettings: undefined;
   ContactList: Pick<ContactListStatus, "botUserId" | "network" | "url">;
   NewPoll: { destination: Destination };

@@ -2,6 +2,7 @@ import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { Appearance } from "react-native";
 import { subtle } from "react-native-quick-crypto";
 import { addressBook } from "./address-book";
+import { createForegroundState } from "./app-state";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
@@ -12,10 +13,13 @@ import { DateTimePicker } from "./date-time-picker";
 import { getAppVersion, getDeviceName } from "./device";
 import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
+import { incomingUrls } from "./incoming-urls";
 import { nativeLocation } from "./location/native-location";
 import { createLogSink } from "./log-sink";
 import { createNativeMedia } from "./media";
+import { createLocalNotifications } from "./notifications";
 import { permissions } from "./permissions";
+import { createPushCapabilities } from "./push";
 import { createRandomHex } from "./random";
 import { secretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
@@ -34,6 +38,7 @@ export function createNativePlatform(): AppPlatform {
   return {
     ...nativeLocation,
     ...createNativeMedia(logger),
+    ...createPushCapabilities(),
     addressBook,
     appVersion: getAppVersion(),
     clipboard,
@@ -45,6 +50,9 @@ export function createNativePlatform(): AppPlatform {
     databases: createDatabaseProvider(),
     DateTimePicker,
     getDeviceName,
+    incomingUrls,
+    isForeground: createForegroundState(),
+    localNotifications: createLocalNotifications(),
     logger,
     openAuthSession,
     permissions,

@@ -5,7 +5,9 @@ import type { CodeScannerProps } from "./code-scanner/types";
 import type { DateTimePickerProps } from "./date-time-picker/types";
 import type { LocationCapabilities } from "./location/types";
 import type { MediaCapabilities } from "./media/types";
+import type { IncomingUrls } from "./incoming-urls";
 import type { Permissions } from "./permissions";
+import type { BatteryExemption } from "./push/types";
 
 export type HapticEffect =
   "light" | "medium" | "heavy" | "success" | "warning" | "error";
@@ -21,6 +23,9 @@ export interface AppPlatform
   addressBook: AddressBook;
   clipboard: Clipboard;
   permissions: Permissions;
+  /** Null on iOS. */
+  batteryExemption: BatteryExemption | null;
+  incomingUrls: IncomingUrls;
   /** A camera view that fills its parent and reads QR codes. Needs the `camera` permission. */
   CodeScanner: ComponentType<CodeScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

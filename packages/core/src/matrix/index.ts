@@ -13,6 +13,7 @@ export * from "./parse-user-id";
 export * from "./profile-api";
 export * from "./provisioning-api";
 export * from "./push-rule-api";
+export * from "./pusher-api";
 export * from "./room-api";
 export * from "./room-update-api";
 export * from "./sync-api";

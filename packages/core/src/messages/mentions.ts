@@ -40,7 +40,7 @@ export async function readMentionCandidates(
   });
 }
 
-function escapeHtml(text: string): string {
+export function escapeHtml(text: string): string {
   return text
     .replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`)
     .replaceAll("\n", "<br>");

@@ -2,4 +2,5 @@ export type { EventSender } from "./deliver-event";
 export * from "./message-actions";
 export { deleteEchoedEntries } from "./outbox-entries";
 export { createOutboxService } from "./outbox-service";
+export { createTextContent } from "./text-content";
 export * from "./types";

@@ -14,6 +14,11 @@ const SETTING_KEY = "preferences";
 const preferencesSchema = z.object({
   sendsReadReceipts: z.boolean().catch(true),
   sendsTypingIndicators: z.boolean().catch(true),
+  pushMode: z.enum(["sync", "unifiedpush"]).catch("sync"),
+  /** The UnifiedPush endpoint for which the homeserver may have a pusher. */
+  distributorEndpoint: z.string().nullable().catch(null),
+  showsNotificationText: z.boolean().catch(true),
+  hasSeenNotificationSettings: z.boolean().catch(false),
   /** The modifier character for emoji that have skin tones. Empty for the yellow default. */
   emojiSkinTone: z.string().catch("")
 });

@@ -1,3 +1,4 @@
+export * from "./async-emitter";
 export * from "./backoff";
 export * from "./clock";
 export * from "./collections";

@@ -11,9 +11,11 @@ import { createLocationService } from "../location";
 import { createMatrixClient, createOnlineJobFactory } from "../matrix";
 import { createMediaService } from "../media";
 import { createMentionService, createTimelineService } from "../messages";
+import { createNotificationService } from "../notifications";
 import { createMessageActionService, createOutboxService } from "../outbox";
 import { createPollService } from "../polls";
 import { createPreferenceService } from "../preferences";
+import { createPushService } from "../push";
 import { createObservable } from "../runtime";
 import {
   applySyncResponse,
@@ -27,6 +29,7 @@ import {
 } from "../threads";
 import type { StoredAccount } from "./account-storage";
 import { trackOwnProfile } from "./own-profile";
+import { finishPendingWork } from "./pending-work";
 import type { CorePlatform } from "./platform";
 import { getSignOutRisks } from "./sign-out-risks";
 import type { Session } from "./types";
@@ -63,6 +66,7 @@ export function createSession(
     userId,
     deviceId,
     isOnline,
+    keepsConnection: createObservable(false),
     createJob,
     preferences: createPreferenceService(platform.settingsStore),
     signal
@@ -117,7 +121,10 @@ export function createSession(
       outbox,
       attachments
     }),
+    notifications: createNotificationService({ ...dependencies, outbox }),
+    push: createPushService({ ...dependencies, syncNow }),
     security,
+    finishPendingWork: () => finishPendingWork({ ...dependencies, syncNow }),
     getSignOutRisks: () => getSignOutRisks(store, security.backup),
     profile: trackOwnProfile(options.profile, { ...dependencies, media })
   };

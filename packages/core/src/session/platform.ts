@@ -1,7 +1,9 @@
 import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaPlatform } from "../media";
+import type { LocalNotifications } from "../notifications";
 import type { SettingsStore } from "../preferences";
+import type { PushChannels } from "../push";
 import type { Clock, Logger, Observable } from "../runtime";
 import type { DatabaseProvider } from "../storage";
 
@@ -22,6 +24,10 @@ export interface CorePlatform extends MediaPlatform {
   settingsStore: SettingsStore;
   /** Whether the device has a network connection. */
   connectivity: Observable<boolean>;
+  /** Whether the app is on screen. */
+  isForeground: Observable<boolean>;
+  localNotifications: LocalNotifications;
+  pushChannels: PushChannels;
   clock: Clock;
   logger: Logger;
   /** Cryptographically secure random bytes as hexadecimal digits. */

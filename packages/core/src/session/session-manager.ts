@@ -175,6 +175,7 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
 
     async signOut() {
       await runningSession?.session.security.backup.flushPendingKeys();
+      await runningSession?.session.push.removePusher();
       const endedSession = await enqueueTransition(async () => {
         const session = runningSession;
         state.setValue({ status: "loading" });

@@ -7,9 +7,11 @@ import type { InviteService } from "../invites";
 import type { LocationService } from "../location";
 import type { MediaService } from "../media";
 import type { MentionService, TimelineService } from "../messages";
+import type { NotificationService } from "../notifications";
 import type { MessageActionService, OutboxService } from "../outbox";
 import type { PollService } from "../polls";
 import type { PreferenceService } from "../preferences";
+import type { PushService } from "../push";
 import type { Observable, Subscribable } from "../runtime";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
@@ -56,8 +58,12 @@ export interface Session {
   polls: PollService;
   location: LocationService;
   calendar: CalendarService;
+  notifications: NotificationService;
+  push: PushService;
   security: SecurityServices;
   profile: Observable<Profile>;
+  /** Syncs without a long-poll, then waits up to 20 seconds for queued messages, receipts and joins. */
+  finishPendingWork(): Promise<void>;
   /** Tries to back up pending keys first. */
   getSignOutRisks(): Promise<SignOutRisks>;
 }

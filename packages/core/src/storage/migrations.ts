@@ -5,6 +5,7 @@ import { CONTACT_SCHEMA } from "./schema/contacts";
 import { CRYPTO_SCHEMA } from "./schema/crypto";
 import { EVENT_SCHEMA } from "./schema/events";
 import { MEDIA_SCHEMA } from "./schema/media";
+import { NOTIFICATION_SCHEMA } from "./schema/notifications";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
 import { ROOM_SCHEMA } from "./schema/rooms";
 import { THREAD_SCHEMA } from "./schema/threads";
@@ -29,6 +30,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...CONTACT_SCHEMA,
+      ...NOTIFICATION_SCHEMA,
       ...OUTBOX_SCHEMA
     ]
   }

@@ -6,6 +6,7 @@ import {
   type SyncedRoom,
   type SyncResponse
 } from "../matrix";
+import { queueNotificationEvents } from "../notifications";
 import {
   GLOBAL_SCOPE,
   listStateEvents,
@@ -94,6 +95,7 @@ async function applyRooms(
     )
   );
   await saveSyncedFlags(transaction, rooms);
+  await queueNotificationEvents(transaction, rooms);
   await appendTimelines(
     transaction,
     userId,

@@ -17,8 +17,8 @@ import {
 } from "../runtime";
 import type { SyncService, SyncStatus } from "./types";
 
-/** A change of connectivity ends this wait at once. */
-const OFFLINE_WAIT_MS = 60 * 60 * 1000;
+/** `syncNow` or a change of connectivity ends this wait at once. */
+const IDLE_WAIT_MS = 60 * 60 * 1000;
 
 interface SyncLoopDependencies {
   client: MatrixClient;
@@ -28,6 +28,9 @@ interface SyncLoopDependencies {
   connectivity: Observable<boolean>;
   /** Set while the device is connected and the last sync succeeded. */
   isOnline: MutableObservable<boolean>;
+  isForeground: Observable<boolean>;
+  /** Set while the process may long-poll in the background. */
+  keepsConnection: Observable<boolean>;
   clock: Clock;
   logger: Logger;
   signal: AbortSignal;
@@ -46,7 +49,10 @@ function getFailureStatus(error: unknown, retryTs: number): SyncStatus {
   };
 }
 
-/** Long-polls until `signal` aborts. After any pause, the next request asks for an immediate answer. */
+/**
+ * Long-polls until `signal` aborts. After any pause, the next request asks for an immediate
+ * answer. In the background, unless `keepsConnection` is set, it syncs only on request.
+ */
 export function startSyncLoop(
   dependencies: SyncLoopDependencies
 ): Pick<SyncService, "status" | "syncNow"> {
@@ -73,6 +79,13 @@ export function startSyncLoop(
   let rateLimitStatus: SyncStatus | null = null;
   const syncNowResolvers: (() => void)[] = [];
 
+  const pollConditions = [
+    dependencies.isForeground,
+    dependencies.keepsConnection
+  ];
+  const shouldPoll = () =>
+    pollConditions.some(condition => condition.getValue());
+
   function setStatus(nextStatus: SyncStatus) {
     status.setValue(nextStatus);
     isOnline.setValue(nextStatus === LIVE);
@@ -82,7 +95,7 @@ export function startSyncLoop(
   async function attemptSync(isLongPoll: boolean): Promise<number> {
     if (!connectivity.getValue()) {
       setStatus(OFFLINE);
-      return OFFLINE_WAIT_MS;
+      return IDLE_WAIT_MS;
     }
     if (status.getValue() === OFFLINE) setStatus(getCatchUpStatus());
 
@@ -132,33 +145,41 @@ export function startSyncLoop(
       attempt = new AbortController();
       // A syncNow call during this attempt is answered by the next one.
       const resolvers = syncNowResolvers.splice(0);
-      const isLongPoll = status.getValue() === LIVE && resolvers.length === 0;
+      const isLongPoll =
+        status.getValue() === LIVE && resolvers.length === 0 && shouldPoll();
       isCatchingUp = !isLongPoll;
       const delayMs = await attemptSync(isLongPoll);
       for (const resolve of resolvers) resolve();
-      await waitBeforeNextAttempt(delayMs);
+      await waitBeforeNextAttempt(shouldPoll() ? delayMs : IDLE_WAIT_MS);
     }
     for (const resolve of syncNowResolvers) resolve();
   }
 
-  const unsubscribe = connectivity.subscribe(isConnected => {
-    if (!isConnected) setStatus(OFFLINE);
-    else if (rateLimitStatus) setStatus(rateLimitStatus);
-    attempt.abort();
-  });
+  function syncNow() {
+    return new Promise<void>(resolve => {
+      if (signal.aborted) return resolve();
+      syncNowResolvers.push(resolve);
+      if (!isCatchingUp) attempt.abort();
+    });
+  }
+
+  const subscriptions = [
+    ...pollConditions.map(condition =>
+      condition.subscribe(isMet => {
+        if (isMet && !isCatchingUp) void syncNow();
+      })
+    ),
+    connectivity.subscribe(isConnected => {
+      if (!isConnected) setStatus(OFFLINE);
+      else if (rateLimitStatus) setStatus(rateLimitStatus);
+      attempt.abort();
+    })
+  ];
   signal.addEventListener("abort", () => {
-    unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe();
     attempt.abort();
   });
   void runLoop();
 
-  return {
-    status,
-    syncNow: () =>
-      new Promise(resolve => {
-        if (signal.aborted) return resolve();
-        syncNowResolvers.push(resolve);
-        if (!isCatchingUp) attempt.abort();
-      })
-  };
+  return { status, syncNow };
 }

@@ -1,6 +1,7 @@
 import { use } from "react";
 import type { AppPlatform } from "../../platform/types";
-import { AppServicesContext, type AppServices } from "../contexts";
+import type { AppServices } from "../app-services";
+import { AppServicesContext } from "../contexts";
 
 export function useAppServices(): AppServices {
   const services = use(AppServicesContext);

@@ -1,15 +1,7 @@
-import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
-
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
-}
+import { usePlatform } from "./useAppServices";
+import { useObservable } from "./useObservable";
 
 /** Whether the app is in the foreground and receiving input. */
 export function useIsAppActive(): boolean {
-  return useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === "active"
-  );
+  return useObservable(usePlatform().isForeground);
 }

@@ -9,11 +9,13 @@ const SEPARATOR_INSET = 64;
 
 interface SettingsGroupProps {
   label?: string;
+  /** A note below the card. */
+  footer?: string;
   children: ReactNode;
 }
 
 /** A rounded card of rows, with separators between them. */
-export function SettingsGroup({ label, children }: SettingsGroupProps) {
+export function SettingsGroup({ label, footer, children }: SettingsGroupProps) {
   const styles = useStyles();
   const rows = Children.toArray(children);
   return (
@@ -36,6 +38,11 @@ export function SettingsGroup({ label, children }: SettingsGroupProps) {
           </>
         ))}
       </View>
+      {footer !== undefined && (
+        <Text variant="footnote" color="textSecondary" style={styles.label}>
+          {footer}
+        </Text>
+      )}
     </View>
   );
 }

@@ -30,7 +30,7 @@ export const InboxRow = memo(function InboxRow({
   const title = getThreadTitle(thread);
   const preview = buildRowPreview(thread);
   const time = formatRowTime(thread.lastActivityTs, nowTs);
-  const isUnread = isThreadUnread(thread);
+  const isEmphasized = isThreadUnread(thread) && !thread.flags.muted;
   const accessibilityLabel = [
     title,
     formatNetworkNames(thread.networks),
@@ -74,8 +74,8 @@ export const InboxRow = memo(function InboxRow({
           </View>
           <Text
             variant="footnote"
-            weight={isUnread ? "600" : "400"}
-            color={isUnread ? "linkText" : "textTertiary"}
+            weight={isEmphasized ? "600" : "400"}
+            color={isEmphasized ? "linkText" : "textTertiary"}
             tabular
           >
             {time}

@@ -9,6 +9,7 @@ import { useBridgeBanner } from "../bridges/useBridgeBanner";
 import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
 import { NewChatButton } from "../contacts/new-chat/NewChatButton";
 import { SuggestionsBanner } from "../contacts/suggestions/SuggestionsBanner";
+import { useNotificationPrompt } from "../notifications/useNotificationPrompt";
 import { RestoreProgressBar } from "../security/RestoreProgressBar";
 import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 import { FilteredThreads } from "./FilteredThreads";
@@ -23,6 +24,7 @@ export function InboxScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
   const unverifiedBanner = useUnverifiedBanner();
   const bridgeBanner = useBridgeBanner();
+  const notificationPrompt = useNotificationPrompt();
   useFirstRunRedirect();
   const isUpdating = phase === "initial" || phase === "updating";
 
@@ -38,7 +40,9 @@ export function InboxScreen() {
         }
       />
       <InboxFilters filter={filter} onChange={setFilter} />
-      <UrgentBanner candidates={[unverifiedBanner, bridgeBanner]} />
+      <UrgentBanner
+        candidates={[notificationPrompt, unverifiedBanner, bridgeBanner]}
+      />
       <SuggestionsBanner />
       <RestoreProgressBar style={styles.banner} />
       <FilteredThreads

@@ -13,6 +13,7 @@ import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
 import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
 import { StorageRow } from "../media/StorageRow";
+import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
@@ -29,6 +30,7 @@ export function SettingsScreen() {
       <ScrollView contentContainerStyle={styles.content}>
         <ProfileSummary />
         <SettingsGroup label={t("settings.preferences")}>
+          <NotificationSettingsRow />
           <AppearanceRow />
           <ContactSettingsRow />
           <StorageRow />

@@ -14,6 +14,7 @@ import {
 import type { RootScreenProps } from "../../navigation/routes";
 import { MovedChatBanner } from "../bridges/thread/MovedChatBanner";
 import { ComposerPlaceholder } from "../composer/Composer";
+import { useOpenThread } from "../notifications/useOpenThread";
 import { ThreadEncryptionButton } from "../security/ThreadEncryptionButton";
 import { ThreadSecurityBanner } from "../security/ThreadSecurityBanner";
 import { Conversation } from "./Conversation";
@@ -52,6 +53,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
   const insets = useSafeAreaInsets();
   const { thread, initialDraft, isLoadingError, retryLoad } =
     useThread(threadId);
+  useOpenThread(threadId);
   const goBack = () => navigation.goBack();
 
   function renderContent() {

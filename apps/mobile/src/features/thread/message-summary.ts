@@ -1,6 +1,6 @@
 import { extractLocationDescription } from "@sheaf/core/location";
 import type { Message, MessageKind } from "@sheaf/core/messages";
-import { getNetworkName } from "../../components/network";
+import { getNetworkName } from "../../components/network/network-names";
 import type { IconName } from "../../components/ui";
 import { formatMessageTime, i18n } from "../../i18n";
 

@@ -33,6 +33,7 @@ export const inbox = {
     archive: "Archive",
     unarchive: "Unarchive"
   },
+  linkNotFound: "That chat isn't in your inbox",
   actionFailed: "Couldn't change this chat. Try again.",
   archived: {
     title: "Archived",

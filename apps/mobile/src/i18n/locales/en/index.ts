@@ -12,6 +12,7 @@ export { invites } from "./invites";
 export { location } from "./location";
 export { media } from "./media";
 export { networks } from "./networks";
+export { notifications } from "./notifications";
 export { permissions } from "./permissions";
 export { polls } from "./polls";
 export { security } from "./security";

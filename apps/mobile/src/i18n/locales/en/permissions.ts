@@ -7,6 +7,11 @@ export const permissions = {
     reason:
       "Sheaf needs it to show names and photos from your address book. Everything else works without it."
   },
+  notifications: {
+    title: "Notifications are blocked",
+    reason:
+      "Allow them in your phone's settings to hear about messages while Sheaf is closed."
+  },
   camera: {
     title: "Camera access is off",
     reason:
