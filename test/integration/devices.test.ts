@@ -95,6 +95,18 @@ describe("emoji verification", () => {
     ).toMatchObject({ deviceName: "Sheaf on Test phone" });
   });
 
+  test("keeps showing the emoji until the other device has answered", async () => {
+    const { firstDevice, newDevice } = await startTwoDevices();
+    await startComparison(newDevice, firstDevice);
+
+    await getVerification(newDevice).confirmMatch();
+
+    expect(getVerification(newDevice).state.getValue()).toEqual({
+      ...getVerification(firstDevice).state.getValue(),
+      isConfirmed: true
+    });
+  });
+
   test("fails on both devices after a mismatch", async () => {
     const { firstDevice, newDevice } = await startTwoDevices();
     await startComparison(newDevice, firstDevice);

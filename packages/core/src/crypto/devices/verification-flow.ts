@@ -30,6 +30,8 @@ export interface VerificationFlow {
   request: VerificationRequest;
   /** Kept here because `request` drops it when the flow ends. */
   sas?: Sas;
+  /** Kept here because `sas` drops them on confirmation, when the other device may still need comparing. */
+  emoji?: VerificationEmoji[];
 }
 
 const FAILURES_BY_CANCEL_CODE = new Map<string, VerificationFailure>([
@@ -95,8 +97,9 @@ async function getOtherDeviceName(
 
 export async function getFlowState(
   context: MachineContext,
-  { request, sas }: VerificationFlow
+  flow: VerificationFlow
 ): Promise<VerificationState> {
+  const { request, sas } = flow;
   const cancelCode = (sas?.cancelInfo() ?? request.cancelInfo)?.cancelCode();
   if (cancelCode)
     return {
@@ -107,11 +110,15 @@ export async function getFlowState(
   // Not `request.isDone()`, which the other device can cause without a comparison.
   if (sas?.isDone()) return { phase: "done" };
 
-  const emoji = sas
+  flow.emoji ??= sas
     ?.emoji()
     ?.map(({ symbol, description }) => ({ symbol, name: description }));
-  if (sas && emoji)
-    return { phase: "comparing", emoji, isConfirmed: sas.haveWeConfirmed() };
+  if (sas && flow.emoji)
+    return {
+      phase: "comparing",
+      emoji: flow.emoji,
+      isConfirmed: sas.haveWeConfirmed()
+    };
 
   switch (request.phase()) {
     case context.sdk.VerificationRequestPhase.Created:
