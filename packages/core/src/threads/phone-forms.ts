@@ -1,4 +1,15 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import {
+  getCountries,
+  getCountryCallingCode,
+  parsePhoneNumberFromString
+} from "libphonenumber-js/min";
+
+/** No calling code is a prefix of another, so removing one needs no full parse, which is slow. */
+const CALLING_CODE_PATTERN = new RegExp(
+  `^\\+(?:${getCountries()
+    .map(country => getCountryCallingCode(country))
+    .join("|")})`
+);
 
 /** The digits of `text` without the zeros of a trunk or international prefix. */
 export function getSignificantDigits(text: string): string {
@@ -7,9 +18,7 @@ export function getSignificantDigits(text: string): string {
 
 /** The significant digits of an E.164 number after its country code. */
 export function getNationalDigits(phone: string): string {
-  return getSignificantDigits(
-    parsePhoneNumberFromString(phone)?.nationalNumber ?? phone
-  );
+  return getSignificantDigits(phone.replace(CALLING_CODE_PATTERN, ""));
 }
 
 /** Groups the digits of an E.164 number. Any other handle is returned unchanged. */
