@@ -22,7 +22,8 @@ import { buildAndroidNotification } from "./android-notification";
 import {
   buildCategory,
   buildIosNotification,
-  getCategoryId
+  getCategoryId,
+  isOwnCategoryId
 } from "./ios-notification";
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
@@ -51,7 +52,7 @@ function readResponse({ type, detail }: Event): NotificationResponse | null {
 /** Setting the categories replaces them all, so those of earlier notifications are repeated. */
 async function registerCategory(categoryId: string) {
   const categories = await notifyKit.getNotificationCategories();
-  const categoryIds = categories.map(category => category.id);
+  const categoryIds = categories.map(({ id }) => id).filter(isOwnCategoryId);
   if (categoryIds.includes(categoryId)) return;
   await notifyKit.setNotificationCategories(
     [...categoryIds, categoryId].map(buildCategory)

@@ -13,6 +13,10 @@ export function getCategoryId({ actions = [] }: LocalNotification): string {
   return JSON.stringify(actions);
 }
 
+export function isOwnCategoryId(id: string): boolean {
+  return id.startsWith("[");
+}
+
 export function buildCategory(id: string): IOSNotificationCategory {
   const actions = JSON.parse(id) as NotificationAction[];
   return {
