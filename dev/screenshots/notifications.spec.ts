@@ -9,6 +9,7 @@ import {
   waitForText
 } from "../../test/e2e/support";
 import { startPushGateway } from "../../test/fakes/push-gateway";
+import type { DemoServer } from "../demo";
 import type { PreviewPhone } from "../platform/notifications";
 import { test } from "./fixtures";
 
@@ -28,7 +29,10 @@ async function imitatePhone(page: Page, phone: PreviewPhone) {
   );
 }
 
-async function openNotificationSettings(page: Page) {
+async function openNotificationSettings(page: Page, demo: DemoServer) {
+  const account = { username: "newcomer", password: demo.password };
+  await demo.deployment.homeserver.registerUser(account);
+  await signIn(page, { baseUrl: demo.baseUrl, ...account });
   await openSettings(page);
   await page.getByRole("button", { name: /^Notifications/ }).click();
 }
@@ -53,7 +57,7 @@ test("banner", async ({ page, demo, screenshots }) => {
     name: "Noor Haddad"
   });
   const banner = getButton(page, /^New message from/);
-  await signIn(page, demo);
+  await signIn(page, { ...demo, recoveryKey: undefined });
   await openThread(page, "Mira");
   await chat.contact.sendText(
     "Are we still on for climbing tomorrow? I can bring the rope"
@@ -83,8 +87,7 @@ test("UnifiedPush", async ({ page, demo, homeserver, screenshots }) => {
     distributors: DISTRIBUTORS,
     endpoint: gateway.endpoint
   });
-  await signIn(page, demo);
-  await openNotificationSettings(page);
+  await openNotificationSettings(page, demo);
   await screenshots.captureStateOnAllDevices("sync");
 
   await page.getByRole("radio", { name: /^UnifiedPush/ }).click();
@@ -111,8 +114,7 @@ test("UnifiedPush", async ({ page, demo, homeserver, screenshots }) => {
 
 test("iOS", async ({ page, demo, screenshots }) => {
   await imitatePhone(page, { system: "ios", permission: "denied" });
-  await signIn(page, demo);
-  await openNotificationSettings(page);
+  await openNotificationSettings(page, demo);
   await screenshots.captureState("ios");
   await getButton(page, "Turn on").click();
   await screenshots.captureState("refused");

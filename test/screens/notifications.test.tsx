@@ -50,9 +50,8 @@ test("a banner opens its thread without the text typed in another", async () => 
   await fillField("Message", "For Jonas only");
   await receiveText("Lunch?");
 
-  fireEvent(
-    await screen.findByLabelText("New message from Mira on Signal: Lunch?"),
-    "accessibilityAction"
+  fireEvent.press(
+    await screen.findByLabelText("New message from Mira on Signal: Lunch?")
   );
 
   expect(

@@ -3,7 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncStatus } from "../../app/hooks";
-import { LargeHeader, Screen, Spinner, Text } from "../../components/ui";
+import {
+  Banner,
+  LargeHeader,
+  Screen,
+  Spinner,
+  Text
+} from "../../components/ui";
 import { spacing } from "../../theme";
 import { useBridgeBanner } from "../bridges/useBridgeBanner";
 import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
@@ -40,10 +46,14 @@ export function InboxScreen() {
         }
       />
       <InboxFilters filter={filter} onChange={setFilter} />
-      <UrgentBanner
-        candidates={[notificationPrompt, unverifiedBanner, bridgeBanner]}
-      />
-      <SuggestionsBanner />
+      <UrgentBanner candidates={[unverifiedBanner, bridgeBanner]} />
+      {notificationPrompt ? (
+        <View style={styles.banner}>
+          <Banner {...notificationPrompt} />
+        </View>
+      ) : (
+        <SuggestionsBanner />
+      )}
       <RestoreProgressBar style={styles.banner} />
       <FilteredThreads
         key={filter.kind === "network" ? filter.network : filter.kind}

@@ -16,12 +16,6 @@ import { ThreadAvatar } from "../contacts/ThreadAvatar";
 import { getThreadTitle } from "../thread/thread-title";
 import { getMessageText } from "./notification-content";
 
-interface MessageBannerProps {
-  conversation: Conversation;
-  /** For screen readers, whose activation the notifier's gesture handler does not receive. */
-  onActivate: () => void;
-}
-
 function getPreviewText({ thread, messages: [message] }: Conversation) {
   const text = getMessageText(message);
   if (thread.kind === "direct" || message.kind === "emote") return text;
@@ -37,23 +31,18 @@ export function describeConversation(conversation: Conversation): string {
   });
 }
 
+/** The notifier wraps this view in a button. */
 export function MessageBanner({
-  conversation,
-  onActivate
-}: MessageBannerProps) {
+  conversation
+}: {
+  conversation: Conversation;
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { thread, messages } = conversation;
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
-      <View
-        accessible
-        role="button"
-        aria-label={describeConversation(conversation)}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={onActivate}
-        style={styles.card}
-      >
+      <View aria-label={describeConversation(conversation)} style={styles.card}>
         <ThreadAvatar thread={thread} size={avatarSizes.compact} />
         <View style={styles.lines}>
           <View style={styles.titleLine}>

@@ -1,7 +1,7 @@
 import type { Conversation } from "@sheaf/core/notifications";
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { NotifierRoot } from "react-native-notifier";
+import { NotifierRoot, type NotifierProps } from "react-native-notifier";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAppServices } from "../../app/hooks";
 import { durationsMs } from "../../theme";
@@ -9,11 +9,19 @@ import { describeConversation, MessageBanner } from "./MessageBanner";
 
 const DURATION_MS = 4000;
 
+/** Starts empty. The library's own initial view uses the deprecated `SafeAreaView`, and no prop replaces it. */
+class BannerRoot extends NotifierRoot {
+  constructor(props: NotifierProps) {
+    super(props);
+    this.state = { ...this.state, Component: () => null };
+  }
+}
+
 /** Drops in the messages that arrive in other threads. */
 export function MessageBanners() {
   const { banners, pendingLink } = useAppServices();
   const isMotionReduced = useReducedMotion();
-  const notifierRef = useRef<NotifierRoot>(null);
+  const notifierRef = useRef<BannerRoot>(null);
   const [conversation, setConversation] = useState<Conversation | null>(null);
 
   useEffect(() => banners.subscribe(setConversation), [banners]);
@@ -30,7 +38,7 @@ export function MessageBanners() {
     );
     notifierRef.current?.showNotification({
       Component: MessageBanner,
-      componentProps: { conversation, onActivate: openThread },
+      componentProps: { conversation },
       onPress: openThread,
       hideOnPress: false,
       onHidden: () =>
@@ -41,7 +49,7 @@ export function MessageBanners() {
   // One root per banner, because the library leaves a hidden banner within reach of screen readers.
   return (
     conversation && (
-      <NotifierRoot
+      <BannerRoot
         key={conversation.messages[0].key}
         ref={notifierRef}
         omitGlobalMethodsHookup

@@ -31,15 +31,15 @@ export const notifications = {
   modes: {
     sync: {
       title: "Sync connection",
-      description: "Needs no other app. Uses more battery."
+      description: "No extra app, uses more battery"
     },
     unifiedpush: {
       title: "UnifiedPush",
-      description: "Saves battery. Needs an app like ntfy."
+      description: "Saves battery, needs a push app"
     },
     refresh: {
       title: "Background refresh",
-      description: "Checks your server from time to time."
+      description: "Checks your server from time to time"
     }
   },
   noDistributor: "No distributor installed",
