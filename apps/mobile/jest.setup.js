@@ -15,13 +15,6 @@ jest.mock(
 // The real sheet opens and closes only after layout events, which the test renderer does not send.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
-// react-native-notifier mounts its default view, which uses SafeAreaView, before our own.
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!String(message).startsWith("SafeAreaView has been deprecated"))
-    printWarning(message, ...details);
-};
-
 // The app reacts to real HTTP responses at any moment, which act() cannot enclose.
 // Testing Library's asynchronous cleanup would turn the act() warnings on again.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;

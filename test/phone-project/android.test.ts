@@ -1,36 +1,13 @@
 import path from "node:path";
-import { DOMParser } from "@xmldom/xmldom";
 import appConfig from "../../apps/mobile/app.json";
 import {
   listProjectFiles,
   MOBILE_DIRECTORY,
   readProjectFile
 } from "./project-files";
+import { findAttributes, findElements, parseXml } from "./xml";
 
 const MAIN_DIRECTORY = "android/app/src/main";
-
-function parseXml(filePath: string): Document {
-  const parser = new DOMParser({
-    errorHandler(level: string, message: string) {
-      throw new Error(`${filePath} has an XML ${level}: ${message}`);
-    }
-  });
-  return parser.parseFromString(readProjectFile(filePath), "text/xml");
-}
-
-function findElements(parent: Document | Element, tagName: string): Element[] {
-  return Array.from(parent.getElementsByTagName(tagName));
-}
-
-function findAttributes(
-  parent: Document | Element,
-  tagName: string,
-  attributeName: string
-) {
-  return findElements(parent, tagName).map(element =>
-    element.getAttribute(attributeName)
-  );
-}
 
 /** The resources that a file defines, such as "@color/brand". */
 function listDefinedResources(filePath: string): string[] {
