@@ -21,6 +21,8 @@ const coreLayers = [
   "crypto",
   "bridge-management",
   "invites",
+  "search",
+  "reply-suggestions",
   "contacts",
   "session"
 ];

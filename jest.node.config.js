@@ -5,6 +5,7 @@ module.exports = {
   testEnvironment: "node",
   testMatch: ["<rootDir>/{packages,test,scripts,bench,dev}/**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", "/test/(interop|native)/"],
+  transformIgnorePatterns: ["node_modules/(?!@litertjs/)"],
   transform: {
     "\\.m?[jt]s$": [
       "babel-jest",

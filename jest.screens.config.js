@@ -3,6 +3,7 @@ const untranspiledPackages = [
   "@react-native[^/]*",
   "@react-navigation",
   "@gorhom",
+  "@litertjs",
   "@shopify/flash-list",
   "lucide-react-native",
   "standard-navigation"

@@ -1,4 +1,9 @@
-import { createLogger, systemClock } from "@sheaf/core/runtime";
+import {
+  createLogger,
+  createObservable,
+  systemClock
+} from "@sheaf/core/runtime";
+import { createSentenceEmbedder } from "@sheaf/core/search";
 import { version } from "@sheaf/mobile/package.json";
 import { createForegroundState } from "@sheaf/mobile/src/platform/app-state";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
@@ -12,10 +17,12 @@ import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { DateTimePicker } from "./DateTimePicker";
 import { location } from "./location";
+import { createIdleTasks } from "./idle-tasks";
 import { writeLogEntry } from "./log-sink";
 import { createBrowserMedia } from "./media";
 import { createNotificationCapabilities } from "./notifications";
 import { createRandomHex } from "./random";
+import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
 
@@ -46,6 +53,10 @@ export function createBrowserPlatform(): AppPlatform {
     },
     CodeScanner,
     DateTimePicker,
+    // Browser tests page through history themselves, so for them nothing is downloaded in advance.
+    isUnmetered: createObservable(!navigator.webdriver),
+    embedder: createSentenceEmbedder(loadSearchModel),
+    idleTasks: createIdleTasks(),
     clock: systemClock,
     logger: createLogger(writeLogEntry, systemClock),
     createRandomHex,

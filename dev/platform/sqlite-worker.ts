@@ -1,6 +1,7 @@
 import type { Database, SqlRow } from "@sheaf/core/storage";
 import initializeSqlite from "@sqlite.org/sqlite-wasm";
 import { expose, proxy } from "comlink";
+import { registerVectorFunctions } from "./vector-functions";
 
 // Not awaited at the top level: a message that arrives before `expose` is lost.
 const poolPromise = initializeSqlite().then(sqlite =>
@@ -13,6 +14,7 @@ const sqliteWorker = {
     const connection = new pool.OpfsSAHPoolDb(`/${name}`);
     // Enables WAL without shared memory, and saves several file reads per statement.
     connection.exec("PRAGMA locking_mode = EXCLUSIVE");
+    registerVectorFunctions(connection);
     return proxy<Database>({
       async execute(sql, parameters = []) {
         return connection.exec({

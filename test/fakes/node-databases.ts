@@ -2,9 +2,11 @@ import { rm } from "node:fs/promises";
 import path from "node:path";
 import type { Database, DatabaseProvider, SqlRow } from "@sheaf/core/storage";
 import Libsql from "libsql";
+import { getLoadablePath } from "sqlite-vec";
 
 export function openNodeDatabase(filePath: string): Database {
   const connection = new Libsql(filePath);
+  connection.loadExtension(getLoadablePath());
   return {
     async execute(sql, parameters = []) {
       const statement = connection.prepare(sql);

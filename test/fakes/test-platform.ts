@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import {
+  createAsyncEmitter,
   createLogger,
   createObservable,
   type LogEntry,
@@ -16,6 +17,7 @@ import {
   createAdjustableClock,
   type AdjustableClock
 } from "./adjustable-clock";
+import { createFakeEmbedder } from "./fake-embedder";
 import { createFakeMediaEncoder } from "./fake-media-encoder";
 import {
   createMemoryMediaStore,
@@ -41,9 +43,12 @@ export interface TestPlatform extends CorePlatform {
   localNotifications: MemoryNotifications;
   pushChannels: Record<"sync" | "unifiedpush", FakePushChannel>;
   clock: AdjustableClock;
+  isUnmetered: MutableObservable<boolean>;
   settings: Map<string, string>;
   logEntries: LogEntry[];
   dataDirectory: string;
+  /** Resolves when every idle task has finished. */
+  runIdleTasks(): Promise<void>;
   deleteDataDirectory(): void;
 }
 
@@ -53,6 +58,7 @@ export function createTestPlatform(): TestPlatform {
   const logEntries: LogEntry[] = [];
   const settings = new Map<string, string>();
   const mediaStore = createMemoryMediaStore();
+  const idlePeriods = createAsyncEmitter<AbortSignal>();
   return {
     databases: createNodeDatabaseProvider(dataDirectory),
     cryptoRuntime: createNodeCryptoRuntime(dataDirectory),
@@ -71,6 +77,11 @@ export function createTestPlatform(): TestPlatform {
     },
     clock,
     logger: createLogger(entry => logEntries.push(entry), clock),
+    // History is downloaded only where a test asks for it.
+    isUnmetered: createObservable(false),
+    embedder: createFakeEmbedder(),
+    idleTasks: { onIdle: idlePeriods.subscribe },
+    runIdleTasks: () => idlePeriods.emit(new AbortController().signal),
     createRandomHex: byteCount => randomBytes(byteCount).toString("hex"),
     getDeviceName: () => "Test phone",
     openAuthSession: () =>

@@ -6,10 +6,11 @@ test("iOS (the root package.json) and Android (the app's) read the same op-sqlit
   expect(mobilePackage["op-sqlite"]).toEqual(rootPackage["op-sqlite"]);
 });
 
-test("op-sqlite is built with SQLCipher and FTS5", () => {
+test("op-sqlite is built with SQLCipher, FTS5 and sqlite-vec", () => {
   expect(rootPackage["op-sqlite"]).toMatchObject({
     sqlcipher: true,
-    fts5: true
+    fts5: true,
+    sqliteVec: true
   });
 });
 

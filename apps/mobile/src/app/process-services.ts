@@ -77,6 +77,11 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
         runBackgroundTask(session => session.push.handleMessage(message))
       )
     ),
+    platform.idleTasks.onIdle(signal =>
+      runBackgroundTask(session =>
+        session.searchIndex.indexStoredMessages(signal)
+      )
+    ),
     localNotifications.onResponse(async response => {
       if (response.kind === "open") openUrl(response.url);
       else

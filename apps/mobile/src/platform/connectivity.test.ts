@@ -18,10 +18,10 @@ const fetchMock = jest
   .mockReturnValue(new Promise(() => {}));
 
 async function startConnectivity() {
-  const connectivity = createConnectivity();
+  const observables = createConnectivity();
   // Lets the library read the initial state.
   await setImmediate();
-  return connectivity;
+  return observables;
 }
 
 function emitNetworkState(state: object) {
@@ -35,7 +35,7 @@ test("sends no reachability request", async () => {
 });
 
 test("reports a disconnection and a reconnection", async () => {
-  const connectivity = await startConnectivity();
+  const { connectivity } = await startConnectivity();
   const listener = jest.fn();
   connectivity.subscribe(listener);
 
@@ -52,10 +52,28 @@ test.each([
   ],
   ["a network of unknown type", { type: "unknown", isConnected: false }]
 ])("is connected on %s", async (_description, state) => {
-  const connectivity = await startConnectivity();
+  const { connectivity } = await startConnectivity();
   emitNetworkState({ type: "none", isConnected: false });
 
   emitNetworkState(state);
 
   expect(connectivity.getValue()).toBe(true);
 });
+
+test.each([
+  [false, true],
+  [true, false]
+])(
+  "with isConnectionExpensive %s, isUnmetered is %s",
+  async (isConnectionExpensive, expectedValue) => {
+    const { isUnmetered } = await startConnectivity();
+
+    emitNetworkState({
+      type: "wifi",
+      isConnected: true,
+      details: { isConnectionExpensive }
+    });
+
+    expect(isUnmetered.getValue()).toBe(expectedValue);
+  }
+);

@@ -23,11 +23,16 @@ jest.mock("expo-image-manipulator", () => ({}));
 jest.mock("expo-location", () => ({}));
 jest.mock("expo-video-thumbnails", () => ({}));
 jest.mock("expo-web-browser", () => ({}));
-jest.mock("react-native-background-fetch", () => ({}));
+jest.mock("react-native-background-fetch", () => ({
+  configure: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+  scheduleTask: jest.fn()
+}));
 jest.mock("react-native-notify-kit", () =>
   jest.requireActual("react-native-notify-kit/jest-mock")
 );
 jest.mock("react-native-contacts", () => ({}));
+jest.mock("react-native-fast-tflite", () => ({}));
 jest.mock("react-native-image-picker", () => ({}));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-share", () => ({}));

@@ -1,9 +1,11 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
+import { createSentenceEmbedder } from "@sheaf/core/search";
 import { Appearance } from "react-native";
 import { subtle } from "react-native-quick-crypto";
 import { addressBook } from "./address-book";
 import { createForegroundState } from "./app-state";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
+import { startBackgroundFetch } from "./background-fetch";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
 import { createConnectivity } from "./connectivity";
@@ -21,6 +23,7 @@ import { createLocalNotifications } from "./notifications";
 import { permissions } from "./permissions";
 import { createPushCapabilities } from "./push";
 import { createRandomHex } from "./random";
+import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
 import type { AppPlatform } from "./types";
@@ -35,21 +38,25 @@ export function createNativePlatform(): AppPlatform {
     logger.error("backup.exclusion_failed", error);
   });
 
+  const { idleTasks, backgroundRefresh } = startBackgroundFetch(logger);
+
   return {
     ...nativeLocation,
     ...createNativeMedia(logger),
-    ...createPushCapabilities(),
+    ...createPushCapabilities(backgroundRefresh),
     addressBook,
     appVersion: getAppVersion(),
     clipboard,
     clock: systemClock,
     CodeScanner,
-    connectivity: createConnectivity(),
+    ...createConnectivity(),
     createRandomHex,
     cryptoRuntime: createNativeCryptoRuntime(),
     databases: createDatabaseProvider(),
     DateTimePicker,
+    embedder: createSentenceEmbedder(loadSearchModel),
     getDeviceName,
+    idleTasks,
     incomingUrls,
     isForeground: createForegroundState(),
     localNotifications: createLocalNotifications(),

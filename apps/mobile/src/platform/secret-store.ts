@@ -1,4 +1,4 @@
-import type { SecretStore } from "@sheaf/core/session";
+import type { SecretStore } from "@sheaf/core/preferences";
 import {
   ACCESSIBLE,
   getGenericPassword,

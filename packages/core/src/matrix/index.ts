@@ -16,6 +16,7 @@ export * from "./push-rule-api";
 export * from "./pusher-api";
 export * from "./room-api";
 export * from "./room-update-api";
+export * from "./server-address";
 export * from "./sync-api";
 export * from "./tag-api";
 export * from "./user-id";

@@ -1,1 +1,2 @@
 export * from "./preference-service";
+export * from "./secret-store";

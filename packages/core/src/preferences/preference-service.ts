@@ -19,6 +19,9 @@ const preferencesSchema = z.object({
   distributorEndpoint: z.string().nullable().catch(null),
   showsNotificationText: z.boolean().catch(true),
   hasSeenNotificationSettings: z.boolean().catch(false),
+  aiEnabled: z.boolean().catch(false),
+  aiEndpoint: z.string().nullable().catch(null),
+  aiModel: z.string().catch(""),
   /** The modifier character for emoji that have skin tones. Empty for the yellow default. */
   emojiSkinTone: z.string().catch("")
 });

@@ -70,9 +70,12 @@ export function saveAccount(
 export async function markDeviceRevoked(
   transaction: Transaction
 ): Promise<void> {
+  // In order of creation, because triggers write to later tables. Emptying a virtual table's shadow tables would corrupt it.
   const tables = await selectValues<string>(
     transaction,
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'"
+    `SELECT name FROM pragma_table_list
+     WHERE type IN ('virtual', 'table') AND name NOT LIKE 'sqlite%'
+     ORDER BY (SELECT rowid FROM sqlite_schema WHERE sqlite_schema.name = pragma_table_list.name)`
   );
   for (const table of tables) {
     if (!USER_DATA_TABLES.includes(table))

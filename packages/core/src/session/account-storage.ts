@@ -1,5 +1,6 @@
 import type { CryptoStore } from "../crypto/wasm";
 import { deleteDownloadedMedia } from "../media";
+import { AI_KEY_SECRET } from "../reply-suggestions";
 import { openStore, type Store } from "../storage";
 import {
   markDeviceRevoked,
@@ -73,6 +74,7 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
   async function deleteAllData() {
     await closeDatabase();
     await secretStore.deleteSecret(ACCESS_TOKEN_SECRET);
+    await secretStore.deleteSecret(AI_KEY_SECRET);
     // Without their key the databases are unreadable, even if a later step fails or the process dies.
     await secretStore.deleteSecret(DATABASE_KEY_SECRET);
     await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);

@@ -16,7 +16,13 @@ import { createMessageActionService, createOutboxService } from "../outbox";
 import { createPollService } from "../polls";
 import { createPreferenceService } from "../preferences";
 import { createPushService } from "../push";
+import { createReplySuggestionService } from "../reply-suggestions";
 import { createObservable } from "../runtime";
+import {
+  createSearchIndexService,
+  createSearchService,
+  startKeywordJob
+} from "../search";
 import {
   applySyncResponse,
   createHistoryService,
@@ -95,17 +101,26 @@ export function createSession(
     media,
     outbox
   });
+  const timeline = createTimelineService(store);
+  const { fetchHistory, historyDownload } = createHistoryService(dependencies);
+  startKeywordJob({ ...dependencies, syncStatus: syncLoop.status });
 
   return {
     account,
     changes: store.changes,
-    sync: { ...syncLoop, ...createHistoryService(dependencies) },
+    sync: { ...syncLoop, fetchHistory },
     bridges,
     invites,
     contacts: createContactService(contactDependencies),
     newChats: createNewChatService(contactDependencies),
     threads: createThreadService(dependencies),
-    timeline: createTimelineService(store),
+    timeline,
+    search: createSearchService(dependencies),
+    searchIndex: createSearchIndexService({ ...dependencies, historyDownload }),
+    replySuggestions: createReplySuggestionService({
+      ...dependencies,
+      timeline
+    }),
     outbox,
     messageActions: createMessageActionService({ store, outbox }),
     mentions: createMentionService(dependencies),

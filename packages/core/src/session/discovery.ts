@@ -5,14 +5,12 @@ import {
   hasStatus,
   isRequestError,
   MatrixError,
-  TransportError
-} from "../matrix";
-import { DiscoveryError, type DiscoveryFailure } from "./errors";
-import {
+  TransportError,
   isPlainHttpAddress,
   parseServerAddress,
   type ServerAddress
-} from "./server-address";
+} from "../matrix";
+import { DiscoveryError, type DiscoveryFailure } from "./errors";
 import type { Homeserver } from "./types";
 
 /** Matrix v1.11 introduced authenticated media. */

@@ -2,17 +2,15 @@ import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaPlatform } from "../media";
 import type { LocalNotifications } from "../notifications";
-import type { SettingsStore } from "../preferences";
+import type { SecretStore, SettingsStore } from "../preferences";
 import type { PushChannels } from "../push";
-import type { Clock, Logger, Observable } from "../runtime";
+import type { AsyncEmitter, Clock, Logger, Observable } from "../runtime";
+import type { Embedder } from "../search";
 import type { DatabaseProvider } from "../storage";
 
-/** The platform keystore. */
-export interface SecretStore {
-  /** Null only if the secret does not exist. A keystore that cannot be read rejects. */
-  getSecret(name: string): Promise<string | null>;
-  setSecret(name: string, value: string): Promise<void>;
-  deleteSecret(name: string): Promise<void>;
+export interface IdleTasks {
+  /** Calls the listener while the device is idle and charging. Its signal aborts when the time is up. */
+  onIdle: AsyncEmitter<AbortSignal>["subscribe"];
 }
 
 /** The device capabilities that the core uses. */
@@ -28,6 +26,10 @@ export interface CorePlatform extends MediaPlatform {
   isForeground: Observable<boolean>;
   localNotifications: LocalNotifications;
   pushChannels: PushChannels;
+  /** False on mobile data, on a hotspot and while it is unknown. */
+  isUnmetered: Observable<boolean>;
+  embedder: Embedder;
+  idleTasks: IdleTasks;
   clock: Clock;
   logger: Logger;
   /** Cryptographically secure random bytes as hexadecimal digits. */

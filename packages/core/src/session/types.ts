@@ -12,7 +12,9 @@ import type { MessageActionService, OutboxService } from "../outbox";
 import type { PollService } from "../polls";
 import type { PreferenceService } from "../preferences";
 import type { PushService } from "../push";
+import type { ReplySuggestionService } from "../reply-suggestions";
 import type { Observable, Subscribable } from "../runtime";
+import type { SearchIndexService, SearchService } from "../search";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
 import type { ThreadService, TypingService } from "../threads";
@@ -61,6 +63,9 @@ export interface Session {
   notifications: NotificationService;
   push: PushService;
   security: SecurityServices;
+  search: SearchService;
+  searchIndex: SearchIndexService;
+  replySuggestions: ReplySuggestionService;
   profile: Observable<Profile>;
   /** Syncs without a long-poll, then waits up to 20 seconds for queued messages, receipts and joins. */
   finishPendingWork(): Promise<void>;

@@ -3,7 +3,13 @@
  * each room of the thread, since any of them can serve as its thread ID.
  */
 export type ChangeTopic =
-  "inbox" | "thread" | "bridges" | "contacts" | "invites" | "security";
+  | "inbox"
+  | "thread"
+  | "bridges"
+  | "contacts"
+  | "invites"
+  | "search"
+  | "security";
 
 /** The changed topics, each with its changed IDs. An empty set means the whole topic. */
 export type ChangeSet = ReadonlyMap<ChangeTopic, ReadonlySet<string>>;

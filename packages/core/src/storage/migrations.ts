@@ -8,7 +8,9 @@ import { MEDIA_SCHEMA } from "./schema/media";
 import { NOTIFICATION_SCHEMA } from "./schema/notifications";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
 import { ROOM_SCHEMA } from "./schema/rooms";
+import { SEARCH_SCHEMA } from "./schema/search";
 import { THREAD_SCHEMA } from "./schema/threads";
+import { TRANSCRIPT_SCHEMA } from "./schema/transcripts";
 import type { Store } from "./store";
 
 export interface Migration {
@@ -27,6 +29,8 @@ export const MIGRATIONS: readonly Migration[] = [
       ...EVENT_SCHEMA,
       ...MEDIA_SCHEMA,
       ...CALENDAR_SCHEMA,
+      ...TRANSCRIPT_SCHEMA,
+      ...SEARCH_SCHEMA,
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...CONTACT_SCHEMA,

@@ -1,4 +1,4 @@
-import { isStateEvent, type HistoryPage } from "../matrix";
+import { hasStatus, isStateEvent, type HistoryPage } from "../matrix";
 import {
   findStoredEventIds,
   readThreadMessages,
@@ -19,6 +19,11 @@ export type Gap = {
   token: string;
   kind: "history" | "missed";
 };
+
+/** The homeserver cannot serve this room's history, but may serve another's. */
+export function isRoomFailure(error: unknown): boolean {
+  return hasStatus(error, 400, 403, 404, 500);
+}
 
 /**
  * The gaps to fill without being asked, most recent room first: all missed events,

@@ -1,53 +1,62 @@
 import {
   fetchHistoryPage,
-  hasStatus,
   isPermanentRefusal,
-  type MatrixClient,
-  type OnlineJobFactory
+  type MatrixClient
 } from "../matrix";
-import type { Clock } from "../runtime";
-import type { Store } from "../storage";
 import type { Decryptor } from "./decryptor";
 import { getMaxEventTs } from "./event-time";
 import {
   applyHistoryPage,
+  isRoomFailure,
   readThreadGaps,
   readUrgentGaps,
   type Gap
 } from "./gaps";
+import {
+  startHistoryDownload,
+  type HistoryDownload,
+  type HistoryDownloadDependencies
+} from "./history-download";
 import type { SyncService } from "./types";
 
-interface HistoryDependencies {
-  store: Store;
+interface HistoryDependencies extends HistoryDownloadDependencies {
   client: MatrixClient;
   decryptor: Decryptor;
   userId: string;
-  clock: Clock;
-  createJob: OnlineJobFactory;
 }
 
-/** Fills gaps: urgent ones in the background, and a thread's own on request. */
-export function createHistoryService({
-  store,
-  client,
-  decryptor,
-  userId,
-  clock,
-  createJob
-}: HistoryDependencies): Pick<SyncService, "fetchHistory"> {
-  async function fetchGapPage(gap: Gap) {
-    const page = await fetchHistoryPage(client, gap.roomId, gap.token);
-    page.chunk = await decryptor.decryptEvents(gap.roomId, page.chunk);
-    await store.write(transaction =>
-      applyHistoryPage(transaction, gap, page, {
-        userId,
-        nowTs: getMaxEventTs(clock, client)
-      })
-    );
-  }
+interface HistoryService {
+  fetchHistory: SyncService["fetchHistory"];
+  historyDownload: HistoryDownload;
+}
 
+/** Fills gaps: urgent ones at once, a thread's own on request, and the rest gradually. */
+export function createHistoryService(
+  dependencies: HistoryDependencies
+): HistoryService {
+  const { store, client, decryptor, userId, clock, createJob } = dependencies;
   /** Only opening their thread requests these again. */
   const refusedGapIds = new Set<number>();
+  let pendingPageCount = 0;
+
+  async function fetchGapPage(gap: Gap) {
+    pendingPageCount += 1;
+    try {
+      const page = await fetchHistoryPage(client, gap.roomId, gap.token);
+      page.chunk = await decryptor.decryptEvents(gap.roomId, page.chunk);
+      await store.write(transaction =>
+        applyHistoryPage(transaction, gap, page, {
+          userId,
+          nowTs: getMaxEventTs(clock, client)
+        })
+      );
+    } catch (error) {
+      if (isPermanentRefusal(error)) refusedGapIds.add(gap.id);
+      throw error;
+    } finally {
+      pendingPageCount -= 1;
+    }
+  }
 
   /** One room that the homeserver cannot serve does not hold up the others. */
   async function fillUrgentGaps() {
@@ -64,8 +73,7 @@ export function createHistoryService({
     ) {
       for (const gap of gaps) {
         await fetchGapPage(gap).catch((error: unknown) => {
-          if (!hasStatus(error, 400, 403, 404, 500)) throw error;
-          if (isPermanentRefusal(error)) refusedGapIds.add(gap.id);
+          if (!isRoomFailure(error)) throw error;
           errorsByGapId.set(gap.id, error);
         });
       }
@@ -79,6 +87,12 @@ export function createHistoryService({
   });
 
   return {
+    historyDownload: startHistoryDownload(dependencies, {
+      fetchGapPage,
+      refusedGapIds,
+      isFetching: () => pendingPageCount > 0
+    }),
+
     async fetchHistory(threadId, messageCount) {
       const readGaps = () =>
         store.read(reader => readThreadGaps(reader, threadId, messageCount));

@@ -1,5 +1,6 @@
 export { applySyncResponse } from "./apply-sync-response";
 export type { Decryptor } from "./decryptor";
+export type { HistoryDownload } from "./history-download";
 export { createHistoryService } from "./history-service";
 export { storeTimelineEvents } from "./store-timeline-events";
 export { startSyncLoop } from "./sync-loop";

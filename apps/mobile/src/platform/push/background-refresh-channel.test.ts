@@ -1,5 +1,7 @@
+import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { waitFor } from "@testing-library/react-native";
 import BackgroundFetch from "react-native-background-fetch";
+import { startBackgroundFetch } from "../background-fetch";
 import { createBackgroundRefreshChannel } from "./background-refresh-channel";
 
 jest.mock("react-native-background-fetch", () => ({
@@ -7,17 +9,26 @@ jest.mock("react-native-background-fetch", () => ({
   STATUS_AVAILABLE: 2,
   status: jest.fn(async () => 2),
   configure: jest.fn(async () => 2),
+  registerHeadlessTask: jest.fn(),
+  scheduleTask: jest.fn(),
   finish: jest.fn()
 }));
 
 const library = jest.mocked(BackgroundFetch);
+
+function createChannel() {
+  const logger = createLogger(() => {}, systemClock);
+  return createBackgroundRefreshChannel(
+    startBackgroundFetch(logger).backgroundRefresh
+  );
+}
 
 test("a refresh is reported finished only after the app has handled it", async () => {
   const events: string[] = [];
   library.finish.mockImplementation(taskId =>
     events.push(`finished ${taskId}`)
   );
-  const channel = createBackgroundRefreshChannel();
+  const channel = createChannel();
   channel.onMessage(async () => {
     await new Promise(setImmediate);
     events.push("handled");
@@ -38,7 +49,5 @@ test("a refresh is reported finished only after the app has handled it", async (
 test("registration rejects if the user has turned background refresh off", async () => {
   library.status.mockResolvedValueOnce(BackgroundFetch.STATUS_DENIED);
 
-  await expect(createBackgroundRefreshChannel().register()).rejects.toThrow(
-    "unavailable"
-  );
+  await expect(createChannel().register()).rejects.toThrow("unavailable");
 });

@@ -1,6 +1,9 @@
 import { WrongBridgeError } from "@sheaf/core/contacts";
-import { hasStatus } from "@sheaf/core/matrix";
-import { isPlainHttpAddress, parseServerAddress } from "@sheaf/core/session";
+import {
+  hasStatus,
+  isPlainHttpAddress,
+  parseServerAddress
+} from "@sheaf/core/matrix";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,0 +1,3 @@
+export * from "./endpoint";
+export * from "./suggestion-service";
+export * from "./types";
