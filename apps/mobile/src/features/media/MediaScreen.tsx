@@ -10,6 +10,8 @@ interface MediaScreenProps {
   title?: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Rendered outside the dark theme, because a sheet's content takes the app's theme. */
+  sheet?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -19,38 +21,42 @@ export function MediaScreen({
   title,
   subtitle,
   actions,
+  sheet,
   onClose,
   children
 }: MediaScreenProps) {
   const { t } = useTranslation();
   return (
-    <ThemeProvider mode="dark">
-      <SafeAreaView style={styles.screen}>
-        <View style={styles.header}>
-          <IconButton
-            icon="close"
-            color="onMedia"
-            label={t("common.close")}
-            onPress={onClose}
-          />
-          <View style={styles.titles}>
-            <Text
-              role="heading"
-              variant="itemTitle"
+    <>
+      <ThemeProvider mode="dark">
+        <SafeAreaView style={styles.screen}>
+          <View style={styles.header}>
+            <IconButton
+              icon="close"
               color="onMedia"
-              numberOfLines={1}
-            >
-              {title}
-            </Text>
-            <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-              {subtitle}
-            </Text>
+              label={t("common.close")}
+              onPress={onClose}
+            />
+            <View style={styles.titles}>
+              <Text
+                role="heading"
+                variant="itemTitle"
+                color="onMedia"
+                numberOfLines={1}
+              >
+                {title}
+              </Text>
+              <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            </View>
+            {actions}
           </View>
-          {actions}
-        </View>
-        {children}
-      </SafeAreaView>
-    </ThemeProvider>
+          {children}
+        </SafeAreaView>
+      </ThemeProvider>
+      {sheet}
+    </>
   );
 }
 

@@ -19,7 +19,8 @@ export function DraftPreview({ draft }: { draft: OutgoingAttachment }) {
       return (
         <Image
           source={{ uri: file.uri }}
-          alt={file.fileName}
+          accessible
+          aria-label={file.fileName}
           resizeMode="contain"
           onError={handleError}
           style={StyleSheet.absoluteFill}

@@ -89,6 +89,20 @@ export function SendAttachmentsScreen({
           />
         )
       }
+      sheet={
+        blockedAction && (
+          <ConfirmationSheet
+            visible
+            destructive
+            title={t("media.compose.discardTitle")}
+            message={t("media.compose.discardMessage")}
+            confirmLabel={t("media.compose.discard")}
+            cancelLabel={t("media.compose.keepEditing")}
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onClose={() => setBlockedAction(null)}
+          />
+        )
+      }
       onClose={() => navigation.goBack()}
     >
       {draft && (
@@ -121,18 +135,6 @@ export function SendAttachmentsScreen({
             />
           </View>
         </KeyboardAvoidingView>
-      )}
-      {blockedAction && (
-        <ConfirmationSheet
-          visible
-          destructive
-          title={t("media.compose.discardTitle")}
-          message={t("media.compose.discardMessage")}
-          confirmLabel={t("media.compose.discard")}
-          cancelLabel={t("media.compose.keepEditing")}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
       )}
     </MediaScreen>
   );

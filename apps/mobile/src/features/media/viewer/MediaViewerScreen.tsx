@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useCurrentTime, useSession } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
+import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
 import { IconButton, ScreenStateView, Text } from "../../../components/ui";
 import { formatDayLabel, formatMessageTime } from "../../../i18n";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
 import { MediaScreen } from "../MediaScreen";
 import { useShareMessage } from "../useShareMessage";
-import { SaveButton } from "./SaveButton";
+import { useSaveToLibrary } from "./useSaveToLibrary";
 import { ViewerContent } from "./ViewerContent";
 
 export function MediaViewerScreen({
@@ -21,6 +22,7 @@ export function MediaViewerScreen({
   const { attachments } = useSession();
   const nowTs = useCurrentTime();
   const shareMessage = useShareMessage();
+  const saveMutation = useSaveToLibrary();
   const {
     data: message,
     isError,
@@ -71,8 +73,21 @@ export function MediaViewerScreen({
             label={t("media.share")}
             onPress={() => shareMessage(message)}
           />
-          <SaveButton message={message} />
+          <IconButton
+            icon="download-outline"
+            color="onMedia"
+            label={t("media.save")}
+            disabled={saveMutation.isPending}
+            onPress={() => saveMutation.mutate(message)}
+          />
         </>
+      }
+      sheet={
+        <PermissionRefusedSheet
+          permission="photos"
+          visible={saveMutation.data === "refused"}
+          onClose={saveMutation.reset}
+        />
       }
       onClose={goBack}
     >

@@ -29,7 +29,8 @@ export function ZoomableImage({
       <ResumableZoom maxScale={MAX_SCALE} extendGestures>
         <Image
           source={{ uri }}
-          alt={label}
+          accessible
+          aria-label={label}
           resizeMode="contain"
           // Android would decode at the view's size, which blurs a zoomed image.
           resizeMethod="scale"
