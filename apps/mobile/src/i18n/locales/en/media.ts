@@ -73,7 +73,7 @@ export const media = {
     title: "Storage",
     usage: "{{used}} of {{limit}} used",
     explanation:
-      "Photos, videos and files are kept on this device, and the oldest make room when it's full. After clearing, they download again when you open them. Attachments waiting to be sent are kept.",
+      "Clearing removes downloaded photos, videos and files from this device. They download again when you open them. Unsent ones are kept.",
     unknown: "Size not available",
     clear: "Clear",
     cleared: "Downloaded media cleared",
