@@ -15,6 +15,7 @@ const coreLayers = [
   "polls",
   "location",
   "calendar",
+  "scheduling",
   "notifications",
   "push",
   "sync",

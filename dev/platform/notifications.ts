@@ -1,6 +1,7 @@
 import type { Distributor } from "@sheaf/core/push";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { MemoryNotifications } from "../../test/fakes/memory-notifications";
+import { MemoryWakeAlarm } from "../../test/fakes/memory-wake-alarm";
 import { FakePushChannel } from "../FakePushChannel";
 
 /** The phone that the preview imitates, as JSON in the local storage item `preview.phone`. */
@@ -8,13 +9,14 @@ export interface PreviewPhone {
   system?: "android" | "ios";
   permission?: MemoryNotifications["permission"];
   isBatteryOptimized?: boolean;
+  isAlarmPermitted?: boolean;
   distributors?: Distributor[];
   endpoint?: string;
 }
 
 export function createNotificationCapabilities(): Pick<
   AppPlatform,
-  "localNotifications" | "pushChannels" | "batteryExemption"
+  "localNotifications" | "pushChannels" | "batteryExemption" | "wakeAlarm"
 > {
   const phone = JSON.parse(
     localStorage.getItem("preview.phone") ?? "{}"
@@ -24,9 +26,16 @@ export function createNotificationCapabilities(): Pick<
   const sync = new FakePushChannel();
   if (phone.system === "ios") {
     const pushChannels = { sync, unifiedpush: null };
-    return { localNotifications, pushChannels, batteryExemption: null };
+    return {
+      localNotifications,
+      pushChannels,
+      batteryExemption: null,
+      wakeAlarm: null
+    };
   }
 
+  const wakeAlarm = new MemoryWakeAlarm();
+  wakeAlarm.isPermitted = phone.isAlarmPermitted ?? true;
   const unifiedpush = new FakePushChannel(phone.endpoint);
   unifiedpush.distributors = phone.distributors ?? [];
   // Scripts a push: dispatchEvent(new CustomEvent("push", { detail: payload })).
@@ -37,6 +46,7 @@ export function createNotificationCapabilities(): Pick<
   return {
     localNotifications,
     pushChannels: { sync, unifiedpush },
+    wakeAlarm,
     batteryExemption: {
       isGranted: async () => !phone.isBatteryOptimized,
       async requestExemption() {

@@ -52,6 +52,13 @@ export class MemoryNotifications implements LocalNotifications {
     return this.shown.map(({ id, data = {} }) => ({ id, data }));
   }
 
+  async listScheduledNotifications(): Promise<ShownNotification[]> {
+    return [...this.scheduledById].map(([id, { notification }]) => ({
+      id,
+      data: notification.data ?? {}
+    }));
+  }
+
   async cancelNotification(id: string): Promise<void> {
     this.shownById.delete(id);
     this.scheduledById.delete(id);
@@ -64,6 +71,14 @@ export class MemoryNotifications implements LocalNotifications {
 
   async setBadgeCount(count: number): Promise<void> {
     this.badgeCount = count;
+  }
+
+  async fireDueTriggers(nowTs: number): Promise<void> {
+    for (const [id, { notification, triggerTs }] of this.scheduledById) {
+      if (triggerTs > nowTs) continue;
+      this.scheduledById.delete(id);
+      await this.showNotification(notification);
+    }
   }
 
   async tapNotification({ id, url }: LocalNotification): Promise<void> {

@@ -29,6 +29,7 @@ import {
   type MemorySecretStore
 } from "./memory-secret-store";
 import { createMemorySettingsStore } from "./memory-settings-store";
+import { MemoryWakeAlarm } from "./memory-wake-alarm";
 import { createNodeDatabaseProvider } from "./node-databases";
 
 // Each request in flight listens to its session's signal, and Node 20 warns above 10 listeners.
@@ -40,6 +41,7 @@ export interface TestPlatform extends CorePlatform {
   mediaStore: MemoryMediaStore;
   connectivity: MutableObservable<boolean>;
   isForeground: MutableObservable<boolean>;
+  wakeAlarm: MemoryWakeAlarm;
   localNotifications: MemoryNotifications;
   pushChannels: Record<"sync" | "unifiedpush", FakePushChannel>;
   clock: AdjustableClock;
@@ -70,6 +72,7 @@ export function createTestPlatform(): TestPlatform {
     createSha256: () => createHash("sha256"),
     connectivity: createObservable(true),
     isForeground: createObservable(true),
+    wakeAlarm: new MemoryWakeAlarm(),
     localNotifications: new MemoryNotifications(),
     pushChannels: {
       sync: new FakePushChannel(),

@@ -12,6 +12,7 @@ import {
 } from "@sheaf/core/session";
 import { handleConversationAction } from "../features/notifications/conversation-actions";
 import { startNotificationPresenter } from "../features/notifications/presenter";
+import { subscribeToScheduleTasks } from "../features/scheduled/background/schedule-tasks";
 import { parseDeepLink, type DeepLink } from "../navigation/deep-links";
 
 /**
@@ -82,6 +83,7 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
         session.searchIndex.indexStoredMessages(signal)
       )
     ),
+    subscribeToScheduleTasks(platform, runBackgroundTask),
     localNotifications.onResponse(async response => {
       if (response.kind === "open") openUrl(response.url);
       else

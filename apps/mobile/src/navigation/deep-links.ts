@@ -3,23 +3,30 @@ import { scheme } from "../../app.json";
 /** A link only navigates. It cannot send a message or change a setting. */
 export type DeepLink =
   /** `roomId` is null if the link's ID is malformed. */
-  { kind: "room"; roomId: string | null } | { kind: "bridges" };
+  | { kind: "room"; roomId: string | null; eventId?: string }
+  | { kind: "bridges" | "scheduled" };
 
 export const BRIDGES_URL = `${scheme}://bridges`;
+export const SCHEDULED_URL = `${scheme}://scheduled`;
 
 const ROOM_URL_PATTERN = new RegExp(
   `^${scheme}://room(?:/([^?#]*?))?/?(?:[?#].*)?$`,
   "i"
 );
 
-export function buildRoomUrl(roomId: string): string {
-  return `${scheme}://room/${encodeURIComponent(roomId)}`;
+const ROOM_ID_PATTERN = /^!\S{1,254}$/;
+const EVENT_ID_PATTERN = /^\$\S{1,254}$/;
+
+/** With `eventId`, the link opens the thread at that message. */
+export function buildRoomUrl(roomId: string, eventId?: string): string {
+  const query = eventId ? `?event=${encodeURIComponent(eventId)}` : "";
+  return `${scheme}://room/${encodeURIComponent(roomId)}${query}`;
 }
 
-function decodeRoomId(segment: string): string | null {
+function decodeId(encodedId: string, pattern: RegExp): string | null {
   try {
-    const roomId = decodeURIComponent(segment);
-    return /^!\S{1,254}$/.test(roomId) ? roomId : null;
+    const id = decodeURIComponent(encodedId);
+    return pattern.test(id) ? id : null;
   } catch (error) {
     if (error instanceof URIError) return null;
     throw error;
@@ -29,6 +36,13 @@ function decodeRoomId(segment: string): string | null {
 /** Null for a URL that has another handler, such as the single sign-on callback. */
 export function parseDeepLink(url: string): DeepLink | null {
   if (url === BRIDGES_URL) return { kind: "bridges" };
+  if (url === SCHEDULED_URL) return { kind: "scheduled" };
   const match = ROOM_URL_PATTERN.exec(url);
-  return match && { kind: "room", roomId: decodeRoomId(match[1] ?? "") };
+  if (!match) return null;
+  const roomId = decodeId(match[1] ?? "", ROOM_ID_PATTERN);
+  const eventId = decodeId(
+    /[?&]event=([^&#]*)/.exec(url)?.[1] ?? "",
+    EVENT_ID_PATTERN
+  );
+  return { kind: "room", roomId, ...(eventId && { eventId }) };
 }

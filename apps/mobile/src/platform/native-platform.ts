@@ -2,6 +2,7 @@ import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { createSentenceEmbedder } from "@sheaf/core/search";
 import { Appearance } from "react-native";
 import { subtle } from "react-native-quick-crypto";
+import NativeAlarm from "../../specs/NativeAlarmAndroid";
 import { addressBook } from "./address-book";
 import { createForegroundState } from "./app-state";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
@@ -27,6 +28,7 @@ import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
 import type { AppPlatform } from "./types";
+import { createWakeAlarm } from "./wake-alarm";
 
 const MAX_LOG_FILE_BYTES = 1024 * 1024;
 
@@ -68,6 +70,7 @@ export function createNativePlatform(): AppPlatform {
     settingsStore: createSettingsStore(),
     ssoRedirectUrl: SSO_REDIRECT_URL,
     subtleCrypto: subtle,
-    triggerHaptic
+    triggerHaptic,
+    wakeAlarm: NativeAlarm ? createWakeAlarm(NativeAlarm) : null
   };
 }

@@ -32,7 +32,7 @@ export interface NotificationService {
   sendQuickReply(roomId: string, text: string): Promise<void>;
 }
 
-export type NotificationChannel = "messages" | "alerts";
+export type NotificationChannel = "messages" | "reminders" | "alerts";
 
 export interface NotificationAction {
   id: string;
@@ -91,6 +91,7 @@ export interface LocalNotifications {
     triggerTs: number
   ): Promise<void>;
   listShownNotifications(): Promise<ShownNotification[]>;
+  listScheduledNotifications(): Promise<ShownNotification[]>;
   /** Removes a shown or scheduled notification. */
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;

@@ -7,7 +7,14 @@ import {
 import type { Account, Profile } from "./types";
 
 /** What the user wrote and the homeserver does not have. Every other table is a cache. */
-const USER_DATA_TABLES = ["account", "outbox", "drafts", "room_preferences"];
+const USER_DATA_TABLES = [
+  "account",
+  "outbox",
+  "drafts",
+  "scheduled_messages",
+  "reminders",
+  "room_preferences"
+];
 
 export interface AccountRecord {
   account: Account;
@@ -66,7 +73,7 @@ export function saveAccount(
   return upsertRows(transaction, "account", ["id"], [row]);
 }
 
-/** Deletes everything cached from the homeserver. Drafts and unsent messages wait for the same user. */
+/** Deletes everything cached from the homeserver. Drafts, reminders and unsent messages wait for the same user. */
 export async function markDeviceRevoked(
   transaction: Transaction
 ): Promise<void> {

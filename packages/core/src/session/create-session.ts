@@ -19,6 +19,10 @@ import { createPushService } from "../push";
 import { createReplySuggestionService } from "../reply-suggestions";
 import { createObservable } from "../runtime";
 import {
+  createReminderService,
+  createScheduledMessageService
+} from "../scheduling";
+import {
   createSearchIndexService,
   createSearchService,
   startKeywordJob
@@ -96,6 +100,11 @@ export function createSession(
   const contactDependencies = { ...dependencies, bridges, invites, syncNow };
   const prepareContent = createAttachmentPreparer({ store, media });
   const outbox = createOutboxService({ ...dependencies, prepareContent });
+  const scheduledMessages = createScheduledMessageService({
+    ...dependencies,
+    outbox,
+    syncNow
+  });
   const attachments = createAttachmentService({
     ...dependencies,
     media,
@@ -136,10 +145,13 @@ export function createSession(
       outbox,
       attachments
     }),
+    scheduledMessages,
+    reminders: createReminderService(dependencies),
     notifications: createNotificationService({ ...dependencies, outbox }),
     push: createPushService({ ...dependencies, syncNow }),
     security,
-    finishPendingWork: () => finishPendingWork({ ...dependencies, syncNow }),
+    finishPendingWork: () =>
+      finishPendingWork({ ...dependencies, syncNow, scheduledMessages }),
     getSignOutRisks: () => getSignOutRisks(store, security.backup),
     profile: trackOwnProfile(options.profile, { ...dependencies, media })
   };

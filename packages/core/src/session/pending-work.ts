@@ -1,4 +1,5 @@
 import type { Clock, Observable } from "../runtime";
+import type { ScheduledMessageService } from "../scheduling";
 import { selectValues, type Store } from "../storage";
 
 /** Leaves a margin within the 30 seconds that iOS grants a background task. */
@@ -8,6 +9,7 @@ const POLL_INTERVAL_MS = 100;
 interface PendingWorkDependencies {
   store: Store;
   syncNow: () => Promise<void>;
+  scheduledMessages: Pick<ScheduledMessageService, "sendDueMessages">;
   isOnline: Observable<boolean>;
   clock: Clock;
   signal: AbortSignal;
@@ -26,10 +28,11 @@ async function hasPendingWork(store: Store): Promise<boolean> {
   return Boolean(isPending);
 }
 
-/** Syncs, and waits for queued messages, receipts and joins while the app is online. */
+/** Syncs, and waits for due and queued messages, receipts and joins while the app is online. */
 export async function finishPendingWork({
   store,
   syncNow,
+  scheduledMessages,
   isOnline,
   clock,
   signal
@@ -42,6 +45,7 @@ export async function finishPendingWork({
     (await hasPendingWork(store));
 
   await syncNow();
+  await scheduledMessages.sendDueMessages();
   if (!(await shouldWait())) return;
   while (await shouldWait()) await clock.waitFor(POLL_INTERVAL_MS, signal);
   // The first messages of a room arrive only after joining it.

@@ -5,6 +5,7 @@ import type { LocalNotifications } from "../notifications";
 import type { SecretStore, SettingsStore } from "../preferences";
 import type { PushChannels } from "../push";
 import type { AsyncEmitter, Clock, Logger, Observable } from "../runtime";
+import type { WakeAlarm } from "../scheduling";
 import type { Embedder } from "../search";
 import type { DatabaseProvider } from "../storage";
 
@@ -26,6 +27,8 @@ export interface CorePlatform extends MediaPlatform {
   isForeground: Observable<boolean>;
   localNotifications: LocalNotifications;
   pushChannels: PushChannels;
+  /** Null on iOS, which starts no app at a given time. */
+  wakeAlarm: WakeAlarm | null;
   /** False on mobile data, on a hotspot and while it is unknown. */
   isUnmetered: Observable<boolean>;
   embedder: Embedder;

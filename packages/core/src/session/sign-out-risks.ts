@@ -1,4 +1,5 @@
 import type { BackupService } from "../crypto";
+import { IS_SCHEDULED_SQL } from "../scheduling";
 import { selectValues, type Store } from "../storage";
 
 /** What exists only on this device, and so is lost by signing out. */
@@ -15,7 +16,8 @@ export async function getSignOutRisks(
   const [unsentMessageCount = 0] = await store.read(reader =>
     selectValues<number>(
       reader,
-      "SELECT count(*) FROM outbox WHERE sendState != 'sent' AND kind IS NOT NULL"
+      `SELECT (SELECT count(*) FROM outbox WHERE sendState != 'sent' AND kind IS NOT NULL)
+         + (SELECT count(*) FROM scheduled_messages WHERE ${IS_SCHEDULED_SQL})`
     )
   );
   return {

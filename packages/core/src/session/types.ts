@@ -14,6 +14,7 @@ import type { PreferenceService } from "../preferences";
 import type { PushService } from "../push";
 import type { ReplySuggestionService } from "../reply-suggestions";
 import type { Observable, Subscribable } from "../runtime";
+import type { ReminderService, ScheduledMessageService } from "../scheduling";
 import type { SearchIndexService, SearchService } from "../search";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
@@ -60,6 +61,8 @@ export interface Session {
   polls: PollService;
   location: LocationService;
   calendar: CalendarService;
+  scheduledMessages: ScheduledMessageService;
+  reminders: ReminderService;
   notifications: NotificationService;
   push: PushService;
   security: SecurityServices;
@@ -67,7 +70,7 @@ export interface Session {
   searchIndex: SearchIndexService;
   replySuggestions: ReplySuggestionService;
   profile: Observable<Profile>;
-  /** Syncs without a long-poll, then waits up to 20 seconds for queued messages, receipts and joins. */
+  /** Syncs without a long-poll, then waits up to 20 seconds for due and queued messages, receipts and joins. */
   finishPendingWork(): Promise<void>;
   /** Tries to back up pending keys first. */
   getSignOutRisks(): Promise<SignOutRisks>;

@@ -8,6 +8,7 @@ import { MEDIA_SCHEMA } from "./schema/media";
 import { NOTIFICATION_SCHEMA } from "./schema/notifications";
 import { OUTBOX_SCHEMA } from "./schema/outbox";
 import { ROOM_SCHEMA } from "./schema/rooms";
+import { SCHEDULING_SCHEMA } from "./schema/scheduling";
 import { SEARCH_SCHEMA } from "./schema/search";
 import { THREAD_SCHEMA } from "./schema/threads";
 import { TRANSCRIPT_SCHEMA } from "./schema/transcripts";
@@ -34,6 +35,7 @@ export const MIGRATIONS: readonly Migration[] = [
       ...CRYPTO_SCHEMA,
       ...THREAD_SCHEMA,
       ...CONTACT_SCHEMA,
+      ...SCHEDULING_SCHEMA,
       ...NOTIFICATION_SCHEMA,
       ...OUTBOX_SCHEMA
     ]

@@ -1,3 +1,4 @@
+import { hasMinimumLeadTime } from "@sheaf/core/scheduling";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,8 +11,6 @@ import {
   listDefaultPresets,
   type TimePreset
 } from "./time-presets";
-
-const MIN_LEAD_TIME_MS = 60_000;
 
 interface TimeChoicesProps {
   /** The button below the date and time picker. */
@@ -57,8 +56,8 @@ function TimeChoices({
   const [isTooEarly, setIsTooEarly] = useState(false);
 
   function selectTime(ts: number) {
-    if (ts < clock.getTime() + MIN_LEAD_TIME_MS) setIsTooEarly(true);
-    else onSelect(ts);
+    if (hasMinimumLeadTime(ts, clock.getTime())) onSelect(ts);
+    else setIsTooEarly(true);
   }
 
   function pickTime(ts: number) {
@@ -87,7 +86,7 @@ function TimeChoices({
   return (
     <>
       {(presets ?? listDefaultPresets(nowTs))
-        .filter(({ ts }) => ts >= nowTs + MIN_LEAD_TIME_MS)
+        .filter(({ ts }) => hasMinimumLeadTime(ts, nowTs))
         .map(({ label, icon, ts }) => (
           <SheetOption
             key={label}

@@ -7,6 +7,10 @@ import {
 } from "@sheaf/core/runtime";
 import type { CorePlatform, SessionState } from "@sheaf/core/session";
 import { i18n } from "../../i18n";
+import {
+  presentSchedule,
+  suspendSchedule
+} from "../scheduled/background/present-schedule";
 import { presentUpdate } from "./present-update";
 
 const EXPIRED_NOTIFICATION_ID = "alert:sessionExpired";
@@ -17,7 +21,7 @@ interface NotificationPresenter {
   refreshNotifications(): Promise<void>;
 }
 
-/** Keeps the notifications and the icon's badge current, through every session of the process. */
+/** Keeps the notifications, the alarm and the icon's badge current, through every session of the process. */
 export function startNotificationPresenter(
   platform: CorePlatform,
   sessionState: Observable<SessionState>
@@ -39,6 +43,9 @@ export function startNotificationPresenter(
       const state = sessionState.getValue();
       if (state.status !== "signedIn") return;
       const { session } = state;
+      await presentSchedule(platform, session).catch(error =>
+        logger.warn("scheduling.updateFailed", error)
+      );
       await presentUpdate({ platform, session, showBanner: banners.emit });
     });
     return queuedRefresh;
@@ -47,6 +54,7 @@ export function startNotificationPresenter(
   async function clearNotifications() {
     await localNotifications.cancelAllNotifications();
     await localNotifications.setBadgeCount(0);
+    await platform.wakeAlarm?.cancelAlarm();
   }
 
   /** Without it, messages would stop arriving unnoticed. */
@@ -66,6 +74,8 @@ export function startNotificationPresenter(
     if (state.status === "loading") return;
     if (state.status === "signedOut")
       void enqueueLoggedTask(clearNotifications);
+    if (state.status === "expired")
+      void enqueueLoggedTask(() => suspendSchedule(platform));
     if (state.status === "expired" && wasSignedIn)
       void enqueueLoggedTask(announceExpiry);
     wasSignedIn = state.status === "signedIn";

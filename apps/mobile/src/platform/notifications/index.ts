@@ -125,6 +125,10 @@ export function createLocalNotifications(): LocalNotifications {
       const entries = await notifyKit.getDisplayedNotifications();
       return entries.map(entry => readNotification(entry.notification));
     },
+    async listScheduledNotifications() {
+      const entries = await notifyKit.getTriggerNotifications();
+      return entries.map(entry => readNotification(entry.notification));
+    },
     cancelNotification: id => notifyKit.cancelNotification(id),
     cancelAllNotifications: () => notifyKit.cancelAllNotifications(),
     setBadgeCount: count => notifyKit.setBadgeCount(count),

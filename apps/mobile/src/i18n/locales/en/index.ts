@@ -15,6 +15,7 @@ export { networks } from "./networks";
 export { notifications } from "./notifications";
 export { permissions } from "./permissions";
 export { polls } from "./polls";
+export { scheduled } from "./scheduled";
 export { security } from "./security";
 export { settings } from "./settings";
 export { thread } from "./thread";

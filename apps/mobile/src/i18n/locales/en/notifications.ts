@@ -3,7 +3,11 @@ export const notifications = {
   newMessage: "New message",
   ownName: "You",
   bannerLabel: "New message from {{title}} on {{network}}: {{text}}",
-  channels: { messages: "Messages", alerts: "Problems" },
+  channels: {
+    messages: "Messages",
+    reminders: "Reminders",
+    alerts: "Problems"
+  },
   actions: { reply: "Reply on {{network}}", markRead: "Mark read" },
   alerts: {
     bridgeLogout: {
@@ -46,7 +50,7 @@ export const notifications = {
   privacyNote:
     "Neither uses Google. Messages are fetched from your server and decrypted on this device.",
   delayNote:
-    "Notifications can be delayed by minutes or hours, because iOS decides when Sheaf may check. They stop if you swipe Sheaf away in the app switcher.",
+    "Notifications can be delayed by minutes or hours, because iOS decides when Sheaf may check. They stop if you swipe Sheaf away in the app switcher. If Sheaf is closed when a scheduled message is due, a notification asks you to open it.",
   fallback: "UnifiedPush isn't working, so the sync connection is in use.",
   distributor: "Distributor",
   battery: {
