@@ -1,4 +1,5 @@
 import { parseRichText } from "@sheaf/core/rich-text";
+import { insertRows } from "@sheaf/core/storage";
 import fc from "fast-check";
 import { buildEdit, buildReaction, buildReply } from "../bridges/relations";
 import { createMalformedEventArbitrary } from "../support/malformed-events";
@@ -148,6 +149,21 @@ test("a plaintext edit of an encrypted message is ignored", async () => {
   const events = [markDecrypted(original), createEdit("Forged")];
 
   expect((await getResult(events))?.body).toBe("Gate code 4821");
+});
+
+test("an edit whose key turns out to be another user's carries a warning", async () => {
+  const forgedEdit = { ...createEdit("Forged"), senderKey: "otherKey" };
+  await getResult([markDecrypted(original), forgedEdit]);
+
+  await rooms.store.write(transaction =>
+    insertRows(transaction, "sender_keys", [
+      { senderKey: "otherKey", userId: OTHER_MEMBER_ID }
+    ])
+  );
+
+  expect(await rooms.timeline.getMessage("$original")).toMatchObject({
+    warning: "senderMismatch"
+  });
 });
 
 test("an edit applies once its original is decrypted", async () => {

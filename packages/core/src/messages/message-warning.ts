@@ -12,7 +12,7 @@ export const MESSAGE_WARNING_SQL = `
   CASE
     WHEN EXISTS (
       SELECT 1 FROM sender_keys JOIN rooms ON rooms.roomId = messages.roomId
-      WHERE sender_keys.senderKey = messages.senderKey
+      WHERE sender_keys.senderKey IN (messages.senderKey, messages.editSenderKey)
         AND sender_keys.userId != messages.sender AND sender_keys.userId IS NOT rooms.botUserId
     ) THEN 'senderMismatch'
     WHEN NOT messages.isEncrypted AND messages.direction != 'system' AND EXISTS (

@@ -9,6 +9,12 @@ import {
 import { parseMessageContent } from "./message-content";
 import { applyRedactions } from "./redactions";
 
+interface EditRow {
+  targetId: string;
+  content: string;
+  senderKey: string | null;
+}
+
 interface EditableRow {
   eventId: string;
   type: string;
@@ -32,8 +38,8 @@ export const IS_VALID_EDIT_SQL = `
 
 /** The valid edits of each message, oldest first. */
 async function readEdits(reader: Reader, eventIdList: string) {
-  const edits = await reader.selectRows<{ targetId: string; content: string }>(
-    `SELECT original.eventId AS targetId, edit.content
+  const edits = await reader.selectRows<EditRow>(
+    `SELECT original.eventId AS targetId, edit.content, edit.senderKey
      FROM events AS original CROSS JOIN events AS edit ON ${IS_VALID_EDIT_SQL}
      WHERE original.eventId IN ${JSON_LIST} ORDER BY edit.ts, edit.position`,
     [eventIdList]
@@ -41,16 +47,18 @@ async function readEdits(reader: Reader, eventIdList: string) {
   return groupByKey(edits, edit => edit.targetId);
 }
 
-function getEditedContent(edits: readonly { content: string }[]) {
-  const newContent = edits
-    .flatMap(
-      edit => readObject(parseContent(edit.content), "m.new_content") ?? []
-    )
-    .at(-1);
-  // An edit cannot change what its message relates to.
-  return newContent
-    ? JSON.stringify({ ...newContent, "m.relates_to": undefined })
-    : null;
+function findLatestVersion(edits: readonly EditRow[]) {
+  const versions = edits.flatMap(({ content, senderKey }) => {
+    const newContent = readObject(parseContent(content), "m.new_content");
+    if (!newContent) return [];
+    // An edit cannot change what its message relates to.
+    const editedContent = JSON.stringify({
+      ...newContent,
+      "m.relates_to": undefined
+    });
+    return [{ editedContent, senderKey }];
+  });
+  return versions.at(-1) ?? { editedContent: null, senderKey: null };
 }
 
 async function applyEdits(
@@ -66,7 +74,7 @@ async function applyEdits(
   );
 
   for (const message of messages) {
-    const editedContent = getEditedContent(
+    const { editedContent, senderKey } = findLatestVersion(
       editsByTargetId.get(message.eventId) ?? []
     );
     if (editedContent === message.editedContent) continue;
@@ -75,8 +83,8 @@ async function applyEdits(
       parseContent(editedContent ?? message.content)
     );
     await transaction.execute(
-      "UPDATE events SET editedContent = ?, kind = ?, body = ?, mediaUrl = ? WHERE eventId = ?",
-      [editedContent, kind, body, mediaUrl, message.eventId]
+      "UPDATE events SET editedContent = ?, editSenderKey = ?, kind = ?, body = ?, mediaUrl = ? WHERE eventId = ?",
+      [editedContent, senderKey, kind, body, mediaUrl, message.eventId]
     );
   }
 }

@@ -21,8 +21,9 @@ export const EVENT_SCHEMA = [
      -- Set while the event waits for its room key. Only such a row can be overwritten.
      missingSessionId TEXT,
      isDecryptionDue INTEGER NOT NULL DEFAULT 1,
-     -- The m.new_content of the latest valid edit.
+     -- The m.new_content of the latest valid edit, and the key that encrypted it.
      editedContent TEXT,
+     editSenderKey TEXT,
      -- A RedactionCause once the content is erased.
      redaction TEXT,
      -- Null unless the event is shown as a message.
