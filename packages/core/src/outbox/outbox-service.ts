@@ -31,9 +31,6 @@ export function createOutboxService(
 ): OutboxService & EventQueue {
   const { store, clock, createJob, createRandomHex } = dependencies;
   const preparationsByTxnId = new Map<string, AbortController>();
-  dependencies.signal.addEventListener("abort", () => {
-    for (const preparation of preparationsByTxnId.values()) preparation.abort();
-  });
 
   // One job per room keeps its messages in order without holding up other rooms.
   const jobsByRoomId = new Map<string, OnlineJob>();

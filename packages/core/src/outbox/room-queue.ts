@@ -66,6 +66,8 @@ export async function flushRoomQueue(
 
   async function prepareEntry(entry: OutboxEntry, preparation: string) {
     const controller = new AbortController();
+    const abortPreparation = () => controller.abort();
+    signal.addEventListener("abort", abortPreparation);
     preparationsByTxnId.set(entry.txnId, controller);
     try {
       const isInOutbox = await saveChanges(entry, { sendState: "sending" });
@@ -82,6 +84,7 @@ export async function flushRoomQueue(
     } catch (error) {
       await recordError(entry, error);
     } finally {
+      signal.removeEventListener("abort", abortPreparation);
       preparationsByTxnId.delete(entry.txnId);
     }
   }

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingTop: spacing.md,
+    paddingBottom: spacing.xxs,
     paddingLeft: spacing.md
   },
   card: { flex: 1 }

@@ -1,6 +1,5 @@
 import type { Network } from "@sheaf/core/bridges";
-import type { ThreadRoom } from "@sheaf/core/threads";
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { formatHandle, type ThreadRoom } from "@sheaf/core/threads";
 
 export interface ReplyOption {
   network: Network;
@@ -9,18 +8,14 @@ export interface ReplyOption {
   isConnected: boolean;
 }
 
-function formatHandle({ handle, displayName }: ThreadRoom): string {
-  if (handle === null) return displayName;
-  const phoneNumber = parsePhoneNumberFromString(handle, { extract: false });
-  return phoneNumber?.formatInternational() ?? handle;
-}
-
 /** One option per network, in an order that does not change when a message arrives. */
 export function listReplyOptions(rooms: readonly ThreadRoom[]): ReplyOption[] {
   const networks = [...new Set(rooms.map(room => room.network))].sort();
   return networks.map(network => {
     const networkRooms = rooms.filter(room => room.network === network);
-    const handles = networkRooms.map(formatHandle);
+    const handles = networkRooms.map(({ handle, displayName }) =>
+      handle === null ? displayName : formatHandle(handle)
+    );
     return {
       network,
       handle: [...new Set(handles)].join(", "),

@@ -14,6 +14,7 @@ import { useMessageHandlers } from "../message-handlers";
 import { EmojiPickerSheet } from "../reactions/EmojiPickerSheet";
 import { ReactionsSheet } from "../reactions/ReactionsSheet";
 import { useCurrentMessage } from "../useCurrentMessage";
+import { usePreloadedRoomFeatures } from "../useRoomFeatures";
 import { MessageActionSheet, type MessageAction } from "./MessageActionSheet";
 import { useMessageMutations } from "./useMessageMutations";
 
@@ -44,6 +45,7 @@ export function MessageSheets({
   const { jumpToMessage, openLink } = useMessageHandlers();
   const { toggleReaction, deleteMessage } = useMessageMutations();
   const currentMessage = useCurrentMessage(sheet?.message);
+  usePreloadedRoomFeatures(thread.rooms);
   if (!sheet) return null;
 
   const message = currentMessage ?? sheet.message;
