@@ -58,6 +58,7 @@ export function Composer({
   const platform = usePlatform();
   const showSnackbar = useSnackbar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // Infinity keeps the cursor at the end when text arrives without a selection event.
   const [cursorIndex, setCursorIndex] = useState(Infinity);
   const { guardText, warningSheet } = useCommandWarning(thread);
   useBlockedRouteCheck(thread);
@@ -140,7 +141,9 @@ export function Composer({
             AttachButton && !isEditing && <AttachButton {...actionProps} />
           }
           onChangeText={changeText}
-          onCursorChange={setCursorIndex}
+          onCursorChange={index =>
+            setCursorIndex(index < text.length ? index : Infinity)
+          }
           onCancelTarget={clearTarget}
         />
         {MicrophoneButton && !hasText && !isEditing ? (
