@@ -15,6 +15,7 @@ export class HeadlessPhone extends TestDevice {
   private startProcess() {
     this.platform.isForeground.setValue(false);
     const services = startProcessServices(this.platform);
+    registerCleanup(services.stopServices);
     this.manager = services.sessionManager;
     return services;
   }
