@@ -57,6 +57,8 @@ describe.each([
   test.each([
     ["LF line endings", text],
     ["CRLF line endings", text.replaceAll("\n", "\r\n")],
+    ["CR line endings", text.replaceAll("\n", "\r")],
+    ["trailing spaces", text.replace(/\n(?![ \t])/g, " \n")],
     ["a byte order mark", `\uFEFF${text}`]
   ])("has the right title and times with %s", (_description, content) => {
     expect(parseEvent(content)).toMatchObject({

@@ -7,7 +7,8 @@ import type {
 } from "../types";
 import { readEventTime, readRecurrence, readSchedule } from "./parse-schedule";
 
-const FOLD_PATTERN = /\r?\n[ \t]/g;
+const LINE_END_PATTERN = /\r\n?|\n/;
+const FOLD_PATTERN = /(\r\n?|\n)[ \t]/g;
 const REPLY_RESPONSES = ["accepted", "declined", "tentative"] as const;
 
 export type ParseResult =
@@ -23,7 +24,11 @@ function decodeCalendar(bytes: Uint8Array): string {
     byteString.replace(FOLD_PATTERN, ""),
     character => character.charCodeAt(0)
   );
-  return new TextDecoder("utf-8", { fatal: true }).decode(unfoldedBytes);
+  return new TextDecoder("utf-8", { fatal: true })
+    .decode(unfoldedBytes)
+    .split(LINE_END_PATTERN)
+    .map(line => line.trimEnd())
+    .join("\r\n");
 }
 
 function readText(component: ICAL.Component, name: string): string {

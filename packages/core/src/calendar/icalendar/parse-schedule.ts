@@ -62,6 +62,8 @@ function addDuration(
   duration: moment.DurationInputObject
 ): EventTime {
   const result = moment.utc(time).add(duration);
+  if (!result.isValid())
+    throw new Error(`The duration after ${time} is out of range`);
   if (time.endsWith("Z")) return formatInstant(result.valueOf());
   return result.format(isDateOnly(time) ? DATE_FORMAT : LOCAL_TIME_FORMAT);
 }
