@@ -1,11 +1,12 @@
 export const scheduled = {
   title: "Scheduled",
+  threadTitle: "Scheduled in this chat",
   tabNeedsAttention: "Scheduled, a message wasn't sent",
   unavailableChat: "Unavailable chat",
   undo: "Undo",
   saveFailed: "Couldn't save this on your device. Try again.",
   loadFailed: "Couldn't load this list",
-  sections: { failed: "Not sent", due: "Due", tomorrow: "Tomorrow" },
+  sections: { failed: "Needs attention", due: "Due", tomorrow: "Tomorrow" },
   messages: {
     title: "Messages",
     emptyTitle: "Nothing scheduled",
@@ -32,7 +33,7 @@ export const scheduled = {
     view: "View",
     retry: "Not sent · Retry",
     waiting: "Sends when you reconnect",
-    sending: "Sending…",
+    wasDisconnected: "{{network}} wasn't connected when this was due",
     late: "Sent late · was due {{time}}",
     queued: "Sending now",
     cancelled: "Message cancelled",
