@@ -3,5 +3,8 @@ module.exports = {
     "<rootDir>/jest.node.config.js",
     "<rootDir>/jest.screens.config.js"
   ],
-  testTimeout: 60_000
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: "100%",
+  // On a cold cache, the first screen test also compiles the modules that it loads.
+  testTimeout: 120_000
 };

@@ -6,19 +6,7 @@ module.exports = {
   testMatch: ["<rootDir>/{packages,test,scripts,bench,dev}/**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", "/test/(interop|native)/"],
   transformIgnorePatterns: ["node_modules/(?!@litertjs/)"],
-  transform: {
-    "\\.m?[jt]s$": [
-      "babel-jest",
-      {
-        babelrc: false,
-        configFile: false,
-        presets: ["@babel/preset-typescript"],
-        plugins: [
-          "@babel/plugin-transform-dynamic-import",
-          "@babel/plugin-transform-export-namespace-from",
-          "@babel/plugin-transform-modules-commonjs"
-        ]
-      }
-    ]
-  }
+  transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+  // Reading a global is slow in Jest's sandbox, so Jest passes these to each module as parameters.
+  sandboxInjectedGlobals: ["Array", "Error", "JSON", "Math", "Object"]
 };

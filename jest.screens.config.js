@@ -1,3 +1,5 @@
+const { sandboxInjectedGlobals } = require("./jest.node.config");
+
 const untranspiledPackages = [
   "react-native[^/]*",
   "@react-native[^/]*",
@@ -18,6 +20,7 @@ module.exports = {
     "<rootDir>/apps/mobile/**/*.test.{ts,tsx}",
     "<rootDir>/test/**/*.test.tsx"
   ],
+  sandboxInjectedGlobals,
   resolver: "<rootDir>/apps/mobile/jest.resolver.js",
   setupFiles: [
     "react-native-gesture-handler/jestSetup",
@@ -25,13 +28,17 @@ module.exports = {
   ],
   setupFilesAfterEnv: ["<rootDir>/apps/mobile/jest.setup.js"],
   transform: {
-    "\\.(m?js|tsx?)$": [
-      "babel-jest",
+    // Tests import eagerly, because their support modules register Jest hooks.
+    "(/test/.*|\\.test)\\.tsx?$": [
+      "@swc/jest",
       {
-        configFile: require.resolve("./apps/mobile/babel.config.js"),
-        plugins: ["@babel/plugin-transform-dynamic-import"]
+        jsc: {
+          target: "es2022",
+          transform: { react: { runtime: "automatic" } }
+        }
       }
-    ]
+    ],
+    "\\.(m?js|tsx?)$": "<rootDir>/apps/mobile/jest.transformer.js"
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join("|")})/)`

@@ -24,8 +24,11 @@ afterEach(() => {
   if (!testingLibrary.screen.isDetached) testingLibrary.screen.unmount();
 });
 
-// Screens wait for real HTTP and SQLite, also on a loaded machine.
-testingLibrary.configure({ asyncUtilTimeout: 15_000 });
+// Screens wait for real HTTP and SQLite, and compile on first use, also on a loaded machine.
+testingLibrary.configure({ asyncUtilTimeout: 30_000 });
+
+// The preset wraps Date.now in a mock function, which would record each of React's calls.
+performance.now = Date.now;
 
 // Keeps the garbage collection timers of unused queries from holding the process open.
 require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
