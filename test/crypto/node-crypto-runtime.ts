@@ -1,13 +1,11 @@
 import path from "node:path";
 import type * as Sdk from "@matrix-org/matrix-sdk-crypto-wasm";
-import {
-  createSqliteCryptoRuntime,
-  type SynchronousDatabase
-} from "@sheaf/core/crypto/store";
+import { createSqliteCryptoRuntime } from "@sheaf/core/crypto/store";
 import type { CryptoRuntime, CryptoSdk } from "@sheaf/core/crypto/wasm";
-import type { SqlRow } from "@sheaf/core/storage";
-import Libsql from "libsql";
-import { createNodeDatabaseProvider } from "../fakes/node-databases";
+import {
+  createNodeDatabaseProvider,
+  openSynchronousDatabase
+} from "../fakes/node-databases";
 
 export interface NodeCryptoRuntimeOptions {
   /** Replaces the WebAssembly build of the SDK. */
@@ -26,35 +24,6 @@ export async function loadWebAssemblySdk(): Promise<CryptoSdk> {
   const sdk: typeof Sdk = require(path.join(SDK_DIRECTORY, "node.cjs"));
   await sdk.initAsync();
   return sdk;
-}
-
-export function openSynchronousDatabase(
-  filePath: string,
-  onStatement?: NodeCryptoRuntimeOptions["onStatement"]
-): SynchronousDatabase {
-  const connection = new Libsql(filePath);
-  const preparedStatements = new Map<
-    string,
-    ReturnType<typeof prepareStatement>
-  >();
-
-  function prepareStatement(sql: string) {
-    const statement = connection.prepare(sql);
-    return { statement, returnsRows: statement.columns().length > 0 };
-  }
-
-  return {
-    execute(sql, parameters = []) {
-      onStatement?.(sql);
-      const prepared = preparedStatements.get(sql) ?? prepareStatement(sql);
-      preparedStatements.set(sql, prepared);
-      if (prepared.returnsRows)
-        return prepared.statement.all(parameters) as SqlRow[];
-      prepared.statement.run(parameters);
-      return [];
-    },
-    close: () => connection.close()
-  };
 }
 
 /** The real SDK with real, unencrypted SQLite files in `directory`. */

@@ -1,24 +1,47 @@
 import { rm } from "node:fs/promises";
 import path from "node:path";
+import type { SynchronousDatabase } from "@sheaf/core/crypto/store";
 import type { Database, DatabaseProvider, SqlRow } from "@sheaf/core/storage";
 import Libsql from "libsql";
 import { getLoadablePath } from "sqlite-vec";
 
-export function openNodeDatabase(filePath: string): Database {
+/** Calls `onStatement` before each statement, and prepares each SQL text once. */
+export function openSynchronousDatabase(
+  filePath: string,
+  onStatement?: (sql: string) => void
+): SynchronousDatabase {
   const connection = new Libsql(filePath);
   connection.loadExtension(getLoadablePath());
+  const preparedStatements = new Map<
+    string,
+    ReturnType<typeof prepareStatement>
+  >();
+
+  function prepareStatement(sql: string) {
+    const statement = connection.prepare(sql);
+    return { statement, returnsRows: statement.columns().length > 0 };
+  }
+
   return {
-    async execute(sql, parameters = []) {
-      const statement = connection.prepare(sql);
-      if (statement.columns().length > 0) {
-        return statement.all([...parameters]) as SqlRow[];
-      }
-      statement.run([...parameters]);
+    execute(sql, parameters = []) {
+      onStatement?.(sql);
+      const prepared = preparedStatements.get(sql) ?? prepareStatement(sql);
+      preparedStatements.set(sql, prepared);
+      if (prepared.returnsRows)
+        return prepared.statement.all(parameters) as SqlRow[];
+      prepared.statement.run(parameters);
       return [];
     },
-    async close() {
-      connection.close();
-    }
+    close: () => connection.close()
+  };
+}
+
+export function openNodeDatabase(filePath: string): Database {
+  const database = openSynchronousDatabase(filePath);
+  return {
+    execute: async (sql, parameters = []) =>
+      database.execute(sql, [...parameters]),
+    close: async () => database.close()
   };
 }
 

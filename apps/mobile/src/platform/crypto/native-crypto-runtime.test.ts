@@ -2,10 +2,8 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { open } from "@op-engineering/op-sqlite";
 import { TurboModuleRegistry } from "react-native";
-import {
-  openSynchronousDatabase,
-  SDK_DIRECTORY
-} from "../../../../../test/crypto/node-crypto-runtime";
+import { SDK_DIRECTORY } from "../../../../../test/crypto/node-crypto-runtime";
+import { openSynchronousDatabase } from "../../../../../test/fakes/node-databases";
 import {
   BOB,
   ENCRYPTION_KEY,

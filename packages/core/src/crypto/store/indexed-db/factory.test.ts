@@ -1,4 +1,4 @@
-import { openSynchronousDatabase } from "../../../../../../test/crypto/node-crypto-runtime";
+import { openSynchronousDatabase } from "../../../../../../test/fakes/node-databases";
 import { CryptoStoreRollbackError } from "../../wasm";
 import { KeyRange } from "../sqlite/key-range";
 import type { SynchronousDatabase } from "../synchronous-database";
