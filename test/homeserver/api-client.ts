@@ -1,3 +1,8 @@
+import {
+  request as sendHttpRequest,
+  type IncomingHttpHeaders,
+  type IncomingMessage
+} from "node:http";
 import type { JsonObject } from "./types";
 
 export type Query = Record<string, string | number | undefined>;
@@ -16,6 +21,12 @@ export interface ApiClientOptions {
   accessToken?: string;
   /** The user that an appservice token acts as. */
   impersonatedUserId?: string;
+}
+
+export interface ApiResponse {
+  status: number;
+  headers: IncomingHttpHeaders;
+  bytes: Buffer;
 }
 
 export class ApiError extends Error {
@@ -46,11 +57,11 @@ export class ApiClient {
   }
 
   /** Resolves with the response whatever its status is. */
-  fetchResponse(
+  async fetchResponse(
     method: string,
     path: string,
     { body, file, query, signal }: RequestOptions = {}
-  ): Promise<Response> {
+  ): Promise<ApiResponse> {
     const { baseUrl, accessToken, impersonatedUserId } = this.options;
     const url = new URL(baseUrl + path);
     for (const [name, value] of Object.entries({
@@ -59,15 +70,23 @@ export class ApiClient {
     })) {
       if (value !== undefined) url.searchParams.set(name, String(value));
     }
-    return fetch(url, {
-      method,
-      signal,
-      headers: {
-        "Content-Type": file?.contentType ?? "application/json",
-        ...(accessToken && { Authorization: `Bearer ${accessToken}` })
-      },
-      body: file ? Buffer.from(file.bytes) : JSON.stringify(body)
+    const payload = file?.bytes ?? Buffer.from(JSON.stringify(body) ?? "");
+    const headers = {
+      "Content-Type": file?.contentType ?? "application/json",
+      "Content-Length": payload.length,
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` })
+    };
+    // Every test seeds its server through this client, and fetch needs more CPU time per request.
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      sendHttpRequest(url, { method, headers, signal }, resolve)
+        .on("error", reject)
+        .end(payload);
     });
+    return {
+      status: Number(response.statusCode),
+      headers: response.headers,
+      bytes: Buffer.concat(await response.toArray())
+    };
   }
 
   /** Resolves with the JSON body, or throws `ApiError` for a status outside 2xx. */
@@ -76,11 +95,9 @@ export class ApiClient {
     path: string,
     options?: RequestOptions
   ): Promise<Body> {
-    const response = await this.fetchResponse(method, path, options);
-    // response.json() creates objects outside Jest's sandbox, which fail toStrictEqual.
-    const body: Body = JSON.parse(await response.text());
-    if (!response.ok)
-      throw new ApiError(`${method} ${path}`, response.status, body);
+    const { status, bytes } = await this.fetchResponse(method, path, options);
+    const body: Body = JSON.parse(bytes.toString());
+    if (status >= 300) throw new ApiError(`${method} ${path}`, status, body);
     return body;
   }
 

@@ -23,7 +23,7 @@ export function defineAuthenticationTests({
   test("an error response allows any origin", async () => {
     const response = await createApi().fetchResponse("GET", WHOAMI_PATH);
 
-    expect(response.headers.get("access-control-allow-origin")).toBe("*");
+    expect(response.headers["access-control-allow-origin"]).toBe("*");
   });
 
   test("an unknown route is unrecognized", async () => {

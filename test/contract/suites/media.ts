@@ -22,7 +22,7 @@ export function defineMediaTests({ createApi, createClient }: Fixtures): void {
       `${MEDIA_PATH}/download/${serverAndMediaId}`
     );
 
-    expect(Buffer.from(await response.arrayBuffer())).toEqual(onePixelPng);
+    expect(response.bytes).toEqual(onePixelPng);
   });
 
   test("a thumbnail is an image", async () => {
@@ -34,7 +34,7 @@ export function defineMediaTests({ createApi, createClient }: Fixtures): void {
       { query: { width: 96, height: 96, method: "crop" } }
     );
 
-    expect(response.headers.get("content-type")).toBe("image/png");
+    expect(response.headers["content-type"]).toBe("image/png");
   });
 
   test("a download needs a token", async () => {

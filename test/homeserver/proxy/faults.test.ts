@@ -6,7 +6,7 @@ import { ApiClient } from "../api-client";
 import { startHomeserver } from "../start-homeserver";
 import { errorResponses } from "./error-responses";
 
-const CONNECTION_ERROR = "fetch failed";
+const CONNECTION_ERROR = /socket hang up|ECONNRESET/;
 
 const account = { username: "ana", password: "secret" };
 const sendRoute = { method: "PUT", path: "/send/" } as const;
