@@ -28,8 +28,8 @@ module.exports = {
   ],
   setupFilesAfterEnv: ["<rootDir>/apps/mobile/jest.setup.js"],
   transform: {
-    // Tests import eagerly, because their support modules register Jest hooks.
-    "(/test/.*|\\.test)\\.tsx?$": [
+    // These import eagerly: test modules register Jest hooks, and adapters bind native modules.
+    "(/(test|src/platform)/.*|\\.test)\\.tsx?$": [
       "@swc/jest",
       {
         jsc: {

@@ -1,8 +1,10 @@
-// SWC is many times faster than Babel, so Babel compiles only the modules that need the worklets plugin.
+// SWC is many times faster than Babel, so Babel compiles only the modules that need it.
 // Both load an imported module on its first use, as Metro's inline requires do.
 const swcJest = require("@swc/jest");
 const babelJest = require("babel-jest");
 
+// `jest.spyOn` cannot replace the read-only exports that SWC emits.
+const SPIED_MODULE = /[\\/](AppRegistryImpl|TurboModuleRegistry)\.js$/;
 const FLOW_PACKAGE = /node_modules[\\/]@?react-native[\\/]/;
 // Their own worklets need no transform without a UI thread, and there are hundreds.
 const WORKLET_RUNTIME_PACKAGE =
@@ -37,7 +39,7 @@ const flowTransformer = createSwcTransformer({
   jsx: true,
   patternMatching: true
 });
-const workletTransformer = babelJest.createTransformer({
+const babelTransformer = babelJest.createTransformer({
   configFile: require.resolve("./babel.config.js"),
   presets: [
     [
@@ -48,9 +50,10 @@ const workletTransformer = babelJest.createTransformer({
 });
 
 function selectTransformer(source, filePath) {
+  if (SPIED_MODULE.test(filePath)) return babelTransformer;
   if (FLOW_PACKAGE.test(filePath)) return flowTransformer;
   if (WORKLET_SOURCE.test(source) && !WORKLET_RUNTIME_PACKAGE.test(filePath))
-    return workletTransformer;
+    return babelTransformer;
   return typeScriptTransformer;
 }
 
