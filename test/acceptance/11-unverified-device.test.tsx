@@ -1,5 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { fillField, pressButton, renderSignedInApp } from "../screens/support";
+import {
+  fillField,
+  pressButton,
+  signInThroughScreens
+} from "../screens/support";
 import { openThread } from "../screens/support/chat";
 import { startTestDeployment } from "../support";
 import { BACKED_UP_TEXT, createBackedUpAccount } from "../support/encryption";
@@ -9,7 +13,7 @@ async function signInUnverified(): Promise<string> {
   const deployment = await startTestDeployment();
   const { firstDevice, recoveryKey } = await createBackedUpAccount(deployment);
   await firstDevice.manager.signOut();
-  await renderSignedInApp(deployment.homeserver, deployment.account);
+  await signInThroughScreens(deployment.homeserver, deployment.account);
   return recoveryKey;
 }
 

@@ -6,6 +6,7 @@ import {
   pressButton,
   renderApp,
   renderSignedInApp,
+  signInThroughScreens,
   startEmptyHomeserver,
   USER_ID
 } from "./support";
@@ -13,7 +14,7 @@ import {
 describe("after a restart", () => {
   test("the inbox opens without the server", async () => {
     const server = await startEmptyHomeserver();
-    const platform = await renderSignedInApp(server, ACCOUNT);
+    const platform = await signInThroughScreens(server, ACCOUNT);
     await closeApp(platform);
     server.faults.setReachable(false);
 

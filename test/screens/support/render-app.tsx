@@ -16,16 +16,24 @@ afterEach(async () => {
   }
 });
 
-/** Starts the real app on `platform`, and closes it after the test. */
-export function renderApp(platform = createTestAppPlatform()): TestAppPlatform {
+/** Starts the app's services on `platform`, and stops them after the test. */
+export function startTestServices(platform: TestAppPlatform): AppServices {
   const services = startAppServices(platform);
   servicesByPlatform.set(platform, services);
+  return services;
+}
+
+/** Renders the real app on `platform`, and closes it after the test. */
+export function renderApp(
+  platform = createTestAppPlatform(),
+  services = startTestServices(platform)
+): TestAppPlatform {
   render(<App services={services} />);
   return platform;
 }
 
 /** Resolves once the session has closed. Call `renderApp(platform)` next to simulate a restart. */
 export async function closeApp(platform: TestAppPlatform): Promise<void> {
-  screen.unmount();
+  if (!screen.isDetached) screen.unmount();
   await servicesByPlatform.get(platform)?.stopServices();
 }

@@ -1,8 +1,9 @@
 import { FIRST_RUN_KEY } from "@sheaf/mobile/src/features/bridges/useFirstRunRedirect";
+import { PROMPTED_DEVICE_KEY } from "@sheaf/mobile/src/features/security/useVerificationPrompt";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Account, TestHomeserver } from "../../homeserver/types";
 import { createTestAppPlatform, type TestAppPlatform } from "./app-platform";
-import { renderApp } from "./render-app";
+import { renderApp, startTestServices } from "./render-app";
 
 /** Waits until the button exists and is enabled, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -35,16 +36,43 @@ export async function submitCredentials({
 }
 
 /** Starts the app, signs in through its screens, skips verification and stays on the inbox. */
-export async function renderSignedInApp(
+export async function signInThroughScreens(
   server: TestHomeserver,
-  account: Account,
-  platform = createTestAppPlatform()
+  account: Account
 ): Promise<TestAppPlatform> {
+  const platform = createTestAppPlatform();
   platform.settingsStore.setString(FIRST_RUN_KEY, "true");
   renderApp(platform);
   await submitServerAddress(server.baseUrl);
   await submitCredentials(account);
   await pressButton("Skip for now");
+  await screen.findByRole("tab", { name: "Inbox" });
+  return platform;
+}
+
+/** Reaches the same state as `signInThroughScreens` without rendering the sign-in screens. */
+export async function renderSignedInApp(
+  server: TestHomeserver,
+  account: Account,
+  platform = createTestAppPlatform()
+): Promise<TestAppPlatform> {
+  const services = startTestServices(platform);
+  const { sessionManager } = services;
+  await sessionManager.signInWithPassword(
+    await sessionManager.discoverHomeserver(server.baseUrl),
+    account.username,
+    account.password
+  );
+  const state = sessionManager.state.getValue();
+  if (state.status !== "signedIn")
+    throw new Error(`The session status is ${state.status}, not signedIn`);
+
+  platform.settingsStore.setString(FIRST_RUN_KEY, "true");
+  platform.settingsStore.setString(
+    PROMPTED_DEVICE_KEY,
+    state.session.account.deviceId
+  );
+  renderApp(platform, services);
   await screen.findByRole("tab", { name: "Inbox" });
   return platform;
 }

@@ -1,6 +1,6 @@
 import { usePlatform, useSession } from "../../app/hooks";
 
-const PROMPTED_DEVICE_KEY = "verificationPromptDeviceId";
+export const PROMPTED_DEVICE_KEY = "verificationPromptDeviceId";
 
 /** Each new device opens on Verify device until the user verifies or skips. */
 export function useVerificationPrompt() {
