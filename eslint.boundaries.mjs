@@ -12,6 +12,8 @@ const coreLayers = [
   "threads",
   "outbox",
   "attachments",
+  "audio",
+  "transcription",
   "polls",
   "location",
   "calendar",

@@ -9,6 +9,7 @@ import { createForegroundState } from "@sheaf/mobile/src/platform/app-state";
 import type { AppPlatform } from "@sheaf/mobile/src/platform/types";
 import { createBrowserCryptoRuntime } from "../crypto/browser-crypto-runtime";
 import { addressBook } from "./address-book";
+import { createBrowserAudio } from "./audio";
 import { openAuthSession, ssoRedirectUrl } from "./auth-session";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./CodeScanner";
@@ -27,9 +28,11 @@ import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
 
 export function createBrowserPlatform(): AppPlatform {
+  const media = createBrowserMedia();
   return {
     ...location,
-    ...createBrowserMedia(),
+    ...media,
+    ...createBrowserAudio(media.mediaStore),
     databases: createDatabaseProvider(),
     cryptoRuntime: createBrowserCryptoRuntime(),
     subtleCrypto: crypto.subtle,

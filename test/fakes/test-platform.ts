@@ -17,6 +17,7 @@ import {
   createAdjustableClock,
   type AdjustableClock
 } from "./adjustable-clock";
+import { FakeAudioPlayer, FakeAudioRecorder } from "./fake-audio";
 import { createFakeEmbedder } from "./fake-embedder";
 import { createFakeMediaEncoder } from "./fake-media-encoder";
 import {
@@ -39,6 +40,8 @@ setMaxListeners(50);
 export interface TestPlatform extends CorePlatform {
   secretStore: MemorySecretStore;
   mediaStore: MemoryMediaStore;
+  audioPlayer: FakeAudioPlayer;
+  audioRecorder: FakeAudioRecorder;
   connectivity: MutableObservable<boolean>;
   isForeground: MutableObservable<boolean>;
   wakeAlarm: MemoryWakeAlarm;
@@ -69,6 +72,9 @@ export function createTestPlatform(): TestPlatform {
     settingsStore: createMemorySettingsStore(settings),
     mediaStore,
     mediaEncoder: createFakeMediaEncoder(mediaStore),
+    audioPlayer: new FakeAudioPlayer(mediaStore),
+    audioRecorder: new FakeAudioRecorder(mediaStore),
+    opusContainer: "ogg",
     createSha256: () => createHash("sha256"),
     connectivity: createObservable(true),
     isForeground: createObservable(true),

@@ -6,6 +6,7 @@ import { mediaThread } from "./media-thread";
 import { mergedThreads } from "./merged-threads";
 import { suggestedThreads } from "./suggested-threads";
 import type { DemoThread } from "./types";
+import { voiceThread } from "./voice-thread";
 
 export const demoThreads: DemoThread[] = [
   ...mergedThreads,
@@ -14,5 +15,6 @@ export const demoThreads: DemoThread[] = [
   ...groupThreads,
   mediaThread,
   cardThread,
+  voiceThread,
   longThread
 ];

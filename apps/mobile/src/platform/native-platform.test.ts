@@ -20,6 +20,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-documents/picker", () => ({}));
 jest.mock("expo-file-system", () => ({}));
 jest.mock("expo-image-manipulator", () => ({}));
+jest.mock("expo-keep-awake", () => ({}));
 jest.mock("expo-location", () => ({}));
 jest.mock("expo-video-thumbnails", () => ({}));
 jest.mock("expo-web-browser", () => ({}));

@@ -5,6 +5,7 @@ import { subtle } from "react-native-quick-crypto";
 import NativeAlarm from "../../specs/NativeAlarmAndroid";
 import { addressBook } from "./address-book";
 import { createForegroundState } from "./app-state";
+import { nativeAudio } from "./audio";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { startBackgroundFetch } from "./background-fetch";
 import { clipboard } from "./clipboard";
@@ -43,6 +44,7 @@ export function createNativePlatform(): AppPlatform {
   const { idleTasks, backgroundRefresh } = startBackgroundFetch(logger);
 
   return {
+    ...nativeAudio,
     ...nativeLocation,
     ...createNativeMedia(logger),
     ...createPushCapabilities(backgroundRefresh),

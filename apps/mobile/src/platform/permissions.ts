@@ -18,6 +18,10 @@ const NATIVE_PERMISSIONS = {
     ios: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
     android: PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION
   },
+  microphone: {
+    ios: PERMISSIONS.IOS.MICROPHONE,
+    android: PERMISSIONS.ANDROID.RECORD_AUDIO
+  },
   // The camera roll library reads a saved asset back, which add-only access forbids.
   photos: { ios: PERMISSIONS.IOS.PHOTO_LIBRARY, android: null }
 };

@@ -59,6 +59,7 @@ export function buildAttachmentContent(
       ...info,
       mimetype: mimeType,
       duration: file.durationMs && Math.round(file.durationMs)
-    }
+    },
+    ...attachment.extraContent
   };
 }

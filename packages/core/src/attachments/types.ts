@@ -1,3 +1,4 @@
+import type { JsonObject } from "../matrix";
 import type { Attachment, PickedFile } from "../media";
 import type { Message, SendRefusal, TimelineCursor } from "../messages";
 import type { Subscribable } from "../runtime";
@@ -12,6 +13,8 @@ export interface OutgoingAttachment {
   caption: string;
   /** Sends a photo or video at its full quality, as a file. */
   isDocument: boolean;
+  /** Fields that extend or replace those of the event's content. */
+  extraContent?: JsonObject;
 }
 
 export type SharedMediaCategory = "media" | "files";

@@ -2,6 +2,7 @@ import {
   createAttachmentPreparer,
   createAttachmentService
 } from "../attachments";
+import { createVoiceService } from "../audio";
 import { createBridgeService } from "../bridge-management";
 import { createCalendarService } from "../calendar";
 import { createContactService, createNewChatService } from "../contacts";
@@ -137,6 +138,7 @@ export function createSession(
     preferences: dependencies.preferences,
     media,
     attachments,
+    voice: createVoiceService({ ...dependencies, media, attachments }),
     polls: createPollService({ store, outbox }),
     location: createLocationService({ ...dependencies, outbox }),
     calendar: createCalendarService({

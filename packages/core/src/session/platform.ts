@@ -1,3 +1,4 @@
+import type { AudioPlatform } from "../audio";
 import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaPlatform } from "../media";
@@ -15,7 +16,7 @@ export interface IdleTasks {
 }
 
 /** The device capabilities that the core uses. */
-export interface CorePlatform extends MediaPlatform {
+export interface CorePlatform extends AudioPlatform, MediaPlatform {
   databases: DatabaseProvider;
   cryptoRuntime: CryptoRuntime;
   subtleCrypto: SubtleCrypto;

@@ -1,4 +1,5 @@
 import type { AttachmentService } from "../attachments";
+import type { VoiceService } from "../audio";
 import type { BridgeService } from "../bridge-management";
 import type { CalendarService } from "../calendar";
 import type { ContactService, NewChatService } from "../contacts";
@@ -58,6 +59,7 @@ export interface Session {
   preferences: PreferenceService;
   media: MediaService;
   attachments: AttachmentService;
+  voice: VoiceService;
   polls: PollService;
   location: LocationService;
   calendar: CalendarService;

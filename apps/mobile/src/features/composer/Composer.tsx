@@ -9,6 +9,9 @@ import { IconButton, useSnackbar } from "../../components/ui";
 import { iconSizes, spacing } from "../../theme";
 import { useBlockedRouteCheck } from "../bridges/thread/useBlockedRouteCheck";
 import { useCommandWarning } from "../bridges/thread/useCommandWarning";
+import { RecordButton } from "../voice/recorder/RecordButton";
+import { RecordingBar } from "../voice/recorder/RecordingBar";
+import { useVoiceRecorder } from "../voice/recorder/useVoiceRecorder";
 import {
   getDestination,
   type ComposerActionProps,
@@ -34,8 +37,6 @@ interface ComposerProps {
   onMessageQueued: () => void;
   /** Shown inside the input, except during an edit. */
   AttachButton?: ComponentType<ComposerActionProps>;
-  /** Replaces the send button while the input is empty. */
-  MicrophoneButton?: ComponentType<ComposerActionProps>;
 }
 
 /** Keeps the composer's space free while the thread or its draft loads. */
@@ -50,8 +51,7 @@ export function Composer({
   target,
   onTargetChange,
   onMessageQueued,
-  AttachButton,
-  MicrophoneButton
+  AttachButton
 }: ComposerProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -85,7 +85,6 @@ export function Composer({
   const refusal = useComposerRefusal(roomId, target, text);
   const mentionQuery =
     thread.kind === "group" ? findMentionQuery(text, cursorIndex) : null;
-  useDestinationNotice(thread, destination, hasText);
 
   function offerNetworkChoice() {
     if (!target) return setIsSheetVisible(true);
@@ -115,6 +114,9 @@ export function Composer({
     onBlocked: handleBlocked,
     onQueued: handleQueued
   };
+  const recorder = useVoiceRecorder(actionProps);
+  const isRecording = recorder.mode !== null;
+  useDestinationNotice(thread, destination, hasText || isRecording);
 
   return (
     <View style={[styles.composer, { marginBottom: insets.bottom }]}>
@@ -140,14 +142,15 @@ export function Composer({
           action={
             AttachButton && !isEditing && <AttachButton {...actionProps} />
           }
+          recordingBar={isRecording && <RecordingBar controls={recorder} />}
           onChangeText={changeText}
           onCursorChange={index =>
             setCursorIndex(index < text.length ? index : Infinity)
           }
           onCancelTarget={clearTarget}
         />
-        {MicrophoneButton && !hasText && !isEditing ? (
-          <MicrophoneButton {...actionProps} />
+        {isRecording || (!hasText && !isEditing) ? (
+          <RecordButton controls={recorder} />
         ) : (
           <IconButton
             icon={isEditing ? "checkmark" : "send"}

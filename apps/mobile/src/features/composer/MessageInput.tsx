@@ -21,6 +21,8 @@ interface MessageInputProps {
   target: ComposerTarget | null;
   /** A control inside the pill, after the text. */
   action: ReactNode;
+  /** Replaces the text field and `action` while it is set. */
+  recordingBar: ReactNode;
   onChangeText: (text: string) => void;
   onCursorChange: (cursorIndex: number) => void;
   onCancelTarget: () => void;
@@ -31,6 +33,7 @@ export function MessageInput({
   placeholder,
   target,
   action,
+  recordingBar,
   onChangeText,
   onCursorChange,
   onCancelTarget
@@ -47,7 +50,8 @@ export function MessageInput({
   return (
     <View style={[styles.pill, target && styles.pillWithTarget]}>
       {target && <TargetPreview target={target} onCancel={onCancelTarget} />}
-      <View style={styles.row}>
+      {recordingBar}
+      <View style={recordingBar ? styles.hidden : styles.row}>
         <TextInput
           ref={inputRef}
           aria-label={t("composer.inputLabel")}
@@ -81,6 +85,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.card
   },
   row: { flexDirection: "row", alignItems: "flex-end" },
+  hidden: { display: "none" },
   input: {
     ...typography.field,
     flex: 1,

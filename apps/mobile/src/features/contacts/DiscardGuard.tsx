@@ -7,8 +7,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmationSheet } from "../../components/ui";
 
+interface DiscardGuardProps {
+  hasInput: boolean;
+  /** The default texts describe typed input. */
+  title?: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
 /** Asks before the user goes back from a form with unsaved input. */
-export function DiscardGuard({ hasInput }: { hasInput: boolean }) {
+export function DiscardGuard({ hasInput, ...texts }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -24,6 +32,7 @@ export function DiscardGuard({ hasInput }: { hasInput: boolean }) {
       message={t("contacts.discard.message")}
       confirmLabel={t("contacts.discard.confirm")}
       cancelLabel={t("contacts.discard.cancel")}
+      {...texts}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

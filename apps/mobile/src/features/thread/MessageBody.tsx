@@ -4,6 +4,7 @@ import { CalendarMessage } from "../calendar/CalendarMessage";
 import { LocationCard } from "../location/LocationCard";
 import { AttachmentBody } from "../media/bubbles/AttachmentBody";
 import { PollCard } from "../polls/PollCard";
+import { VoiceCard } from "../voice/bubble/VoiceCard";
 import { isLargeEmoji } from "./bubble-frame";
 import { parseMessageCard } from "./cards";
 import { LargeEmoji } from "./text/LargeEmoji";
@@ -30,6 +31,8 @@ export function MessageBody(props: MessageBodyProps) {
         <CalendarMessage key={message.key} {...props} eventId={card.eventId} />
       );
   }
+  if (isAttachmentMessage(message) && message.kind === "voice")
+    return <VoiceCard key={message.key} {...props} message={message} />;
   if (isAttachmentMessage(message))
     return <AttachmentBody {...props} message={message} />;
   if (isLargeEmoji(message)) return <LargeEmoji {...props} />;

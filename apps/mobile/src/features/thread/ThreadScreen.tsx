@@ -17,6 +17,7 @@ import { ComposerPlaceholder } from "../composer/Composer";
 import { useOpenThread } from "../notifications/useOpenThread";
 import { ThreadEncryptionButton } from "../security/ThreadEncryptionButton";
 import { ThreadSecurityBanner } from "../security/ThreadSecurityBanner";
+import { useStopPlaybackOnBlur } from "../voice/useStopPlaybackOnBlur";
 import { Conversation } from "./Conversation";
 import { ThreadTitle } from "./ThreadTitle";
 import { TimelineSkeleton } from "./TimelineSkeleton";
@@ -54,6 +55,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
   const { thread, initialDraft, isLoadingError, retryLoad } =
     useThread(threadId);
   useOpenThread(threadId);
+  useStopPlaybackOnBlur();
   const goBack = () => navigation.goBack();
 
   function renderContent() {

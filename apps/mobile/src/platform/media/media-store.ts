@@ -21,14 +21,14 @@ import {
   TEMPORARY_DIRECTORIES
 } from "./media-directories";
 
-function getFilePath({ directory, name }: MediaPath): string {
+export function getFilePath({ directory, name }: MediaPath): string {
   return `${MEDIA_DIRECTORIES[directory]}/${name}`;
 }
 
 const getFileUri = (path: MediaPath) => `file://${getFilePath(path)}`;
 
 /** The system can delete cache directories at any time. */
-function createParentDirectory({ directory }: MediaPath): Promise<void> {
+export function createParentDirectory({ directory }: MediaPath): Promise<void> {
   return mkdir(MEDIA_DIRECTORIES[directory]);
 }
 

@@ -20,3 +20,4 @@ export { security } from "./security";
 export { settings } from "./settings";
 export { thread } from "./thread";
 export { timePicker } from "./time-picker";
+export { voice } from "./voice";

@@ -22,6 +22,11 @@ export const permissions = {
     reason:
       "Sheaf needs it to send where you are, and reads it only when you share your location. Turn it on in your phone's settings."
   },
+  microphone: {
+    title: "Microphone access is off",
+    reason:
+      "Sheaf needs it to record voice messages, and listens only while you record. Turn it on in your phone's settings."
+  },
   photos: {
     title: "Photo access is off",
     reason:

@@ -1,0 +1,46 @@
+import type { AudioRecorder } from "@sheaf/core/audio";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import {
+  AudioEncoderAndroidType,
+  OutputFormatAndroidType,
+  Sound,
+  type AudioSet
+} from "react-native-nitro-sound";
+import { createParentDirectory, getFilePath } from "../media/media-store";
+
+const KEEP_AWAKE_TAG = "recording";
+
+const OPUS_SETTINGS: AudioSet = {
+  // The library has no values for Ogg and Opus. Its patch in patches/ maps these two to them.
+  OutputFormatAndroid: OutputFormatAndroidType.WEBM,
+  AudioEncoderAndroid: AudioEncoderAndroidType.VORBIS,
+  AVFormatIDKeyIOS: "opus",
+  AudioChannels: 1,
+  AudioSamplingRate: 48_000,
+  AudioEncodingBitRate: 32_000
+};
+
+export const audioRecorder: AudioRecorder = {
+  async startRecording(path, onProgress) {
+    await createParentDirectory(path);
+    Sound.addRecordBackListener(
+      ({ currentPosition, currentMetering = -Infinity }) =>
+        onProgress({ durationMs: currentPosition, decibels: currentMetering })
+    );
+    // A screen lock would send the app to the background and end the recording.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    try {
+      await Sound.startRecorder(getFilePath(path), OPUS_SETTINGS, true);
+    } catch (error) {
+      await deactivateKeepAwake(KEEP_AWAKE_TAG);
+      throw error;
+    }
+  },
+
+  async stopRecording() {
+    Sound.removeRecordBackListener();
+    await Sound.stopRecorder().finally(() =>
+      deactivateKeepAwake(KEEP_AWAKE_TAG)
+    );
+  }
+};

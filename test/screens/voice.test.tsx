@@ -1,0 +1,144 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import {
+  startDeployment,
+  type Deployment,
+  type DirectPortal
+} from "../bridges";
+import { sendVoiceMessage } from "../bridges/voice-messages";
+import { SPEECH_OGG } from "../fakes/fake-audio";
+import {
+  renderSignedInApp,
+  pressButton,
+  type TestAppPlatform
+} from "./support";
+import { findOwnMessage, openThread } from "./support/chat";
+
+let deployment: Deployment;
+let platform: TestAppPlatform;
+let chat: DirectPortal;
+
+async function waitForMicrophone(isCapturing: boolean) {
+  await waitFor(() =>
+    expect(platform.audioRecorder.isCapturing).toBe(isCapturing)
+  );
+}
+
+async function speakForThreeSeconds() {
+  await waitForMicrophone(true);
+  platform.audioRecorder.reportProgress(3000);
+  await screen.findByText("0:03");
+}
+
+async function recordHandsFree() {
+  await pressButton("Record a voice message");
+  await speakForThreeSeconds();
+}
+
+async function holdMicrophone() {
+  const gesture = createGestureController("record-hold");
+  act(() => {
+    gesture.begin();
+    gesture.activate();
+  });
+  await speakForThreeSeconds();
+  return gesture;
+}
+
+async function playReceivedMessage() {
+  await sendVoiceMessage(chat.contact, deployment.user, {
+    content: SPEECH_OGG,
+    durationMs: 14_000
+  });
+  await pressButton("Play voice message");
+}
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+  chat = await deployment.bridges.whatsapp.createDirectChat({ name: "Mira" });
+  await chat.contact.sendText("Tell me everything");
+  platform = await renderSignedInApp(deployment.homeserver, deployment.account);
+  await openThread("Mira");
+});
+
+afterEach(() => deployment.close());
+
+test("a hands-free recording is sent with its button", async () => {
+  await recordHandsFree();
+
+  await pressButton("Send voice message");
+
+  expect(await findOwnMessage("Voice message", "Sent")).toBeOnTheScreen();
+});
+
+test("releasing the held microphone sends the recording", async () => {
+  const gesture = await holdMicrophone();
+
+  act(() => gesture.end());
+
+  expect(await findOwnMessage("Voice message", "Sent")).toBeOnTheScreen();
+});
+
+test("sliding left discards the recording", async () => {
+  const gesture = await holdMicrophone();
+
+  act(() => {
+    gesture.update({ translationX: -130 });
+    gesture.end();
+  });
+
+  await waitFor(() => expect(platform.mediaStore.files.size).toBe(0));
+  expect(platform.hapticEffects).toEqual(["medium", "warning"]);
+});
+
+test("a refused microphone permission leads to the settings", async () => {
+  platform.refusedPermissions.add("microphone");
+
+  await pressButton("Record a voice message");
+  await screen.findByText("Microphone access is off");
+  await pressButton("Open settings");
+
+  await waitFor(() =>
+    expect(platform.permissions.openSettings).toHaveBeenCalled()
+  );
+  expect(platform.audioRecorder.isCapturing).toBe(false);
+});
+
+test("leaving during a recording asks before it is discarded", async () => {
+  await recordHandsFree();
+
+  await pressButton("Back");
+  await screen.findByText("Discard your recording?");
+  await pressButton("Discard");
+
+  await waitFor(() => expect(platform.mediaStore.files.size).toBe(0));
+});
+
+test("the speed button cycles through 1×, 1.5× and 2×", async () => {
+  await playReceivedMessage();
+
+  await pressButton("Playback speed: 1×");
+  await pressButton("Playback speed: 1.5×");
+
+  await waitFor(() => expect(platform.audioPlayer.speed).toBe(2));
+});
+
+test("a screen reader seeks in steps of five seconds", async () => {
+  await playReceivedMessage();
+  await screen.findByRole("button", { name: "Pause voice message" });
+
+  fireEvent(screen.getByLabelText("Playback position"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" }
+  });
+
+  await waitFor(() => expect(platform.audioPlayer.positionMs).toBe(5000));
+});
+
+test("leaving the thread stops playback", async () => {
+  await playReceivedMessage();
+  await screen.findByRole("button", { name: "Pause voice message" });
+
+  await pressButton("Back");
+
+  await waitFor(() => expect(platform.audioPlayer.isPlaying).toBe(false));
+});
