@@ -5,6 +5,13 @@ import type { Database, DatabaseProvider, SqlRow } from "@sheaf/core/storage";
 import Libsql from "libsql";
 import { getLoadablePath } from "sqlite-vec";
 
+/** No test simulates a power loss, so commits skip fsync under Jest. Benchmarks keep it. */
+function disableFsyncInTests(sql: string): string {
+  return process.env.NODE_ENV === "test" && sql === "PRAGMA synchronous = FULL"
+    ? "PRAGMA synchronous = OFF"
+    : sql;
+}
+
 /** Calls `onStatement` before each statement, and prepares each SQL text once. */
 export function openSynchronousDatabase(
   filePath: string,
@@ -18,7 +25,7 @@ export function openSynchronousDatabase(
   >();
 
   function prepareStatement(sql: string) {
-    const statement = connection.prepare(sql);
+    const statement = connection.prepare(disableFsyncInTests(sql));
     return { statement, returnsRows: statement.columns().length > 0 };
   }
 
