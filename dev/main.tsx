@@ -1,6 +1,7 @@
 import { App } from "@sheaf/mobile/src/app/App";
 import { startAppServices } from "@sheaf/mobile/src/app/app-services";
 import { createRoot } from "react-dom/client";
+import { addDemoItemsAfterSignIn } from "./demo/scheduled-items";
 import {
   invertTimelineWheel,
   unflipTimelineMeasurement
@@ -19,4 +20,6 @@ invertTimelineWheel();
 unflipTimelineMeasurement();
 suppressClickAfterDrag();
 await acquireTabLock(() => root.render(<SecondTabNotice />));
-root.render(<App services={startAppServices(createBrowserPlatform())} />);
+const services = startAppServices(createBrowserPlatform());
+addDemoItemsAfterSignIn(services.sessionManager);
+root.render(<App services={services} />);

@@ -1,4 +1,8 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import {
+  CommonActions,
+  StackActions,
+  useNavigation
+} from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,20 +24,26 @@ export function DeepLinkHandler() {
     showSnackbar({ message: t("inbox.linkNotFound") });
   }
 
-  async function openRoom(roomId: string | null) {
+  async function openRoom(roomId: string | null, eventId?: string) {
     const thread = roomId === null ? null : await threads.getThread(roomId);
     if (!thread) return showInboxWithNotice();
     const openThreadId = notifications.openThreadId.getValue();
-    if (thread.rooms.some(room => room.roomId === openThreadId)) return;
+    if (thread.rooms.some(room => room.roomId === openThreadId)) {
+      if (eventId) navigation.dispatch(CommonActions.setParams({ eventId }));
+      return;
+    }
     // `navigate` would reuse an open thread's screen, with the text typed for another person.
-    navigation.dispatch(StackActions.push("Thread", { threadId: roomId }));
+    navigation.dispatch(
+      StackActions.push("Thread", { threadId: roomId, eventId })
+    );
   }
 
   const { mutate: openLink } = useMutation({
     async mutationFn(deepLink: DeepLink) {
-      if (deepLink.kind === "room") await openRoom(deepLink.roomId);
-      else
-        navigation.dispatch(StackActions.popTo("Tabs", { screen: "Bridges" }));
+      if (deepLink.kind === "room")
+        return openRoom(deepLink.roomId, deepLink.eventId);
+      const screen = deepLink.kind === "bridges" ? "Bridges" : "Scheduled";
+      navigation.dispatch(StackActions.popTo("Tabs", { screen }));
     },
     onError: showInboxWithNotice
   });

@@ -31,6 +31,9 @@ import { KeyBackupScreen } from "../features/security/KeyBackupScreen";
 import { useVerificationPrompt } from "../features/security/useVerificationPrompt";
 import { VerificationSheet } from "../features/security/VerificationSheet";
 import { VerifyDeviceScreen } from "../features/security/VerifyDeviceScreen";
+import { EditScheduledMessageScreen } from "../features/scheduled/editor/EditScheduledMessageScreen";
+import { NewScheduledMessageScreen } from "../features/scheduled/editor/NewScheduledMessageScreen";
+import { ThreadScheduleScreen } from "../features/scheduled/ScheduledScreen";
 import { ForwardScreen } from "../features/thread/actions/ForwardScreen";
 import { ThreadScreen } from "../features/thread/ThreadScreen";
 import { DeepLinkHandler } from "./DeepLinkHandler";
@@ -90,6 +93,15 @@ export function RootNavigator() {
         />
         <Stack.Screen name="ContactList" component={ContactListScreen} />
         <Stack.Screen name="NewPoll" component={NewPollScreen} />
+        <Stack.Screen name="ThreadSchedule" component={ThreadScheduleScreen} />
+        <Stack.Screen
+          name="NewScheduledMessage"
+          component={NewScheduledMessageScreen}
+        />
+        <Stack.Screen
+          name="EditScheduledMessage"
+          component={EditScheduledMessageScreen}
+        />
         <Stack.Screen name="LocationMap" component={LocationMapScreen} />
         <Stack.Screen
           name="NotificationSettings"

@@ -6,6 +6,8 @@ import { BridgesScreen } from "../features/bridges/BridgesScreen";
 import { useFailedBridges } from "../features/bridges/useBridges";
 import { InboxScreen } from "../features/inbox/InboxScreen";
 import { useIncomingShare } from "../features/media/compose/useIncomingShare";
+import { useFailedMessageCount } from "../features/scheduled/schedule-queries";
+import { ScheduledScreen } from "../features/scheduled/ScheduledScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import type { TabParamList } from "./routes";
 import { createTabBarIcon, FAILURE_BADGE, TabBar } from "./TabBar";
@@ -17,6 +19,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const unreadThreadCount = useUnreadThreadCount();
   const failedBridges = useFailedBridges();
+  const failedMessageCount = useFailedMessageCount();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -33,6 +36,18 @@ export function TabNavigator() {
             tabBarAccessibilityLabel: t("app.tabs.inboxUnread", {
               count: unreadThreadCount
             })
+          })
+        }}
+      />
+      <Tab.Screen
+        name="Scheduled"
+        component={ScheduledScreen}
+        options={{
+          title: t("scheduled.title"),
+          tabBarIcon: createTabBarIcon("time", "time-outline"),
+          ...(failedMessageCount > 0 && {
+            tabBarBadge: FAILURE_BADGE,
+            tabBarAccessibilityLabel: t("scheduled.tabNeedsAttention")
           })
         }}
       />

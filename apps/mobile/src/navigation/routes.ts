@@ -8,6 +8,7 @@ import type { LoginRequest } from "@sheaf/core/bridge-management";
 import type { ContactListStatus } from "@sheaf/core/contacts";
 import type { MessageReference } from "@sheaf/core/outbox";
 import type { SharedLocation } from "@sheaf/core/location";
+import type { ScheduledMessage } from "@sheaf/core/scheduling";
 import type { Homeserver } from "@sheaf/core/session";
 import type { AttachmentSelection } from "../features/media/compose/useAttachmentDrafts";
 import type { IncomingShare } from "../platform/media/types";
@@ -20,6 +21,7 @@ export type AuthParamList = {
 
 export type TabParamList = {
   Inbox: undefined;
+  Scheduled: undefined;
   Bridges: undefined;
   Settings: undefined;
 };
@@ -48,6 +50,9 @@ export type RootStackParamList = {
   ContactSettings: undefined;
   ContactList: Pick<ContactListStatus, "botUserId" | "network" | "url">;
   NewPoll: { destination: Destination };
+  ThreadSchedule: { threadId: string };
+  NewScheduledMessage: { destination: Destination };
+  EditScheduledMessage: { message: ScheduledMessage };
   LocationMap: { location: SharedLocation };
   VerifyDevice: undefined;
   EnterRecoveryKey: undefined;

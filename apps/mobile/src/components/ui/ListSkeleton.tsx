@@ -2,14 +2,12 @@ import { View } from "react-native";
 import { avatarSizes, createThemedStyles, radii, spacing } from "../../theme";
 import { SkeletonPulse } from "./SkeletonPulse";
 
-const ROW_COUNT = 7;
-
 /** Placeholder rows with the geometry of inbox rows. */
-export function ListSkeleton() {
+export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }) {
   const styles = useStyles();
   return (
     <SkeletonPulse>
-      {Array.from({ length: ROW_COUNT }, (_, index) => (
+      {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={[styles.shape, styles.avatar]} />
           <View style={styles.lines}>

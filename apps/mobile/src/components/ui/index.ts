@@ -21,6 +21,7 @@ export * from "./ProgressBar";
 export * from "./Screen";
 export * from "./ScreenStateView";
 export * from "./SearchField";
+export * from "./SegmentedControl";
 export * from "./Separator";
 export * from "./SettingsGroup";
 export * from "./SettingsRow";

@@ -9,6 +9,7 @@ import { IconButton, useSnackbar } from "../../components/ui";
 import { iconSizes, spacing } from "../../theme";
 import { useBlockedRouteCheck } from "../bridges/thread/useBlockedRouteCheck";
 import { useCommandWarning } from "../bridges/thread/useCommandWarning";
+import { ScheduleButton } from "../scheduled/thread/ScheduleButton";
 import { RecordButton } from "../voice/recorder/RecordButton";
 import { RecordingBar } from "../voice/recorder/RecordingBar";
 import { useVoiceRecorder } from "../voice/recorder/useVoiceRecorder";
@@ -35,7 +36,7 @@ interface ComposerProps {
   target: ComposerTarget | null;
   onTargetChange: (target: ComposerTarget | null) => void;
   onMessageQueued: () => void;
-  /** Shown inside the input, except during an edit. */
+  /** Shown inside the empty input, except during an edit. */
   AttachButton?: ComponentType<ComposerActionProps>;
 }
 
@@ -73,7 +74,7 @@ export function Composer({
     onMessageQueued();
   }
 
-  const { text, changeText, submitText } = useComposerText({
+  const { text, draft, changeText, submitText } = useComposerText({
     initialDraft,
     destination,
     target,
@@ -118,6 +119,13 @@ export function Composer({
   const isRecording = recorder.mode !== null;
   useDestinationNotice(thread, destination, hasText || isRecording);
 
+  function renderInputAction() {
+    if (!draft) return null;
+    if (hasText)
+      return <ScheduleButton {...actionProps} thread={thread} draft={draft} />;
+    return AttachButton && <AttachButton {...actionProps} />;
+  }
+
   return (
     <View style={[styles.composer, { marginBottom: insets.bottom }]}>
       {mentionQuery && (
@@ -139,9 +147,7 @@ export function Composer({
           text={text}
           placeholder={t("composer.placeholder", { network: networkName })}
           target={target}
-          action={
-            AttachButton && !isEditing && <AttachButton {...actionProps} />
-          }
+          action={renderInputAction()}
           recordingBar={isRecording && <RecordingBar controls={recorder} />}
           onChangeText={changeText}
           onCursorChange={index =>

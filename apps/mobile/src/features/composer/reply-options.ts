@@ -8,14 +8,16 @@ export interface ReplyOption {
   isConnected: boolean;
 }
 
+export function formatRoomHandle({ handle, displayName }: ThreadRoom): string {
+  return handle === null ? displayName : formatHandle(handle);
+}
+
 /** One option per network, in an order that does not change when a message arrives. */
 export function listReplyOptions(rooms: readonly ThreadRoom[]): ReplyOption[] {
   const networks = [...new Set(rooms.map(room => room.network))].sort();
   return networks.map(network => {
     const networkRooms = rooms.filter(room => room.network === network);
-    const handles = networkRooms.map(({ handle, displayName }) =>
-      handle === null ? displayName : formatHandle(handle)
-    );
+    const handles = networkRooms.map(formatRoomHandle);
     return {
       network,
       handle: [...new Set(handles)].join(", "),

@@ -59,6 +59,7 @@ export function useComposerText({
     const text = edit?.target === target ? edit.text : target.message.body;
     return {
       text,
+      draft: null,
       changeText: (nextText: string) => setEdit({ target, text: nextText }),
       submitText: () => editMutation.mutate({ message: target.message, text })
     };
@@ -77,5 +78,10 @@ export function useComposerText({
     if (text !== "") sendMutation.mutate({ ...destination, text });
   }
 
-  return { text: draft.text, changeText: changeDraft, submitText: sendDraft };
+  return {
+    text: draft.text,
+    draft,
+    changeText: changeDraft,
+    submitText: sendDraft
+  };
 }

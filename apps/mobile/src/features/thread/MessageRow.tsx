@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/ui";
 import { avatarSizes, spacing } from "../../theme";
 import { UndeliveredActions } from "../bridges/thread/UndeliveredActions";
+import { SentLatePill } from "../scheduled/thread/SentLatePill";
 import { MessageWarningPill } from "../security/MessageWarningPill";
 import { FailedMessageActions } from "./FailedMessageActions";
 import { useMessageHandlers } from "./message-handlers";
@@ -59,6 +60,7 @@ export function MessageRow({ item, isGroup }: MessageRowProps) {
         </View>
       </SwipeToReply>
       <MessageWarningPill message={message} />
+      {txnId !== null && <SentLatePill txnId={txnId} sentTs={message.ts} />}
       {/* The keys keep an open confirmation from passing to the next message of a recycled row. */}
       {sendState === "failed" && txnId !== null && (
         <FailedMessageActions

@@ -15,6 +15,7 @@ import type { RootScreenProps } from "../../navigation/routes";
 import { MovedChatBanner } from "../bridges/thread/MovedChatBanner";
 import { ComposerPlaceholder } from "../composer/Composer";
 import { useOpenThread } from "../notifications/useOpenThread";
+import { ScheduledBanner } from "../scheduled/thread/ScheduledBanner";
 import { ThreadEncryptionButton } from "../security/ThreadEncryptionButton";
 import { ThreadSecurityBanner } from "../security/ThreadSecurityBanner";
 import { useStopPlaybackOnBlur } from "../voice/useStopPlaybackOnBlur";
@@ -85,6 +86,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
         <ConnectionBanner offlineMessage={t("thread.offline")} />
         {thread && <ThreadSecurityBanner thread={thread} />}
         {thread && <MovedChatBanner roomId={thread.replyRoute.roomId} />}
+        <ScheduledBanner threadId={threadId} />
         <Separator />
         <KeyboardAvoidingView
           key={threadId}

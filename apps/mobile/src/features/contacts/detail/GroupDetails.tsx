@@ -42,6 +42,12 @@ export function GroupDetails({
             icon: "chatbubble-outline",
             label: t("contacts.detail.message"),
             onPress: () => navigation.goBack()
+          },
+          {
+            icon: "time-outline",
+            label: t("scheduled.title"),
+            onPress: () =>
+              navigation.navigate("ThreadSchedule", { threadId: thread.id })
           }
         ]}
       />

@@ -44,6 +44,11 @@ export function PersonDetails({ contact }: { contact: Contact }) {
             icon: "git-merge-outline",
             label: t("contacts.mergeWith.title"),
             onPress: () => navigation.navigate("MergeWith", { threadId })
+          },
+          {
+            icon: "time-outline",
+            label: t("scheduled.title"),
+            onPress: () => navigation.navigate("ThreadSchedule", { threadId })
           }
         ]}
       />

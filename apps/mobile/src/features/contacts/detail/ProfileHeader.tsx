@@ -57,10 +57,9 @@ const styles = StyleSheet.create({
   name: { marginTop: spacing.smPlus },
   actions: {
     flexDirection: "row",
-    flexWrap: "wrap",
+    alignSelf: "stretch",
     justifyContent: "center",
-    gap: spacing.sm,
     marginTop: spacing.lg
   },
-  action: { minWidth: 80, alignItems: "center", gap: spacing.xsPlus }
+  action: { flex: 1, maxWidth: 88, alignItems: "center", gap: spacing.xsPlus }
 });

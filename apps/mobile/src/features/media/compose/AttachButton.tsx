@@ -16,6 +16,7 @@ import {
 import type { MediaType } from "../../../platform/media/types";
 import type { ComposerActionProps } from "../../composer/destination";
 import { useCardTiles } from "../../composer/useCardTiles";
+import { useScheduleTile } from "../../scheduled/thread/useScheduleTile";
 import { AttachmentTile } from "./AttachmentTile";
 import type { AttachmentDestination } from "./useAttachmentDrafts";
 
@@ -40,6 +41,7 @@ export function AttachButton({
     { destination, onQueued },
     closeSheet
   );
+  const scheduleTile = useScheduleTile({ destination, onQueued }, closeSheet);
 
   useEffect(
     () =>
@@ -137,6 +139,7 @@ export function AttachButton({
               onPress={() => pickFrom("documents")}
             />
             {cardTiles}
+            {scheduleTile}
           </View>
         )}
       </ModalSheet>

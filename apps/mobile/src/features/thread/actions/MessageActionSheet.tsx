@@ -30,6 +30,7 @@ const ACTION_ICONS = {
   showOriginal: "arrow-up-outline",
   copy: "copy-outline",
   forward: "arrow-redo-outline",
+  remind: "alarm-outline",
   share: "share-outline",
   edit: "create-outline",
   delete: "trash-outline"
@@ -60,6 +61,9 @@ export function MessageActionSheet({
   const findRefusal = useActionRefusalFinder(message.roomId);
   const network = getNetworkName(message.network);
   const isUnsent = message.eventId === null;
+  const unsentReason = isUnsent
+    ? t("composer.sendErrors.targetNotSent")
+    : undefined;
 
   function getUnavailableReason(action: RelationAction) {
     // An unsent message is discarded on this device, whatever its network allows.
@@ -137,13 +141,11 @@ export function MessageActionSheet({
       {message.body !== "" && renderOption("copy")}
       {isForwardable(message) && (
         <>
-          {renderOption(
-            "forward",
-            isUnsent ? t("composer.sendErrors.targetNotSent") : undefined
-          )}
+          {renderOption("forward", unsentReason)}
           {renderOption("share")}
         </>
       )}
+      {message.kind !== "deleted" && renderOption("remind", unsentReason)}
       {renderRelationOption("edit")}
       {renderRelationOption("delete")}
     </ModalSheet>

@@ -10,6 +10,7 @@ import {
   type ComposerTarget
 } from "../../composer/destination";
 import { useShareMessage } from "../../media/useShareMessage";
+import { ReminderTimeSheet } from "../../scheduled/ReminderTimeSheet";
 import { useMessageHandlers } from "../message-handlers";
 import { EmojiPickerSheet } from "../reactions/EmojiPickerSheet";
 import { ReactionsSheet } from "../reactions/ReactionsSheet";
@@ -19,7 +20,7 @@ import { MessageActionSheet, type MessageAction } from "./MessageActionSheet";
 import { useMessageMutations } from "./useMessageMutations";
 
 export interface MessageSheet {
-  type: "actions" | "reactions" | "emojiPicker" | "deletion";
+  type: "actions" | "reactions" | "emojiPicker" | "reminder" | "deletion";
   message: Message;
 }
 
@@ -61,6 +62,7 @@ export function MessageSheets({
       showSnackbar({ message: t("thread.actions.copied") });
     },
     forward: () => navigation.navigate("Forward", { roomId, eventId }),
+    remind: () => onSheetChange({ type: "reminder", message }),
     share: () => shareMessage(message),
     edit: () => onCompose({ action: "edit", message }),
     delete: () => onSheetChange({ type: "deletion", message })
@@ -99,6 +101,15 @@ export function MessageSheets({
       return <ReactionsSheet {...reactionSheetProps} />;
     case "emojiPicker":
       return <EmojiPickerSheet {...reactionSheetProps} />;
+    case "reminder":
+      return (
+        eventId !== null && (
+          <ReminderTimeSheet
+            target={{ eventId, roomId, network: message.network }}
+            onClose={closeSheet}
+          />
+        )
+      );
     case "deletion":
       return (
         <ConfirmationSheet

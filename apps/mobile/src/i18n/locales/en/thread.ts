@@ -71,6 +71,7 @@ export const thread = {
     copy: "Copy",
     copied: "Copied",
     forward: "Forward",
+    remind: "Remind me",
     share: "Share",
     edit: "Edit",
     delete: "Delete"
