@@ -27,6 +27,9 @@ const IOS_DECLARATION_USES = {
   NSPhotoLibraryUsageDescription: "PERMISSIONS.IOS.PHOTO_LIBRARY",
   fetch: "BackgroundFetch.configure(",
   "com.transistorsoft.fetch": "BackgroundFetch.configure(",
+  processing: "BackgroundFetch.scheduleTask(",
+  "com.transistorsoft.idle": "com.transistorsoft.idle",
+  audio: "Sound.startPlayer(",
   INSendMessageIntent: "communicationInfo"
 };
 

@@ -1,6 +1,11 @@
 import { DocumentDirectoryPath, mkdir } from "@dr.pogodin/react-native-fs";
 import { createNativePlatform } from "./native-platform";
 
+jest.mock("react-native", () => {
+  const reactNative = jest.requireActual("react-native");
+  reactNative.NativeModules.NativeMatrixCrypto = {};
+  return reactNative;
+});
 jest.mock("react-native-permissions", () =>
   jest.requireActual("react-native-permissions/mock")
 );
@@ -19,7 +24,7 @@ jest.mock("@react-native-camera-roll/camera-roll", () => ({}));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-documents/picker", () => ({}));
 jest.mock("expo-file-system", () => ({}));
-jest.mock("expo-image-manipulator", () => ({}));
+jest.mock("expo-image-manipulator", () => ({ SaveFormat: {} }));
 jest.mock("expo-keep-awake", () => ({}));
 jest.mock("expo-location", () => ({}));
 jest.mock("expo-video-thumbnails", () => ({}));
