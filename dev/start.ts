@@ -1,3 +1,4 @@
+import { startFakeAiServer } from "../test/fakes/fake-ai-server";
 import { startDemoServer } from "./demo";
 import { answerVerifications, SECOND_DEVICE_NAME } from "./demo/second-device";
 
@@ -9,6 +10,7 @@ async function main() {
     const labels = emoji.map(({ symbol, name }) => `${symbol} ${name}`);
     console.log(`  ${SECOND_DEVICE_NAME} shows: ${labels.join(", ")}`);
   });
+  const aiServer = await startFakeAiServer();
   // Vite is published as an ES module only.
   const { createServer } = await import("vite");
   const preview = await createServer({
@@ -25,6 +27,7 @@ async function main() {
   Username         ${demo.username}
   Password         ${demo.password}
   Recovery key     ${demo.recoveryKey}
+  Fake AI server   ${aiServer.url}
 
   "Compare emoji" is answered by a second device, whose emoji appear here.
 `);

@@ -23,6 +23,9 @@ import { LocationMapScreen } from "../features/location/LocationMapScreen";
 import { NewPollScreen } from "../features/polls/NewPollScreen";
 import { MessageBanners } from "../features/notifications/MessageBanners";
 import { NotificationSettingsScreen } from "../features/notifications/NotificationSettingsScreen";
+import { AiSettingsScreen } from "../features/reply-suggestions/AiSettingsScreen";
+import { SearchIndexScreen } from "../features/search/SearchIndexScreen";
+import { SearchScreen } from "../features/search/SearchScreen";
 import { CreateRecoveryKeyScreen } from "../features/security/CreateRecoveryKeyScreen";
 import { DeviceScreen } from "../features/security/DeviceScreen";
 import { DevicesScreen } from "../features/security/DevicesScreen";
@@ -78,6 +81,13 @@ export function RootNavigator() {
         <Stack.Screen name="Requests" component={RequestsScreen} />
         <Stack.Screen name="JoinQueue" component={JoinQueueScreen} />
         <Stack.Screen name="Archived" component={ArchivedScreen} />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          options={{ animation: "fade" }}
+        />
+        <Stack.Screen name="SearchIndex" component={SearchIndexScreen} />
+        <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
         <Stack.Screen name="Contact" component={ContactScreen} />
         <Stack.Screen name="Nickname" component={NicknameScreen} />
         <Stack.Screen name="MergeWith" component={MergeWithScreen} />

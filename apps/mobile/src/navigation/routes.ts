@@ -28,7 +28,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Thread: { threadId: string };
+  /** Opens at `eventId` if that message is stored. */
+  Thread: { threadId: string; eventId?: string };
   Forward: MessageReference;
   IncomingShare: IncomingShare;
   SendAttachments: AttachmentSelection;
@@ -40,6 +41,9 @@ export type RootStackParamList = {
   Requests: undefined;
   JoinQueue: undefined;
   Archived: undefined;
+  Search: { threadId: string } | undefined;
+  SearchIndex: undefined;
+  AiSettings: undefined;
   Contact: { threadId: string };
   Nickname: { threadId: string; nickname: string | null };
   MergeWith: { threadId: string };

@@ -11,7 +11,7 @@ import {
   readStoredRows,
   type StoredMessageRow
 } from "./message-rows";
-import type { Message, TimelineCursor } from "./types";
+import { TIMELINE_PAGE_SIZE, type Message, type TimelineCursor } from "./types";
 
 /** The ID of the thread that holds the room bound to its one parameter. */
 export const THREAD_ID_SQL = "(SELECT threadId FROM rooms WHERE roomId = ?)";
@@ -46,6 +46,22 @@ export function readThreadMessages(
      ${NEWEST_FIRST_SQL} LIMIT ?`,
     [threadId, ts, position, id, limit]
   );
+}
+
+/** The cursor of the page with `eventId` in its middle. Null if that is the first page. */
+export async function readCursorAround(
+  reader: Reader,
+  threadId: string,
+  eventId: string
+): Promise<TimelineCursor | null> {
+  const [cursor] = await reader.selectRows<TimelineCursor>(
+    `SELECT ts, position, id FROM events
+     WHERE roomId IN (SELECT roomId FROM rooms WHERE threadId = ${THREAD_ID_SQL})
+       AND kind IS NOT NULL AND (ts, position, id) > (SELECT ts, position, id FROM events WHERE eventId = ?)
+     ORDER BY ts, position, id LIMIT 1 OFFSET ${TIMELINE_PAGE_SIZE / 2}`,
+    [threadId, eventId]
+  );
+  return cursor ?? null;
 }
 
 /** The latest message of each room, newest first. */

@@ -113,6 +113,8 @@ export interface TimelinePage {
   membershipChanges: MembershipChange[];
   /** Null when no older message is stored. */
   nextCursor: TimelineCursor | null;
+  /** Set by `getTimelinePageAround`, unless the page starts with the latest message. */
+  hasNewerMessages?: boolean;
   /** True while the homeserver may have messages of this thread that are not stored. */
   hasRemoteHistory: boolean;
 }
@@ -122,6 +124,11 @@ export interface TimelineService {
   getTimelinePage(
     threadId: string,
     cursor: TimelineCursor | null
+  ): Promise<TimelinePage>;
+  /** The page with `eventId` in its middle. The first page if that message is recent or not stored. */
+  getTimelinePageAround(
+    threadId: string,
+    eventId: string
   ): Promise<TimelinePage>;
   getMessage(eventId: string): Promise<Message | null>;
   getRoomFeatures(roomId: string): Promise<RoomFeatures>;

@@ -13,6 +13,14 @@ export function groupByKey<Item, Key>(
   return groups;
 }
 
+/** Keeps one item per key, at the index where that key first occurs. */
+export function removeDuplicates<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string
+): Item[] {
+  return [...new Map(items.map(item => [getKey(item), item])).values()];
+}
+
 export function splitIntoBatches<Item>(
   items: readonly Item[],
   batchSize: number

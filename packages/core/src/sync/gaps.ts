@@ -1,6 +1,7 @@
 import { hasStatus, isStateEvent, type HistoryPage } from "../matrix";
 import {
   findStoredEventIds,
+  readCursorAround,
   readThreadMessages,
   THREAD_ID_SQL,
   type TimelineEvent
@@ -38,16 +39,20 @@ export function readUrgentGaps(reader: Reader): Promise<Gap[]> {
   );
 }
 
-/** The gaps that can hide one of a thread's newest `messageCount` messages. */
+/** The gaps that can hide one of the messages that `fetchHistory` is asked for. */
 export async function readThreadGaps(
   reader: Reader,
   threadId: string,
-  messageCount: number
+  messageCount: number,
+  aroundEventId?: string
 ): Promise<Gap[]> {
+  const cursor = aroundEventId
+    ? await readCursorAround(reader, threadId, aroundEventId)
+    : null;
   const messages = await readThreadMessages(
     reader,
     threadId,
-    null,
+    cursor,
     messageCount
   );
   return reader.selectRows<Gap>(

@@ -93,9 +93,11 @@ export function createHistoryService(
       isFetching: () => pendingPageCount > 0
     }),
 
-    async fetchHistory(threadId, messageCount) {
+    async fetchHistory(threadId, messageCount, aroundEventId) {
       const readGaps = () =>
-        store.read(reader => readThreadGaps(reader, threadId, messageCount));
+        store.read(reader =>
+          readThreadGaps(reader, threadId, messageCount, aroundEventId)
+        );
       for (
         let gaps = await readGaps();
         gaps.length > 0;

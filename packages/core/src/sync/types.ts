@@ -23,6 +23,11 @@ export interface SyncService {
   /**
    * Pages back through the thread's rooms until its newest `messageCount`
    * messages are stored without a gap. Makes no request if they already are.
+   * With `aroundEventId`, the count starts at the page around that message.
    */
-  fetchHistory(threadId: string, messageCount: number): Promise<void>;
+  fetchHistory(
+    threadId: string,
+    messageCount: number,
+    aroundEventId?: string
+  ): Promise<void>;
 }

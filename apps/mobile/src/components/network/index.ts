@@ -1,4 +1,5 @@
 export * from "./network-names";
 export * from "./NetworkBadges";
+export * from "./NetworkFilterChips";
 export * from "./NetworkGlyph";
 export * from "./NetworkTile";

@@ -11,6 +11,7 @@ import {
 } from "../../theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { Spinner } from "./Spinner";
 
 interface SearchFieldProps {
   /** Also read by screen readers. */
@@ -18,15 +19,19 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  /** Shows a spinner in place of the icon. */
+  busy?: boolean;
 }
 
-export function SearchField(inputProps: SearchFieldProps) {
+export function SearchField({ busy, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.field}>
-      <Icon name="search" size={iconSizes.small} />
+      <View style={styles.icon}>
+        {busy ? <Spinner /> : <Icon name="search" size={iconSizes.small} />}
+      </View>
       <TextInput
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
@@ -58,6 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.controlBackground
   },
+  icon: { width: iconSizes.small, alignItems: "center" },
   input: {
     flex: 1,
     minWidth: 0,

@@ -13,6 +13,7 @@ import { ScheduleButton } from "../scheduled/thread/ScheduleButton";
 import { RecordButton } from "../voice/recorder/RecordButton";
 import { RecordingBar } from "../voice/recorder/RecordingBar";
 import { useVoiceRecorder } from "../voice/recorder/useVoiceRecorder";
+import { SuggestionChips } from "../reply-suggestions/SuggestionChips";
 import {
   getDestination,
   type ComposerActionProps,
@@ -141,7 +142,14 @@ export function Composer({
       {refusal && (
         <RefusalBanner refusal={refusal} network={network} text={text} />
       )}
-      <ReplyNetworkChip route={destination} onPress={offerNetworkChoice} />
+      <View style={styles.chipRow}>
+        <ReplyNetworkChip route={destination} onPress={offerNetworkChoice} />
+        <SuggestionChips
+          threadId={thread.id}
+          hidden={text !== "" || target !== null}
+          onSelect={changeText}
+        />
+      </View>
       <View style={styles.inputRow}>
         <MessageInput
           text={text}
@@ -185,5 +193,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xsPlus,
     paddingBottom: spacing.sm
   },
+  chipRow: { flexDirection: "row", gap: spacing.xsPlus },
   inputRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm }
 });

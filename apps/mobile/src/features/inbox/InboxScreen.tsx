@@ -16,6 +16,7 @@ import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
 import { NewChatButton } from "../contacts/new-chat/NewChatButton";
 import { SuggestionsBanner } from "../contacts/suggestions/SuggestionsBanner";
 import { useNotificationPrompt } from "../notifications/useNotificationPrompt";
+import { SearchButton } from "../search/SearchButton";
 import { RestoreProgressBar } from "../security/RestoreProgressBar";
 import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 import { FilteredThreads } from "./FilteredThreads";
@@ -45,6 +46,7 @@ export function InboxScreen() {
           </>
         }
       />
+      <SearchButton />
       <InboxFilters filter={filter} onChange={setFilter} />
       <UrgentBanner candidates={[unverifiedBanner, bridgeBanner]} />
       {notificationPrompt ? (

@@ -14,6 +14,7 @@ import { SignOutButton } from "../auth/SignOutButton";
 import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
 import { StorageRow } from "../media/StorageRow";
 import { NotificationSettingsRow } from "../notifications/NotificationSettingsRow";
+import { SearchSettingsGroup } from "../search/SearchSettingsGroup";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { AppearanceRow } from "./AppearanceRow";
@@ -37,6 +38,7 @@ export function SettingsScreen() {
         </SettingsGroup>
         <PrivacySettingsGroup />
         <SecuritySettingsGroup />
+        <SearchSettingsGroup />
         <SettingsGroup label={t("settings.account.title")}>
           <SettingsRow
             leading={<IconTile icon="globe-outline" tint="green" />}

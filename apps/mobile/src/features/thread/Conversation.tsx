@@ -16,10 +16,17 @@ interface ConversationProps {
   thread: Thread;
   /** Undefined while it loads, as it does again after a merge or unmerge. */
   initialDraft: string | undefined;
+  openedEventId: string | undefined;
+  onShowLatest: () => void;
 }
 
 /** The timeline and the composer, and the state that connects them. */
-export function Conversation({ thread, initialDraft }: ConversationProps) {
+export function Conversation({
+  thread,
+  initialDraft,
+  openedEventId,
+  onShowLatest
+}: ConversationProps) {
   const platform = usePlatform();
   const timelineRef = useRef<TimelineHandle>(null);
   const { openLink, linkSheet } = useLinkOpener();
@@ -50,7 +57,13 @@ export function Conversation({ thread, initialDraft }: ConversationProps) {
 
   return (
     <MessageHandlersContext value={handlers}>
-      <Timeline ref={timelineRef} thread={thread} />
+      <Timeline
+        key={openedEventId}
+        ref={timelineRef}
+        thread={thread}
+        openedEventId={openedEventId}
+        onShowLatest={onShowLatest}
+      />
       {initialDraft === undefined ? (
         <ComposerPlaceholder />
       ) : (

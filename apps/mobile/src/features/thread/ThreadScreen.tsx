@@ -50,7 +50,7 @@ function useThread(threadId: string) {
 }
 
 export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
-  const { threadId } = route.params;
+  const { threadId, eventId } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { thread, initialDraft, isLoadingError, retryLoad } =
@@ -97,7 +97,12 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
         >
           <Wallpaper />
           {thread ? (
-            <Conversation thread={thread} initialDraft={initialDraft} />
+            <Conversation
+              thread={thread}
+              initialDraft={initialDraft}
+              openedEventId={eventId}
+              onShowLatest={() => navigation.setParams({ eventId: undefined })}
+            />
           ) : (
             <>
               <TimelineSkeleton />

@@ -1,6 +1,6 @@
 import type { Thread } from "@sheaf/core/threads";
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, useImperativeHandle, type Ref } from "react";
+import { useCallback, useEffect, useImperativeHandle, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Banner, Spinner } from "../../components/ui";
@@ -23,35 +23,56 @@ export interface TimelineHandle {
 
 interface TimelineProps {
   thread: Thread;
+  /** The message to open the thread at. It must not change while the timeline is mounted. */
+  openedEventId: string | undefined;
+  /** Asks to be mounted again without `openedEventId`. */
+  onShowLatest: () => void;
   ref: Ref<TimelineHandle>;
 }
 
-export function Timeline({ thread, ref }: TimelineProps) {
+export function Timeline({
+  thread,
+  openedEventId,
+  onShowLatest,
+  ref
+}: TimelineProps) {
   const { t } = useTranslation();
-  const timeline = useTimeline(thread);
-  const { items, historyStatus } = timeline;
+  const timeline = useTimeline(thread, openedEventId);
+  const { items, historyStatus, hasNewerMessages, loadNewerMessages } =
+    timeline;
   const {
     listRef,
     listItems,
     position,
     scrollToUnreadMarker,
-    scrollToLatest,
+    scrollToLatest: scrollToStart,
     scrollToItem,
     handleScroll
-  } = useTimelineScroll(items);
+  } = useTimelineScroll(items, hasNewerMessages);
+  const scrollToLatest = hasNewerMessages ? onShowLatest : scrollToStart;
   const { highlightedKey, isSeeking, jumpToMessage } = useJumpToMessage(
     timeline,
     scrollToItem
   );
   const isEmpty = timeline.hasLoaded && items.length === 0;
   const showsJumpButton =
+    hasNewerMessages ||
     position === "farFromLatest" ||
     (position === "nearLatest" && thread.unread > 0);
   useMarkThreadRead(
     thread,
-    !timeline.isError && (isEmpty || position === "atLatest")
+    !timeline.isError &&
+      !hasNewerMessages &&
+      (isEmpty || position === "atLatest")
   );
   useImperativeHandle(ref, () => ({ scrollToLatest, jumpToMessage }));
+
+  const needsNewerMessages =
+    timeline.canLoadNewerMessages &&
+    (position === "atLatest" || position === "nearLatest");
+  useEffect(() => {
+    if (needsNewerMessages) void loadNewerMessages({ cancelRefetch: false });
+  }, [needsNewerMessages, loadNewerMessages]);
 
   const isGroup = thread.kind === "group";
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
@@ -99,7 +120,9 @@ export function Timeline({ thread, ref }: TimelineProps) {
         // Inversion would draw Android's scroll bar on the left, and make a tap on the iOS status bar scroll down.
         showsVerticalScrollIndicator={false}
         scrollsToTop={false}
-        onLoad={scrollToUnreadMarker}
+        onLoad={() =>
+          openedEventId ? jumpToMessage(openedEventId) : scrollToUnreadMarker()
+        }
         onScroll={handleScroll}
         onEndReached={timeline.loadOlderMessages}
         onEndReachedThreshold={1}

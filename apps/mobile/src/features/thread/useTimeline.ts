@@ -1,14 +1,12 @@
-import {
-  TIMELINE_PAGE_SIZE,
-  type TimelineCursor,
-  type TimelinePage
-} from "@sheaf/core/messages";
+import { TIMELINE_PAGE_SIZE, type TimelinePage } from "@sheaf/core/messages";
+import { removeDuplicates } from "@sheaf/core/runtime";
 import type { Thread } from "@sheaf/core/threads";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useSession, useSyncStatus } from "../../app/hooks";
 import { buildTimelineItems } from "./timeline-items";
 import { useNextPage } from "./useNextPage";
+import { useTimelinePages } from "./useTimelinePages";
 
 /** The most pages that opening a thread reads in search of its first unread message. */
 const MAX_INITIAL_PAGE_COUNT = 10;
@@ -25,14 +23,19 @@ function containsMessage(pages: TimelinePage[], messageKey: string): boolean {
   );
 }
 
-/** Has the newest `messageCount` messages downloaded. They reach the screen through the database. */
-function useRemoteHistory(threadId: string, messageCount: number) {
+/** Has `messageCount` messages downloaded. They reach the screen through the database. */
+function useRemoteHistory(
+  threadId: string,
+  messageCount: number,
+  aroundEventId?: string
+) {
   const { sync } = useSession();
   const { phase } = useSyncStatus();
   const isOnline = phase !== "offline" && phase !== "unreachable";
   const query = useQuery({
-    queryKey: ["history", threadId, messageCount],
-    queryFn: () => sync.fetchHistory(threadId, messageCount).then(() => null),
+    queryKey: ["history", threadId, messageCount, aroundEventId],
+    queryFn: () =>
+      sync.fetchHistory(threadId, messageCount, aroundEventId).then(() => null),
     enabled: isOnline,
     staleTime: 0,
     gcTime: 0
@@ -66,23 +69,22 @@ function useOpeningUnreadState({ firstUnreadKey, unread }: Thread) {
   return state;
 }
 
-/** The newest messages of `thread`, in a window that `loadOlderMessages` extends. */
-export function useTimeline(thread: Thread) {
-  const { timeline } = useSession();
+/**
+ * The newest messages of `thread`, or those around `openedEventId`, in a window
+ * that `loadOlderMessages` and `loadNewerMessages` extend.
+ */
+export function useTimeline(thread: Thread, openedEventId?: string) {
   // A merge can change `thread.id`, which must not reload the list.
   const [threadId] = useState(thread.id);
-  const { firstUnreadKey, unread } = useOpeningUnreadState(thread);
+  const { unread, ...unreadState } = useOpeningUnreadState(thread);
+  // The marker would scroll the list away from the opened message.
+  const firstUnreadKey = openedEventId ? null : unreadState.firstUnreadKey;
   const [requestedPageCount, setRequestedPageCount] = useState(1);
-  const query = useInfiniteQuery({
-    queryKey: ["thread", threadId, "timeline"],
-    queryFn: ({ pageParam }) => timeline.getTimelinePage(threadId, pageParam),
-    initialPageParam: null as TimelineCursor | null,
-    getNextPageParam: page => page.nextCursor,
-    gcTime: 0
-  });
+  const query = useTimelinePages(threadId, openedEventId);
   const remoteHistory = useRemoteHistory(
     threadId,
-    requestedPageCount * TIMELINE_PAGE_SIZE
+    requestedPageCount * TIMELINE_PAGE_SIZE,
+    openedEventId
   );
 
   const { data, hasNextPage } = query;
@@ -100,8 +102,14 @@ export function useTimeline(thread: Thread) {
   const items = useMemo(
     () =>
       buildTimelineItems(
-        pages.flatMap(page => page.messages),
-        pages.flatMap(page => page.membershipChanges),
+        removeDuplicates(
+          pages.flatMap(page => page.messages),
+          message => message.key
+        ),
+        removeDuplicates(
+          pages.flatMap(page => page.membershipChanges),
+          change => change.eventId
+        ),
         { messageKey: firstUnreadKey, unreadCount: unread }
       ),
     [pages, firstUnreadKey, unread]
@@ -125,6 +133,10 @@ export function useTimeline(thread: Thread) {
     isError: query.isError,
     historyStatus: endsAtRemoteHistory ? remoteHistory.status : "idle",
     loadOlderMessages: () => setRequestedPageCount(pages.length + 1),
+    hasNewerMessages: query.hasPreviousPage,
+    canLoadNewerMessages:
+      query.hasPreviousPage && !query.isFetching && !query.isError,
+    loadNewerMessages: query.fetchPreviousPage,
     retryHistory: remoteHistory.retry,
     retryLoad: () => void query.refetch()
   };

@@ -16,10 +16,16 @@ const NEAR_LATEST_OFFSET = 300;
 /** `unknown` until the first layout shows whether the unread messages fit on the screen. */
 type ScrollPosition = "unknown" | "atLatest" | "nearLatest" | "farFromLatest";
 
-/** Positions the inverted timeline, whose offset 0 shows the newest message. */
-export function useTimelineScroll(items: readonly TimelineItem[]) {
+/** Positions the inverted timeline, whose offset 0 shows the newest loaded message. */
+export function useTimelineScroll(
+  items: readonly TimelineItem[],
+  hasNewerMessages: boolean
+) {
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
-  const listItems = useMemo(() => [ANCHOR_ITEM, ...items], [items]);
+  const listItems = useMemo(
+    () => (hasNewerMessages ? items : [ANCHOR_ITEM, ...items]),
+    [items, hasNewerMessages]
+  );
   const [position, setPosition] = useState<ScrollPosition>("unknown");
 
   function trackOffset(offset: number) {
@@ -63,11 +69,10 @@ export function useTimelineScroll(items: readonly TimelineItem[]) {
     },
     scrollToItem: async (itemKey: string) => {
       const index = listItems.findIndex(item => item.key === itemKey);
-      await listRef.current?.scrollToIndex({
-        index,
-        viewPosition: 0.5,
-        animated: false
-      });
+      const list = listRef.current;
+      await list?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      // A list that fits on the screen sends no scroll event.
+      trackOffset(list?.getAbsoluteLastScrollOffset() ?? 0);
     },
     handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
       trackOffset(event.nativeEvent.contentOffset.y)

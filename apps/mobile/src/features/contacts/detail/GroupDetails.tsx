@@ -44,6 +44,12 @@ export function GroupDetails({
             onPress: () => navigation.goBack()
           },
           {
+            icon: "search-outline",
+            label: t("search.title"),
+            onPress: () =>
+              navigation.navigate("Search", { threadId: thread.id })
+          },
+          {
             icon: "time-outline",
             label: t("scheduled.title"),
             onPress: () =>

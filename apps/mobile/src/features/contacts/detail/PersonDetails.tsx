@@ -35,6 +35,11 @@ export function PersonDetails({ contact }: { contact: Contact }) {
             onPress: () => navigation.goBack()
           },
           {
+            icon: "search-outline",
+            label: t("search.title"),
+            onPress: () => navigation.navigate("Search", { threadId })
+          },
+          {
             icon: "pricetag-outline",
             label: t("contacts.nickname.title"),
             onPress: () =>

@@ -1,10 +1,9 @@
 import type { Network } from "@sheaf/core/bridges";
 import type { ChatQuery } from "@sheaf/core/contacts";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { getNetworkName, NetworkGlyph } from "../../../components/network";
-import { Chip, SearchField } from "../../../components/ui";
-import { iconSizes, spacing } from "../../../theme";
+import { NetworkFilterChips } from "../../../components/network";
+import { SearchField } from "../../../components/ui";
+import { spacing } from "../../../theme";
 
 interface PickerFiltersProps {
   placeholder: string;
@@ -19,7 +18,6 @@ export function PickerFilters({
   query,
   onChangeQuery
 }: PickerFiltersProps) {
-  const { t } = useTranslation();
   return (
     <View>
       <View style={styles.field}>
@@ -37,23 +35,11 @@ export function PickerFilters({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}
         >
-          {[null, ...networks].map(network => (
-            <Chip
-              key={network ?? "all"}
-              label={
-                network
-                  ? getNetworkName(network)
-                  : t("contacts.picker.allNetworks")
-              }
-              leading={
-                network && (
-                  <NetworkGlyph network={network} size={iconSizes.inline} />
-                )
-              }
-              selected={network === query.network}
-              onPress={() => onChangeQuery({ ...query, network })}
-            />
-          ))}
+          <NetworkFilterChips
+            networks={networks}
+            selectedNetwork={query.network}
+            onSelect={network => onChangeQuery({ ...query, network })}
+          />
         </ScrollView>
       )}
     </View>

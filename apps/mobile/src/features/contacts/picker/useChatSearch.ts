@@ -18,9 +18,16 @@ export function useChatSearch(kind?: ThreadKind) {
     placeholderData: keepPreviousData,
     gcTime: 0
   });
+  const networks = useChatNetworks();
+  return { query, setQuery, networks, chatsQuery };
+}
+
+/** The networks that have a chat, the most used first. */
+export function useChatNetworks() {
+  const { contacts } = useSession();
   const { data: networks = [] } = useQuery({
     queryKey: ["contacts", "networks"],
     queryFn: () => contacts.listChatNetworks()
   });
-  return { query, setQuery, networks, chatsQuery };
+  return networks;
 }

@@ -1,3 +1,4 @@
+export { ai } from "./ai";
 export { app } from "./app";
 export { auth } from "./auth";
 export { bridges } from "./bridges";
@@ -16,6 +17,7 @@ export { notifications } from "./notifications";
 export { permissions } from "./permissions";
 export { polls } from "./polls";
 export { scheduled } from "./scheduled";
+export { search } from "./search";
 export { security } from "./security";
 export { settings } from "./settings";
 export { thread } from "./thread";

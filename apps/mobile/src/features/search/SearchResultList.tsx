@@ -1,0 +1,102 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePlatform } from "../../app/hooks";
+import { Separator, Text } from "../../components/ui";
+import type { RootStackParamList } from "../../navigation/routes";
+import { avatarSizes, spacing } from "../../theme";
+import { CompactRow } from "../contacts/CompactRow";
+import { formatThreadHandles } from "../contacts/describe-thread";
+import { ThreadAvatar } from "../contacts/ThreadAvatar";
+import { getThreadTitle } from "../thread/thread-title";
+import { SearchResultRow } from "./SearchResultRow";
+import type { Search } from "./useSearch";
+
+/** A better result that appears above the first row must come into view. */
+const CONTENT_POSITION = { disabled: true };
+
+function SectionHeading({ title }: { title: string }) {
+  return (
+    <Text
+      role="heading"
+      variant="caption"
+      color="textSecondary"
+      style={styles.heading}
+    >
+      {title}
+    </Text>
+  );
+}
+
+function ResultSeparator() {
+  return <Separator inset={spacing.lg + avatarSizes.compact + spacing.md} />;
+}
+
+interface SearchResultListProps {
+  search: Search;
+  onOpenThread: (params: RootStackParamList["Thread"]) => void;
+}
+
+export function SearchResultList({
+  search,
+  onOpenThread
+}: SearchResultListProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const nowTs = usePlatform().clock.getTime();
+  const { people, results } = search;
+
+  const header = people.length > 0 && (
+    <View>
+      <SectionHeading title={t("search.people")} />
+      {people.map(thread => (
+        <CompactRow
+          key={thread.id}
+          leading={<ThreadAvatar thread={thread} size={avatarSizes.compact} />}
+          title={getThreadTitle(thread)}
+          subtitle={formatThreadHandles(thread)}
+          networks={thread.networks}
+          onPress={() => onOpenThread({ threadId: thread.id })}
+        />
+      ))}
+      {results.length > 0 && <SectionHeading title={t("search.messages")} />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      testID="search-results"
+      data={results}
+      renderItem={({ item }) => (
+        <SearchResultRow
+          result={item}
+          nowTs={nowTs}
+          onPress={() =>
+            onOpenThread({
+              threadId: item.message.roomId,
+              eventId: item.message.eventId ?? undefined
+            })
+          }
+        />
+      )}
+      keyExtractor={({ message }) => message.key}
+      ListHeaderComponent={header || null}
+      ItemSeparatorComponent={ResultSeparator}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      onEndReached={search.loadMoreResults}
+      onEndReachedThreshold={1}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxs
+  }
+});

@@ -1,0 +1,154 @@
+import { CommonActions, type NavigationState } from "@react-navigation/native";
+import type { SearchFilter } from "@sheaf/core/search";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import {
+  Banner,
+  IconButton,
+  Screen,
+  ScreenStateView,
+  SearchField
+} from "../../components/ui";
+import type {
+  RootScreenProps,
+  RootStackParamList
+} from "../../navigation/routes";
+import { spacing } from "../../theme";
+import { IndexingStrip } from "./IndexingStrip";
+import { SearchFilters } from "./SearchFilters";
+import { SearchResultList } from "./SearchResultList";
+import { useSearch } from "./useSearch";
+
+const NO_FILTER: SearchFilter = { network: null, threadId: null };
+
+function closeThreadScreens(state: NavigationState) {
+  const routes = state.routes.filter(
+    ({ name }) => name !== "Thread" && name !== "Contact"
+  );
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
+
+export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const [filter, setFilter] = useState<SearchFilter>({
+    ...NO_FILTER,
+    ...route.params
+  });
+  const search = useSearch({ ...filter, text });
+  const retryAction = { label: t("common.retry"), onPress: search.retrySearch };
+
+  function openThread(params: RootStackParamList["Thread"]) {
+    Keyboard.dismiss();
+    // A second screen of the same thread would have a second copy of its draft.
+    if (route.params) navigation.dispatch(closeThreadScreens);
+    navigation.navigate("Thread", params);
+  }
+
+  function renderContent() {
+    const { shownQuery, people, results } = search;
+    if (search.isError) {
+      return (
+        <ScreenStateView
+          tone="error"
+          icon="alert-circle-outline"
+          title={t("search.error.title")}
+          description={t("search.error.description")}
+          action={retryAction}
+        />
+      );
+    }
+    if (!shownQuery?.text) {
+      return (
+        <ScreenStateView
+          icon="search-outline"
+          title={t("search.start.title")}
+          description={t("search.start.description")}
+        />
+      );
+    }
+    if (people.length > 0 || results.length > 0) {
+      // The key scrolls a new query's results to the top.
+      return (
+        <SearchResultList
+          key={JSON.stringify(shownQuery)}
+          search={search}
+          onOpenThread={openThread}
+        />
+      );
+    }
+    const isFiltered = filter.network !== null || filter.threadId !== null;
+    const clearFilterAction = {
+      label: t("search.empty.action"),
+      onPress: () => setFilter(NO_FILTER)
+    };
+    return (
+      <ScreenStateView
+        icon="search-outline"
+        title={t("search.empty.title", { text: shownQuery.text })}
+        description={t(
+          isFiltered
+            ? "search.empty.filteredDescription"
+            : "search.empty.description"
+        )}
+        action={isFiltered ? clearFilterAction : undefined}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <View style={styles.fill}>
+          <SearchField
+            autoFocus
+            busy={search.isLoading}
+            placeholder={t(
+              filter.threadId
+                ? "search.threadPlaceholder"
+                : "search.placeholder"
+            )}
+            value={text}
+            onChangeText={setText}
+          />
+        </View>
+        <IconButton
+          icon="close"
+          color="textPrimary"
+          label={t("search.close")}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+      <SearchFilters filter={filter} onChange={setFilter} />
+      <IndexingStrip />
+      {search.hasEmbedderFailed && (
+        <View style={styles.banner}>
+          <Banner
+            tone="warning"
+            icon="warning-outline"
+            message={t("search.keywordOnly")}
+            action={retryAction}
+          />
+        </View>
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {renderContent()}
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xsPlus,
+    paddingVertical: spacing.xsPlus
+  },
+  fill: { flex: 1 },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xsPlus }
+});

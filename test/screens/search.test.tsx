@@ -1,0 +1,154 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { startDeployment, type Deployment, type RoomMember } from "../bridges";
+import { startFakeAiServer, type FakeAiServer } from "../fakes/fake-ai-server";
+import { sendNumberedTexts } from "../support";
+import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
+import {
+  chooseSheetOption,
+  findInboxRow,
+  findOwnMessage,
+  openThread,
+  SEND_ROUTE,
+  sendMessage
+} from "./support/chat";
+
+let deployment: Deployment;
+let mira: RoomMember;
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+  const { signal, telegram } = deployment.bridges;
+  mira = (await signal.createDirectChat({ name: "Mira" })).contact;
+  await mira.sendText("Pizza on Friday?");
+  const { contact } = await telegram.createDirectChat({ name: "Jo" });
+  await contact.sendText("Mira wants pizza");
+});
+
+afterEach(() => deployment.close());
+
+const startApp = () =>
+  renderSignedInApp(deployment.homeserver, deployment.account);
+
+async function searchFor(text: string) {
+  await pressButton("Search");
+  await fillField(/^Search (messages|this chat)/, text);
+}
+
+describe("search", () => {
+  test("lists matching people and messages", async () => {
+    await startApp();
+
+    await searchFor("mira");
+
+    expect(await screen.findByLabelText("Mira, Signal")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Jo, Telegram, Mira wants pizza/)
+    ).toBeOnTheScreen();
+  });
+
+  test("from a contact covers that chat, until it is widened", async () => {
+    await startApp();
+    await openThread("Mira");
+    await pressButton("Details of Mira");
+
+    await searchFor("wants");
+    await screen.findByText("No results for “wants”");
+    await pressButton("Search everywhere");
+
+    expect(
+      await screen.findByLabelText(/^Jo, Telegram, Mira wants pizza/)
+    ).toBeOnTheScreen();
+  });
+
+  test("finds by meaning after the phone was idle and charging", async () => {
+    const platform = await startApp();
+    await findInboxRow("Mira");
+
+    await platform.runIdleTasks();
+    await searchFor("dinner");
+
+    expect(
+      await screen.findByLabelText(/Pizza on Friday\?, Similar meaning/)
+    ).toBeOnTheScreen();
+  });
+
+  test("says so when the model fails, and shows the keyword matches", async () => {
+    const { embedder } = await startApp();
+    embedder.embedText = () => Promise.reject(new Error("out of memory"));
+
+    await searchFor("friday");
+
+    expect(
+      await screen.findByText("Showing keyword matches only")
+    ).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Mira, Signal, Pizza on Friday/)
+    ).toBeOnTheScreen();
+  });
+
+  test("opens a thread at an old message, and a reply returns to its end", async () => {
+    await sendNumberedTexts(mira, 60);
+    await startApp();
+    await searchFor("friday");
+
+    await pressButton(/^Mira, Signal, Pizza on Friday/);
+
+    expect(
+      await screen.findByLabelText(/^Mira, Pizza on Friday/)
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Mira, Message 60/)).toBeNull();
+    await sendMessage("Yes");
+    expect(await findOwnMessage("Yes", "Sent")).toBeOnTheScreen();
+  });
+});
+
+describe("AI suggestions", () => {
+  let aiServer: FakeAiServer;
+
+  beforeEach(async () => {
+    aiServer = await startFakeAiServer();
+    await startApp();
+    await openTab("Settings");
+    await pressButton(/AI suggestions/);
+  });
+
+  afterEach(() => aiServer.close());
+
+  test("a chip from the chosen model fills the composer and sends nothing", async () => {
+    await fillField("Server address", aiServer.url);
+    await pressButton(/Model/);
+    await chooseSheetOption("qwen2.5:7b");
+    fireEvent.press(screen.getByRole("switch"));
+    await screen.findByText("Server saved");
+    await pressButton("Back");
+    await openTab(/Inbox/);
+    await openThread("Mira");
+
+    await pressButton("Suggested reply: What time?");
+
+    await waitFor(() =>
+      expect(screen.getByLabelText("Message")).toHaveDisplayValue("What time?")
+    );
+    expect(screen.queryByLabelText(/^Suggested reply/)).toBeNull();
+    expect(aiServer.requests.at(-1)?.body?.model).toBe("qwen2.5:7b");
+    expect(
+      deployment.homeserver.findRequests({
+        ...SEND_ROUTE,
+        path: `${mira.roomId}/send/`
+      })
+    ).toEqual([]);
+  });
+
+  test("a rejected key is named, and leaves suggestions off", async () => {
+    aiServer.settings.apiKey = "right";
+    await fillField("Server address", aiServer.url);
+    await fillField("API key (optional)", "wrong");
+
+    fireEvent.press(screen.getByRole("switch"));
+
+    expect(
+      await screen.findByText("The server needs a valid API key")
+    ).toBeOnTheScreen();
+    expect(screen.getByRole("switch")).not.toBeChecked();
+  });
+});
