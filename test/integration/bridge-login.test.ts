@@ -38,15 +38,16 @@ async function prepareLogin(
   };
 }
 
+function getManagementEvents({ bot, commands }: FakeBridge) {
+  return new RoomMember(bot, commands.managementRoomId ?? "").getEvents();
+}
+
 /** What the user wrote in the management room, as the homeserver has it now. */
-async function getUserInputs({ bot, commands }: FakeBridge) {
-  const events = await new RoomMember(
-    bot,
-    commands.managementRoomId ?? ""
-  ).getEvents();
-  return events
+async function getUserInputs(bridge: FakeBridge) {
+  return (await getManagementEvents(bridge))
     .filter(
-      event => event.type === "m.room.message" && event.sender !== bot.userId
+      event =>
+        event.type === "m.room.message" && event.sender !== bridge.bot.userId
     )
     .map(event => event.content.body ?? "redacted");
 }
@@ -76,6 +77,15 @@ describe("a QR login", () => {
       state: "connected",
       logins: [{ name: OWN_PHONE_NUMBER }]
     });
+  });
+
+  test("counts as connected if the status query after it fails", async () => {
+    const { deployment, bridge, attempt } = await showQrCode();
+    deployment.homeserver.faults.respond(SEND_ROUTE, errorResponses.badGateway);
+
+    await bridge.logins.getPendingLogin().completeStep();
+
+    await waitForLoginStep(attempt, { kind: "connected" });
   });
 
   test("shows the whole payload of a refreshed code", async () => {
@@ -233,6 +243,53 @@ test("pasted cookies lead to an emoji", async () => {
   await waitForLoginStep(attempt, { kind: "emoji", value: "🦊" });
 });
 
+describe("a cookie that the bot rejects and quotes", () => {
+  const COOKIE = "g.a000-secret-cookie";
+
+  /** Resolves once the homeserver has no copy of the cookie. */
+  async function submitRejectedCookie() {
+    const setup = await prepareLogin("gmessages");
+    const refusal = `Invalid value for SID: \`${COOKIE}\` doesn't match regex \`^a\``;
+    const cookieStep = {
+      prompt: "Login URL: https://accounts.example.com",
+      getRefusal: (input: string) => input.includes(COOKIE) && [refusal]
+    };
+    setup.bridge.logins.flows = {
+      google: { description: "", steps: [cookieStep] }
+    };
+    const attempt = startLogin(setup.device, setup.request);
+    await answerLoginField(attempt, "Cookies", `{"SID":"${COOKIE}"}`);
+    await waitForLoginStep(attempt, {
+      kind: "input",
+      error: "Invalid value for SID"
+    });
+    await waitUntil(async () =>
+      expect(
+        JSON.stringify(await getManagementEvents(setup.bridge))
+      ).not.toContain(COOKIE)
+    );
+    return { ...setup, attempt };
+  }
+
+  test("is not stored on the device", async () => {
+    const { device } = await submitRejectedCookie();
+
+    expect(readDeviceFiles(device).includes(COOKIE)).toBe(false);
+  });
+
+  test("leaves the user time to fetch another", async () => {
+    const { device, request, attempt } = await submitRejectedCookie();
+    await device.syncNow();
+
+    device.platform.clock.advanceTime(60_000);
+    // These requests outlast the sync with which an answer timeout would end the login.
+    await device.session.bridges.refreshStatus(request.botUserId, 0);
+    await device.syncNow();
+
+    expect(attempt.progress.getValue().step.kind).toBe("input");
+  });
+});
+
 test("the user chooses among flows of which none is a QR code", async () => {
   const { device, request } = await prepareLogin("mattermost");
 
@@ -284,6 +341,32 @@ test("an existing management room is reused, and commands carry the prefix", asy
     `!signal relogin ${bridge.definition.login.id}`
   );
 });
+
+test.each([
+  ["m.room.join_rules", { join_rule: "public" }],
+  ["m.room.history_visibility", { history_visibility: "world_readable" }]
+])(
+  "a room that %s opens to others is not used for a login",
+  async (type, content) => {
+    const { deployment, bridge, device, request } =
+      await prepareLogin("signal");
+    const openRoom = new RoomMember(
+      deployment.user,
+      await deployment.user.createRoom({
+        invite: [bridge.bot.userId],
+        initial_state: [{ type, content }]
+      })
+    );
+    await waitUntil(() =>
+      expect(bridge.commands.managementRoomId).toBe(openRoom.roomId)
+    );
+    await device.syncNow();
+
+    await waitForLoginStep(startLogin(device, request), { kind: "qrCode" });
+
+    expect(JSON.stringify(await openRoom.getEvents())).not.toContain("sgnl://");
+  }
+);
 
 test("an operator's own prefix is learned from the help text", async () => {
   const { bridge, device, request } = await prepareLogin("signal");

@@ -205,6 +205,18 @@ test("logging out blocks replies and is no error", async () => {
   expect(await getRouteStatus()).toBe("blocked");
 });
 
+test("a message after a login from another client unblocks replies", async () => {
+  const { bridge, chat, device, getRouteStatus } = await signInConnected();
+  const { id, name } = bridge.definition.login;
+  await device.session.bridges.logOut(BOT_ID, id);
+  device.platform.clock.advanceTime(6 * MINUTE_MS);
+
+  bridge.logins.loginsById.set(id, { name, state: "CONNECTED" });
+  await chat.contact.sendText("Welcome back");
+
+  await waitUntil(async () => expect(await getRouteStatus()).toBe("ready"));
+});
+
 test("state notices from a stranger and from a ghost change nothing", async () => {
   const { deployment, bridge, chat, device } = await signInConnected();
   const strangerChat = await createMatrixDirectChat({

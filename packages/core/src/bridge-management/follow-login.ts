@@ -12,7 +12,7 @@ const INSTRUCTION_TIMEOUT_MS = 2000;
 const STEP_TIMEOUT_MS = 16 * 60 * 1000;
 
 export interface LoginObserver {
-  onReplies(replies: BotMessage[]): void;
+  onNewReplies(replies: BotMessage[]): void;
   onStep(step: LoginStep): void;
   /** Asked after an unrecognized message, because each bridge words its success differently. */
   checkLoggedIn(): Promise<boolean>;
@@ -25,16 +25,17 @@ export async function followLogin(
   answeredStep: LoginStep,
   observer: LoginObserver
 ): Promise<LoginStep> {
-  let replies: BotMessage[] = [];
+  // Only grows: the redaction of a QR code or of a quoted secret must not undo a step.
+  const replies: BotMessage[] = [];
 
   async function readNewReplies(reader: Reader) {
-    // Any of the user's devices can ask for the status meanwhile.
-    const messages = (
-      await readBotMessages(reader, sentText, sentText.eventId)
-    ).filter(message => parseLoginList(message.body) === null);
-    return messages.at(-1)?.eventId === replies.at(-1)?.eventId
-      ? undefined
-      : messages;
+    const messages = (await readBotMessages(reader, sentText, sentText.eventId))
+      .filter(
+        ({ eventId }) => !replies.some(reply => reply.eventId === eventId)
+      )
+      // Any of the user's devices can ask for the status meanwhile.
+      .filter(message => parseLoginList(message.body) === null);
+    return messages.length > 0 ? messages : undefined;
   }
 
   const waitForReplies = (timeoutMs: number) =>
@@ -55,8 +56,8 @@ export async function followLogin(
     }
     if (!newReplies) return { kind: "expired" };
 
-    replies = newReplies;
-    observer.onReplies(replies);
+    replies.push(...newReplies);
+    observer.onNewReplies(newReplies);
     step = deriveLoginStep(answeredStep, replies);
   }
   return step;

@@ -98,7 +98,7 @@ export function createLoginAttempt(
       sentText,
       answeredStep,
       {
-        onReplies: appendMessages,
+        onNewReplies: appendMessages,
         onStep: step => updateProgress({ step, isSubmitting: false }),
         checkLoggedIn
       }
@@ -108,7 +108,10 @@ export function createLoginAttempt(
       await store.write(transaction =>
         updateBridgeRecord(transaction, botUserId, { failedCheckCount: 0 })
       );
-      await checkStatus(botUserId);
+      // The login has succeeded either way, and the status monitor asks again.
+      await checkStatus(botUserId).catch(error =>
+        logger.warn("bridges.checkFailed", error)
+      );
     }
     return finalStep;
   }

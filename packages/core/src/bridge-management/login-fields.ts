@@ -25,7 +25,7 @@ export const SKIP_INPUT = "skip";
 
 /** The bot does not state a field's type, so its name decides. The first match wins. */
 const FIELD_TYPE_PATTERNS: [LoginFieldType, RegExp][] = [
-  ["password", /password|token|secret|\bkey\b/i],
+  ["password", /pass(word|phrase)|token|secret|\bkey\b/i],
   ["code", /code|\bpin\b/i],
   ["email", /e-?mail/i],
   ["phone", /phone/i],

@@ -11,7 +11,7 @@ interface ManagementRoom extends BotRoom {
   isBotInvited: number;
 }
 
-/** Of the rooms that hold only the user and the bot, the one in which the bot wrote last. */
+/** Of the rooms that only the user and the bot can read, the one in which the bot wrote last. */
 export async function readManagementRoom(
   reader: Reader,
   botUserId: string
@@ -21,6 +21,10 @@ export async function readManagementRoom(
        SELECT 1 FROM members WHERE roomId = rooms.roomId AND userId = botUserId AND membership = 'invite'
      ) AS isBotInvited
      FROM rooms WHERE botUserId = ? AND kind = 'management' AND membership = 'join'
+       AND NOT EXISTS (SELECT 1 FROM room_state WHERE roomId = rooms.roomId AND (
+         (type = 'm.room.join_rules' AND json_extract(content, '$.join_rule') != 'invite')
+         OR (type = 'm.room.history_visibility'
+           AND json_extract(content, '$.history_visibility') = 'world_readable')))
      ORDER BY isBotInvited,
        (SELECT max(ts) FROM events WHERE roomId = rooms.roomId AND sender = botUserId) DESC
      LIMIT 1`,

@@ -39,16 +39,20 @@ export function getCheckIntervalMs(
   );
 }
 
-/** A portal of an unlisted login shows that the user has logged in from another client. */
+/**
+ * A new portal or direct message of an unlisted login shows that the user has logged
+ * in from another client. A group's messages do not, as its login can be someone else's.
+ */
 async function hasNewLogin(
   reader: Reader,
   { botUserId, listedTs }: BridgeRecord
 ) {
   const rows = await reader.selectRows(
-    `SELECT 1 FROM rooms WHERE botUserId = ? AND createdTs > ? AND loginId IS NOT NULL
+    `SELECT 1 FROM rooms WHERE botUserId = ? AND loginId IS NOT NULL
+       AND (createdTs > ? OR (kind = 'direct' AND lastInboundTs > ?))
        AND loginId NOT IN (SELECT loginId FROM bridge_logins WHERE botUserId = rooms.botUserId)
      LIMIT 1`,
-    [botUserId, listedTs]
+    [botUserId, listedTs, listedTs]
   );
   return rows.length > 0;
 }
