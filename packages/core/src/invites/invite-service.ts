@@ -1,4 +1,5 @@
 import { getServerName, leaveRoom, type OnlineJobFactory } from "../matrix";
+import type { Clock } from "../runtime";
 import {
   insertRows,
   selectValues,
@@ -24,6 +25,7 @@ const JOIN_TIMEOUT_MS = 60_000;
 interface InviteDependencies extends JoinQueueDependencies {
   createJob: OnlineJobFactory;
   syncNow: () => Promise<void>;
+  clock: Clock;
   signal: AbortSignal;
 }
 
@@ -74,7 +76,7 @@ export function createInviteService(
       );
       const entry = {
         roomId,
-        source: tombstone ? "tombstone" : "user",
+        source: "user",
         viaServerName: tombstone ? getServerName(tombstone.sender) : null,
         requestedTs: clock.getTime()
       };

@@ -1,16 +1,14 @@
 import {
   addDirectRoom,
-  getServerName,
   hasStatus,
   isPermanentRefusal,
   joinRoom,
   type MatrixClient
 } from "../matrix";
-import type { Clock, Logger } from "../runtime";
+import type { Logger } from "../runtime";
 import {
   insertRows,
   JSON_LIST,
-  selectValues,
   upsertRows,
   type Reader,
   type Store
@@ -22,10 +20,7 @@ import {
   type QueueEntry
 } from "./queue-entries";
 import { readInvites } from "./stored-invites";
-import { readTombstones } from "./tombstones";
 
-/** The user has had time to follow an older tombstone, and may have left its replacement. */
-const MAX_TOMBSTONE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** Twice the burst that Synapse allows by default. */
 const UNLIMITED_JOIN_COUNT = 20;
 
@@ -33,41 +28,20 @@ export interface JoinQueueDependencies {
   store: Store;
   client: MatrixClient;
   userId: string;
-  clock: Clock;
   logger: Logger;
 }
 
-/** The rooms to join without asking: portals of trusted bridges, and replacements of joined rooms. */
-async function readNewEntries(reader: Reader, nowTs: number) {
-  const queuedRoomIds = await selectValues<string>(
-    reader,
-    "SELECT roomId FROM join_queue"
-  );
-  const replacements = (await readTombstones(reader))
-    .filter(
-      ({ isReplacementJoined, ts }) =>
-        !isReplacementJoined && nowTs - ts < MAX_TOMBSTONE_AGE_MS
-    )
-    .map(({ replacementRoomId, sender }) => ({
-      roomId: replacementRoomId,
-      source: "tombstone",
-      viaServerName: getServerName(sender)
-    }));
-  const portals = (await readInvites(reader))
-    .filter(invite => invite.network)
-    .map(({ roomId }) => ({ roomId, source: "bridge", viaServerName: null }));
-  return [...replacements, ...portals].filter(
-    entry => !queuedRoomIds.includes(entry.roomId)
-  );
+async function readNewEntries(reader: Reader) {
+  return (await readInvites(reader))
+    .filter(invite => invite.network && invite.status === null)
+    .map(({ roomId }) => ({ roomId, source: "bridge" }));
 }
 
+/** Queues the invites of trusted bridges. A tombstone queues nothing, since it can name any room. */
 export async function enqueueAutomaticJoins({
-  store,
-  clock
+  store
 }: JoinQueueDependencies): Promise<void> {
-  const entries = await store.read(reader =>
-    readNewEntries(reader, clock.getTime())
-  );
+  const entries = await store.read(readNewEntries);
   if (entries.length === 0) return;
   await store.write(async transaction => {
     await insertRows(transaction, "join_queue", entries);

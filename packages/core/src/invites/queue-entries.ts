@@ -4,7 +4,7 @@ export type JoinStatus = "pending" | "joined" | "refused";
 
 export interface QueueEntry {
   roomId: string;
-  source: "bridge" | "tombstone" | "user";
+  source: "bridge" | "user";
   status: JoinStatus;
   viaServerName: string | null;
   failureCount: number;
@@ -48,14 +48,11 @@ export async function countJoinedChats(reader: Reader): Promise<number> {
   return count;
 }
 
-/**
- * The entries that an empty queue no longer needs. That of a tombstone stays, so
- * that a replacement room which the user leaves is not joined again.
- */
+/** The entries that an empty queue no longer needs. */
 export function readFinishedRoomIds(reader: Reader): Promise<string[]> {
   return selectValues<string>(
     reader,
     `SELECT roomId FROM join_queue LEFT JOIN rooms USING (roomId)
-     WHERE (source = 'bridge' AND membership IS NOT 'invite') OR (source = 'user' AND membership = 'join')`
+     WHERE membership IS NOT 'invite' AND (source = 'bridge' OR status = 'joined' OR membership = 'join')`
   );
 }
