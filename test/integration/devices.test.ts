@@ -124,6 +124,23 @@ describe("emoji verification", () => {
     );
   });
 
+  test("times out when no device answers within ten minutes", async () => {
+    const { firstDevice, newDevice } = await startTwoDevices();
+    await firstDevice.manager.closeSession();
+    await getVerification(newDevice).startVerification();
+
+    // The SDK reads `performance.now`, not the session's clock.
+    const timeSpy = jest
+      .spyOn(performance, "now")
+      .mockReturnValue(performance.now() + 11 * 60_000);
+    await newDevice.syncNow();
+    timeSpy.mockRestore();
+
+    expect(await waitForVerificationPhase(newDevice, "failed")).toMatchObject({
+      reason: "timeout"
+    });
+  });
+
   test("tells the requester when the other device declines", async () => {
     const { firstDevice, newDevice } = await startTwoDevices();
     await getVerification(newDevice).startVerification();

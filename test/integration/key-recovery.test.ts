@@ -109,7 +109,7 @@ describe("a new device", () => {
     await waitForTexts(device, portal.roomId, [BACKED_UP_TEXT]);
   });
 
-  test("finds a key that reached the backup after its restore", async () => {
+  test("finds a key that reached the backup after its restore, despite a failed request", async () => {
     const deployment = await startTestDeployment();
     const { faults } = deployment.homeserver;
     const firstDevice = await signInWithKeys(deployment);
@@ -128,6 +128,11 @@ describe("a new device", () => {
     await device.session.security.backup.restoreKeys();
     await firstDevice.restartApp();
     await waitForBackedUpKeyCount(firstDevice, 1);
+    await device.manager.closeSession();
+    faults.respond(
+      { ...DOWNLOAD_ROUTE, times: 2 },
+      errorResponses.rateLimited(10)
+    );
 
     await device.restartApp();
 
@@ -171,6 +176,22 @@ describe("setup", () => {
     await security.recovery.recoverWithKey(newKey);
     expect(await security.backup.restoreKeys()).toBe(1);
   });
+
+  test("a new recovery key leaves no secret that the previous key decrypts", async () => {
+    const { firstDevice, user } = await startBackedUpScenario();
+    const fetchAccountData = (type: string) =>
+      user.api.get<{ key: string }>(
+        clientPath`/user/${user.userId}/account_data/${type}`
+      );
+
+    await firstDevice.session.security.recovery.createRecoveryKey();
+
+    const { key } = await fetchAccountData("m.secret_storage.default_key");
+    for (const name of ["m.cross_signing.master", "m.megolm_backup.v1"])
+      expect(await fetchAccountData(name)).toEqual({
+        encrypted: { [key]: expect.anything() }
+      });
+  });
 });
 
 describe("a reset", () => {
@@ -192,6 +213,57 @@ describe("a reset", () => {
 
     expect(await security.trust.isDeviceVerified()).toBe(true);
     await waitForDeviceVerified(firstDevice, false);
+  });
+
+  describe("on a server that delegates authentication", () => {
+    const APPROVAL_URL = "https://example.org/account?action=reset";
+
+    /** The homeserver answers `challengeCount` uploads with a challenge. */
+    async function startOAuthScenario(challengeCount: number) {
+      const { homeserver, firstDevice } = await startBackedUpScenario();
+      const session = "approval";
+      homeserver.faults.respond(
+        { path: "/keys/device_signing/upload", times: challengeCount },
+        {
+          status: 401,
+          body: {
+            session,
+            flows: [{ stages: ["m.oauth"] }],
+            params: { "m.oauth": { url: APPROVAL_URL } }
+          }
+        }
+      );
+      const openAuthSession = jest.fn(async () => {
+        await fetch(
+          `${homeserver.baseUrl}/_matrix/client/v3/auth/m.login.sso/fallback/web?session=${session}`
+        );
+        return null;
+      });
+      firstDevice.platform.openAuthSession = openAuthSession;
+      await firstDevice.restartApp();
+      return { ...firstDevice.session.security, openAuthSession };
+    }
+
+    test("completes after approval in the browser", async () => {
+      const { recovery, openAuthSession } = await startOAuthScenario(1);
+
+      await expect(recovery.resetIdentity()).resolves.toMatch(/^Es/);
+
+      expect(openAuthSession).toHaveBeenCalledWith(APPROVAL_URL);
+    });
+
+    test("keeps the backup without that approval", async () => {
+      const { recovery, backup } = await startOAuthScenario(Infinity);
+
+      await expect(recovery.resetIdentity()).rejects.toMatchObject({
+        reason: "notConfirmed"
+      });
+
+      expect(await backup.fetchStatus()).toMatchObject({
+        state: "on",
+        keyCount: 1
+      });
+    });
   });
 });
 

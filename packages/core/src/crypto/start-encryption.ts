@@ -23,11 +23,13 @@ import {
   type VerificationService
 } from "./devices/verification-service";
 import { createKeyExchange } from "./engine/key-exchange";
+import { announceSecurityChange } from "./own-device";
 import { commitSyncKeys } from "./receive-keys";
 import {
   createRecoveryService,
   type RecoveryService
 } from "./recovery/recovery-service";
+import { DEFAULT_KEY_TYPE } from "./recovery/secret-storage";
 import { decryptEvents } from "./rooms/decrypt-events";
 import { createEventSender } from "./rooms/event-sender";
 import { startLateDecryption } from "./rooms/late-decryption";
@@ -52,7 +54,7 @@ interface Encryption {
 export function startEncryption(
   sessionDependencies: Omit<CryptoDependencies, "keyExchange">
 ): Encryption {
-  const { engine, client, createJob } = sessionDependencies;
+  const { engine, client, store, createJob } = sessionDependencies;
   const keyExchange = createKeyExchange(engine, client);
   const dependencies = { ...sessionDependencies, keyExchange };
   const memberCache = createMemberCache(client);
@@ -100,8 +102,10 @@ export function startEncryption(
     await commitSyncKeys(response, dependencies);
     for (const job of [requestJob, verificationJob, uploadJob])
       job.requestRun();
-    if (response.account_data.some(event => event.type === BACKUP_SECRET_NAME))
-      connectionJob.requestRun();
+    const changedTypes = response.account_data.map(event => event.type);
+    if (changedTypes.includes(BACKUP_SECRET_NAME)) connectionJob.requestRun();
+    if (changedTypes.includes(DEFAULT_KEY_TYPE))
+      await announceSecurityChange(store);
   }
 
   return {

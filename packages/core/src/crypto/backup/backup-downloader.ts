@@ -1,6 +1,8 @@
 import {
   fetchAllBackedUpKeys,
   fetchBackedUpKey,
+  hasStatus,
+  TransportError,
   type BackedUpKey
 } from "../../matrix";
 import {
@@ -53,7 +55,7 @@ export function startBackupDownloader(
   { trustedBackup }: BackupConnection,
   onKeysRestored: (sessionIds: string[]) => void
 ): BackupDownloader {
-  const { client, store, clock, createJob } = dependencies;
+  const { client, store, clock, logger, createJob } = dependencies;
   const restoreProgress = createObservable<RestoreProgress | null>(null);
   const enqueueRestore = createTaskQueue();
   const roomIdsByMissingSessionId = new Map<string, string>();
@@ -93,15 +95,12 @@ export function startBackupDownloader(
     });
   }
 
-  const job = createJob("backup.download", async () => {
-    const backup = getReadableBackup();
-    if (!backup) return;
-    const device = await store.read(readOwnDevice);
-    if (device?.restoredBackupVersion !== backup.version) await restoreKeys();
-
-    for (const [sessionId, roomId] of roomIdsByMissingSessionId) {
-      // Removed first, so that a session ID that the homeserver rejects cannot block the others.
-      roomIdsByMissingSessionId.delete(sessionId);
+  async function importMissingKey(
+    backup: ReadableBackup,
+    roomId: string,
+    sessionId: string
+  ) {
+    try {
       const key = await fetchBackedUpKey(
         client,
         backup.version,
@@ -109,6 +108,26 @@ export function startBackupDownloader(
         sessionId
       );
       if (key) await importBackedUpKeys([key], backup, dependencies);
+    } catch (error) {
+      if (
+        error instanceof TransportError ||
+        hasStatus(error, 429, 502, 503, 504)
+      )
+        throw error;
+      // The sender chooses the session ID, so one that always fails must not block the others.
+      logger.warn("backup.keyLookupFailed", error);
+    }
+  }
+
+  const job = createJob("backup.download", async () => {
+    const backup = getReadableBackup();
+    if (!backup) return;
+    const device = await store.read(readOwnDevice);
+    if (device?.restoredBackupVersion !== backup.version) await restoreKeys();
+
+    for (const [sessionId, roomId] of roomIdsByMissingSessionId) {
+      await importMissingKey(backup, roomId, sessionId);
+      roomIdsByMissingSessionId.delete(sessionId);
     }
   });
   trustedBackup.subscribe(job.requestRun);

@@ -19,7 +19,8 @@ import {
   decodeBase64,
   deriveKeyFromPassphrase,
   IV_BYTES,
-  removePadding
+  removePadding,
+  type EncryptedSecret
 } from "./secret-cipher";
 import type { Bytes, SubtleCrypto } from "./subtle-crypto";
 
@@ -54,7 +55,7 @@ const encryptedSecretSchema = z.object({
 type KeyDescription = z.infer<typeof keyDescriptionSchema> & { keyId: string };
 type StorageDependencies = Pick<
   CryptoDependencies,
-  "client" | "userId" | "subtleCrypto" | "createRandomHex"
+  "client" | "userId" | "subtleCrypto" | "createRandomHex" | "logger"
 >;
 
 /** Returns the secret `name`, or undefined if it is not stored. */
@@ -140,7 +141,20 @@ export async function unlockSecretStorage(
   };
 }
 
-/** Stores `secrets` under a new default key and returns its recovery key. The previous key works until the last request. */
+/** Leaves each secret encrypted under `keyId` only. Never rejects, because the new recovery key must still reach the user. */
+async function revokePreviousKeys(
+  keyId: string,
+  secretsByName: Map<string, EncryptedSecret>,
+  { client, userId, logger }: StorageDependencies
+) {
+  for (const [name, secret] of secretsByName) {
+    await putGlobalAccountData(client, userId, name, {
+      encrypted: { [keyId]: secret }
+    }).catch(error => logger.warn("recovery.revocationFailed", error));
+  }
+}
+
+/** Stores `secrets` under a new default key and returns its recovery key. The previous key works until the new one does. */
 export async function createSecretStorage(
   secrets: Record<string, string>,
   dependencies: StorageDependencies
@@ -165,15 +179,19 @@ export async function createSecretStorage(
     iv,
     mac
   });
+  const replacedSecretsByName = new Map<string, EncryptedSecret>();
   for (const [name, plaintext] of Object.entries(secrets)) {
-    const content = await fetchGlobalAccountData(client, userId, name);
+    const secret = await encryptSecret(name, plaintext);
+    const previousCopies = readObject(
+      await fetchGlobalAccountData(client, userId, name),
+      "encrypted"
+    );
     await putGlobalAccountData(client, userId, name, {
-      encrypted: {
-        ...readObject(content, "encrypted"),
-        [keyId]: await encryptSecret(name, plaintext)
-      }
+      encrypted: { ...previousCopies, [keyId]: secret }
     });
+    if (previousCopies) replacedSecretsByName.set(name, secret);
   }
   await putGlobalAccountData(client, userId, DEFAULT_KEY_TYPE, { key: keyId });
+  await revokePreviousKeys(keyId, replacedSecretsByName, dependencies);
   return encodeRecoveryKey(storageKey);
 }
