@@ -49,7 +49,7 @@ export const BRIDGE_SCHEMA = [
   `CREATE TABLE join_queue (
      id INTEGER PRIMARY KEY,
      roomId TEXT NOT NULL UNIQUE,
-     -- 'bridge', 'tombstone' or 'user'.
+     -- 'bridge' or 'user'.
      source TEXT NOT NULL,
      -- 'pending', 'joined' or 'refused'.
      status TEXT NOT NULL DEFAULT 'pending',
