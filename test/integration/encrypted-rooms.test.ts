@@ -178,6 +178,25 @@ describe("sending", () => {
     expect(await portal.getUserTexts()).toEqual([]);
   });
 
+  test("a reply after a pause in the background uses the room's current encryption", async () => {
+    const deployment = await startTestDeployment();
+    const portal = await deployment.bridges.whatsapp.createDirectChat(MIRA);
+    const device = await signInWithKeys(deployment);
+    device.platform.isForeground.setValue(false);
+    await device.syncNow();
+    await enableEncryption(portal.bot);
+    device.platform.clock.advanceTime(10 * 60_000);
+
+    await device.sendReply(portal.roomId, "Secret");
+
+    await waitUntil(() =>
+      expect(deployment.homeserver.findRequests(SEND_ROUTE)).toHaveLength(1)
+    );
+    expect(deployment.homeserver.findRequests(SEND_ROUTE)).toMatchObject([
+      { path: expect.stringContaining("/m.room.encrypted/") }
+    ]);
+  });
+
   test("a retry keeps its txnId", async () => {
     const { deployment, portal, device } = await startPortalScenario();
     deployment.homeserver.faults.respond(SEND_ROUTE, errorResponses.badGateway);

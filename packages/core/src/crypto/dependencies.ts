@@ -14,6 +14,8 @@ export interface CryptoDependencies {
   userId: string;
   deviceId: string;
   isOnline: Observable<boolean>;
+  /** Syncs unless that has just happened. Rejects if the sync fails. */
+  ensureRecentSync: () => Promise<void>;
   clock: Clock;
   logger: Logger;
   createJob: OnlineJobFactory;

@@ -84,7 +84,8 @@ export function createSession(
   };
   const { decryptor, sendEvent, security } = startEncryption({
     ...baseDependencies,
-    engine: options.engine
+    engine: options.engine,
+    ensureRecentSync: () => syncLoop.ensureRecentSync()
   });
   const dependencies = { ...baseDependencies, decryptor, sendEvent };
 

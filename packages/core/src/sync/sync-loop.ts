@@ -19,6 +19,13 @@ import type { SyncService, SyncStatus } from "./types";
 
 /** `syncNow` or a change of connectivity ends this wait at once. */
 const IDLE_WAIT_MS = 60 * 60 * 1000;
+/** Twice the duration of a long poll. */
+const MAX_SYNC_AGE_MS = 60_000;
+
+interface SyncLoop extends Pick<SyncService, "status" | "syncNow"> {
+  /** Syncs if the last sync is older than `MAX_SYNC_AGE_MS`, and rejects if that fails. */
+  ensureRecentSync: () => Promise<void>;
+}
 
 interface SyncLoopDependencies {
   client: MatrixClient;
@@ -53,9 +60,7 @@ function getFailureStatus(error: unknown, retryTs: number): SyncStatus {
  * Long-polls until `signal` aborts. After any pause, the next request asks for an immediate
  * answer. In the background, unless `keepsConnection` is set, it syncs only on request.
  */
-export function startSyncLoop(
-  dependencies: SyncLoopDependencies
-): Pick<SyncService, "status" | "syncNow"> {
+export function startSyncLoop(dependencies: SyncLoopDependencies): SyncLoop {
   const {
     client,
     applyResponse,
@@ -75,6 +80,7 @@ export function startSyncLoop(
   let attempt = new AbortController();
   let isCatchingUp = false;
   let failureCount = 0;
+  let lastSyncTs = 0;
   /** Set during the delay of a 429, which nothing shortens. */
   let rateLimitStatus: SyncStatus | null = null;
   const syncNowResolvers: (() => void)[] = [];
@@ -107,6 +113,7 @@ export function startSyncLoop(
       });
       await applyResponse(response);
       since = response.next_batch;
+      lastSyncTs = clock.getTime();
       setStatus(connectivity.getValue() ? LIVE : OFFLINE);
       failureCount = 0;
       return 0;
@@ -163,6 +170,15 @@ export function startSyncLoop(
     });
   }
 
+  async function ensureRecentSync() {
+    const minSyncTs = clock.getTime() - MAX_SYNC_AGE_MS;
+    if (lastSyncTs < minSyncTs) await syncNow();
+    if (lastSyncTs < minSyncTs)
+      throw new TransportError(
+        `No sync has succeeded within ${MAX_SYNC_AGE_MS} ms`
+      );
+  }
+
   const subscriptions = [
     ...pollConditions.map(condition =>
       condition.subscribe(isMet => {
@@ -181,5 +197,5 @@ export function startSyncLoop(
   });
   void runLoop();
 
-  return { status, syncNow };
+  return { status, syncNow, ensureRecentSync };
 }

@@ -35,7 +35,7 @@ export function createEventSender(
   dependencies: CryptoDependencies,
   memberCache: MemberCache
 ): EventSender {
-  const { store, client } = dependencies;
+  const { store, client, ensureRecentSync } = dependencies;
   const queuesByRoomId = new Map<string, TaskQueue>();
 
   function encryptContent(event: OutgoingEvent, room: RoomEncryptionRow) {
@@ -52,6 +52,8 @@ export function createEventSender(
   }
 
   return async event => {
+    // While the app was idle or suspended, the room may have become encrypted or lost a member.
+    await ensureRecentSync();
     const room = await store.read(reader =>
       readRoomEncryption(reader, event.roomId)
     );
