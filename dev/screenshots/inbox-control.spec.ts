@@ -1,4 +1,5 @@
 import type { Locator } from "@playwright/test";
+import { createMatrixDirectChat } from "../../test/bridges";
 import {
   getButton,
   getInboxRow,
@@ -49,4 +50,35 @@ test("actions, filters and the archive", async ({
   await screenshots.captureState("groups");
   await getButton(page, "Unread").click();
   await screenshots.captureState("unread");
+});
+
+test("empty lists", async ({ page, demo, screenshots }) => {
+  const { deployment, baseUrl, password } = demo;
+  const account = { username: "newcomer", password };
+  await createMatrixDirectChat({
+    user: await deployment.createMatrixUser(account),
+    contact: await deployment.createMatrixUser({
+      username: "noor",
+      displayName: "Noor Haddad"
+    })
+  });
+  await signIn(page, { baseUrl, ...account });
+  await page.getByRole("heading", { name: "Bridges", exact: true }).waitFor();
+  await page.getByRole("tab", { name: "Inbox" }).click();
+  const row = getButton(page, /^Noor Haddad,/);
+
+  await getButton(page, "Unread").click();
+  await screenshots.captureState("no-unread");
+  await getButton(page, "Show all chats").click();
+  await row.click(LONG_PRESS);
+  await getButton(page, "Mark as unread").click();
+  await screenshots.captureState("marked-unread");
+
+  await row.click(LONG_PRESS);
+  await getButton(page, "Archive").click();
+  await screenshots.captureState("all-archived");
+  await getButton(page, /^Archived,/).click();
+  await row.click(LONG_PRESS);
+  await getButton(page, "Move to inbox").click();
+  await screenshots.captureState("archived-empty");
 });

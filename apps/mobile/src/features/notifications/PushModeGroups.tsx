@@ -77,7 +77,6 @@ export function PushModeGroups({ channel }: { channel: UnifiedPushChannel }) {
               ? "notifications.noDistributor"
               : "notifications.modes.unifiedpush.description"
           )}
-          trailing={usesUnifiedPush && spinner}
           selected={usesUnifiedPush}
           disabled={!defaultDistributor}
           onPress={() => chooseUnifiedPush(defaultDistributor?.id)}
@@ -97,6 +96,7 @@ export function PushModeGroups({ channel }: { channel: UnifiedPushChannel }) {
               key={id}
               leading={<IconTile icon="radio-outline" tint="cyan" />}
               title={name}
+              trailing={isSelected && spinner}
               selected={isSelected}
               onPress={() => chooseUnifiedPush(id)}
             />

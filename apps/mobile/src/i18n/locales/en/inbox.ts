@@ -44,7 +44,7 @@ export const inbox = {
     allArchived: "All your chats are archived",
     empty: {
       title: "No archived chats",
-      description: "Swipe left on a chat, or hold it, to archive it."
+      description: "Swipe left on a chat to archive it."
     }
   },
   empty: {
