@@ -26,6 +26,7 @@ import { createRandomHex } from "./random";
 import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
+import { browserTranscription } from "./transcription";
 
 export function createBrowserPlatform(): AppPlatform {
   const media = createBrowserMedia();
@@ -33,6 +34,7 @@ export function createBrowserPlatform(): AppPlatform {
     ...location,
     ...media,
     ...createBrowserAudio(media.mediaStore),
+    ...browserTranscription,
     databases: createDatabaseProvider(),
     cryptoRuntime: createBrowserCryptoRuntime(),
     subtleCrypto: crypto.subtle,

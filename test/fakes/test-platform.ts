@@ -20,6 +20,7 @@ import {
 import { FakeAudioPlayer, FakeAudioRecorder } from "./fake-audio";
 import { createFakeEmbedder } from "./fake-embedder";
 import { createFakeMediaEncoder } from "./fake-media-encoder";
+import { FakeTranscriber, MemorySpeechModelStore } from "./fake-transcriber";
 import {
   createMemoryMediaStore,
   type MemoryMediaStore
@@ -42,6 +43,8 @@ export interface TestPlatform extends CorePlatform {
   mediaStore: MemoryMediaStore;
   audioPlayer: FakeAudioPlayer;
   audioRecorder: FakeAudioRecorder;
+  transcriber: FakeTranscriber;
+  speechModelStore: MemorySpeechModelStore;
   connectivity: MutableObservable<boolean>;
   isForeground: MutableObservable<boolean>;
   wakeAlarm: MemoryWakeAlarm;
@@ -75,6 +78,8 @@ export function createTestPlatform(): TestPlatform {
     audioPlayer: new FakeAudioPlayer(mediaStore),
     audioRecorder: new FakeAudioRecorder(mediaStore),
     opusContainer: "ogg",
+    transcriber: new FakeTranscriber(mediaStore),
+    speechModelStore: new MemorySpeechModelStore(),
     createSha256: () => createHash("sha256"),
     connectivity: createObservable(true),
     isForeground: createObservable(true),

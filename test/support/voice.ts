@@ -1,4 +1,5 @@
 import type { AudioPlatform } from "@sheaf/core/audio";
+import type { Transcript, TranscriptStatus } from "@sheaf/core/transcription";
 import type { SendOptions } from "../bridges/room-member";
 import { sendVoiceMessage, type VoiceFile } from "../bridges/voice-messages";
 import { SPEECH_OGG } from "../fakes/fake-audio";
@@ -43,4 +44,21 @@ export async function startVoiceScenario(
     device,
     receiveVoiceMessage
   };
+}
+
+export function waitForTranscript(
+  device: TestDevice,
+  eventId: string,
+  expectedStatus: TranscriptStatus,
+  timeoutMs?: number
+): Promise<Transcript> {
+  return waitUntil(async () => {
+    const transcript =
+      await device.session.transcription.getTranscript(eventId);
+    if (transcript?.status !== expectedStatus)
+      throw new Error(
+        `status is ${transcript?.status}, expected ${expectedStatus}`
+      );
+    return transcript;
+  }, timeoutMs);
 }

@@ -39,6 +39,7 @@ import { NewScheduledMessageScreen } from "../features/scheduled/editor/NewSched
 import { ThreadScheduleScreen } from "../features/scheduled/ScheduledScreen";
 import { ForwardScreen } from "../features/thread/actions/ForwardScreen";
 import { ThreadScreen } from "../features/thread/ThreadScreen";
+import { TranscriptionSettingsScreen } from "../features/voice/settings/TranscriptionSettingsScreen";
 import { DeepLinkHandler } from "./DeepLinkHandler";
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -100,6 +101,10 @@ export function RootNavigator() {
         <Stack.Screen
           name="ContactSettings"
           component={ContactSettingsScreen}
+        />
+        <Stack.Screen
+          name="TranscriptionSettings"
+          component={TranscriptionSettingsScreen}
         />
         <Stack.Screen name="ContactList" component={ContactListScreen} />
         <Stack.Screen name="NewPoll" component={NewPollScreen} />

@@ -51,6 +51,7 @@ export type RootStackParamList = {
   NewChat: undefined;
   NewGroup: undefined;
   NotificationSettings: undefined;
+  TranscriptionSettings: undefined;
   ContactSettings: undefined;
   ContactList: Pick<ContactListStatus, "botUserId" | "network" | "url">;
   NewPoll: { destination: Destination };

@@ -4,6 +4,7 @@ import { createNativePlatform } from "./native-platform";
 jest.mock("react-native", () => {
   const reactNative = jest.requireActual("react-native");
   reactNative.NativeModules.NativeMatrixCrypto = {};
+  reactNative.NativeModules.NativeSpeech = {};
   return reactNative;
 });
 jest.mock("react-native-permissions", () =>

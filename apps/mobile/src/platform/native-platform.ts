@@ -28,6 +28,8 @@ import { createRandomHex } from "./random";
 import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { createSettingsStore } from "./settings-store";
+import { speechModelStore } from "./speech/speech-model-store";
+import { transcriber } from "./speech/transcriber";
 import type { AppPlatform } from "./types";
 import { createWakeAlarm } from "./wake-alarm";
 
@@ -70,8 +72,10 @@ export function createNativePlatform(): AppPlatform {
     secretStore,
     setColorScheme: Appearance.setColorScheme,
     settingsStore: createSettingsStore(),
+    speechModelStore,
     ssoRedirectUrl: SSO_REDIRECT_URL,
     subtleCrypto: subtle,
+    transcriber,
     triggerHaptic,
     wakeAlarm: NativeAlarm ? createWakeAlarm(NativeAlarm) : null
   };

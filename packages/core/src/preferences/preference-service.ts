@@ -22,6 +22,11 @@ const preferencesSchema = z.object({
   aiEnabled: z.boolean().catch(false),
   aiEndpoint: z.string().nullable().catch(null),
   aiModel: z.string().catch(""),
+  /** The imported transcription model. Null for the bundled one. */
+  speechModel: z
+    .object({ id: z.string(), name: z.string() })
+    .nullable()
+    .catch(null),
   /** The modifier character for emoji that have skin tones. Empty for the yellow default. */
   emojiSkinTone: z.string().catch("")
 });

@@ -80,6 +80,7 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
     await cryptoRuntime.deleteStore(CRYPTO_STORE_NAME);
     await databases.deleteDatabase(DATABASE_NAME);
     await mediaStore.deleteAllFiles();
+    await platform.speechModelStore.deleteModelsExcept(null);
   }
 
   return {

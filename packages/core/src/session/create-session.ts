@@ -38,6 +38,7 @@ import {
   createTypingService,
   startProfilePhoneJob
 } from "../threads";
+import { createTranscriptionService } from "../transcription";
 import type { StoredAccount } from "./account-storage";
 import { trackOwnProfile } from "./own-profile";
 import { finishPendingWork } from "./pending-work";
@@ -140,6 +141,7 @@ export function createSession(
     media,
     attachments,
     voice: createVoiceService({ ...dependencies, media, attachments }),
+    transcription: createTranscriptionService({ ...dependencies, media }),
     polls: createPollService({ store, outbox }),
     location: createLocationService({ ...dependencies, outbox }),
     calendar: createCalendarService({

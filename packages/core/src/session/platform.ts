@@ -9,6 +9,7 @@ import type { AsyncEmitter, Clock, Logger, Observable } from "../runtime";
 import type { WakeAlarm } from "../scheduling";
 import type { Embedder } from "../search";
 import type { DatabaseProvider } from "../storage";
+import type { TranscriptionPlatform } from "../transcription";
 
 export interface IdleTasks {
   /** Calls the listener while the device is idle and charging. Its signal aborts when the time is up. */
@@ -16,7 +17,8 @@ export interface IdleTasks {
 }
 
 /** The device capabilities that the core uses. */
-export interface CorePlatform extends AudioPlatform, MediaPlatform {
+export interface CorePlatform
+  extends AudioPlatform, MediaPlatform, TranscriptionPlatform {
   databases: DatabaseProvider;
   cryptoRuntime: CryptoRuntime;
   subtleCrypto: SubtleCrypto;

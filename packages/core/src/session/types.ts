@@ -20,6 +20,7 @@ import type { SearchIndexService, SearchService } from "../search";
 import type { ChangeSet } from "../storage";
 import type { SyncService } from "../sync";
 import type { ThreadService, TypingService } from "../threads";
+import type { TranscriptionService } from "../transcription";
 import type { SignOutRisks } from "./sign-out-risks";
 
 export interface Homeserver {
@@ -60,6 +61,7 @@ export interface Session {
   media: MediaService;
   attachments: AttachmentService;
   voice: VoiceService;
+  transcription: TranscriptionService;
   polls: PollService;
   location: LocationService;
   calendar: CalendarService;

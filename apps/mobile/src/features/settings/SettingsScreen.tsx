@@ -17,6 +17,7 @@ import { NotificationSettingsRow } from "../notifications/NotificationSettingsRo
 import { SearchSettingsGroup } from "../search/SearchSettingsGroup";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
+import { TranscriptionSettingsRow } from "../voice/settings/TranscriptionSettingsRow";
 import { AppearanceRow } from "./AppearanceRow";
 import { PrivacySettingsGroup } from "./PrivacySettingsGroup";
 import { ProfileSummary } from "./ProfileSummary";
@@ -34,6 +35,7 @@ export function SettingsScreen() {
           <NotificationSettingsRow />
           <AppearanceRow />
           <ContactSettingsRow />
+          <TranscriptionSettingsRow />
           <StorageRow />
         </SettingsGroup>
         <PrivacySettingsGroup />

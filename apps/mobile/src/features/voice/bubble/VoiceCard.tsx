@@ -14,6 +14,7 @@ import type { MessageBodyProps } from "../../thread/MessageBody";
 import { PlayButton } from "./PlayButton";
 import { SeekableWaveform } from "./SeekableWaveform";
 import { SpeedButton, TIME_COLUMN_WIDTH } from "./SpeedButton";
+import { TranscriptView } from "./TranscriptView";
 import { usePlayback, usePlaybackProblem } from "./usePlayback";
 
 const BAR_COUNT = 28;
@@ -83,6 +84,14 @@ export function VoiceCard(
           text={t(`voice.player.problems.${problem}`)}
           bubbleColors={bubbleColors}
           action={problem === "failed" ? retryAction : undefined}
+        />
+      )}
+      {message.eventId && (
+        <TranscriptView
+          roomId={message.roomId}
+          eventId={message.eventId}
+          bubbleColors={bubbleColors}
+          showsStatus={!problem}
         />
       )}
     </CardFrame>

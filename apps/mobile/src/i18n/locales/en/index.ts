@@ -22,4 +22,5 @@ export { security } from "./security";
 export { settings } from "./settings";
 export { thread } from "./thread";
 export { timePicker } from "./time-picker";
+export { transcription } from "./transcription";
 export { voice } from "./voice";

@@ -1,0 +1,32 @@
+import { parseOggOpus } from "@sheaf/core/audio";
+import type { TranscriptionPlatform } from "@sheaf/core/transcription";
+import { demoRecordings } from "../demo/voice/recordings";
+import { getRecordingUrl } from "./audio";
+
+/** The encoded audio as text. Sending a recording rewrites its container, but not this. */
+async function readPackets(uri: string): Promise<string> {
+  const content = await (await fetch(uri)).arrayBuffer();
+  return parseOggOpus(new Uint8Array(content)).packets.join();
+}
+
+/** The preview has no speech engine. It knows the text of the demo's recordings, and discards an imported model's files. */
+export const browserTranscription: TranscriptionPlatform = {
+  transcriber: {
+    loadModel: async () => {},
+    unloadModel: async () => {},
+    async transcribeFile(uri) {
+      const packets = await readPackets(uri);
+      for (const { fileName, text } of demoRecordings) {
+        if (packets === (await readPackets(getRecordingUrl(fileName))))
+          return text;
+      }
+      throw new Error(
+        `${uri} is not a demo recording, so the preview cannot transcribe it`
+      );
+    }
+  },
+  speechModelStore: {
+    appendBytes: async () => {},
+    deleteModelsExcept: async () => {}
+  }
+};

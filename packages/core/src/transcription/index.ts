@@ -1,0 +1,4 @@
+export { MAX_MODEL_BYTES, ModelImportError } from "./model-archive";
+export { createTranscriptionService } from "./transcription-service";
+export * from "./types";
+export { joinVoskResults } from "./vosk-results";
