@@ -10,7 +10,12 @@ import { buildReply, declareFeatures } from "../bridges/relations";
 import { MIRA, sendNumberedTexts } from "../support/test-deployment";
 import { createMalformedEventArbitrary } from "../support/malformed-events";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
-import { findReplyChip, openThread, sendMessage } from "./support/chat";
+import {
+  findReplyChip,
+  openThread,
+  scrollList,
+  sendMessage
+} from "./support/chat";
 
 let deployment: Deployment;
 let chat: DirectPortal;
@@ -67,6 +72,9 @@ test("a tap on a quote loads the history that holds its original", async () => {
 
   await pressButton("Show original");
 
+  expect(await findBubble("Long ago")).toBeVisible();
+  // The jump to the original recycles the reply's cell.
+  scrollList("timeline", 0);
   expect(await screen.findByLabelText(/See, in reply to Mira/)).toBeVisible();
 });
 
