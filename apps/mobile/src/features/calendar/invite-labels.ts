@@ -37,8 +37,12 @@ function formatEventTime(time: EventTime, nowTs: number): string {
   );
 }
 
-function formatRange(start: string, end: string): string {
-  return start === end ? start : i18n.t("calendar.range", { start, end });
+function formatRange(
+  key: "dateRange" | "timeRange",
+  start: string,
+  end: string
+): string {
+  return start === end ? start : i18n.t(`calendar.${key}`, { start, end });
 }
 
 /** In the device's zone. The date and the times of a one-day event are on separate lines. */
@@ -52,16 +56,22 @@ export function describeSchedule(
   const lastTs = Math.max(startTs, endTs - 1);
   if (!isAllDay && !isSameDay(startTs, lastTs))
     return formatRange(
+      "dateRange",
       formatDateTime(startTs, nowTs),
       formatDateTime(endTs, nowTs)
     );
   const dates = formatRange(
+    "dateRange",
     formatDate(startTs, nowTs),
     formatDate(lastTs, nowTs)
   );
   const times = isAllDay
     ? i18n.t("calendar.allDay")
-    : formatRange(formatMessageTime(startTs), formatMessageTime(endTs));
+    : formatRange(
+        "timeRange",
+        formatMessageTime(startTs),
+        formatMessageTime(endTs)
+      );
   return `${dates}\n${times}`;
 }
 

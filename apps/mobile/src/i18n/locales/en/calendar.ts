@@ -1,7 +1,8 @@
 export const calendar = {
   untitled: "Untitled event",
   allDay: "All day",
-  range: "{{start}} – {{end}}",
+  dateRange: "{{start}} –\n{{end}}",
+  timeRange: "{{start}} – {{end}}",
   unknownZone: "Unknown time zone “{{zone}}”. Times are shown as written.",
   repeats: {
     daily_one: "Repeats daily",
