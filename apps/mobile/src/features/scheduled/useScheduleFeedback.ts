@@ -6,7 +6,7 @@ import {
   type ScheduledMessage
 } from "@sheaf/core/scheduling";
 import { useTranslation } from "react-i18next";
-import { useAppServices, usePlatform } from "../../app/hooks";
+import { usePlatform, useSession } from "../../app/hooks";
 import { getNetworkName } from "../../components/network";
 import { useSnackbar } from "../../components/ui";
 import { i18n } from "../../i18n";
@@ -41,7 +41,7 @@ export function useScheduleFeedback() {
   const { t } = useTranslation();
   const platform = usePlatform();
   const { localNotifications, clock, logger } = platform;
-  const { runBackgroundTask } = useAppServices();
+  const { push } = useSession();
   const showSnackbar = useSnackbar();
   const formatTime = (ts: number) => formatDueTime(ts, clock.getTime());
 
@@ -50,8 +50,7 @@ export function useScheduleFeedback() {
     try {
       if (await localNotifications.hasPermission()) return true;
       const isGranted = await localNotifications.requestPermission();
-      if (isGranted)
-        void runBackgroundTask(({ push }) => push.updateRegistration());
+      if (isGranted) void push.updateRegistration();
       return isGranted;
     } catch (error) {
       logger.warn("scheduling.permissionRequestFailed", error);
