@@ -120,17 +120,26 @@ test("Kotlin starts exactly the headless tasks that JavaScript registers", () =>
   ).toEqual(startedNames);
 });
 
-test("the push module implements exactly the methods of its specification", () => {
-  const specifiedNames = findNames(
-    readProjectFile("specs/NativePushAndroid.ts"),
-    /(?<=^ +)\w+(?=\()/gm
-  );
+test.each([
+  ["Push", "startSyncService"],
+  ["Alarm", "setAlarm"]
+])(
+  "%sModule implements exactly the methods of its specification",
+  (moduleName, expectedMethod) => {
+    const specifiedNames = findNames(
+      readProjectFile(`specs/Native${moduleName}Android.ts`),
+      /(?<=^ +)\w+(?=\()/gm
+    );
 
-  expect(specifiedNames).toContain("startSyncService");
-  expect(
-    findNames(readSources(/PushModule\.kt$/), /(?<=override fun )\w+/g)
-  ).toEqual(specifiedNames);
-});
+    expect(specifiedNames).toContain(expectedMethod);
+    expect(
+      findNames(
+        readSources(new RegExp(`${moduleName}Module\\.kt$`)),
+        /(?<=override fun )\w+/g
+      )
+    ).toEqual(specifiedNames);
+  }
+);
 
 test("Info.plist declares exactly the capabilities that the source uses", () => {
   const info = plist.parse(

@@ -89,5 +89,8 @@ export function startNotificationPresenter(
     void refreshNotifications();
   });
 
+  // The user may have changed the alarm permission, or the clock, in the system settings.
+  isForeground.subscribe(() => void refreshNotifications());
+
   return { banners, refreshNotifications };
 }
