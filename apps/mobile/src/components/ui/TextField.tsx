@@ -58,7 +58,9 @@ export function TextField({
           error !== undefined && styles.invalid
         ]}
       >
-        <Icon name={icon} />
+        <View style={inputProps.multiline && styles.firstLine}>
+          <Icon name={icon} />
+        </View>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textTertiary}
@@ -121,6 +123,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 3 * typography.field.lineHeight + 2 * spacing.smPlus,
     lineHeight: typography.field.lineHeight,
     verticalAlign: "top"
+  },
+  firstLine: {
+    height: typography.field.lineHeight + 2 * spacing.smPlus,
+    alignSelf: "flex-start",
+    justifyContent: "center"
   },
   readOnly: { color: colors.textSecondary },
   error: { flexDirection: "row", alignItems: "center", gap: spacing.xsPlus },
