@@ -57,6 +57,9 @@ export function ScheduleFields({
             : t("composer.inputLabel")
         }
         icon="chatbubble-outline"
+        placeholder={t("composer.placeholder", {
+          network: getNetworkName(values.network)
+        })}
         value={values.body}
         onChangeText={body => onChange({ body })}
       />

@@ -89,9 +89,9 @@ export function ReminderList({ threadId }: { threadId?: string }) {
             onPress={() => setSelectedEventId(reminder.eventId)}
             trailing={
               <IconButton
-                icon="checkmark-circle-outline"
+                icon="ellipse-outline"
                 iconSize={iconSizes.back}
-                color="linkText"
+                color="controlOutline"
                 label={t("scheduled.reminder.doneLabel", {
                   chat: getChatTitle(reminder.thread)
                 })}
