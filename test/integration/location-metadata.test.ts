@@ -1,5 +1,5 @@
 import { eraseLocationMetadata } from "@sheaf/core/attachments";
-import type { MediaPath } from "@sheaf/core/media";
+import { CHUNK_BYTES, type MediaPath } from "@sheaf/core/media";
 import fc from "fast-check";
 import { createMemoryMediaStore } from "../fakes/memory-media-store";
 import { MIRA, signInDevice, startTestDeployment } from "../support";
@@ -58,6 +58,23 @@ function createBox(type: string, ...children: (Buffer | string)[]): Buffer {
   return box;
 }
 
+const HEIF_HEADER = createBox("ftyp", "heic");
+const VIDEO = Buffer.concat([
+  createBox("ftyp", "mp42"),
+  createBox("moov", createBox("udta", LATITUDE))
+]);
+const TIFF = LITTLE_ENDIAN_EXIF.subarray("Exif\0\0".length);
+
+function createHeif(...boxes: Buffer[]): Buffer {
+  return Buffer.concat([HEIF_HEADER, ...boxes]);
+}
+
+function createPng(type: string, data: Buffer, checksum = "00000000"): Buffer {
+  const header = decodeHex("89504e47 0d0a1a0a 00000000");
+  header.writeUInt32BE(data.length, 8);
+  return Buffer.concat([header, Buffer.from(type), data, decodeHex(checksum)]);
+}
+
 async function eraseLocation(content: Buffer): Promise<Buffer> {
   const mediaStore = createMemoryMediaStore();
   const path: MediaPath = { directory: "outbox", name: "file" };
@@ -92,6 +109,60 @@ test.each([
   ).not.toContain(LATITUDE);
 });
 
+test.each([
+  ["a HEIF image's Exif", createHeif(createBox("mdat", "\0\0\0\x06", EXIF))],
+  [
+    "a HEIF image's XMP",
+    createHeif(createBox("mdat", `exif:GPSLatitude="${LATITUDE}"`))
+  ],
+  ["a HEIF motion photo", createHeif(createBox("mpvd", VIDEO))],
+  ["a JPEG motion photo", Buffer.concat([createJpeg(), VIDEO])],
+  ["a JPEG's second image", Buffer.concat([createJpeg(), createJpeg(EXIF)])],
+  ["a DNG", TIFF],
+  ["a WebP image", Buffer.concat([Buffer.from("RIFF\n\0\0\0WEBP"), TIFF])]
+])("erases the coordinates of %s", async (_description, content) => {
+  expect(String(await eraseLocation(content))).not.toContain(LATITUDE);
+});
+
+test("finds an Exif block that starts across a chunk boundary", async () => {
+  const pixels = Buffer.alloc(CHUNK_BYTES - HEIF_HEADER.length - 2);
+
+  const result = await eraseLocation(createHeif(pixels, TIFF));
+
+  expect(result.includes(LATITUDE)).toBe(false);
+});
+
+test("pixels that contain a signature by chance are unchanged", async () => {
+  const signatures = fc.constantFrom("II*\0", "MM\0*", "ftyp");
+  await fc.assert(
+    fc.asyncProperty(signatures, fc.uint8Array(), async (signature, pixels) => {
+      const image = createHeif(
+        createBox("mdat", signature, Buffer.from(pixels))
+      );
+      expect(await eraseLocation(image)).toEqual(image);
+    }),
+    { seed: 6 }
+  );
+});
+
+test.each([
+  ["eXIf", "MM"],
+  ["iTXt", "XML:com.adobe.xmp"],
+  ["zTXt", "Raw profile type exif"]
+])("turns a PNG's %s metadata into padding", async (type, keyword) => {
+  const image = createPng(type, Buffer.from(keyword.padEnd(64, LATITUDE)));
+
+  expect(await eraseLocation(image)).toEqual(
+    createPng("paDd", Buffer.alloc(64), "a765c471")
+  );
+});
+
+test("a PNG keeps its other text", async () => {
+  const image = createPng("tEXt", Buffer.from("Title\0Floor plan"));
+
+  expect(await eraseLocation(image)).toEqual(image);
+});
+
 test("a JPEG keeps its orientation and pixels", async () => {
   const result = await eraseLocation(createJpeg(EXIF));
 
@@ -116,10 +187,7 @@ test.each(["udta", "meta"])(
 );
 
 test("a HEIF image keeps the meta box that describes its pixels", async () => {
-  const image = Buffer.concat([
-    createBox("ftyp", "heic"),
-    createBox("meta", "tiles")
-  ]);
+  const image = createHeif(createBox("meta", "tiles"));
 
   expect(await eraseLocation(image)).toEqual(image);
 });
@@ -127,6 +195,8 @@ test("a HEIF image keeps the meta box that describes its pixels", async () => {
 test("a damaged file keeps its size", async () => {
   const header = fc.constantFrom(
     decodeHex("ffd8ffe1"),
+    createPng("eXIf", EXIF).subarray(0, 16),
+    TIFF.subarray(0, 24),
     createJpeg(EXIF).subarray(0, 20),
     Buffer.concat([createBox("ftyp"), Buffer.from("\0\0\0\0moov")])
   );

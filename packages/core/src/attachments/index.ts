@@ -1,5 +1,5 @@
 export { createAttachmentService } from "./attachment-service";
-export { eraseLocationMetadata } from "./location-metadata";
+export { eraseLocationMetadata } from "./location/erase-location";
 export { getOutgoingKind, type OutgoingKind } from "./outgoing-content";
 export { createAttachmentPreparer } from "./prepare-attachment";
 export { isAttachmentMessage } from "./shared-media";

@@ -11,7 +11,7 @@ import {
   type UploadPreparation
 } from "../media";
 import type { Logger } from "../runtime";
-import { eraseLocationMetadata } from "./location-metadata";
+import { eraseLocationMetadata } from "./location/erase-location";
 import {
   buildAttachmentContent,
   getOutgoingKind,
