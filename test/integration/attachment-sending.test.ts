@@ -356,6 +356,24 @@ describe("forwarding", () => {
     expect(String(await loadContent(device, details.source))).toBe("text");
   });
 
+  test("to an unencrypted room omits the key of a file that has no echo yet", async () => {
+    const { homeserver, portal, plainChat, device } =
+      await startEncryptedScenario();
+    const heldSync = homeserver.faults.holdResponse({ path: "/sync" });
+    await plainChat.contact.sendText("Ends the running long-poll");
+    await sendFile(device, portal.roomId, "notes.txt", "text");
+    const message = await waitForAttachment(device, portal.roomId);
+
+    await device.session.messageActions.forwardMessage(
+      message,
+      plainChat.roomId
+    );
+    heldSync.release();
+
+    const { content } = await waitForAttachment(device, plainChat.roomId);
+    expect(content).not.toHaveProperty("file");
+  });
+
   test("to an encrypted room uploads ciphertext under a new URL", async () => {
     const { user, portal, plainChat, device } = await startEncryptedScenario();
     const url = await user.uploadMedia(Buffer.from("text"), "text/plain");

@@ -20,6 +20,7 @@ export interface OutboxEntry {
   roomId: string;
   type: string;
   content: string;
+  mediaUrl: string | null;
   preparation: string | null;
   action: FailedChange["action"] | null;
   targetEventId: string | null;

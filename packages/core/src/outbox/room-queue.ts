@@ -1,5 +1,5 @@
 import { getRetryDelayMs, parseContent, type OutgoingEvent } from "../matrix";
-import { findStoredEventIds } from "../messages";
+import { findStoredEventIds, parseMessageContent } from "../messages";
 import type { Clock, Logger, Observable } from "../runtime";
 import { deliverEvent, type DeliveryDependencies } from "./deliver-event";
 import {
@@ -79,6 +79,7 @@ export async function flushRoomQueue(
       );
       await saveChanges(entry, {
         content: JSON.stringify(content),
+        mediaUrl: parseMessageContent(entry.type, content).mediaUrl,
         preparation: null
       });
     } catch (error) {
