@@ -3,25 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncStatus } from "../../app/hooks";
-import {
-  Banner,
-  LargeHeader,
-  Screen,
-  Spinner,
-  Text
-} from "../../components/ui";
+import { LargeHeader, Screen, Spinner, Text } from "../../components/ui";
 import { spacing } from "../../theme";
-import { useBridgeBanner } from "../bridges/useBridgeBanner";
 import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
 import { NewChatButton } from "../contacts/new-chat/NewChatButton";
-import { SuggestionsBanner } from "../contacts/suggestions/SuggestionsBanner";
-import { useNotificationPrompt } from "../notifications/useNotificationPrompt";
 import { SearchButton } from "../search/SearchButton";
-import { RestoreProgressBar } from "../security/RestoreProgressBar";
-import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 import { FilteredThreads } from "./FilteredThreads";
+import { InboxBanners } from "./InboxBanners";
 import { InboxFilters } from "./InboxFilters";
-import { UrgentBanner } from "./UrgentBanner";
 
 const NO_FILTER: InboxFilter = { kind: "all" };
 
@@ -29,9 +18,6 @@ export function InboxScreen() {
   const { t } = useTranslation();
   const { phase } = useSyncStatus();
   const [filter, setFilter] = useState(NO_FILTER);
-  const unverifiedBanner = useUnverifiedBanner();
-  const bridgeBanner = useBridgeBanner();
-  const notificationPrompt = useNotificationPrompt();
   useFirstRunRedirect();
   const isUpdating = phase === "initial" || phase === "updating";
 
@@ -48,15 +34,7 @@ export function InboxScreen() {
       />
       <SearchButton />
       <InboxFilters filter={filter} onChange={setFilter} />
-      <UrgentBanner candidates={[unverifiedBanner, bridgeBanner]} />
-      {notificationPrompt ? (
-        <View style={styles.banner}>
-          <Banner {...notificationPrompt} />
-        </View>
-      ) : (
-        <SuggestionsBanner />
-      )}
-      <RestoreProgressBar style={styles.banner} />
+      <InboxBanners />
       <FilteredThreads
         key={filter.kind === "network" ? filter.network : filter.kind}
         filter={filter}
@@ -79,6 +57,5 @@ function UpdatingIndicator() {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   updating: { flexDirection: "row", alignItems: "center", gap: spacing.sm }
 });
