@@ -69,13 +69,19 @@ function useOpeningUnreadState({ firstUnreadKey, unread }: Thread) {
   return state;
 }
 
+/** Unlike `thread.id`, it changes only when its room leaves the thread, so a merge does not reload the list. */
+function useStableThreadId({ id, rooms }: Thread): string {
+  const [threadId, setThreadId] = useState(id);
+  if (!rooms.some(room => room.roomId === threadId)) setThreadId(id);
+  return threadId;
+}
+
 /**
  * The newest messages of `thread`, or those around `openedEventId`, in a window
  * that `loadOlderMessages` and `loadNewerMessages` extend.
  */
 export function useTimeline(thread: Thread, openedEventId?: string) {
-  // A merge can change `thread.id`, which must not reload the list.
-  const [threadId] = useState(thread.id);
+  const threadId = useStableThreadId(thread);
   const { unread, ...unreadState } = useOpeningUnreadState(thread);
   // The marker would scroll the list away from the opened message.
   const firstUnreadKey = openedEventId ? null : unreadState.firstUnreadKey;
