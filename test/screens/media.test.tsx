@@ -124,6 +124,18 @@ describe("sending", () => {
     expect(await findReplyChip("Signal · Auto")).toBeOnTheScreen();
   });
 
+  test("a caption that the bridge would take as a command needs a confirmation", async () => {
+    const { pickDocument } = await startInThread();
+    await pickDocument("notes.txt");
+    await fillField("Caption", "!signal is weak here");
+
+    await pressButton("Send attachment");
+
+    expect(
+      await screen.findByText("Send as a bridge command?")
+    ).toBeOnTheScreen();
+  });
+
   test("an upload can be cancelled", async () => {
     const { homeserver, pickDocument } = await startInThread();
     homeserver.faults.holdResponse(UPLOAD_ROUTE);

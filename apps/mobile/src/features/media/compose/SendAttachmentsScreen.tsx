@@ -12,6 +12,7 @@ import { getNetworkName } from "../../../components/network";
 import { Banner, ConfirmationSheet, IconButton } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
+import { useCommandWarning } from "../../bridges/thread/useCommandWarning";
 import { getThreadTitle } from "../../thread/thread-title";
 import { MediaScreen } from "../MediaScreen";
 import { CaptionInput } from "./CaptionInput";
@@ -43,6 +44,9 @@ export function SendAttachmentsScreen({
     changeCaption,
     sendDrafts
   } = useAttachmentDrafts(route.params);
+  const { guardText, warningSheet } = useCommandWarning(
+    thread ?? { rooms: [] }
+  );
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
@@ -72,6 +76,12 @@ export function SendAttachmentsScreen({
     if (isFinished) leaveScreen();
   }, [isFinished]);
 
+  /** Sends once each of the captions has passed the check for bridge commands. */
+  function guardCaptions([caption, ...laterCaptions]: string[]) {
+    if (caption === undefined) return sendDrafts();
+    guardText(destination.roomId, caption, () => guardCaptions(laterCaptions));
+  }
+
   return (
     <MediaScreen
       title={thread ? getThreadTitle(thread) : undefined}
@@ -90,7 +100,8 @@ export function SendAttachmentsScreen({
         )
       }
       sheet={
-        blockedAction && (
+        warningSheet ??
+        (blockedAction && (
           <ConfirmationSheet
             visible
             destructive
@@ -101,7 +112,7 @@ export function SendAttachmentsScreen({
             onConfirm={() => navigation.dispatch(blockedAction)}
             onClose={() => setBlockedAction(null)}
           />
-        )
+        ))
       }
       onClose={() => navigation.goBack()}
     >
@@ -131,7 +142,7 @@ export function SendAttachmentsScreen({
               canSend={canSend}
               isSending={isSending}
               onChangeCaption={caption => changeCaption(draft, caption)}
-              onSend={sendDrafts}
+              onSend={() => guardCaptions(drafts.map(({ caption }) => caption))}
             />
           </View>
         </KeyboardAvoidingView>
