@@ -1,16 +1,21 @@
 import type { Page } from "@playwright/test";
+import { zipSync } from "fflate";
+import type { Deployment } from "../../test/bridges";
 import { sendVoiceMessage } from "../../test/bridges/voice-messages";
 import {
   getButton,
+  getMessage,
   getVisibleText,
+  openSettings,
   openThread,
-  signIn,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
 import { readRecording } from "../demo/voice/read-recording";
-import { test } from "./fixtures";
+import { demoRecordings } from "../demo/voice/recordings";
+import { signInToDeployment, test } from "./empty-deployment";
 
+const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
 const DOWNLOAD_ROUTE = { path: "/media/download/", times: Infinity };
 
 /** Suspends interval callbacks, since a capture waits for the page to stop changing. */
@@ -23,10 +28,22 @@ async function installIntervalSwitch(page: Page) {
     page.evaluate(`window.isSuspended = ${isSuspended}`);
 }
 
-test("recording", async ({ page, demo, screenshots }) => {
+async function openVoiceChat(page: Page, deployment: Deployment) {
+  const { contact } = await deployment.bridges.signal.createDirectChat({
+    name: "Henrik"
+  });
+  for (const recording of demoRecordings.slice(0, 3))
+    await sendVoiceMessage(contact, deployment.user, {
+      ...recording,
+      content: readRecording(recording.fileName)
+    });
+  await signInToDeployment(page, deployment);
+  await openThread(page, "Henrik");
+}
+
+test("recording", async ({ page, deployment, screenshots }) => {
   const setSuspended = await installIntervalSwitch(page);
-  await signIn(page, demo);
-  await openThread(page, "Radio play");
+  await openVoiceChat(page, deployment);
 
   await getButton(page, "Record a voice message").hover();
   await page.mouse.down();
@@ -35,6 +52,7 @@ test("recording", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("held");
   await page.mouse.up();
   await setSuspended(false);
+  await waitForText(page, "He might even have been made amiable himself");
 
   await getButton(page, "Record a voice message").click();
   await waitForText(page, "0:04");
@@ -48,9 +66,8 @@ test("recording", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("leaving");
 });
 
-test("playback", async ({ page, demo, screenshots }) => {
-  await signIn(page, demo);
-  await openThread(page, "Radio play");
+test("playback", async ({ page, deployment, screenshots }) => {
+  await openVoiceChat(page, deployment);
 
   await page.getByRole("slider").first().click();
   await getButton(page, /^Playback speed/).click();
@@ -59,20 +76,32 @@ test("playback", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("paused");
 });
 
-test("problems", async ({ page, context, demo, homeserver, screenshots }) => {
-  const { bridges, user } = demo.deployment;
+test("problems", async ({ page, context, deployment, screenshots }) => {
+  const { bridges, homeserver, user } = deployment;
   const { contact } = await bridges.whatsapp.createDirectChat({
     name: "Ines Duarte"
   });
+  await sendVoiceMessage(
+    contact,
+    user,
+    { content: readRecording("reading-2.ogg"), durationMs: 2990 },
+    { timestamp: Date.now() - MONTH_MS }
+  );
   await sendVoiceMessage(contact, user, {
     content: Buffer.from("not audio"),
     durationMs: 74_000
   });
-  await signIn(page, demo);
+  await signInToDeployment(page, deployment);
   await openThread(page, "Ines Duarte");
 
-  await getButton(page, "Play voice message").click();
-  await getVisibleText(page, /^Can't be played/).waitFor();
+  await waitForText(page, "Couldn't transcribe");
+  await screenshots.captureState("not-transcribed");
+
+  await getMessage(page, "Voice message")
+    .filter({ hasText: "1:14" })
+    .getByLabel("Play voice message")
+    .click();
+  await getVisibleText(page, /^Can't play this/).waitFor();
   await screenshots.captureState("undecodable");
 
   homeserver.faults.respond(DOWNLOAD_ROUTE, errorResponses.badGateway);
@@ -84,4 +113,29 @@ test("problems", async ({ page, context, demo, homeserver, screenshots }) => {
   await context.setOffline(true);
   await waitForText(page, "Downloads when you're online");
   await screenshots.captureState("offline");
+});
+
+test("importing a model", async ({ page, deployment, screenshots }) => {
+  async function importArchive(entryName: string) {
+    const fileChooser = page.waitForEvent("filechooser");
+    await getButton(page, "Import a model").click();
+    await (
+      await fileChooser
+    ).setFiles({
+      name: "vosk-model-small-de-0.15.zip",
+      mimeType: "application/zip",
+      buffer: Buffer.from(zipSync({ [entryName]: new Uint8Array(1) }))
+    });
+  }
+  await signInToDeployment(page, deployment);
+  await openSettings(page);
+  await getButton(page, /Transcription/).click();
+
+  await importArchive("photo.jpg");
+  await waitForText(page, "That file isn't a Vosk model");
+  await screenshots.captureState("model-refused");
+
+  await importArchive("model/am/final.mdl");
+  await waitForText(page, "Model imported");
+  await screenshots.captureState("model-imported");
 });

@@ -6,16 +6,16 @@ const VOICE_KEY = "org.matrix.msc3245.voice";
 /** The length of a WhatsApp waveform. MSC3246 allows 30 to 120 values. */
 const SENT_LEVEL_COUNT = 64;
 const MAX_SENT_LEVEL = 1024;
-const SILENCE_DECIBELS = -50;
 
 const audioSchema = z.object({
   duration: z.number().positive().nullable().catch(null),
   waveform: z.array(z.number().nonnegative().catch(0)).catch([])
 });
 
-/** From 0 for silence to 1 for full scale. */
+/** From 0 for silence to 1 for full scale. The square root keeps quiet speech visible. */
 export function convertDecibelsToLevel(decibels: number): number {
-  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+  const amplitude = 10 ** (decibels / 20);
+  return Math.min(1, Math.sqrt(amplitude));
 }
 
 /** Averages or repeats `levels` to `levelCount` values, scaled so that the greatest is 1. */

@@ -8,8 +8,9 @@ import {
   useTapGesture
 } from "react-native-gesture-handler";
 import { clamp } from "react-native-reanimated";
-import { MIN_TOUCH_TARGET, type ColorToken } from "../../../theme";
+import { MIN_TOUCH_TARGET } from "../../../theme";
 import { formatPlaybackTime } from "../../media/media-labels";
+import type { BubbleColors } from "../../thread/bubble-colors";
 import { LONG_PRESS_DELAY_MS } from "../../thread/message-handlers";
 import { LevelBars } from "../LevelBars";
 
@@ -19,7 +20,7 @@ const SEEK_STEP_MS = 5000;
 
 interface SeekableWaveformProps {
   levels: readonly number[];
-  color: ColorToken;
+  bubbleColors: BubbleColors;
   positionMs: number;
   /** Zero while unknown, which disables seeking. */
   durationMs: number;
@@ -28,7 +29,7 @@ interface SeekableWaveformProps {
 
 export function SeekableWaveform({
   levels,
-  color,
+  bubbleColors,
   positionMs,
   durationMs,
   onSeek
@@ -82,7 +83,8 @@ export function SeekableWaveform({
       >
         <LevelBars
           levels={levels}
-          color={color}
+          color={bubbleColors.link}
+          mutedColor={bubbleColors.secondary}
           coloredCount={Math.ceil(fraction * levels.length)}
         />
       </View>

@@ -62,7 +62,7 @@ export function VoiceCard(
         <PlayButton message={message} status={playback?.status ?? "paused"} />
         <SeekableWaveform
           levels={metadata.levels}
-          color={bubbleColors.link}
+          bubbleColors={bubbleColors}
           positionMs={playback?.positionMs ?? 0}
           durationMs={durationMs}
           onSeek={positionMs => voice.seekMessage(message, positionMs)}

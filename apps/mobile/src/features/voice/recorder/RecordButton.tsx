@@ -20,7 +20,7 @@ import type { RecorderControls } from "./useVoiceRecorder";
 
 const HOLD_DELAY_MS = 200;
 const DISCARD_DISTANCE = 120;
-const HELD_SCALE = 1.3;
+const HELD_SCALE = 1.15;
 
 /** The microphone button, which becomes the send button of a hands-free recording. */
 export function RecordButton({ controls }: { controls: RecorderControls }) {

@@ -13,9 +13,9 @@ export const transcription = {
     english: "English",
     bundled: "Built in",
     imported: "Imported model",
-    note: "Voice messages are transcribed on this device, and no audio leaves it. One language is used at a time; speech in another comes out as nonsense.",
+    note: "Voice messages are transcribed on this device, never on a server. One language is used at a time; speech in another comes out as nonsense.",
     otherLanguages:
-      "For another language, download one of the small models from alphacephei.com/vosk/models, then import its ZIP file. Existing transcripts stay as they are.",
+      "For another language, download one of the small models from alphacephei.com/vosk/models, then import its ZIP file. Existing transcripts are kept.",
     import: "Import a model",
     importing: "Importing {{percent}}%",
     importDone: "Model imported",

@@ -28,7 +28,7 @@ export const voice = {
       cancelled: "Download stopped",
       tooLarge: "Too large to play here. Hold to share it.",
       hashMismatch: "This recording was damaged or altered",
-      undecodable: "Can't be played here. Hold to share it."
+      undecodable: "Can't play this. Hold to share it."
     }
   }
 } as const;
