@@ -62,6 +62,18 @@ test("decisions made offline apply at once, and reach a new device later", async
   );
 });
 
+test("a merge is a sign-out risk until it is uploaded", async () => {
+  const countUnsavedChats = async () =>
+    (await device.session.getSignOutRisks()).unsavedChatCount;
+  device.setConnected(false);
+  await mergeTelegram();
+  expect(await countUnsavedChats()).toBe(1);
+
+  device.setConnected(true);
+
+  await waitUntil(async () => expect(await countUnsavedChats()).toBe(0));
+});
+
 test("a failed upload is repeated", async () => {
   deployment.homeserver.faults.respond(
     UPLOAD_ROUTE,

@@ -41,6 +41,15 @@ export function SignOutWarnings() {
           })}
         />
       )}
+      {risks.unsavedChatCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="git-merge-outline"
+          message={t("security.signOut.unsavedChats", {
+            count: risks.unsavedChatCount
+          })}
+        />
+      )}
     </>
   );
 }

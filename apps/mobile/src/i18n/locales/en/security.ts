@@ -196,6 +196,10 @@ export const security = {
       "{{count, number}} message key isn't backed up. You may lose access to encrypted messages.",
     unsavedKeys_other:
       "{{count, number}} message keys aren't backed up. You may lose access to encrypted messages.",
+    unsavedChats_one:
+      "Your changes to {{count, number}} chat, such as a merge or pin, haven't reached your server.",
+    unsavedChats_other:
+      "Your changes to {{count, number}} chats, such as merges or pins, haven't reached your server.",
     unsentMessages_one: "{{count, number}} message hasn't been sent.",
     unsentMessages_other: "{{count, number}} messages haven't been sent."
   }
