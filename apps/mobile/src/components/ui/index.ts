@@ -16,6 +16,7 @@ export * from "./LargeHeader";
 export * from "./ListSkeleton";
 export * from "./Logo";
 export * from "./ModalSheet";
+export * from "./PageContent";
 export * from "./PressableRow";
 export * from "./ProgressBar";
 export * from "./Screen";

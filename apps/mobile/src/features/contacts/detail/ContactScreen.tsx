@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSession } from "../../../app/hooks";
 import {
+  PageContent,
   Screen,
   ScreenStateView,
   SkeletonPulse,
@@ -15,7 +16,6 @@ import {
   radii,
   spacing
 } from "../../../theme";
-import { PageContent } from "../../bridges/PageContent";
 import { GroupDetails } from "./GroupDetails";
 import { PersonDetails } from "./PersonDetails";
 

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "../../../app/hooks";
 import {
   Button,
+  PageContent,
   Screen,
   StackHeader,
   Text,
   TextField
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { PageContent } from "../../bridges/PageContent";
 
 const MAX_NICKNAME_LENGTH = 100;
 

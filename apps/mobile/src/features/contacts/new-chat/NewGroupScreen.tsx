@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   IconButton,
+  PageContent,
   Screen,
   SettingsGroup,
   StackHeader,
@@ -17,7 +18,6 @@ import {
 import type { RootScreenProps } from "../../../navigation/routes";
 import { avatarSizes } from "../../../theme";
 import { CompactRow } from "../CompactRow";
-import { PageContent } from "../../bridges/PageContent";
 import { DiscardGuard } from "../DiscardGuard";
 import { describeNewChatError } from "./new-chat-errors";
 import { useInvitees } from "./useInvitees";

@@ -13,13 +13,13 @@ import { getNetworkName } from "../../../components/network";
 import {
   Button,
   ConfirmationSheet,
+  PageContent,
   Screen,
   StackHeader,
   Text,
   TextField
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { PageContent } from "../../bridges/PageContent";
 
 function getErrorKey(error: unknown) {
   if (error instanceof WrongBridgeError) return "wrongBridge";

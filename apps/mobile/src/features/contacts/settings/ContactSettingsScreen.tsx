@@ -10,6 +10,7 @@ import { PermissionRefusedSheet } from "../../../components/PermissionRefusedShe
 import {
   Banner,
   IconTile,
+  PageContent,
   Screen,
   SettingsGroup,
   SettingsRow,
@@ -21,7 +22,6 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
-import { PageContent } from "../../bridges/PageContent";
 import { useAddressBook } from "./useAddressBook";
 
 export function ContactSettingsScreen({

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
+  PageContent,
   Screen,
   ScreenStateView,
   SkeletonPulse,
@@ -9,7 +10,6 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { createThemedStyles, radii, spacing } from "../../../theme";
-import { PageContent } from "../../bridges/PageContent";
 import { SuggestionCard } from "./SuggestionCard";
 import { useSuggestions } from "./useSuggestions";
 
