@@ -5,8 +5,6 @@ module.exports = {
   ],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
-  // A worker retains part of each finished file's modules, so Jest replaces it at this heap size.
-  workerIdleMemoryLimit: "1GB",
   // On a cold cache, the first screen test also compiles the modules that it loads.
   testTimeout: 120_000
 };
