@@ -1,10 +1,13 @@
 import type { ThreadSummary } from "@sheaf/core/threads";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, type Action, type IconName } from "../../../components/ui";
 import { avatarSizes, pressedStyle, spacing } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
 import { IconCircle } from "../IconCircle";
 import { ThreadAvatar } from "../ThreadAvatar";
+
+/** Fits five actions on a small phone. With larger text, they wrap. */
+const MIN_ACTION_WIDTH = 64;
 
 interface ProfileHeaderProps {
   thread: ThreadSummary;
@@ -17,6 +20,7 @@ export function ProfileHeader({
   subtitle,
   actions
 }: ProfileHeaderProps) {
+  const minWidth = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.header}>
       <ThreadAvatar thread={thread} size={avatarSizes.profile} />
@@ -39,7 +43,11 @@ export function ProfileHeader({
             role="button"
             aria-label={label}
             onPress={onPress}
-            style={({ pressed }) => [styles.action, pressed && pressedStyle]}
+            style={({ pressed }) => [
+              styles.action,
+              { minWidth },
+              pressed && pressedStyle
+            ]}
           >
             <IconCircle large icon={icon} />
             <Text variant="caption" align="center">
@@ -58,6 +66,8 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: "row",
     alignSelf: "stretch",
+    flexWrap: "wrap",
+    rowGap: spacing.sm,
     justifyContent: "center",
     marginTop: spacing.lg
   },
