@@ -1,7 +1,12 @@
 import type { Page } from "@playwright/test";
-import { LOGIN_INPUTS, OWN_PHONE_NUMBER } from "../../test/bridges";
+import { Resvg } from "@resvg/resvg-js";
+import { LOGIN_INPUTS, OWN_PHONE_NUMBER, RoomMember } from "../../test/bridges";
 import { getButton, getField, waitForText } from "../../test/e2e/support";
 import { signInToDeployment, test } from "./empty-deployment";
+
+const CAPTCHA_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="180" fill="none" stroke="#223" stroke-width="9">
+  <path d="M60 40l8 100M120 35l-56 60 62 40M160 50h66l-40 92M260 140l8-95 34 60 36-56 2 94M410 145l6-105-50 72h72"/>
+</svg>`;
 
 test.beforeEach(async ({ page, deployment }) => {
   for (const bridge of Object.values(deployment.bridges)) {
@@ -89,6 +94,20 @@ test("flows", async ({ page, deployment, screenshots }) => {
   await getButton(page, /through your team/).click();
   await waitForText(page, "several teams");
   await screenshots.captureState("unrecognized");
+
+  const { bot, commands } = mattermost;
+  const room = new RoomMember(bot, commands.managementRoomId ?? "");
+  await room.sendEvent("m.room.message", {
+    msgtype: "m.image",
+    body: "captcha.png",
+    url: await bot.uploadMedia(
+      new Resvg(CAPTCHA_SVG).render().asPng(),
+      "image/png"
+    )
+  });
+  await room.sendNotice("Please enter your Captcha");
+  await getField(page, "Captcha").waitFor();
+  await screenshots.captureState("captcha");
 });
 
 test("silent bridge", async ({ page, deployment, screenshots }) => {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
 import { useSession } from "../../../app/hooks";
 import { Banner, Spinner, Text } from "../../../components/ui";
+import { lightTheme } from "../../../theme";
 import { formatBotText } from "./bot-text";
 import { CODE_SIZE, CodePlaceholder } from "./DisplayedCode";
 
@@ -59,5 +60,10 @@ function BotImage({ image }: { image: MediaSource }) {
 }
 
 const styles = StyleSheet.create({
-  image: { width: CODE_SIZE, height: CODE_SIZE }
+  // A transparent image needs a light background in both themes.
+  image: {
+    width: CODE_SIZE,
+    height: CODE_SIZE,
+    backgroundColor: lightTheme.colors.cardBackground
+  }
 });

@@ -25,6 +25,7 @@ import { CodePlaceholder, DisplayedCode } from "./DisplayedCode";
 import { FlowAlternatives, FlowList } from "./FlowChoice";
 import { LoginInputForm } from "./LoginInputForm";
 import { LoginOutcome } from "./LoginOutcome";
+import { SecretNotice } from "./SecretNotice";
 
 /** Runs a login for as long as the screen is open. */
 function useLoginAttempt(request: LoginRequest) {
@@ -81,7 +82,12 @@ export function ConnectNetworkScreen({
               step={step}
             />
           )}
-          {step.kind === "message" && <BotReplyField attempt={attempt} />}
+          {step.kind === "message" && (
+            <>
+              <BotReplyField attempt={attempt} />
+              <SecretNotice attempt={attempt} />
+            </>
+          )}
           {step.kind === "chooseFlow" && (
             <FlowList
               attempt={attempt}

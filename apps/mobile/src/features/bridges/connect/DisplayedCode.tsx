@@ -116,7 +116,7 @@ function SamePhoneOption({
   );
 }
 
-/** Holds the place of a QR code. */
+/** A frame of the same size as a QR code. */
 export function CodePlaceholder({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return <View style={[styles.frame, styles.placeholder]}>{children}</View>;

@@ -9,9 +9,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useObservable, usePlatform } from "../../../app/hooks";
+import { usePlatform } from "../../../app/hooks";
 import {
-  Banner,
   Button,
   Chip,
   IconButton,
@@ -22,6 +21,7 @@ import { i18n } from "../../../i18n";
 import { iconSizes, spacing } from "../../../theme";
 import { formatBotText } from "./bot-text";
 import { ScanButton } from "./ScanButton";
+import { SecretNotice } from "./SecretNotice";
 import { useLoginInput } from "./useLoginInput";
 
 const PROPS_BY_FIELD_TYPE = {
@@ -150,23 +150,6 @@ function PasteButton({ onPaste }: { onPaste: (text: string) => void }) {
       iconSize={iconSizes.row}
       label={t("connect.input.paste")}
       onPress={() => pasteMutation.mutate()}
-    />
-  );
-}
-
-function SecretNotice({ attempt }: { attempt: LoginAttempt }) {
-  const { t } = useTranslation();
-  return useObservable(attempt.progress).isEncrypted ? (
-    <Banner
-      tone="neutral"
-      icon="lock-closed-outline"
-      message={t("connect.input.secret")}
-    />
-  ) : (
-    <Banner
-      tone="warning"
-      icon="lock-open-outline"
-      message={t("connect.input.unencryptedSecret")}
     />
   );
 }
