@@ -62,6 +62,24 @@ describe("a new device", () => {
     });
   });
 
+  test("is asked for the key again, not to set up, if its signature is refused", async () => {
+    const { security, homeserver, recoveryKey } =
+      await startNewDeviceScenario();
+    homeserver.faults.respond(
+      { path: "/keys/signatures/upload" },
+      { status: 200, body: {} }
+    );
+
+    await expect(security.recovery.recoverWithKey(recoveryKey)).rejects.toThrow(
+      "signature"
+    );
+
+    expect(await security.recovery.fetchOptions()).toMatchObject({
+      hasRecoveryKey: true,
+      needsSetup: false
+    });
+  });
+
   test("cannot set up an identity over the existing one", async () => {
     const { security, homeserver } = await startNewDeviceScenario();
 

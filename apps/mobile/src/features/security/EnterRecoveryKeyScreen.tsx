@@ -27,12 +27,15 @@ export function EnterRecoveryKeyScreen({
     onSuccess: editInput
   });
 
+  const canSubmit = isReachable && input.trim() !== "";
+
   function editInput(text: string) {
     setInput(formatRecoveryInput(text));
     recoverMutation.reset();
   }
 
   function submitInput() {
+    if (!canSubmit) return;
     recoverMutation.mutate(undefined, {
       onSuccess() {
         triggerHaptic("success");
@@ -78,6 +81,7 @@ export function EnterRecoveryKeyScreen({
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         onChangeText={editInput}
+        onSubmitEditing={submitInput}
       />
       <Button
         label={t("security.enterKey.paste")}
@@ -90,7 +94,7 @@ export function EnterRecoveryKeyScreen({
       <Button
         label={t("security.enterKey.submit")}
         busy={recoverMutation.isPending}
-        disabled={!isReachable || input.trim() === ""}
+        disabled={!canSubmit}
         onPress={submitInput}
       />
     </OnboardingLayout>

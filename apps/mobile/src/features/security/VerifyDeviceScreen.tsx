@@ -28,8 +28,7 @@ export function VerifyDeviceScreen({
 
   function renderOptions() {
     if (!isReachable) return <VerificationMethods />;
-    if (options?.canCreateRecoveryKey)
-      return <SetUpBackupButton options={options} />;
+    if (options?.needsSetup) return <SetUpBackupButton options={options} />;
     if (options) return <VerificationMethods options={options} />;
     if (isFetching || !isError)
       return <BusyLine label={t("security.verifyDevice.checking")} />;
@@ -62,7 +61,7 @@ export function VerifyDeviceScreen({
     <OnboardingLayout
       title={t("security.verifyDevice.title")}
       description={t(
-        options?.canCreateRecoveryKey
+        options?.needsSetup
           ? "security.verifyDevice.newAccount"
           : "security.verifyDevice.description"
       )}

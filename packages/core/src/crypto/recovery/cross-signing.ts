@@ -1,6 +1,7 @@
 import { parseContent, postCrossSigningKeys, readObject } from "../../matrix";
 import type { CryptoDependencies } from "../dependencies";
 import { sendWithInteractiveAuth } from "../devices/interactive-auth";
+import type { MachineContext } from "../engine/crypto-engine";
 import { RecoveryError } from "./errors";
 import type { SecretReader } from "./secret-storage";
 
@@ -33,19 +34,28 @@ export async function exportIdentitySecrets({
   };
 }
 
+async function getOwnDevice({ machine }: MachineContext) {
+  const device = await machine.getDevice(machine.userId, machine.deviceId);
+  if (!device) throw new Error("The crypto store lacks its own device");
+  return device;
+}
+
 export async function signOwnDevice({
   engine,
   keyExchange
 }: CryptoDependencies): Promise<void> {
   // The homeserver accepts a signature only for device keys that it has.
   await keyExchange.flushRequests();
-  const request = await engine.runOperation(async ({ machine }) => {
-    const device = await machine.getDevice(machine.userId, machine.deviceId);
-    if (!device) throw new Error("The crypto store lacks its own device");
-    return device.verify();
-  });
+  const request = await engine.runOperation(async context =>
+    (await getOwnDevice(context)).verify()
+  );
   await keyExchange.sendRequests([request]);
+
+  // The upload returns 200 also for a signature that the homeserver refuses.
   await keyExchange.queryOwnKeys();
+  const device = await engine.runOperation(getOwnDevice);
+  if (!device.isCrossSigningTrusted())
+    throw new Error("The homeserver has not stored the device's signature");
 }
 
 export async function importIdentity(

@@ -28,6 +28,8 @@ export interface RecoveryOptions {
   hasPassphrase: boolean;
   /** The account has no identity or backup whose private key this device lacks. */
   canCreateRecoveryKey: boolean;
+  /** Creating a recovery key is the way to verify this device, because no existing key can. */
+  needsSetup: boolean;
 }
 
 /** Methods that take `password` reject with `InteractiveAuthError` when the homeserver needs it. */
@@ -102,7 +104,7 @@ export function createRecoveryService(
 
   return {
     async fetchOptions() {
-      const [{ isLocked }, description] = await Promise.all([
+      const [{ hasIdentity, isLocked }, description] = await Promise.all([
         fetchAccountState(),
         fetchKeyDescription(dependencies)
       ]);
@@ -110,7 +112,8 @@ export function createRecoveryService(
         hasOtherVerifiedDevice: await hasOtherVerifiedDevice(),
         hasRecoveryKey: description !== null,
         hasPassphrase: description?.passphrase !== undefined,
-        canCreateRecoveryKey: !isLocked
+        canCreateRecoveryKey: !isLocked,
+        needsSetup: !isLocked && !(hasIdentity && description)
       };
     },
 
