@@ -8,13 +8,13 @@ import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
   Button,
+  PageContent,
   Screen,
   StackHeader,
   Text,
   TextField
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { PageContent } from "./PageContent";
 
 export function AddBridgeScreen({ navigation }: RootScreenProps<"AddBridge">) {
   const { t } = useTranslation();

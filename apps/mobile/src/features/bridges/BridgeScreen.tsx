@@ -9,6 +9,7 @@ import {
   Banner,
   Button,
   ConfirmationSheet,
+  PageContent,
   Screen,
   SettingsGroup,
   StackHeader
@@ -16,7 +17,6 @@ import {
 import type { RootScreenProps } from "../../navigation/routes";
 import { BridgeRow } from "./BridgeRow";
 import { LoginRow } from "./LoginRow";
-import { PageContent } from "./PageContent";
 import { SetupCheck } from "./SetupCheck";
 import { useBridges, useTrustMutation } from "./useBridges";
 

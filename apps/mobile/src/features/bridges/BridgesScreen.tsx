@@ -7,6 +7,7 @@ import {
   Banner,
   IconButton,
   LargeHeader,
+  PageContent,
   Screen,
   ScreenStateView,
   SkeletonPulse,
@@ -22,7 +23,6 @@ import {
   spacing
 } from "../../theme";
 import { BridgeGroups } from "./BridgeGroups";
-import { PageContent } from "./PageContent";
 import { useBridgeOverview } from "./useBridgeOverview";
 
 const PLACEHOLDER_COUNT = 3;

@@ -80,7 +80,7 @@ function DeviceSection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, paddingBottom: spacing.xsPlus },
+  section: { gap: spacing.sm },
   label: { marginHorizontal: spacing.mdPlus },
   empty: { gap: spacing.xs, padding: spacing.xxl }
 });

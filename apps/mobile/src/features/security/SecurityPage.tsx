@@ -3,26 +3,17 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsServerReachable } from "../../app/hooks";
 import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
+  PageContent,
   Screen,
   ScreenStateView,
   SkeletonPulse,
   StackHeader
 } from "../../components/ui";
-import {
-  createThemedStyles,
-  MAX_CONTENT_WIDTH,
-  radii,
-  spacing
-} from "../../theme";
-
-/** Keeps the button below the focused field above the keyboard. */
-const KEYBOARD_OFFSET = 112;
+import { createThemedStyles, radii, spacing } from "../../theme";
 
 interface SecurityPageProps<Data> {
   title: string;
@@ -43,7 +34,6 @@ export function SecurityPage<Data>({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const isReachable = useIsServerReachable();
   const retryAction = {
     label: t("common.retry"),
@@ -53,22 +43,17 @@ export function SecurityPage<Data>({
   function renderContent() {
     if (query.data !== undefined) {
       return (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_OFFSET}
-          keyboardShouldPersistTaps="handled"
-        >
-          <View style={[styles.content, { marginBottom: insets.bottom }]}>
-            {query.isError && isReachable && (
-              <Banner
-                tone="error"
-                icon="alert-circle-outline"
-                message={errorTitle}
-                action={retryAction}
-              />
-            )}
-            {children(query.data)}
-          </View>
-        </KeyboardAwareScrollView>
+        <PageContent>
+          {query.isError && isReachable && (
+            <Banner
+              tone="error"
+              icon="alert-circle-outline"
+              message={errorTitle}
+              action={retryAction}
+            />
+          )}
+          {children(query.data)}
+        </PageContent>
       );
     }
     if (!isReachable)
@@ -89,11 +74,13 @@ export function SecurityPage<Data>({
         />
       );
     return (
-      <SkeletonPulse style={styles.content}>
-        {Array.from({ length: placeholderCount }, (_, index) => (
-          <View key={index} style={styles.placeholder} />
-        ))}
-      </SkeletonPulse>
+      <PageContent>
+        <SkeletonPulse style={styles.skeleton}>
+          {Array.from({ length: placeholderCount }, (_, index) => (
+            <View key={index} style={styles.placeholder} />
+          ))}
+        </SkeletonPulse>
+      </PageContent>
     );
   }
 
@@ -107,14 +94,7 @@ export function SecurityPage<Data>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  content: {
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.lg,
-    alignSelf: "center",
-    gap: spacing.mdPlus,
-    padding: spacing.lg,
-    paddingTop: spacing.sm
-  },
+  skeleton: { gap: spacing.mdPlus },
   placeholder: {
     height: 96,
     borderRadius: radii.card,

@@ -11,13 +11,13 @@ import { getNetworkName } from "../../../components/network";
 import {
   Button,
   BusyLine,
+  PageContent,
   Screen,
   SettingsGroup,
   StackHeader
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { BridgeRow } from "../BridgeRow";
-import { PageContent } from "../PageContent";
 import { BotInstruction } from "./BotInstruction";
 import { BotMessageLog } from "./BotMessageLog";
 import { BotReplyField } from "./BotReplyField";
