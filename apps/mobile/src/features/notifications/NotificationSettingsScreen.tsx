@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useObservable, usePlatform, useSession } from "../../app/hooks";
 import {
   IconTile,
+  PageContent,
   Screen,
   SettingsGroup,
   StackHeader,
   SwitchRow
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { PageContent } from "../bridges/PageContent";
 import { CompactRow } from "../contacts/CompactRow";
 import { BatteryBanner } from "./BatteryBanner";
 import { PermissionBanner } from "./PermissionBanner";

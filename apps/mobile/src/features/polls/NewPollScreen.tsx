@@ -14,6 +14,7 @@ import {
   Button,
   ConfirmationSheet,
   IconTile,
+  PageContent,
   Screen,
   SettingsGroup,
   StackHeader,
@@ -21,7 +22,6 @@ import {
   TextField
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { PageContent } from "../bridges/PageContent";
 import { describeSendError } from "../composer/send-errors";
 import { useRoomFeatures } from "../thread/useRoomFeatures";
 import { NEXT_FIELD_PROPS, PollOptionFields } from "./PollOptionFields";

@@ -9,6 +9,7 @@ import {
   Button,
   ConfirmationSheet,
   IconTile,
+  PageContent,
   Screen,
   ScreenStateView,
   SettingsGroup,
@@ -17,7 +18,6 @@ import {
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { spacing } from "../../theme";
-import { PageContent } from "../bridges/PageContent";
 import { DiscardGuard } from "../contacts/DiscardGuard";
 import { ServerFields } from "./ServerFields";
 import { useServerForm } from "./useServerForm";

@@ -9,6 +9,7 @@ import {
   BusyLine,
   Button,
   ConfirmationSheet,
+  PageContent,
   ProgressBar,
   Screen,
   ScreenStateView,
@@ -17,7 +18,6 @@ import {
   useSnackbar
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { PageContent } from "../bridges/PageContent";
 import { useCardStyles } from "../security/card-styles";
 import { StatusIcon } from "../security/StatusIcon";
 import { useIndexStatus } from "./useIndexStatus";

@@ -1,7 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Banner, Screen, StackHeader } from "../../../components/ui";
-import { PageContent } from "../../bridges/PageContent";
+import {
+  Banner,
+  PageContent,
+  Screen,
+  StackHeader
+} from "../../../components/ui";
 import { DiscardGuard } from "../../contacts/DiscardGuard";
 import { describeScheduleError } from "../useScheduleFeedback";
 import { ScheduleFields } from "./ScheduleFields";

@@ -9,6 +9,7 @@ import {
   Button,
   ConfirmationSheet,
   IconTile,
+  PageContent,
   ProgressBar,
   Screen,
   SettingsGroup,
@@ -20,7 +21,6 @@ import {
 import { formatFileSize } from "../../../i18n/file-size";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
-import { PageContent } from "../../bridges/PageContent";
 
 export function TranscriptionSettingsScreen({
   navigation
