@@ -28,7 +28,7 @@ test("search", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("start");
 
   await page.route(/\.tflite$/, route => route.abort());
-  await searchFor(page, "mira");
+  await searchFor(page, "mum");
   await waitForText(page, "Showing keyword matches only");
   await screenshots.captureState("keywords-only");
   await getButton(page, "Index now").click();

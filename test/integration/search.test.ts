@@ -161,6 +161,23 @@ describe("the whole history", () => {
   });
 });
 
+test("an arriving message is indexed without a search", async () => {
+  const { contact } = await deployment.bridges.signal.createDirectChat(MIRA);
+  const device = await signInDevice(deployment);
+  const database = openNodeDatabase(
+    `${device.platform.dataDirectory}/sheaf.db`
+  );
+  registerCleanup(() => database.close());
+
+  await contact.sendText("Café");
+
+  await waitUntil(async () =>
+    expect(await database.execute("SELECT tokens FROM search_tokens")).toEqual([
+      { tokens: "cafe" }
+    ])
+  );
+});
+
 test("a message that is edited, then redacted during a sync gap, is found in neither version", async () => {
   const { contact } = await deployment.bridges.signal.createDirectChat(MIRA);
   const eventId = await contact.sendText("gate code 4821");

@@ -28,8 +28,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Opens at `eventId` if that message is stored. */
-  Thread: { threadId: string; eventId?: string };
+  /** Opens at the message `eventId`, at the latest one if that is null, and otherwise at the first unread one. */
+  Thread: { threadId: string; eventId?: string | null };
   Forward: MessageReference;
   IncomingShare: IncomingShare;
   SendAttachments: AttachmentSelection;

@@ -23,11 +23,7 @@ function classifyFailure(error: Error): AiFailure {
 }
 
 /** Ollama also lists embedding models, which cannot chat. */
-function selectModel(models: readonly string[], requestedModel: string) {
-  return models.includes(requestedModel)
-    ? requestedModel
-    : models.find(model => !/embed/i.test(model));
-}
+const isChatModel = (model: string) => !/embed/i.test(model);
 
 export async function testConnection(
   server: AiServer
@@ -35,8 +31,8 @@ export async function testConnection(
   let models: string[] = [];
   let model = server.model;
   try {
-    models = await fetchModels(server);
-    model = selectModel(models, server.model) ?? "";
+    models = (await fetchModels(server)).filter(isChatModel);
+    if (!models.includes(model)) model = models[0] ?? "";
     if (model === "") return { models, model, failure: "noModels" };
 
     const replies = await requestSuggestions(

@@ -26,7 +26,7 @@ export type AiFailure =
   | "unusableAnswer";
 
 export interface ConnectionTestResult {
-  /** The server's models. Empty if they could not be listed. */
+  /** The server's chat models. Empty if they could not be listed. */
   models: string[];
   /** The requested model if the server has it, otherwise its first chat model. */
   model: string;

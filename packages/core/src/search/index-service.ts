@@ -109,7 +109,7 @@ export function createSearchIndexService({
         if (!signal.aborted) endRun("idle");
       } catch (error) {
         if (signal.aborted) return;
-        logger.error("search.indexingFailed", error);
+        logger.warn("search.indexingFailed", error);
         endRun("failed");
       }
     },

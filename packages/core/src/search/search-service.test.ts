@@ -185,6 +185,14 @@ describe("ranking", () => {
     ]);
   });
 
+  test("a recurring text is found by meaning once, at its latest message", async () => {
+    await indexTexts(["pizza", "pizza", "pizza"]);
+
+    expect((await searchPage("dinner")).results).toMatchObject([
+      { message: { eventId: formatEventId(2) } }
+    ]);
+  });
+
   test("the pages hold every match once", async () => {
     const texts = Array.from({ length: 130 }, (_, index) => `pizza ${index}`);
     await indexTexts(texts);

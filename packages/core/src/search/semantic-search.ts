@@ -14,7 +14,10 @@ export interface QueryEmbedding {
   vector: Float32Array;
 }
 
-/** The IDs of the messages whose best passage is nearest to `vector`, nearest first. */
+/**
+ * The IDs of the messages whose best passage is nearest to `vector`, nearest first.
+ * A passage that recurs in a room counts once, for the latest of its candidates.
+ */
 export function findSimilarMessages(
   reader: Reader,
   { modelId, vector }: QueryEmbedding,
@@ -27,8 +30,10 @@ export function findSimilarMessages(
        SELECT id FROM embedding_signs WHERE ${condition.sql}
        ORDER BY vec_distance_hamming(vec_bit(signs), vec_bit(?)) LIMIT ${CANDIDATE_COUNT}
      ), scores AS MATERIALIZED (
-       SELECT messageId, 1 - vec_distance_cosine(vec_int8(vector), vec_int8(?)) AS similarity
-       FROM candidates CROSS JOIN embeddings USING (id) WHERE model = ?)
+       SELECT messageId, max(search_documents.id),
+         1 - vec_distance_cosine(vec_int8(vector), vec_int8(?)) AS similarity
+       FROM candidates CROSS JOIN embeddings USING (id) CROSS JOIN search_documents USING (messageId)
+       WHERE model = ? GROUP BY roomId, vector)
      SELECT messageId FROM scores WHERE similarity >= ${MIN_COSINE_SIMILARITY}
      GROUP BY messageId ORDER BY max(similarity) DESC LIMIT ${MAX_RESULT_COUNT}`,
     [

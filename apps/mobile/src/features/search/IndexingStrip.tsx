@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   strip: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs
+    paddingVertical: spacing.xs
   },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 }

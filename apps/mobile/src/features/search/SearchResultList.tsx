@@ -75,7 +75,7 @@ export function SearchResultList({
           onPress={() =>
             onOpenThread({
               threadId: item.message.roomId,
-              eventId: item.message.eventId ?? undefined
+              eventId: item.message.eventId
             })
           }
         />

@@ -16,7 +16,7 @@ interface ConversationProps {
   thread: Thread;
   /** Undefined while it loads, as it does again after a merge or unmerge. */
   initialDraft: string | undefined;
-  openedEventId: string | undefined;
+  openedEventId?: string | null;
   onShowLatest: () => void;
 }
 

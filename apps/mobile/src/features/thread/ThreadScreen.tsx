@@ -101,7 +101,7 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
               thread={thread}
               initialDraft={initialDraft}
               openedEventId={eventId}
-              onShowLatest={() => navigation.setParams({ eventId: undefined })}
+              onShowLatest={() => navigation.setParams({ eventId: null })}
             />
           ) : (
             <>

@@ -23,9 +23,9 @@ export interface TimelineHandle {
 
 interface TimelineProps {
   thread: Thread;
-  /** The message to open the thread at. It must not change while the timeline is mounted. */
-  openedEventId: string | undefined;
-  /** Asks to be mounted again without `openedEventId`. */
+  /** The route's `eventId`. It must not change while the timeline is mounted. */
+  openedEventId?: string | null;
+  /** Asks to be mounted again with a null `openedEventId`. */
   onShowLatest: () => void;
   ref: Ref<TimelineHandle>;
 }

@@ -82,15 +82,19 @@ function useStableThreadId({ id, rooms }: Thread): string {
  */
 export function useTimeline(thread: Thread, openedEventId?: string) {
   const threadId = useStableThreadId(thread);
+export function useTimeline(thread: Thread, openedEventId?: string | null) {
+  // A merge can change `thread.id`, which must not reload the list.
+  const [threadId] = useState(thread.id);
   const { unread, ...unreadState } = useOpeningUnreadState(thread);
   // The marker would scroll the list away from the opened message.
-  const firstUnreadKey = openedEventId ? null : unreadState.firstUnreadKey;
+  const firstUnreadKey =
+    openedEventId === undefined ? unreadState.firstUnreadKey : null;
   const [requestedPageCount, setRequestedPageCount] = useState(1);
   const query = useTimelinePages(threadId, openedEventId);
   const remoteHistory = useRemoteHistory(
     threadId,
     requestedPageCount * TIMELINE_PAGE_SIZE,
-    openedEventId
+    openedEventId ?? undefined
   );
 
   const { data, hasNextPage } = query;

@@ -6,7 +6,10 @@ type PageParameter =
   { cursor: TimelineCursor | null } | { aroundEventId: string };
 
 /** A newer page is the one around the newest loaded message, so it overlaps its neighbour. */
-export function useTimelinePages(threadId: string, openedEventId?: string) {
+export function useTimelinePages(
+  threadId: string,
+  openedEventId?: string | null
+) {
   const { timeline } = useSession();
   const initialPageParam: PageParameter = openedEventId
     ? { aroundEventId: openedEventId }

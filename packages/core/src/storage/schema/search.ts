@@ -23,8 +23,9 @@ export const SEARCH_SCHEMA = [
    ) STRICT`,
   "CREATE INDEX documents_to_embed ON search_documents (id) WHERE NOT isEmbedded",
 
-  // The tokens are already normalized and separated by spaces.
-  "CREATE VIRTUAL TABLE search_tokens USING fts5 (tokens, tokenize = ascii)",
+  // The tokens are already normalized and separated by spaces. Without its own index,
+  // a prefix of one or two letters would merge the entries of thousands of words.
+  "CREATE VIRTUAL TABLE search_tokens USING fts5 (tokens, tokenize = ascii, prefix = '1 2')",
   // By default the words of a deleted row stay in the index until a merge.
   "INSERT INTO search_tokens (search_tokens, rank) VALUES ('secure-delete', 1)",
   `CREATE TRIGGER delete_document_tokens AFTER DELETE ON search_documents

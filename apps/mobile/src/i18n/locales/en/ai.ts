@@ -4,7 +4,7 @@ export const ai = {
   off: "Off",
   chipLabel: "Suggested reply: {{text}}",
   switchTitle: "Suggest replies",
-  switchDescription: "From a language model that you host",
+  switchDescription: "From a model that you host",
   address: "Server address",
   addressPlaceholder: "http://192.168.1.20:11434",
   disclosure: "The last 10 messages of a chat are sent to this address.",

@@ -35,17 +35,16 @@ export const search = {
     states: {
       idle: "Continues while charging",
       running: "Keep Sheaf open until it's done",
-      failed: "Indexing stopped. Check your free storage."
+      failed: "Indexing stopped after an error"
     },
     actions: { idle: "Index now", running: "Pause", failed: "Retry" },
     history: {
-      downloading_one: "Downloading older messages from 1 chat",
-      downloading_other: "Downloading older messages from {{count}} chats",
-      metered_one: "Older messages from 1 chat download on Wi-Fi",
-      metered_other: "Older messages from {{count}} chats download on Wi-Fi",
-      offline_one: "Older messages from 1 chat download when you're online",
-      offline_other:
-        "Older messages from {{count}} chats download when you're online"
+      downloading_one: "Downloading the history of 1 chat",
+      downloading_other: "Downloading the history of {{count}} chats",
+      metered_one: "History of 1 chat downloads on Wi-Fi",
+      metered_other: "History of {{count}} chats downloads on Wi-Fi",
+      offline_one: "History of 1 chat downloads when online",
+      offline_other: "History of {{count}} chats downloads when online"
     },
     explanation:
       "You can search by words as soon as a message arrives, in any language. Search by meaning works in English, and is prepared while your phone is idle and charging. Both stay on this device.",
