@@ -80,11 +80,8 @@ function useStableThreadId({ id, rooms }: Thread): string {
  * The newest messages of `thread`, or those around `openedEventId`, in a window
  * that `loadOlderMessages` and `loadNewerMessages` extend.
  */
-export function useTimeline(thread: Thread, openedEventId?: string) {
-  const threadId = useStableThreadId(thread);
 export function useTimeline(thread: Thread, openedEventId?: string | null) {
-  // A merge can change `thread.id`, which must not reload the list.
-  const [threadId] = useState(thread.id);
+  const threadId = useStableThreadId(thread);
   const { unread, ...unreadState } = useOpeningUnreadState(thread);
   // The marker would scroll the list away from the opened message.
   const firstUnreadKey =
