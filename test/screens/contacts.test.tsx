@@ -1,4 +1,6 @@
+import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -7,9 +9,10 @@ import {
 import { startDeployment, type Deployment } from "../bridges";
 import { registerContactCommands } from "../bridges/bot/contact-commands";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
-import { findInboxRow, openThread } from "./support/chat";
+import { findInboxRow, findReplyChip, openThread } from "./support/chat";
 
 const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
+const BEN = { name: "Ben", phoneNumber: "+4915550000002" };
 
 let deployment: Deployment;
 
@@ -69,6 +72,43 @@ test("the open composer gains a merged chat's draft, and loses it on an unmerge"
   );
 });
 
+test("an unmerged chat's messages leave the open thread, even if it had that chat's ID", async () => {
+  const chats = await Promise.all(
+    (["signal", "whatsapp"] as const).map(async network => {
+      const chat = await deployment.bridges[network].createDirectChat(BEN);
+      await chat.contact.sendText(chat.roomId);
+      return chat;
+    })
+  );
+  const roomIds = chats.map(chat => chat.roomId);
+  // A thread's ID is its smallest room ID.
+  const [unmergedRoomId, openedRoomId] = [...roomIds].sort();
+  const { localNotifications } = await signIn();
+  await findInboxRow("Ben");
+  await act(() =>
+    localNotifications.tapNotification({
+      id: "alert",
+      url: buildRoomUrl(openedRoomId)
+    })
+  );
+
+  await pressButton("Details of Ben");
+  const buttons = await screen.findAllByRole("button", { name: "Unmerge" });
+  fireEvent.press(buttons[roomIds.indexOf(unmergedRoomId)]);
+  await confirmSheet("Unmerge");
+  await screen.findByText(/^On (Signal|WhatsApp)$/);
+  await pressButton("Message");
+
+  await waitFor(() =>
+    expect(screen.getByTestId("timeline")).not.toHaveTextContent(
+      unmergedRoomId,
+      {
+        exact: false
+      }
+    )
+  );
+});
+
 test("a nickname becomes the chat's name", async () => {
   await signIn();
   await openThread("Mira, Signal");
@@ -99,6 +139,18 @@ test("a new group lists its members and can be left", async () => {
 
   await findInboxRow("Mira, Signal");
   await waitFor(() => expect(screen.queryByLabelText(/^Book club/)).toBeNull());
+});
+
+test("New chat opens an existing chat on the chosen network", async () => {
+  await deployment.bridges.whatsapp.createDirectChat(MIRA);
+  await signIn();
+  await findInboxRow("Mira, Signal and WhatsApp");
+
+  await pressButton("New chat");
+  await pressButton("WhatsApp");
+  await pressButton(/^Mira, Signal and WhatsApp, \+49/);
+
+  expect(await findReplyChip("WhatsApp · Pinned")).toBeOnTheScreen();
 });
 
 test("New chat says when a number is not on the network", async () => {

@@ -14,7 +14,6 @@ export function createNewChatService(
 ): NewChatService {
   const { store, clock } = dependencies;
 
-  /** In a merged thread, the first message could otherwise leave on another network than the chosen one. */
   function routeRepliesToRoom(roomId: string): Promise<string> {
     return store.write(async transaction => {
       const [thread] = await readThreadSummaries(transaction, [roomId]);
@@ -31,6 +30,7 @@ export function createNewChatService(
   }
 
   return {
+    routeRepliesToRoom,
     listPhoneBridges: () => store.read(readPhoneBridges),
     searchRecipients: query =>
       store.read(reader => searchRecipients(reader, query)),

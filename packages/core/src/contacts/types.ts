@@ -140,6 +140,8 @@ export interface NewChatService {
   /** The connected bridges whose networks address people by phone number. */
   listPhoneBridges(): Promise<BridgeReference[]>;
   searchRecipients(query: ChatQuery): Promise<RecipientResults>;
+  /** Pins the network of `roomId` if its thread replies on another. Starting a chat does the same. */
+  routeRepliesToRoom(roomId: string): Promise<string>;
   startPhoneChat(botUserId: string, phone: string): Promise<string>;
   startMatrixChat(userId: string): Promise<string>;
   /** Checks that `userId` can be invited. */

@@ -1,5 +1,6 @@
 import type { PhoneContact } from "@sheaf/core/contacts";
 import { formatHandle } from "@sheaf/core/threads";
+import type { ThreadSummary } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -109,6 +110,17 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
   const openThread = (threadId: string) =>
     navigation.replace("Thread", { threadId });
 
+  // If the pin fails, the thread's chip still shows where a reply goes.
+  const routeMutation = useMutation({
+    mutationFn: (roomId: string) => newChats.routeRepliesToRoom(roomId)
+  });
+
+  function openExistingChat({ id, rooms }: ThreadSummary) {
+    const room = rooms.find(({ network }) => network === query.network);
+    if (!room) return openThread(id);
+    routeMutation.mutate(room.roomId, { onSettled: () => openThread(id) });
+  }
+
   function startChat(destination: Destination) {
     setSelectedContact(null);
     if (!pending) startMutation.mutate(destination, { onSuccess: openThread });
@@ -124,7 +136,7 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
     ...addHeading(
       t("contacts.newChat.chats"),
       (chatsQuery.data ?? []).map(thread =>
-        createChatItem(thread, () => openThread(thread.id))
+        createChatItem(thread, () => openExistingChat(thread))
       )
     ),
     ...addHeading(
