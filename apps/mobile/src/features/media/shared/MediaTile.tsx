@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AttachmentMessage } from "@sheaf/core/attachments";
-import { Image, Pressable, StyleSheet } from "react-native";
-import { Icon } from "../../../components/ui";
+import { Image, Pressable, StyleSheet, View } from "react-native";
+import { Icon, SkeletonPulse } from "../../../components/ui";
 import {
   createThemedStyles,
   iconSizes,
@@ -13,6 +13,8 @@ import { summarizeMessage } from "../../thread/message-summary";
 import { getFileIcon } from "../media-labels";
 import { VideoPill } from "../MediaPill";
 import { usePreviewFile } from "../useMediaFile";
+
+const SKELETON_ROW_COUNT = 3;
 
 /** A square preview that opens the viewer. */
 export function MediaTile({ message }: { message: AttachmentMessage }) {
@@ -43,7 +45,24 @@ export function MediaTile({ message }: { message: AttachmentMessage }) {
   );
 }
 
+export function GridSkeleton({ columnCount }: { columnCount: number }) {
+  const styles = useStyles();
+  return (
+    <SkeletonPulse style={styles.grid}>
+      {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+        <View
+          key={index}
+          style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}
+        >
+          <View style={styles.tile} />
+        </View>
+      ))}
+    </SkeletonPulse>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
   tile: {
     aspectRatio: 1,
     margin: spacing.xxs,

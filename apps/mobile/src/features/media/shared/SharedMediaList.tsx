@@ -11,7 +11,7 @@ import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
 import { formatRowTime } from "../../../i18n";
 import { spacing } from "../../../theme";
 import { FileCard } from "../bubbles/FileCard";
-import { MediaTile } from "./MediaTile";
+import { GridSkeleton, MediaTile } from "./MediaTile";
 import { useSharedMedia } from "./useSharedMedia";
 
 const MIN_COLUMN_COUNT = 3;
@@ -47,6 +47,9 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
     fetchNextPage
   } = useSharedMedia(threadId, category);
   const isGrid = category === "media";
+  const columnCount = isGrid
+    ? Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_TILE_WIDTH))
+    : 1;
 
   if (isLoadingError) {
     return (
@@ -58,7 +61,12 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
       />
     );
   }
-  if (!messages) return <ListSkeleton />;
+  if (!messages)
+    return isGrid ? (
+      <GridSkeleton columnCount={columnCount} />
+    ) : (
+      <ListSkeleton />
+    );
   if (messages.length === 0) {
     return (
       <ScreenStateView
@@ -73,11 +81,7 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
   return (
     <FlashList
       data={messages}
-      numColumns={
-        isGrid
-          ? Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_TILE_WIDTH))
-          : 1
-      }
+      numColumns={columnCount}
       keyExtractor={message => message.key}
       // The key keeps a picture or download from passing to the next message of a recycled cell.
       renderItem={({ item }) => <Item key={item.key} message={item} />}
