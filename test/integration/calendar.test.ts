@@ -226,6 +226,19 @@ describe("a later file", () => {
     });
   });
 
+  test("with an EXDATE cancels those occurrences", async () => {
+    const eventId = await sendFile(mira, "REQUEST", CHOIR);
+    await sendFile(mira, "REQUEST", [
+      ...CHOIR,
+      "EXDATE;TZID=Europe/Berlin:20270402T200000,20270409T200000"
+    ]);
+
+    expect((await syncInvite(eventId)).changedOccurrences).toMatchObject([
+      { recurrenceId: "2027-04-02T18:00:00Z", isCancelled: true },
+      { recurrenceId: "2027-04-09T18:00:00Z", isCancelled: true }
+    ]);
+  });
+
   test("from another member cannot cancel the event", async () => {
     const eventId = await sendFile(mira, "REQUEST", CHOIR);
     await sendFile(jonas, "CANCEL", ["SEQUENCE:1"]);

@@ -32,25 +32,36 @@ function findLatestVersion(
   return findMaxBy([...versions].reverse(), version => version.sequence);
 }
 
-/** Whether `cancellation` is that of the series of `event`, or of a range that includes it. */
-function isCancelledBy(
-  event: CalendarEvent,
-  cancellation: CalendarEvent
-): boolean {
-  if (!cancellation.isCancelled || event.recurrenceId === null) return false;
-  if (cancellation.recurrenceId === null) return true;
+/** Whether `version` excludes the occurrence `event`, or cancels its series or a range that includes it. */
+function isCancelledBy(event: CalendarEvent, version: CalendarEvent): boolean {
+  if (event.recurrenceId === null) return false;
+  if (version.recurrence?.excludedStarts.includes(event.recurrenceId))
+    return true;
+  if (!version.isCancelled) return false;
   return (
-    cancellation.includesLaterOccurrences &&
-    cancellation.recurrenceId <= event.recurrenceId
+    version.recurrenceId === null ||
+    (version.includesLaterOccurrences &&
+      version.recurrenceId <= event.recurrenceId)
   );
 }
 
 function listChangedOccurrences(
+  series: CalendarEvent,
   latestVersions: readonly CalendarEvent[]
 ): Invite["changedOccurrences"] {
+  const excludedStarts = series.recurrence?.excludedStarts ?? [];
   return latestVersions
     .flatMap(({ recurrenceId, ...version }) =>
-      recurrenceId === null ? [] : { ...version, recurrenceId }
+      recurrenceId === null || excludedStarts.includes(recurrenceId)
+        ? []
+        : { ...version, recurrenceId }
+    )
+    .concat(
+      excludedStarts.map(recurrenceId => ({
+        ...series,
+        recurrenceId,
+        isCancelled: true
+      }))
     )
     .filter(
       ({ isCancelled, schedule, recurrenceId }) =>
@@ -119,7 +130,9 @@ export function deriveInvite(
       latestVersion.sequence > event.sequence ||
       schedule.start !== event.schedule?.start,
     changedOccurrences:
-      event.recurrenceId === null ? listChangedOccurrences(latestVersions) : [],
+      event.recurrenceId === null
+        ? listChangedOccurrences(currentEvent, latestVersions)
+        : [],
     ownAnswer: ownRecord
       ? { ...ownRecord.answer, isPending: ownRecord.isPending }
       : null,

@@ -13,6 +13,10 @@ export interface Schedule {
 export interface Recurrence {
   frequency: "daily" | "weekly" | "monthly" | "yearly" | "other";
   interval: number;
+  /** The weekdays that a weekly rule names, as days after the start, so that they hold in any zone. */
+  dayOffsets: number[];
+  /** The occurrences that were deleted from the series. */
+  excludedStarts: EventTime[];
   /** No occurrence starts after it. Null for an endless series. */
   untilTs: number | null;
 }

@@ -1,7 +1,18 @@
-import type { Schedule } from "@sheaf/core/calendar";
-import { createReplyText, describeSchedule } from "./invite-labels";
+import type { Recurrence, Schedule } from "@sheaf/core/calendar";
+import {
+  createReplyText,
+  describeRecurrence,
+  describeSchedule
+} from "./invite-labels";
 
 const NOW_TS = Date.parse("2027-03-01T12:00");
+const WEEKLY: Recurrence = {
+  frequency: "weekly",
+  interval: 1,
+  dayOffsets: [],
+  excludedStarts: [],
+  untilTs: null
+};
 
 function createSchedule(start: string, end: string): Schedule {
   return { start, end, isAllDay: !start.includes("T"), unknownZone: null };
@@ -25,6 +36,28 @@ test("a reply repeats an unknown zone's name instead of the device's zone", () =
   };
 
   expect(
-    createReplyText({ title: "Q&A", schedule }, { response: "accepted" })
+    createReplyText(
+      { title: "Q&A", schedule, recurrence: null },
+      { response: "accepted" }
+    )
   ).toMatch(/^Accepted: Q&A, Sat, May 8, 2027 at 10:00( AM)? \(Office time\)$/);
+});
+
+test("a reply to a series says that it covers all dates", () => {
+  const schedule = createSchedule("2027-05-08", "2027-05-09");
+
+  expect(
+    createReplyText(
+      { title: "Choir", schedule, recurrence: WEEKLY },
+      { response: "declined" }
+    )
+  ).toBe("Declined: Choir, all dates from Sat, May 8, 2027");
+});
+
+test("a series on several weekdays names them", () => {
+  const schedule = createSchedule("2027-05-08", "2027-05-09");
+
+  expect(describeRecurrence({ ...WEEKLY, dayOffsets: [0, 2] }, schedule)).toBe(
+    "Repeats weekly on Mon, Sat"
+  );
 });

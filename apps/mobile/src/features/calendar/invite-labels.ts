@@ -4,6 +4,7 @@ import {
   type Answer,
   type EventTime,
   type Invite,
+  type Recurrence,
   type Schedule,
   type ScheduledEvent
 } from "@sheaf/core/calendar";
@@ -20,6 +21,8 @@ export const ANSWER_ICONS: Record<Answer["response"], IconName> = {
   tentative: "help-circle",
   proposed: "swap-horizontal"
 };
+
+type OccurrenceChange = Invite["changedOccurrences"][number];
 
 export interface InviteNote {
   icon: IconName;
@@ -91,10 +94,34 @@ export function describeAnswer(
   );
 }
 
-function describeChange(
-  change: Invite["changedOccurrences"][number],
-  nowTs: number
+export function describeRecurrence(
+  {
+    frequency,
+    interval,
+    dayOffsets
+  }: Pick<Recurrence, "frequency" | "interval" | "dayOffsets">,
+  { start }: Schedule
 ): string {
+  const repeats = i18n.t(`calendar.repeats.${frequency}`, { count: interval });
+  if (dayOffsets.length < 2) return repeats;
+  const weekdays = dayOffsets
+    .map(dayOffset => moment(getEventTs(start)).add(dayOffset, "days"))
+    .sort((first, second) => first.isoWeekday() - second.isoWeekday())
+    .map(date => date.format("ddd"))
+    .join(", ");
+  return i18n.t("calendar.repeatsOnWeekdays", { repeats, weekdays });
+}
+
+function isPastChange(
+  { recurrenceId, schedule }: OccurrenceChange,
+  nowTs: number
+): boolean {
+  return [recurrenceId, schedule?.start ?? recurrenceId].every(time =>
+    moment(getEventTs(time)).isBefore(nowTs, "day")
+  );
+}
+
+function describeChange(change: OccurrenceChange, nowTs: number): string {
   const { recurrenceId, schedule, isCancelled, includesLaterOccurrences } =
     change;
   const date = formatDate(getEventTs(recurrenceId), nowTs);
@@ -134,15 +161,11 @@ export function listInviteNotes(invite: Invite, nowTs: number): InviteNote[] {
 
   if (invite.isUpdated) addNote("refresh", i18n.t("calendar.updated"));
   if (location) addNote("location-outline", location);
-  if (recurrence)
-    addNote(
-      "repeat",
-      i18n.t(`calendar.repeats.${recurrence.frequency}`, {
-        count: recurrence.interval
-      })
-    );
-  for (const change of invite.changedOccurrences)
-    addNote("calendar-clear-outline", describeChange(change, nowTs));
+  if (recurrence) addNote("repeat", describeRecurrence(recurrence, schedule));
+  for (const change of invite.changedOccurrences) {
+    if (!isPastChange(change, nowTs))
+      addNote("calendar-clear-outline", describeChange(change, nowTs));
+  }
   for (const answer of invite.otherAnswers)
     addNote(
       ANSWER_ICONS[answer.response],
@@ -152,27 +175,36 @@ export function listInviteNotes(invite: Invite, nowTs: number): InviteNote[] {
 }
 
 /** The recipient can be anywhere and read it at any time, so the time has its year and zone. */
+function formatReplyTime(time: EventTime, unknownZone: string | null): string {
+  const ts = getEventTs(time);
+  const date = moment(ts).format("ddd, ll");
+  if (isDateOnly(time)) return date;
+  return i18n.t("calendar.timeWithZone", {
+    date,
+    time: formatMessageTime(ts),
+    zone: unknownZone ?? moment(ts).format("[UTC]Z")
+  });
+}
+
 export function createReplyText(
-  invite: Pick<ScheduledEvent, "title" | "schedule">,
+  invite: Pick<ScheduledEvent, "title" | "schedule" | "recurrence">,
   answer: Answer
 ): string {
-  const { start, unknownZone } =
-    answer.response === "proposed"
-      ? { start: answer.proposedStart, unknownZone: null }
-      : invite.schedule;
-  const ts = getEventTs(start);
-  const date = moment(ts).format("ddd, ll");
-  const zone = unknownZone ?? moment(ts).format("[UTC]Z");
+  const title = [...getInviteTitle(invite)]
+    .slice(0, MAX_REPLY_TITLE_LENGTH)
+    .join("");
+  if (answer.response === "proposed")
+    return i18n.t("calendar.replies.proposed", {
+      title,
+      time: formatReplyTime(answer.proposedStart, null)
+    });
+
+  const time = formatReplyTime(
+    invite.schedule.start,
+    invite.schedule.unknownZone
+  );
   return i18n.t(`calendar.replies.${answer.response}`, {
-    title: [...getInviteTitle(invite)]
-      .slice(0, MAX_REPLY_TITLE_LENGTH)
-      .join(""),
-    time: isDateOnly(start)
-      ? date
-      : i18n.t("calendar.timeWithZone", {
-          date,
-          time: formatMessageTime(ts),
-          zone
-        })
+    title,
+    time: invite.recurrence ? i18n.t("calendar.wholeSeries", { time }) : time
   });
 }

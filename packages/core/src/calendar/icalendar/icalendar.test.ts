@@ -88,11 +88,31 @@ describe("time zones", () => {
     }
   );
 
-  test("a zone with its own name follows the file's definition", () => {
-    expect(
-      parseEvent(customZoneText.replaceAll("20270326", "20270329")).schedule
-        .start
-    ).toBe("2027-03-29T07:00:00Z");
+  test.each([
+    ["20270105", "2027-01-05T08:00:00Z"],
+    ["20270327", "2027-03-27T08:00:00Z"],
+    ["20270328", "2027-03-28T07:00:00Z"],
+    ["20271030", "2027-10-30T07:00:00Z"],
+    ["20271031", "2027-10-31T08:00:00Z"],
+    ["99990701", "9999-07-01T07:00:00Z"]
+  ])("09:00 on %s in a zone that the file defines is %s", (date, expected) => {
+    const text = customZoneText.replaceAll("20270326", date);
+
+    expect(parseEvent(text).schedule.start).toBe(expected);
+  });
+
+  test("a daylight saving rule does not apply after its UNTIL", () => {
+    const text = customZoneText
+      .replace("BYMONTH=3", "BYMONTH=3;UNTIL=20260329T010000Z")
+      .replaceAll("20270326", "20270701");
+
+    expect(parseEvent(text).schedule.start).toBe("2027-07-01T08:00:00Z");
+  });
+
+  test("a time before the definition's first onset is flagged", () => {
+    const text = customZoneText.replaceAll("16010101", "20300101");
+
+    expect(parseEvent(text).schedule.unknownZone).toBe("Customized Time Zone");
   });
 
   test.each(["Olympus Mons", "constructor", "__proto__"])(
@@ -148,6 +168,16 @@ test.each([
     "2027-04-01"
   ],
   [
+    "an all-day event from Exchange",
+    [
+      "DTSTART;TZID=Tokyo Standard Time:20270331T000000",
+      "DTEND;TZID=Tokyo Standard Time:20270401T000000",
+      "X-MICROSOFT-CDO-ALLDAYEVENT:TRUE"
+    ],
+    "2027-03-31",
+    "2027-04-01"
+  ],
+  [
     "an end before the start",
     ["DTSTART:20270326T090000Z", "DTEND:20270326T080000Z"],
     "2027-03-26T09:00:00Z",
@@ -177,8 +207,18 @@ test("a series has its frequency and interval", () => {
   });
 });
 
+test("a series has its weekdays as days after its start in its own zone", () => {
+  const text = createCalendar(
+    "DTSTART;TZID=Asia/Tokyo:20270303T070000",
+    "RRULE:FREQ=WEEKLY;BYDAY=MO,WE"
+  );
+
+  expect(parseEvent(text).recurrence?.dayOffsets).toEqual([0, 5]);
+});
+
 test.each([
   ["FREQ=WEEKLY", false],
+  ["FREQ=DAILY;BYDAY=MO,TU,WE,TH,FR;COUNT=28", false],
   ["FREQ=WEEKLY;COUNT=3", true],
   ["FREQ=WEEKLY;COUNT=6", false],
   ["FREQ=DAILY;UNTIL=20270331T090000Z", true],
@@ -203,6 +243,11 @@ test.each([
   ["February 30", createCalendar("DTSTART:20270230T090000Z"), "unreadable"],
   ["an event without a time", createCalendar("SUMMARY:Dinner"), "unreadable"],
   ["Latin-1 text", Buffer.from(readFixture("apple"), "latin1"), "unreadable"],
+  [
+    "a file with 101 components",
+    createCalendar(...Array<string>(100).fill("END:VEVENT\r\nBEGIN:VEVENT")),
+    "tooLarge"
+  ],
   [
     "two events",
     createCalendar(

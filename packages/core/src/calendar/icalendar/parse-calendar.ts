@@ -9,6 +9,7 @@ import { readEventTime, readRecurrence, readSchedule } from "./parse-schedule";
 
 const LINE_END_PATTERN = /\r\n?|\n/;
 const FOLD_PATTERN = /(\r\n?|\n)[ \t]/g;
+const MAX_COMPONENT_COUNT = 100;
 const REPLY_RESPONSES = ["accepted", "declined", "tentative"] as const;
 
 export type ParseResult =
@@ -83,6 +84,9 @@ function readAnswer(
 
 function readCalendar(text: string, fallbackUid: string): ParseResult {
   const calendar = ICAL.Component.fromString(text);
+  if (calendar.getAllSubcomponents().length > MAX_COMPONENT_COUNT)
+    return { problem: "tooLarge" };
+
   const method = readText(calendar, "method").toUpperCase();
   const components = calendar.getAllSubcomponents("vevent");
   const mainComponent =

@@ -6,6 +6,10 @@ import { resolveZonedTime } from "./time-zones";
 
 const DATE_FORMAT = "YYYY-MM-DD";
 const LOCAL_TIME_FORMAT = "YYYY-MM-DDTHH:mm:ss";
+/** A jCal property is its name, parameters and type, followed by its values. */
+const JCAL_FIRST_VALUE_INDEX = 3;
+const MAX_EXCLUDED_START_COUNT = 100;
+const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
 const PERIODS_BY_FREQUENCY = new Map<
   string,
@@ -23,18 +27,30 @@ interface WrittenTime {
   zoneName: string | null;
 }
 
-/** Reads the property's text, because `ICAL.Time` would turn an invalid date into a valid one. */
-function readWrittenTime(
-  event: ICAL.Component,
-  name: string
-): WrittenTime | null {
-  const property = event.getFirstProperty(name);
-  if (!property) return null;
+/** Exchange writes an all-day event from midnight to midnight in the organizer's zone, with this flag. */
+function hasAllDayFlag(event: ICAL.Component): boolean {
+  return event.getFirstPropertyValue("x-microsoft-cdo-alldayevent") === "TRUE";
+}
+
+/** The texts of the values, because `ICAL.Time` would turn an invalid date into a valid one. */
+function listValueTexts(property: ICAL.Property): string[] {
+  return (property.toJSON() as unknown[])
+    .slice(JCAL_FIRST_VALUE_INDEX)
+    .map(String);
+}
+
+function parseWrittenTime(
+  property: ICAL.Property,
+  valueText: string
+): WrittenTime {
   // ical.js appends "T::" to a date that lacks VALUE=DATE.
-  const text = String(property.toJSON()[3]).replace(/T::$/, "");
+  const text = valueText.replace(
+    hasAllDayFlag(property.parent) ? /T(::|00:00:00)$/ : /T::$/,
+    ""
+  );
   const localTime = text.replace(/Z$/, "");
   if (!moment.utc(localTime, [DATE_FORMAT, LOCAL_TIME_FORMAT], true).isValid())
-    throw new Error(`The ${name} property is not a valid date or time`);
+    throw new Error(`The ${property.name} property is not a valid date or time`);
 
   if (isDateOnly(localTime)) return { localTime, zoneName: null };
   return {
@@ -43,6 +59,16 @@ function readWrittenTime(
       ? "UTC"
       : property.getFirstParameter("tzid") || null
   };
+}
+
+function readWrittenTime(
+  event: ICAL.Component,
+  name: string
+): WrittenTime | null {
+  const property = event.getFirstProperty(name);
+  return (
+    property && parseWrittenTime(property, listValueTexts(property)[0] ?? "")
+  );
 }
 
 /** A time in an unknown zone stays as it was written. */
@@ -109,6 +135,30 @@ export function readSchedule(event: ICAL.Component): Schedule | null {
   };
 }
 
+function readExcludedStarts(event: ICAL.Component): EventTime[] {
+  return event
+    .getAllProperties("exdate")
+    .flatMap(property =>
+      listValueTexts(property).map(text => ({ property, text }))
+    )
+    .slice(-MAX_EXCLUDED_START_COUNT)
+    .map(({ property, text }) =>
+      resolveTime(parseWrittenTime(property, text), event)
+    );
+}
+
+function readDayOffsets(event: ICAL.Component, rule: ICAL.Recur): number[] {
+  const startDay = moment
+    .utc(readWrittenTime(event, "dtstart")?.localTime)
+    .day();
+  return [
+    ...WEEKDAY_CODES.slice(startDay),
+    ...WEEKDAY_CODES.slice(0, startDay)
+  ].flatMap((code, dayOffset) =>
+    rule.parts.BYDAY?.includes(code) ? dayOffset : []
+  );
+}
+
 /** The rule is not expanded, since that need not terminate. COUNT is taken as one occurrence per period. */
 export function readRecurrence(
   event: ICAL.Component,
@@ -117,7 +167,11 @@ export function readRecurrence(
   const rule = event.getFirstPropertyValue("rrule");
   if (!(rule instanceof ICAL.Recur)) return null;
   const { interval, count, until } = rule;
-  const period = PERIODS_BY_FREQUENCY.get(rule.freq);
+  // Thunderbird writes "every weekday" as a daily rule with BYDAY.
+  const isWeekly =
+    rule.freq === "WEEKLY" ||
+    (rule.freq === "DAILY" && interval === 1 && "BYDAY" in rule.parts);
+  const period = PERIODS_BY_FREQUENCY.get(isWeekly ? "WEEKLY" : rule.freq);
   const countLimit =
     count && period
       ? addDuration(start, { [period.unit]: count * interval })
@@ -126,6 +180,8 @@ export function readRecurrence(
   return {
     frequency: period?.frequency ?? "other",
     interval,
+    dayOffsets: isWeekly ? readDayOffsets(event, rule) : [],
+    excludedStarts: readExcludedStarts(event),
     untilTs: limit === null ? null : getEventTs(limit)
   };
 }

@@ -15,6 +15,7 @@ export const calendar = {
     yearly_other: "Repeats every {{count}} years",
     other: "Repeats"
   },
+  repeatsOnWeekdays: "{{repeats}} on {{weekdays}}",
   singleOccurrence: "Only this date of the series",
   laterOccurrences: "This and all later dates",
   occurrenceCancelled: "Cancelled on {{date}}",
@@ -52,6 +53,7 @@ export const calendar = {
     tentative: "Maybe: {{title}}, {{time}}",
     proposed: "New time proposed for {{title}}: {{time}}"
   },
+  wholeSeries: "all dates from {{time}}",
   timeWithZone: "{{date}} at {{time}} ({{zone}})",
   details: {
     show: "Details and add to calendar",
