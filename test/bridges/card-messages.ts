@@ -63,6 +63,19 @@ export function sendVote(
   );
 }
 
+/** A vote whose room key no device has. */
+export function sendUndecryptableVote(
+  sender: RoomMember,
+  pollEventId: string
+): Promise<string> {
+  return sender.sendEvent("m.room.encrypted", {
+    ...createReference(pollEventId),
+    algorithm: "m.megolm.v1.aes-sha2",
+    session_id: "unknown",
+    ciphertext: "AwgA"
+  });
+}
+
 export function sendPollEnd(
   sender: RoomMember,
   pollEventId: string

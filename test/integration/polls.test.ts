@@ -5,6 +5,7 @@ import {
   POLL_VOTE_TYPE,
   sendPoll,
   sendPollEnd,
+  sendUndecryptableVote,
   sendVote
 } from "../bridges/card-messages";
 import { errorResponses } from "../homeserver";
@@ -134,6 +135,12 @@ test("a vote from another room does not count", async () => {
   await sendVote(mira, pollId, ["Salad"]);
 
   await waitForState({ voteCounts: [0, 1] });
+});
+
+test("a vote that cannot be decrypted is reported", async () => {
+  await sendUndecryptableVote(jonas, pollId);
+
+  await waitForState({ voterCount: 0, hasUndecryptedVotes: true });
 });
 
 test("another member cannot end the poll", async () => {

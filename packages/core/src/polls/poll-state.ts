@@ -11,6 +11,8 @@ import { END_TYPES, parseVote, VOTE_TYPES } from "./poll-content";
 import type { Poll, PollState } from "./types";
 
 const RELATION_TYPE_LIST = JSON.stringify([...VOTE_TYPES, ...END_TYPES]);
+const STORED_RELATIONS_SQL = `events INDEXED BY events_by_relation
+  WHERE relatedEventId = ? AND roomId = ? AND relationType = 'm.reference' AND redaction IS NULL`;
 const OUTBOX_TARGET_SQL = `content ->> '$."m.relates_to".event_id'`;
 
 /** A vote or end event, stored or still in the outbox. */
@@ -33,14 +35,24 @@ function readRelations(
 ): Promise<PollRelationRow[]> {
   return reader.selectRows<PollRelationRow>(
     `SELECT *, sender IN ${OWN_USER_IDS_SQL} AS isOwn FROM (
-       SELECT type, content, sender, ts, position, txnId, 'sent' AS sendState FROM events INDEXED BY events_by_relation
-       WHERE relatedEventId = ? AND roomId = ? AND relationType = 'm.reference' AND redaction IS NULL
+       SELECT type, content, sender, ts, position, txnId, 'sent' AS sendState FROM ${STORED_RELATIONS_SQL}
        UNION ALL
        SELECT type, content, userId, ${Number.MAX_SAFE_INTEGER}, outbox.id, txnId, sendState FROM outbox, account
        WHERE ${OUTBOX_TARGET_SQL} = ? AND roomId = ?)
      WHERE type IN ${JSON_LIST} ORDER BY ts, position`,
     [eventId, roomId, eventId, roomId, RELATION_TYPE_LIST]
   );
+}
+
+async function hasUndecryptedRelations(
+  reader: Reader,
+  { eventId, roomId }: Message
+): Promise<boolean> {
+  const rows = await reader.selectRows(
+    `SELECT 1 FROM ${STORED_RELATIONS_SQL} AND type = 'm.room.encrypted' LIMIT 1`,
+    [eventId, roomId]
+  );
+  return rows.length > 0;
 }
 
 /** The time of the first end event from the poll's creator or a moderator. */
@@ -79,6 +91,7 @@ export async function readPollState(
   const endTs = await findEndTs(reader, message, validRows.filter(isEndEvent));
   return {
     ...countVotes(poll, votes, endTs),
+    hasUndecryptedVotes: await hasUndecryptedRelations(reader, message),
     failedAction: failedRow?.txnId
       ? {
           txnId: failedRow.txnId,

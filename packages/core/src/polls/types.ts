@@ -33,6 +33,8 @@ export interface PollResults {
 }
 
 export interface PollState extends PollResults {
+  /** Whether an event that refers to the poll lacks its room key, so that the counts may be wrong. */
+  hasUndecryptedVotes: boolean;
   /** The user's vote or end event that could not be sent, and does not count. */
   failedAction: { txnId: string; action: "vote" | "end" } | null;
 }

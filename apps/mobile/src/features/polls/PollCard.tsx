@@ -20,6 +20,7 @@ function createInitialState({ hidesResults, options }: Poll): PollState {
     ownOptionIds: [],
     isOwnVotePending: false,
     closed: false,
+    hasUndecryptedVotes: false,
     failedAction: null
   };
 }
@@ -84,6 +85,13 @@ export function PollCard({
         <CardNote
           icon="eye-off-outline"
           text={t("polls.resultsHidden")}
+          bubbleColors={bubbleColors}
+        />
+      )}
+      {state.hasUndecryptedVotes && (
+        <CardNote
+          icon="lock-closed-outline"
+          text={t("polls.votesUndecrypted")}
           bubbleColors={bubbleColors}
         />
       )}

@@ -5,6 +5,7 @@ export const polls = {
   selectUpTo: "Select up to {{count}}",
   finalResults: "Final results",
   resultsHidden: "Results appear when the poll ends",
+  votesUndecrypted: "Some votes can't be decrypted and aren't counted",
   noVotesYet: "No votes yet",
   voteCount_one: "1 vote",
   voteCount_other: "{{count}} votes",
