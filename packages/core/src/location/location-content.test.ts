@@ -35,6 +35,7 @@ test.each([
   ["Location: 52.5200° N 13.4050° E\n\nhttps://maps.example/?q=1,2", ""],
   ["User Location geo:1,2 at 2027-01-09", ""],
   ["Location", ""],
+  ["Room 3.105", "Room 3.105"],
   ["Pier 4", "Pier 4"]
 ])("the body %p has the description %p", (body, expected) => {
   expect(parseLocation({ geo_uri: "geo:1,2", body })?.description).toBe(

@@ -7,7 +7,7 @@ const COORDINATE_DECIMALS = 5;
 const GEO_URI_PATTERN = /^geo:\s*([+-]?[\d.]+),\s*([+-]?[\d.]+)(?:[,;?]|$)/i;
 const UNCERTAINTY_PATTERN = /;u=(\d+(?:\.\d+)?)/i;
 /** A line of a fallback body that only repeats the position, as a link or as coordinates. */
-const POSITION_LINE_PATTERN = /geo:|https?:\/\/|\d\.\d{3}/;
+const POSITION_LINE_PATTERN = /geo:|https?:\/\/|\d\.\d{3,}\D+\d+\.\d{3}/;
 
 export interface Coordinates {
   latitude: number;
