@@ -1,14 +1,16 @@
 import { getLocalpart, getServerName } from "../matrix";
 
+function escapeCharacter(character: string): string {
+  if (/[A-Z_]/.test(character)) return `_${character.toLowerCase()}`;
+  return Array.from(
+    new TextEncoder().encode(character),
+    byte => `=${byte.toString(16).padStart(2, "0")}`
+  ).join("");
+}
+
 /** Escapes a remote ID as mautrix does: `A` is `_a`, `_` is `__`, and other bytes are `=xx`. */
 function encodeRemoteId(remoteId: string): string {
-  const bytes = new TextEncoder().encode(remoteId);
-  return Array.from(bytes, byte => {
-    const character = String.fromCharCode(byte);
-    if (/[a-z0-9.+-]/.test(character)) return character;
-    if (/[A-Z_]/.test(character)) return `_${character.toLowerCase()}`;
-    return `=${byte.toString(16).padStart(2, "0")}`;
-  }).join("");
+  return remoteId.replace(/[^a-z0-9.+-]/gu, escapeCharacter);
 }
 
 /** The ghost of `remoteId` among `userIds`, whatever prefix the operator configured. */

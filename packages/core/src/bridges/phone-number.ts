@@ -33,9 +33,26 @@ export function normalizePhoneNumber(text: string): string | null {
   });
   if (!phoneNumber || phoneNumber.ext) return null;
   // WhatsApp still uses the Mexican prefix that the numbering plan has dropped.
-  return isPossiblePhoneNumber(removeVariantDigit(phoneNumber.number))
-    ? phoneNumber.number
-    : null;
+  const baseNumber = removeVariantDigit(phoneNumber.number);
+  const isPossible =
+    baseNumber === phoneNumber.number
+      ? phoneNumber.isPossible()
+      : isPossiblePhoneNumber(baseNumber);
+  return isPossible ? phoneNumber.number : null;
+}
+
+/** The digits of `readPortalPhoneNumber`, without the cost of validating them. */
+export function readPortalPhoneDigits(
+  portal: Portal,
+  topicEvent: StateEvent | undefined
+): string | undefined {
+  if (portal.network === "whatsapp")
+    return /^(\d+)@s\.whatsapp\.net$/.exec(portal.channelId)?.[1];
+  if (portal.network !== "signal" || topicEvent?.sender !== portal.botUserId)
+    return undefined;
+  return /^Signal private chat with \+(\d+)$/.exec(
+    readString(topicEvent.content, "topic") ?? ""
+  )?.[1];
 }
 
 /** The peer's number from the parts of a direct chat's state that only the bridge controls. */
@@ -43,17 +60,7 @@ export function readPortalPhoneNumber(
   portal: Portal,
   topicEvent: StateEvent | undefined
 ): string | null {
-  let digits: string | undefined;
-  if (portal.network === "whatsapp") {
-    digits = /^(\d+)@s\.whatsapp\.net$/.exec(portal.channelId)?.[1];
-  } else if (
-    portal.network === "signal" &&
-    topicEvent?.sender === portal.botUserId
-  ) {
-    digits = /^Signal private chat with \+(\d+)$/.exec(
-      readString(topicEvent.content, "topic") ?? ""
-    )?.[1];
-  }
+  const digits = readPortalPhoneDigits(portal, topicEvent);
   return digits ? normalizePhoneNumber(`+${digits}`) : null;
 }
 

@@ -7,7 +7,8 @@ import {
   jsonObjectSchema,
   readObject,
   roomEventSchema,
-  stateEventSchema
+  stateEventSchema,
+  type StateEvent
 } from "./events";
 
 const LONG_POLL_MS = 30_000;
@@ -100,16 +101,33 @@ export function parseSyncedRoom(
   };
 }
 
+function peekEvents(data: unknown, section: "state" | "timeline"): unknown[] {
+  const events = isJsonObject(data)
+    ? readObject(data, section)?.events
+    : undefined;
+  return Array.isArray(events) ? events : [];
+}
+
 /** The timestamp of the last timeline event of a room that is not validated yet, or 0. */
 export function peekLastEventTs(data: unknown): number {
-  const events = isJsonObject(data)
-    ? readObject(data, "timeline")?.events
-    : undefined;
-  const lastEvent: unknown = Array.isArray(events) ? events.at(-1) : undefined;
+  const lastEvent = peekEvents(data, "timeline").at(-1);
   return isJsonObject(lastEvent) &&
     typeof lastEvent.origin_server_ts === "number"
     ? lastEvent.origin_server_ts
     : 0;
+}
+
+/** The first state event of `type` in a room that is not validated yet. */
+export function peekStateEvent(
+  data: unknown,
+  type: string
+): StateEvent | undefined {
+  const hasType = (event: unknown) =>
+    isJsonObject(event) && event.type === type;
+  const event =
+    peekEvents(data, "state").find(hasType) ??
+    peekEvents(data, "timeline").find(hasType);
+  return event ? stateEventSchema.safeParse(event).data : undefined;
 }
 
 interface SyncRequest {

@@ -90,8 +90,8 @@ async function applyEdits(
 }
 
 /**
- * Recomputes the displayed content of the messages that the newly stored `eventIds`
- * are, edit or redact. It reads only stored rows, so their arrival order is irrelevant.
+ * Recomputes the displayed content of `eventIds`: the newly stored events and their
+ * targets. It reads only stored rows, so their arrival order is irrelevant.
  */
 export async function refreshMessages(
   transaction: Transaction,
@@ -101,10 +101,10 @@ export async function refreshMessages(
   const affectedIds = await selectValues<string>(
     transaction,
     `WITH RECURSIVE chain (id) AS (
-       SELECT value FROM json_each(?)
+       SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM events WHERE relatedEventId = value)
        UNION SELECT relatedEventId FROM chain CROSS JOIN events ON eventId = chain.id
        WHERE relatedEventId IS NOT NULL)
-     SELECT id FROM chain WHERE EXISTS (SELECT 1 FROM events WHERE relatedEventId = chain.id)`,
+     SELECT id FROM chain`,
     [JSON.stringify(eventIds)]
   );
   if (affectedIds.length === 0) return;

@@ -97,17 +97,13 @@ export async function saveEvents(
   transaction: Transaction,
   events: readonly TimelineEvent[]
 ): Promise<void> {
-  await insertRows(
-    transaction,
-    "events",
-    events.map(createEventRow),
-    REPLACE_CIPHERTEXT_SQL
-  );
+  const rows = events.map(createEventRow);
+  await insertRows(transaction, "events", rows, REPLACE_CIPHERTEXT_SQL);
   await saveMembershipChanges(transaction, events);
-  await refreshMessages(
-    transaction,
-    events.map(({ event }) => event.event_id)
-  );
+  await refreshMessages(transaction, [
+    ...rows.map(row => row.eventId),
+    ...rows.map(row => row.relatedEventId).filter(eventId => eventId !== null)
+  ]);
 }
 
 export async function findStoredEventIds(

@@ -1,6 +1,5 @@
 import {
   parseSyncedRoom,
-  peekLastEventTs,
   type BasicEvent,
   type MatrixClient,
   type SyncedRoom,
@@ -14,7 +13,7 @@ import {
   saveAccountData,
   saveRooms
 } from "../rooms";
-import { splitIntoBatches, type Clock } from "../runtime";
+import type { Clock } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import {
   applySyncedMutes,
@@ -29,9 +28,7 @@ import {
 import { appendTimelines } from "./append-timelines";
 import type { Decryptor } from "./decryptor";
 import { getMaxEventTs } from "./event-time";
-
-/** Enough for the first inbox page, and short enough not to hold up the screens' reads. */
-const ROOMS_PER_TRANSACTION = 50;
+import { planRoomBatches } from "./room-batches";
 
 export interface ApplySyncDependencies {
   store: Store;
@@ -39,19 +36,6 @@ export interface ApplySyncDependencies {
   decryptor: Decryptor;
   userId: string;
   clock: Clock;
-}
-
-function listRoomsByRecency({ rooms }: SyncResponse) {
-  return (["leave", "invite", "join"] as const)
-    .flatMap(membership =>
-      Object.entries(rooms[membership]).map(([roomId, data]) => ({
-        roomId,
-        membership,
-        data,
-        ts: peekLastEventTs(data)
-      }))
-    )
-    .sort((first, second) => second.ts - first.ts);
 }
 
 function hasStateChanges(room: SyncedRoom): boolean {
@@ -119,8 +103,13 @@ async function applyRooms(
     await deleteLeftRooms(transaction);
 }
 
+async function completeSync(transaction: Transaction, syncToken: string) {
+  await deleteLeftRooms(transaction);
+  await transaction.execute("UPDATE account SET syncToken = ?", [syncToken]);
+}
+
 /**
- * Commits the keys, then the rooms from the most recent, and the sync token last.
+ * Commits the keys, then the rooms from the most recent, and the sync token with the last.
  * Applying a batch twice changes nothing, so a crash in between is harmless.
  */
 export async function applySyncResponse(
@@ -135,27 +124,20 @@ export async function applySyncResponse(
     );
   }
 
-  for (const batch of splitIntoBatches(
-    listRoomsByRecency(response),
-    ROOMS_PER_TRANSACTION
-  )) {
+  const batches = await planRoomBatches(response, dependencies);
+  for (const batch of batches) {
     const rooms = batch.map(({ roomId, membership, data }) =>
       parseSyncedRoom(roomId, membership, data)
     );
     for (const { roomId, timeline } of rooms) {
       timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
     }
-    await store.write(transaction =>
-      applyRooms(transaction, rooms, dependencies)
-    );
+    const isLastBatch = batch === batches.at(-1);
+    await store.write(async transaction => {
+      if (rooms.length > 0) await applyRooms(transaction, rooms, dependencies);
+      if (isLastBatch) await completeSync(transaction, response.next_batch);
+    });
     // Yields to rendering and touch handling.
-    await clock.waitFor(0);
+    if (!isLastBatch) await clock.waitFor(0);
   }
-
-  await store.write(async transaction => {
-    await deleteLeftRooms(transaction);
-    await transaction.execute("UPDATE account SET syncToken = ?", [
-      response.next_batch
-    ]);
-  });
 }

@@ -7,8 +7,8 @@ import {
   type TimelineEvent
 } from "../messages";
 import { saveHistoricMembers } from "../rooms";
-import type { Reader, Transaction } from "../storage";
-import { rebuildThreads } from "../threads";
+import { selectValues, type Reader, type Transaction } from "../storage";
+import { rebuildThreads, updateRoomSummaries } from "../threads";
 import { storeTimelineEvents } from "./store-timeline-events";
 
 /** A range of events that is not stored, just before the event at `position` and `ts`. */
@@ -89,6 +89,27 @@ async function listMissingEvents(
   return events;
 }
 
+/** Returns whether `page` has a member that was not stored yet. */
+async function savePageMembers(
+  transaction: Transaction,
+  roomId: string,
+  page: HistoryPage
+): Promise<boolean> {
+  const countMembers = () =>
+    selectValues<number>(
+      transaction,
+      "SELECT count(*) FROM members WHERE roomId = ?",
+      [roomId]
+    );
+  const [previousCount] = await countMembers();
+  await saveHistoricMembers(transaction, roomId, [
+    ...page.state,
+    ...page.chunk.filter(isStateEvent)
+  ]);
+  const [count] = await countMembers();
+  return count !== previousCount;
+}
+
 /** Stores a page fetched from `gap.token`, and narrows or closes the gap. */
 export async function applyHistoryPage(
   transaction: Transaction,
@@ -104,10 +125,7 @@ export async function applyHistoryPage(
 
   const events = await listMissingEvents(transaction, gap, page, nowTs);
   await storeTimelineEvents(transaction, userId, events);
-  await saveHistoricMembers(transaction, gap.roomId, [
-    ...page.state,
-    ...page.chunk.filter(isStateEvent)
-  ]);
+  const hasNewMembers = await savePageMembers(transaction, gap.roomId, page);
 
   const oldestEvent = events.at(-1);
   const hasReachedEnd =
@@ -122,5 +140,7 @@ export async function applyHistoryPage(
       [position, ts, page.end, gap.id]
     );
   }
-  await rebuildThreads(transaction, [gap.roomId]);
+  // A rebuild wakes jobs that read every room. Of a page, only members can change its result.
+  if (hasNewMembers) await rebuildThreads(transaction, [gap.roomId]);
+  else await updateRoomSummaries(transaction, [gap.roomId]);
 }
