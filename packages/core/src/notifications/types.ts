@@ -39,6 +39,8 @@ export interface NotificationAction {
   title: string;
   /** Asks for text, which the response carries as `input`. */
   hasInput?: boolean;
+  /** What the action applies to. An update with another target leaves an unfinished input its original `data`. */
+  targetId?: string;
 }
 
 /** All text is plain text. */

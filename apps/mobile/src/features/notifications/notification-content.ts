@@ -25,7 +25,11 @@ export function getMessageText(message: Message): string {
   return characters.length > MAX_TEXT_LENGTH ? `${text}…` : text;
 }
 
-function listActions({ status, network }: ReplyRoute): NotificationAction[] {
+function listActions({
+  status,
+  network,
+  roomId
+}: ReplyRoute): NotificationAction[] {
   const markRead = {
     id: MARK_READ_ACTION_ID,
     title: i18n.t("notifications.actions.markRead")
@@ -35,7 +39,8 @@ function listActions({ status, network }: ReplyRoute): NotificationAction[] {
     title: i18n.t("notifications.actions.reply", {
       network: getNetworkName(network)
     }),
-    hasInput: true
+    hasInput: true,
+    targetId: roomId
   };
   return status === "ready" ? [reply, markRead] : [markRead];
 }

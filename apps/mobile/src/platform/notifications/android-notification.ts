@@ -1,5 +1,8 @@
 import { escapeHtml } from "@sheaf/core/messages";
-import type { LocalNotification } from "@sheaf/core/notifications";
+import type {
+  LocalNotification,
+  NotificationAction
+} from "@sheaf/core/notifications";
 import {
   AndroidCategory,
   AndroidStyle,
@@ -9,6 +12,18 @@ import {
 } from "react-native-notify-kit";
 import { i18n } from "../../i18n";
 import { lightColors } from "../../theme/colors";
+
+/**
+ * The library keeps one PendingIntent per notification ID and press action ID, and each
+ * update overwrites its data. Without the target, that would redirect a reply during typing.
+ */
+function formatPressActionId({ id, targetId }: NotificationAction): string {
+  return targetId ? `${id} ${targetId}` : id;
+}
+
+export function parseActionId(pressActionId: string): string {
+  return pressActionId.replace(/ .*/, "");
+}
 
 function buildStyleOptions({
   title,
@@ -57,7 +72,7 @@ export function buildAndroidNotification(
       pressAction: { id: "default" },
       actions: actions.map(action => ({
         title: escapeHtml(action.title),
-        pressAction: { id: action.id },
+        pressAction: { id: formatPressActionId(action) },
         // Generated replies would hand the conversation to the system's assistant.
         ...(action.hasInput && { input: { allowGeneratedReplies: false } })
       })),

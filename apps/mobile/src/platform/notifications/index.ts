@@ -18,7 +18,10 @@ import notifyKit, {
 } from "react-native-notify-kit";
 import BackgroundTime from "../../../specs/NativeBackgroundTimeIOS";
 import { i18n } from "../../i18n";
-import { buildAndroidNotification } from "./android-notification";
+import {
+  buildAndroidNotification,
+  parseActionId
+} from "./android-notification";
 import {
   buildCategory,
   buildIosNotification,
@@ -45,7 +48,7 @@ function readResponse({ type, detail }: Event): NotificationResponse | null {
   const { url } = notification.data;
   if (type === EventType.PRESS && url) return { kind: "open", url };
   if (type !== EventType.ACTION_PRESS || !detail.pressAction) return null;
-  const actionId = detail.pressAction.id;
+  const actionId = parseActionId(detail.pressAction.id);
   return { kind: "action", actionId, notification, input: detail.input ?? "" };
 }
 

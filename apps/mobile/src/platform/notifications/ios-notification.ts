@@ -10,7 +10,7 @@ import type {
 
 /** iOS takes actions from a registered category. Its ID holds them, so it can be registered again from the ID alone. */
 export function getCategoryId({ actions = [] }: LocalNotification): string {
-  return JSON.stringify(actions);
+  return JSON.stringify(actions, ["id", "title", "hasInput"]);
 }
 
 export function isOwnCategoryId(id: string): boolean {

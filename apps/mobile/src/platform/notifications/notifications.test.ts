@@ -19,6 +19,13 @@ const ALERT: LocalNotification = {
   body: "Reconnect it."
 };
 
+const REPLY_ACTION = {
+  id: "reply",
+  title: "Reply on Signal",
+  hasInput: true,
+  targetId: "!room"
+};
+
 function createConversation(text: string, isGroup = false): LocalNotification {
   return {
     id: "conversation:!room",
@@ -28,10 +35,7 @@ function createConversation(text: string, isGroup = false): LocalNotification {
     body: text,
     url: "sheaf://room/!room",
     data: { replyRoomId: "!room" },
-    actions: [
-      { id: "reply", title: "Reply on Signal", hasInput: true },
-      { id: "markRead", title: "Mark read" }
-    ],
+    actions: [REPLY_ACTION, { id: "markRead", title: "Mark read" }],
     conversation: {
       isGroup,
       avatarUri: "file:///avatar.png",
@@ -114,6 +118,20 @@ test("a reply in the background carries its notification's room", async () => {
       }
     ]
   ]);
+});
+
+test("replies to different rooms share no press action on Android", async () => {
+  const getPressActionId = async (targetId: string) => {
+    const { android } = await displayOn("android", {
+      ...createConversation("Hello"),
+      actions: [{ ...REPLY_ACTION, targetId }]
+    });
+    return android?.actions?.[0]?.pressAction.id;
+  };
+
+  expect(await getPressActionId("!signal")).not.toBe(
+    await getPressActionId("!whatsapp")
+  );
 });
 
 test("a scheduled notification has its time and actions", async () => {
