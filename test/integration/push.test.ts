@@ -1,3 +1,4 @@
+import { WAKE_MESSAGE } from "../../dev/FakePushChannel";
 import type { Deployment } from "../bridges";
 import type { PushGateway } from "../fakes/push-gateway";
 import { clientPath, errorResponses } from "../homeserver";
@@ -78,8 +79,55 @@ describe("with UnifiedPush", () => {
     expect(new Set(listTimeouts().slice(earlierCount))).toEqual(new Set(["0"]));
   });
 
-  test("a new endpoint replaces the pusher", async () => {
+  test("a push that starts the process does not register again", async () => {
+    await phone.stopProcess();
+    const register = jest.spyOn(phone.channels.unifiedpush, "register");
+
+    await phone.restartApp();
+    await phone.receivePush();
+
+    expect(register).not.toHaveBeenCalled();
+  });
+
+  test("revoking the permission removes the pusher and keeps the distributor", async () => {
+    phone.notifications.permission = "denied";
+
+    await phone.session.push.updateRegistration();
+
+    expect(await fetchPushers()).toEqual([]);
+    expect(listRegisteredModes()).toEqual(["unifiedpush"]);
+  });
+
+  describe("the fallback for a failing distributor", () => {
+    beforeEach(() => {
+      phone.channels.unifiedpush.isRefusing = true;
+      return phone.session.push.updateRegistration();
+    });
+
+    test("resumes its long-poll after a reboot", async () => {
+      await phone.restartApp();
+
+      await phone.channels.sync.playScript(WAKE_MESSAGE);
+
+      expect(phone.session.push.keepsConnection.getValue()).toBe(true);
+    });
+
+    test("stops when the distributor reports the same endpoint again", async () => {
+      const { unifiedpush } = phone.channels;
+      unifiedpush.isRefusing = false;
+
+      await unifiedpush.playScript({
+        kind: "endpoint",
+        endpoint: gateway.endpoint
+      });
+
+      expect(listRegisteredModes()).toEqual(["unifiedpush"]);
+    });
+  });
+
+  test("a new endpoint replaces the pusher from a cold start", async () => {
     const endpoint = `${gateway.endpoint}&renewed=1`;
+    await phone.restartApp();
 
     await phone.channels.unifiedpush.playScript({ kind: "endpoint", endpoint });
 

@@ -37,6 +37,18 @@ export interface ProcessServices {
   stopServices: () => Promise<void>;
 }
 
+function waitUntilLoaded({ state }: SessionManager): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = state.subscribe(resolveIfLoaded);
+    function resolveIfLoaded() {
+      if (state.getValue().status === "loading") return;
+      unsubscribe();
+      resolve();
+    }
+    resolveIfLoaded();
+  });
+}
+
 export function startProcessServices(platform: CorePlatform): ProcessServices {
   const { pushChannels, localNotifications, logger } = platform;
   const channels = [pushChannels.sync, pushChannels.unifiedpush].filter(
@@ -56,6 +68,8 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
     } catch (error) {
       logger.error("backgroundTask.failed", error);
     }
+    // If the homeserver has ended the session, the process must not be suspended before it notifies.
+    await waitUntilLoaded(sessionManager);
     await presenter.refreshNotifications();
   };
 
@@ -73,10 +87,12 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
     );
   });
   const subscriptions = [
-    ...channels.map(channel =>
-      channel.onMessage(message =>
-        runBackgroundTask(session => session.push.handleMessage(message))
-      )
+    // After a reboot the sync service may be the fallback for UnifiedPush, or no longer needed.
+    pushChannels.sync.onMessage(() =>
+      runBackgroundTask(session => session.push.updateRegistration())
+    ),
+    pushChannels.unifiedpush?.onMessage(message =>
+      runBackgroundTask(session => session.push.handleMessage(message))
     ),
     platform.idleTasks.onIdle(signal =>
       runBackgroundTask(session =>
@@ -99,7 +115,7 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
     pendingLink,
     openUrl,
     stopServices() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe?.();
       return sessionManager.closeSession();
     }
   };

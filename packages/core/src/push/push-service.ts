@@ -51,7 +51,14 @@ export function createPushService(dependencies: PushDependencies): PushService {
   const payloads = createEmitter<string>();
   const enqueueTask = createTaskQueue();
 
+  const isInShortTask = () =>
+    preferences.getValue().pushMode === "unifiedpush" &&
+    !isForeground.getValue() &&
+    !keepsConnection.getValue();
+
   async function applyRegistration() {
+    // Only a sync updates `isOnline`.
+    if (isInShortTask()) await dependencies.syncNow();
     if (signal.aborted) return;
     try {
       const result = await registerChannel(dependencies);
@@ -83,22 +90,38 @@ export function createPushService(dependencies: PushDependencies): PushService {
     return wait.signal.aborted;
   }
 
-  async function passesStep(step: PushStep): Promise<boolean> {
+  function hasFailedAt(step: PushStep): boolean {
     const currentStatus = status.getValue();
-    if (currentStatus.phase === "failed" && currentStatus.step === step)
-      return false;
+    return currentStatus.phase === "failed" && currentStatus.step === step;
+  }
+
+  async function passesStep(step: PushStep): Promise<boolean> {
+    if (hasFailedAt(step)) return false;
     if (step === "homeserver") return isOnline.getValue();
     return step !== "delivery" || (await receivesTestPush());
+  }
+
+  /** A short task can end during the check, whose timeout would then start the sync connection. */
+  function checkRegistration() {
+    if (!isInShortTask()) void updateRegistration();
+  }
+
+  /** An unchanged endpoint also counts if it shows that the distributor works again. */
+  function changesRegistration(endpoint: string | null): boolean {
+    return (
+      endpoint !== preferences.getValue().distributorEndpoint ||
+      hasFailedAt("distributor")
+    );
   }
 
   // The user can change the permission or the distributor while in another app.
   for (const trigger of [isOnline, isForeground]) {
     const unsubscribe = trigger.subscribe(isSet => {
-      if (isSet) void updateRegistration();
+      if (isSet) checkRegistration();
     });
     signal.addEventListener("abort", unsubscribe);
   }
-  void updateRegistration();
+  checkRegistration();
 
   return {
     status,
@@ -107,7 +130,7 @@ export function createPushService(dependencies: PushDependencies): PushService {
 
     async handleMessage(message) {
       if (message.kind === "wake") payloads.emit(message.payload);
-      else if (message.endpoint !== preferences.getValue().distributorEndpoint)
+      else if (changesRegistration(message.endpoint))
         await updateRegistration();
     },
 

@@ -105,8 +105,9 @@ export async function registerChannel(
 ): Promise<RegistrationResult> {
   const { pushChannels, localNotifications, preferences } = dependencies;
   const hasPermission = await localNotifications.hasPermission();
+  const prefersUnifiedPush = preferences.getValue().pushMode === "unifiedpush";
 
-  if (hasPermission && preferences.getValue().pushMode === "unifiedpush") {
+  if (hasPermission && prefersUnifiedPush) {
     const failedStep = await registerUnifiedPush(dependencies);
     if (failedStep && !dependencies.signal.aborted)
       return { ...(await registerSync(dependencies)), failedStep };
@@ -115,7 +116,8 @@ export async function registerChannel(
   }
 
   await removeStoredPusher(dependencies);
-  await pushChannels.unifiedpush?.unregister();
+  // Unregistering also forgets which distributor the user has selected.
+  if (!prefersUnifiedPush) await pushChannels.unifiedpush?.unregister();
   if (hasPermission && !dependencies.signal.aborted)
     return registerSync(dependencies);
   await pushChannels.sync.unregister();

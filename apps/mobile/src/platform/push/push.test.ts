@@ -75,6 +75,21 @@ describe("UnifiedPush", () => {
     await expect(registration).rejects.toThrow("no endpoint");
   });
 
+  test("registering in response to an endpoint does not ask the distributor again", async () => {
+    const registerUnifiedPush = jest.fn();
+    const channel = createUnifiedPushChannel({
+      ...nativePush,
+      registerUnifiedPush
+    });
+    const onRegistration = jest.fn();
+    channel.onMessage(() => channel.register().then(onRegistration));
+
+    await runTask({ kind: "endpoint", endpoint: ENDPOINT });
+
+    expect(onRegistration.mock.calls).toMatchObject([[{ endpoint: ENDPOINT }]]);
+    expect(registerUnifiedPush).not.toHaveBeenCalled();
+  });
+
   test("an endpoint that nobody requested is a message", async () => {
     const listener = jest.fn();
     createUnifiedPushChannel(nativePush).onMessage(listener);

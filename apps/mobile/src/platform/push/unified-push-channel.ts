@@ -16,19 +16,23 @@ export function createUnifiedPushChannel(
 ): UnifiedPushChannel {
   const messages = createAsyncEmitter<PushMessage>();
   let resolveRegistration: ((endpoint: string | null) => void) | null = null;
+  /** Set while the listeners handle it. Asking a slow distributor again would repeat the report endlessly. */
+  let endpointReport: { endpoint: string | null } | null = null;
+
+  async function handleEvent(message: PushMessage) {
+    if (message.kind === "wake") return messages.emit(message);
+    if (resolveRegistration) return resolveRegistration(message.endpoint);
+    endpointReport = message;
+    await messages.emit(message);
+    if (endpointReport === message) endpointReport = null;
+  }
 
   // UnifiedPushService.kt builds the task's data.
-  AppRegistry.registerHeadlessTask(
-    "UnifiedPushEvent",
-    () => async (message: PushMessage) => {
-      if (message.kind === "endpoint" && resolveRegistration)
-        resolveRegistration(message.endpoint);
-      else await messages.emit(message);
-    }
-  );
+  AppRegistry.registerHeadlessTask("UnifiedPushEvent", () => handleEvent);
 
   /** The distributor answers with a broadcast, which arrives as a task. */
   async function requestEndpoint(): Promise<string | null> {
+    if (endpointReport) return endpointReport.endpoint;
     const answer = new Promise<string | null>(resolve => {
       resolveRegistration = resolve;
     });
