@@ -185,6 +185,23 @@ describe("a shown notification", () => {
     expect(await signalChat.getUserTexts()).toEqual(["Thanks"]);
   });
 
+  test("sets an alarm for a reply that is written offline", async () => {
+    phone.setConnected(false);
+
+    await sendReply("Thanks");
+
+    expect(phone.platform.wakeAlarm.triggerTs).toBeGreaterThan(
+      phone.platform.clock.getTime()
+    );
+  });
+
+  test("names the destination as the target of its reply action", () => {
+    expect(phone.getOnlyNotification().actions?.[0]).toMatchObject({
+      title: "Reply on Signal",
+      targetId: signalChat.roomId
+    });
+  });
+
   test("replies on the network that it showed, whatever arrives later", async () => {
     const notification = phone.getOnlyNotification();
     await receiveText(whatsappChat, "Got it?");
@@ -262,11 +279,11 @@ describe("a problem notifies once", () => {
       { path: "/sync", times: Infinity },
       errorResponses.softLogout
     );
-    await phone.receivePush();
-    await waitUntil(() => phone.getOnlyNotification());
 
     await phone.receivePush();
-
     expect(listAlertTitles()).toEqual(["You've been signed out"]);
+
+    await phone.receivePush();
+    expect(listAlertTitles()).toHaveLength(1);
   });
 });

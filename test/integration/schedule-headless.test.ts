@@ -218,6 +218,17 @@ describe("a reminder", () => {
     expect([...phone.notifications.shown, ...listTriggers()]).toEqual([]);
   });
 
+  test("notifies once at the next task if its trigger has not fired", async () => {
+    phone.platform.clock.advanceTime(HOUR_MS);
+
+    await phone.receivePush();
+
+    expect(phone.notifications.alerts).toMatchObject([
+      { title: "Reminder: Mira" }
+    ]);
+    expect(listTriggers()).toEqual([]);
+  });
+
   test("is completed by Done from a cold start", async () => {
     await phone.notifications.pressAction(await fireReminder(), "Done");
 

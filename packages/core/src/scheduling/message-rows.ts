@@ -55,12 +55,12 @@ export async function readScheduledMessages(
   }));
 }
 
-/** Includes the messages that wait in the outbox, since the connection can drop after they enter it. */
+/** Includes what waits in the outbox, except for uploads, which can outlast a short task. */
 export function readUnsentTimes(reader: Reader): Promise<number[]> {
   return selectValues<number>(
     reader,
-    `SELECT sendAt FROM scheduled_messages LEFT JOIN outbox USING (txnId)
-     WHERE state = 'pending' OR sendState IN ('queued', 'sending')`
+    `SELECT sendAt FROM scheduled_messages WHERE state = 'pending'
+     UNION ALL SELECT ts FROM outbox WHERE sendState IN ('queued', 'sending') AND preparation IS NULL`
   );
 }
 
