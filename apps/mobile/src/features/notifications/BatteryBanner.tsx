@@ -1,22 +1,13 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useForegroundEffect } from "../../app/hooks";
-import { Banner, useSnackbar } from "../../components/ui";
+import { Banner } from "../../components/ui";
 import type { BatteryExemption } from "../../platform/push/types";
+import { useSpecialAccess } from "./useSpecialAccess";
 
 export function BatteryBanner({ exemption }: { exemption: BatteryExemption }) {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const { data: isGranted = true, refetch } = useQuery({
-    queryKey: ["batteryExemption"],
-    queryFn: () => exemption.isGranted(),
-    gcTime: 0
-  });
-  useForegroundEffect(() => void refetch());
-  const requestMutation = useMutation({
-    mutationFn: () => exemption.requestExemption(),
-    onSuccess: () => refetch(),
-    onError: () => showSnackbar({ message: t("permissions.settingsFailed") })
+  const { isGranted, requestAccess } = useSpecialAccess("batteryExemption", {
+    hasAccess: () => exemption.isGranted(),
+    requestAccess: () => exemption.requestExemption()
   });
   if (isGranted) return null;
   return (
@@ -26,7 +17,7 @@ export function BatteryBanner({ exemption }: { exemption: BatteryExemption }) {
       message={t("notifications.battery.message")}
       action={{
         label: t("notifications.battery.action"),
-        onPress: () => requestMutation.mutate()
+        onPress: requestAccess
       }}
     />
   );

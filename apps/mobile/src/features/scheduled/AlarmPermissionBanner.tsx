@@ -1,35 +1,31 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useForegroundEffect, usePlatform } from "../../app/hooks";
-import { Banner, useSnackbar } from "../../components/ui";
+import { usePlatform } from "../../app/hooks";
+import { Banner } from "../../components/ui";
+import { useSpecialAccess } from "../notifications/useSpecialAccess";
 import { BannerSlot } from "./BannerSlot";
 
 /** Asks for Android's exact alarm permission, and renders nothing once it is granted. */
-export function AlarmPermissionBanner() {
+export function AlarmPermissionBanner({
+  subject
+}: {
+  subject: "messages" | "reminders";
+}) {
   const { t } = useTranslation();
   const { wakeAlarm } = usePlatform();
-  const showSnackbar = useSnackbar();
-  const permissionQuery = useQuery({
-    queryKey: ["alarmPermission"],
-    queryFn: () => wakeAlarm?.hasPermission() ?? true,
-    gcTime: 0
+  const { isGranted, requestAccess } = useSpecialAccess("exactAlarms", {
+    hasAccess: async () => wakeAlarm?.hasPermission() ?? true,
+    requestAccess: async () => wakeAlarm?.requestPermission()
   });
-  useForegroundEffect(() => void permissionQuery.refetch());
-  const { mutate: requestPermission } = useMutation({
-    mutationFn: async () => wakeAlarm?.requestPermission(),
-    onError: () => showSnackbar({ message: t("permissions.settingsFailed") }),
-    onSuccess: () => permissionQuery.refetch()
-  });
-  if (permissionQuery.data !== false) return null;
+  if (isGranted) return null;
   return (
     <BannerSlot>
       <Banner
         tone="warning"
         icon="alarm-outline"
-        message={t("scheduled.alarmPermission.message")}
+        message={t(`scheduled.alarmPermission.${subject}`)}
         action={{
           label: t("scheduled.alarmPermission.action"),
-          onPress: () => requestPermission()
+          onPress: requestAccess
         }}
       />
     </BannerSlot>

@@ -9,6 +9,7 @@ import { iconSizes } from "../../../theme";
 import { PermissionBanner } from "../../notifications/PermissionBanner";
 import { useFailedPushStep } from "../../notifications/useFailedPushStep";
 import { summarizeMessage } from "../../thread/message-summary";
+import { AlarmPermissionBanner } from "../AlarmPermissionBanner";
 import { BannerSlot } from "../BannerSlot";
 import { formatDueDay, getChatTitle } from "../schedule-labels";
 import { useReminders } from "../schedule-queries";
@@ -67,10 +68,12 @@ export function ReminderList({ threadId }: { threadId?: string }) {
         query={query}
         items={query.data}
         banners={
-          isPermissionMissing && (
+          isPermissionMissing ? (
             <BannerSlot>
               <PermissionBanner />
             </BannerSlot>
+          ) : (
+            <AlarmPermissionBanner subject="reminders" />
           )
         }
         footer={t("scheduled.reminders.footer")}

@@ -84,7 +84,7 @@ export function ScheduledMessageList({ threadId }: { threadId?: string }) {
       banners={
         <>
           <ConnectionBanner offlineMessage={t("scheduled.messages.offline")} />
-          <AlarmPermissionBanner />
+          <AlarmPermissionBanner subject="messages" />
         </>
       }
       footer={t(

@@ -39,7 +39,7 @@ export function ScheduledBanner({ threadId }: { threadId: string }) {
           />
         )}
       </BannerSlot>
-      <AlarmPermissionBanner />
+      <AlarmPermissionBanner subject="messages" />
     </>
   );
 }

@@ -67,7 +67,8 @@ export const scheduled = {
     cancelled: "Reminder cancelled"
   },
   alarmPermission: {
-    message: "Allow alarms so messages send on time while Sheaf is closed",
+    messages: "Allow alarms so messages send on time while Sheaf is closed",
+    reminders: "Allow alarms so reminders arrive on time",
     action: "Allow"
   },
   notifications: {
