@@ -6,6 +6,7 @@ import { findElements, parseXml } from "./xml";
 /** For each permission that is not in permissions.ts, the code that needs it. */
 const ANDROID_PERMISSION_USES = {
   INTERNET: "OkHttpClientProvider",
+  ACCESS_NETWORK_STATE: "registerDefaultNetworkCallback(",
   POST_NOTIFICATIONS: "notifyKit.requestPermission(",
   FOREGROUND_SERVICE: "startForegroundService(",
   FOREGROUND_SERVICE_SPECIAL_USE: "class SyncService",
@@ -13,7 +14,7 @@ const ANDROID_PERMISSION_USES = {
   REQUEST_IGNORE_BATTERY_OPTIMIZATIONS:
     "Settings.ACTION_REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
   SCHEDULE_EXACT_ALARM: "setExactAndAllowWhileIdle(",
-  WAKE_LOCK: "HeadlessJsTaskService()"
+  WAKE_LOCK: "newWakeLock("
 };
 
 /** For each usage description, background mode, task and activity type, the code that needs it. */
