@@ -129,6 +129,18 @@ test.each<[string, (scenario: Scenario) => unknown]>([
   }
 );
 
+test("leaving the app while the recorder starts turns the microphone off", async () => {
+  const { device, audioRecorder, isForeground } = await startVoiceScenario();
+
+  const started = device.session.voice
+    .createRecorder()
+    .startRecording(grantPermission);
+  isForeground.setValue(false);
+  await started;
+
+  await waitUntil(() => expect(audioRecorder.isCapturing).toBe(false));
+});
+
 test("signing out turns the microphone off", async () => {
   const { device, audioRecorder } = await startRecording();
 

@@ -43,11 +43,14 @@ export function createVoiceService(
       const recorder = createVoiceRecorder(dependencies, enqueueTask);
       return {
         ...recorder,
-        startRecording(requestPermission) {
+        async startRecording(requestPermission) {
           player.pausePlayback();
           latestRecorder?.stopCapture();
           latestRecorder = recorder;
-          return recorder.startRecording(requestPermission);
+          const hasStarted = await recorder.startRecording(requestPermission);
+          // The user can leave the app while the recorder starts.
+          if (!isForeground.getValue()) recorder.stopCapture();
+          return hasStarted;
         }
       };
     }
