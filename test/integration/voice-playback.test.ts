@@ -134,3 +134,32 @@ test("a message that is abandoned while it loads never plays", async () => {
 
   expect(startPlayback).toHaveBeenCalledTimes(1);
 });
+
+test("pausing and playing again while the file opens leaves it playing", async () => {
+  const { voice, message, audioPlayer, waitUntilLoaded } = await playMessage();
+  voice.stopPlayback();
+  jest.spyOn(audioPlayer, "setSpeed").mockImplementationOnce(async () => {
+    voice.pausePlayback();
+    voice.playMessage(message);
+  });
+
+  voice.playMessage(message);
+  await waitUntilLoaded();
+
+  expect(audioPlayer.isPlaying).toBe(true);
+});
+
+test("a message plays again after the system has released its player", async () => {
+  const { voice, message, audioPlayer, waitUntilLoaded } = await playMessage();
+  jest
+    .spyOn(audioPlayer, "resumePlayback")
+    .mockRejectedValue(new Error("No player instance"));
+  voice.pausePlayback();
+  voice.playMessage(message);
+  await waitUntilLoaded();
+
+  voice.playMessage(message);
+  await waitUntilLoaded();
+
+  expect(audioPlayer.isPlaying).toBe(true);
+});

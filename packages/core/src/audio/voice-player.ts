@@ -29,6 +29,8 @@ export function createVoicePlayer(
   const speed = createObservable(1);
   let loaded: { messageKey: string; file: DecodableFile } | null = null;
 
+  const isPlaying = () => playback.getValue()?.status === "playing";
+
   function findPlayback(messageKey: string) {
     const current = playback.getValue();
     return current?.messageKey === messageKey ? current : null;
@@ -115,7 +117,10 @@ export function createVoicePlayer(
       updatePlayback(message.key, { status: "loading", error: null });
       loadAndPlay(message).catch((error: Error) => {
         logger.warn("voice.playbackFailed", error);
+        if (!findPlayback(message.key)) return;
         updatePlayback(message.key, { status: "paused", error });
+        // Android releases its player after an error, so a retry must open the file again.
+        enqueuePlayerCall(unloadFile);
       });
     },
 
@@ -123,7 +128,10 @@ export function createVoicePlayer(
       const current = playback.getValue();
       if (!current || current.status === "paused") return;
       playback.setValue({ ...current, status: "paused" });
-      enqueuePlayerCall(() => audioPlayer.pausePlayback());
+      enqueuePlayerCall(async () => {
+        // A call that was in flight may have served a later request to play.
+        if (!isPlaying()) await audioPlayer.pausePlayback();
+      });
     },
 
     seekMessage({ key }, positionMs) {
@@ -137,8 +145,7 @@ export function createVoicePlayer(
         PLAYBACK_SPEEDS[PLAYBACK_SPEEDS.indexOf(speed.getValue()) + 1] ?? 1
       );
       enqueuePlayerCall(async () => {
-        if (playback.getValue()?.status === "playing")
-          await audioPlayer.setSpeed(speed.getValue());
+        if (isPlaying()) await audioPlayer.setSpeed(speed.getValue());
       });
     }
   };
