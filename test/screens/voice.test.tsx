@@ -14,6 +14,8 @@ import {
 } from "./support";
 import { findOwnMessage, openThread } from "./support/chat";
 
+const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
+
 let deployment: Deployment;
 let platform: TestAppPlatform;
 let chat: DirectPortal;
@@ -54,8 +56,8 @@ async function playReceivedMessage() {
 }
 
 beforeEach(async () => {
-  deployment = await startDeployment();
-  chat = await deployment.bridges.whatsapp.createDirectChat({ name: "Mira" });
+  deployment = await startDeployment({ phoneNumbersInProfiles: true });
+  chat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   await chat.contact.sendText("Tell me everything");
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira");
@@ -112,6 +114,16 @@ test("leaving during a recording asks before it is discarded", async () => {
   await pressButton("Discard");
 
   await waitFor(() => expect(platform.mediaStore.files.size).toBe(0));
+});
+
+test("a recording outlasts an automatic merge of its thread", async () => {
+  await recordHandsFree();
+
+  await deployment.bridges.signal.createDirectChat(MIRA);
+  await waitForMicrophone(false);
+  await pressButton("Send voice message");
+
+  expect(await findOwnMessage("Voice message", "Sent")).toBeOnTheScreen();
 });
 
 test("the speed button cycles through 1×, 1.5× and 2×", async () => {

@@ -1,3 +1,4 @@
+import type { VoiceRecorder } from "@sheaf/core/audio";
 import type { Thread } from "@sheaf/core/threads";
 import { useState, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,6 +35,7 @@ const EMPTY_COMPOSER_HEIGHT = 96;
 interface ComposerProps {
   thread: Thread;
   initialDraft: string;
+  voiceRecorder: VoiceRecorder;
   target: ComposerTarget | null;
   onTargetChange: (target: ComposerTarget | null) => void;
   onMessageQueued: () => void;
@@ -50,6 +52,7 @@ export function ComposerPlaceholder() {
 export function Composer({
   thread,
   initialDraft,
+  voiceRecorder,
   target,
   onTargetChange,
   onMessageQueued,
@@ -116,7 +119,7 @@ export function Composer({
     onBlocked: handleBlocked,
     onQueued: handleQueued
   };
-  const recorder = useVoiceRecorder(actionProps);
+  const recorder = useVoiceRecorder(voiceRecorder, actionProps);
   const isRecording = recorder.mode !== null;
   useDestinationNotice(thread, destination, hasText || isRecording);
 

@@ -4,6 +4,7 @@ import { usePlatform } from "../../app/hooks";
 import { Composer, ComposerPlaceholder } from "../composer/Composer";
 import type { ComposerTarget } from "../composer/destination";
 import { AttachButton } from "../media/compose/AttachButton";
+import { useScreenRecorder } from "../voice/recorder/useVoiceRecorder";
 import { MessageSheets, type MessageSheet } from "./actions/MessageSheets";
 import { useLinkOpener } from "./actions/useLinkOpener";
 import {
@@ -28,6 +29,7 @@ export function Conversation({
   onShowLatest
 }: ConversationProps) {
   const platform = usePlatform();
+  const voiceRecorder = useScreenRecorder();
   const timelineRef = useRef<TimelineHandle>(null);
   const { openLink, linkSheet } = useLinkOpener();
   const [sheet, setSheet] = useState<MessageSheet | null>(null);
@@ -70,6 +72,7 @@ export function Conversation({
         <Composer
           thread={thread}
           initialDraft={initialDraft}
+          voiceRecorder={voiceRecorder}
           target={target}
           AttachButton={AttachButton}
           onTargetChange={setTarget}

@@ -31,23 +31,25 @@ export interface RecorderControls extends Pick<
 }
 
 /** A recorder whose microphone is off while the screen is covered, and whose file ends with the component. */
-function useScreenRecorder(): VoiceRecorder {
+export function useScreenRecorder(): VoiceRecorder {
   const [recorder] = useState(useSession().voice.createRecorder);
   useFocusEffect(useCallback(() => recorder.stopCapture, [recorder]));
   useEffect(() => recorder.discardRecording, [recorder]);
   return recorder;
 }
 
-export function useVoiceRecorder({
-  destination,
-  onBlocked,
-  onQueued
-}: ComposerActionProps): RecorderControls {
+export function useVoiceRecorder(
+  recorder: VoiceRecorder,
+  { destination, onBlocked, onQueued }: ComposerActionProps
+): RecorderControls {
   const { t } = useTranslation();
   const platform = usePlatform();
   const showSnackbar = useSnackbar();
-  const recorder = useScreenRecorder();
-  const [mode, setMode] = useState<RecorderMode | null>(null);
+  // A merge replaces the composer. The recording then stops, and waits in the new one.
+  const [mode, setMode] = useState<RecorderMode | null>(
+    recorder.recording.getValue() ? "handsFree" : null
+  );
+  useEffect(() => recorder.stopCapture, [recorder]);
 
   const startMutation = useMutation({
     mutationFn: () =>
