@@ -51,9 +51,10 @@ export function createBrowserPlatform(): AppPlatform {
     },
     addressBook,
     clipboard,
-    // The stand-ins use no device, so there is nothing to refuse.
+    // Set `sessionStorage.refusedPermission` to a name such as "location" to preview its refusal.
     permissions: {
-      requestPermission: async () => true,
+      requestPermission: async name =>
+        name !== sessionStorage.getItem("refusedPermission"),
       openSettings: async () => {}
     },
     CodeScanner,
