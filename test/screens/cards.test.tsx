@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   startDeployment,
   type Deployment,
@@ -95,9 +96,10 @@ describe("polls", () => {
 
 describe("locations", () => {
   test("a location goes to the network that the sheet showed", async () => {
+    const signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
+    await screen.findByText("WhatsApp and Signal");
     await pressTile("Location");
     await screen.findByText("Accurate to 12 m");
-    const signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
     await signalChat.contact.sendText("Over here");
     await screen.findByText("Signal · Auto", { hidden: true });
 
@@ -107,6 +109,26 @@ describe("locations", () => {
       expect(await chat.getUserTexts()).toEqual([
         "Location: 52.52000, 13.40500"
       ])
+    );
+  });
+
+  test("the sheet closes when a notification opens another person's thread", async () => {
+    const otherChat = await deployment.bridges.signal.createDirectChat({
+      name: "Jonas"
+    });
+    await otherChat.contact.sendText("Where are you?");
+    await pressButton("Back");
+    await screen.findAllByText("Where are you?");
+    await openThread("Mira");
+    await pressTile("Location");
+    await screen.findByText("Accurate to 12 m");
+
+    act(() => platform.incomingUrls.emit(buildRoomUrl(otherChat.roomId)));
+
+    await waitFor(() =>
+      expect(
+        screen.queryByText("Send my location", { hidden: true })
+      ).not.toBeOnTheScreen()
     );
   });
 

@@ -4,7 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from "@gorhom/bottom-sheet";
+import { NavigationContext } from "@react-navigation/native";
 import {
+  use,
   useEffect,
   useRef,
   useState,
@@ -56,7 +58,15 @@ function PresentedSheet({
   const [topInset] = useState(insets.top + spacing.lg);
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  // Undefined for a sheet that belongs to no screen.
+  const navigation = use(NavigationContext);
   useHiddenScreens();
+
+  // A notification can open another thread, and the sheet would seem to belong to that one.
+  useEffect(
+    () => navigation?.addListener("blur", () => onClose()),
+    [navigation, onClose]
+  );
 
   useEffect(() => {
     Keyboard.dismiss();
