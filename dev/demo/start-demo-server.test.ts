@@ -20,7 +20,7 @@ async function getThreadWith(device: TestDevice, { name }: Person) {
   return device.getThread(inboxThread.id);
 }
 
-test("each demo thread is in the inbox once, with its unread count", async () => {
+test("each demo thread is in the inbox or the archive once, with its unread count", async () => {
   const device = await signInDevice(server.deployment);
   const expectedRows = demoThreads.map(thread => [
     "contact" in thread ? thread.contact.name : thread.name,
@@ -28,10 +28,11 @@ test("each demo thread is in the inbox once, with its unread count", async () =>
   ]);
 
   await waitUntil(async () => {
-    const rows = (await device.getInbox()).map(({ title, unread }) => [
-      title,
-      unread
-    ]);
+    const threads = [
+      ...(await device.getInbox()),
+      ...(await device.getInbox({ kind: "archived" }))
+    ];
+    const rows = threads.map(({ title, unread }) => [title, unread]);
     expect(rows.sort()).toEqual(expectedRows.sort());
   });
 });

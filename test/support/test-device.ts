@@ -9,7 +9,13 @@ import {
   type SessionState
 } from "@sheaf/core/session";
 import type { SyncStatus } from "@sheaf/core/sync";
-import type { InboxThread, Thread } from "@sheaf/core/threads";
+import type {
+  InboxCursor,
+  InboxFilter,
+  InboxPage,
+  InboxThread,
+  Thread
+} from "@sheaf/core/threads";
 import { createTestPlatform } from "../fakes/test-platform";
 import { registerCleanup } from "./cleanup";
 import { waitUntil } from "./wait-until";
@@ -65,8 +71,19 @@ export class TestDevice {
     return this.session.sync.syncNow();
   }
 
-  async getInbox(): Promise<InboxThread[]> {
-    return (await this.session.threads.getInboxPage(null)).threads;
+  /** Reads every page. */
+  async getInbox(filter?: InboxFilter): Promise<InboxThread[]> {
+    const threads: InboxThread[] = [];
+    let cursor: InboxCursor | null = null;
+    do {
+      const page: InboxPage = await this.session.threads.getInboxPage(
+        cursor,
+        filter
+      );
+      threads.push(...page.threads);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return threads;
   }
 
   async getThread(roomId: string): Promise<Thread> {
