@@ -13,11 +13,9 @@ jest.mock("@react-native-documents/picker", () => ({
 }));
 
 test("corrects the image/jpg type that the picker reports on iOS", async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ uri: "file:///a.jpg", fileName: "a.jpg", type: "image/jpg" }]
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ uri: "file:///a.jpg", fileName: "a.jpg", type: "image/jpg" }]
+  });
 
   expect(await mediaPicker.pickFromLibrary()).toMatchObject([
     { mimeType: "image/jpeg" }

@@ -50,7 +50,9 @@ function parseWrittenTime(
   );
   const localTime = text.replace(/Z$/, "");
   if (!moment.utc(localTime, [DATE_FORMAT, LOCAL_TIME_FORMAT], true).isValid())
-    throw new Error(`The ${property.name} property is not a valid date or time`);
+    throw new Error(
+      `The ${property.name} property is not a valid date or time`
+    );
 
   if (isDateOnly(localTime)) return { localTime, zoneName: null };
   return {
