@@ -56,11 +56,12 @@ function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
 function createSnippet({
   kind,
   body,
+  details,
   direction,
   senderName,
   sendState
 }: Message): Snippet {
-  return { kind, body, direction, senderName, sendState };
+  return { kind, body, details, direction, senderName, sendState };
 }
 
 function assembleInboxThread(

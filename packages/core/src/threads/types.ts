@@ -5,7 +5,7 @@ export type ThreadKind = "direct" | "group";
 
 export type Snippet = Pick<
   Message,
-  "kind" | "body" | "direction" | "senderName" | "sendState"
+  "kind" | "body" | "details" | "direction" | "senderName" | "sendState"
 >;
 
 export type ThreadFlag = "pinned" | "muted" | "archived" | "markedUnread";

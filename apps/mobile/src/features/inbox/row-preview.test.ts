@@ -1,9 +1,11 @@
+import { parseAttachment } from "@sheaf/core/media";
 import type { InboxThread, Snippet } from "@sheaf/core/threads";
 import { buildRowPreview } from "./row-preview";
 
 const SNIPPET: Snippet = {
   kind: "text",
   body: "Hello",
+  details: null,
   direction: "inbound",
   senderName: "Mira",
   sendState: "sent"
@@ -23,6 +25,16 @@ test("a message of several lines becomes one", () => {
   const snippet = { ...SNIPPET, body: "\nMilk\n\nEggs" };
 
   expect(buildPreview({ snippet })).toEqual({ text: "Milk Eggs" });
+});
+
+test("a voice message has its duration", () => {
+  const details = parseAttachment(
+    { url: "mxc://example.org/voice", info: { duration: 14_000 } },
+    null
+  );
+  const snippet: Snippet = { ...SNIPPET, kind: "voice", details };
+
+  expect(buildPreview({ snippet }).text).toBe("Voice message 0:14");
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import type { SendState } from "@sheaf/core/messages";
-import type { InboxThread } from "@sheaf/core/threads";
+import type { InboxThread, Snippet } from "@sheaf/core/threads";
 import type { IconName } from "../../components/ui";
 import { i18n } from "../../i18n";
+import { formatPlaybackTime } from "../media/media-labels";
 import { summarizeMessage } from "../thread/message-summary";
 
 /** The second line of an inbox row. */
@@ -24,6 +25,14 @@ function getFirstName(name: string): string {
   return /^[\p{L}\p{M}'-]{2,}(?= )/u.exec(name)?.[0] ?? name;
 }
 
+function appendVoiceDuration(text: string, { kind, details }: Snippet): string {
+  return kind === "voice" &&
+    details?.type === "attachment" &&
+    details.durationMs
+    ? `${text} ${formatPlaybackTime(details.durationMs)}`
+    : text;
+}
+
 export function buildRowPreview({
   kind,
   snippet,
@@ -44,7 +53,7 @@ export function buildRowPreview({
   const showsSendState =
     snippet.direction === "outbound" && snippet.kind !== "deleted";
   return {
-    text: collapseWhitespace(text),
+    text: appendVoiceDuration(collapseWhitespace(text), snippet),
     senderName: showsSender ? getFirstName(snippet.senderName) : undefined,
     sendState: showsSendState ? snippet.sendState : undefined,
     icon: icon ?? undefined
