@@ -1,4 +1,5 @@
 import type { AiServer } from "@sheaf/core/reply-suggestions";
+import axios from "axios";
 import type { Deployment } from "../bridges";
 import {
   startFakeAiServer,
@@ -31,6 +32,16 @@ beforeEach(async () => {
 async function enableSuggestions(apiKey = "") {
   await device.session.replySuggestions.saveServer({ ...server, apiKey });
   device.session.replySuggestions.setEnabled(true);
+}
+
+/** Turns the seconds of the AI server's timeouts into milliseconds. */
+function shortenRequestTimeouts() {
+  const interceptorId = axios.interceptors.request.use(config =>
+    config.timeout && config.url?.startsWith(server.endpoint)
+      ? { ...config, timeout: config.timeout / 1000 }
+      : config
+  );
+  registerCleanup(() => axios.interceptors.request.eject(interceptorId));
 }
 
 function fetchSuggestions(
@@ -83,6 +94,22 @@ test("the server, model and key survive a restart", async () => {
   ]);
 });
 
+test("an interrupted save does not send the new key to the old server", async () => {
+  await enableSuggestions("old-key");
+  const { preferences, replySuggestions } = device.session;
+  jest.spyOn(preferences, "updatePreferences").mockReturnValueOnce();
+  await replySuggestions.saveServer({
+    ...server,
+    endpoint: `${aiServer.url}/v2`,
+    apiKey: "new-key"
+  });
+
+  await fetchSuggestions();
+
+  expect(aiServer.requests).toMatchObject([{ path: "/v1/chat/completions" }]);
+  expect(JSON.stringify(aiServer.requests)).not.toContain("new-key");
+});
+
 test("the key is not among the settings", async () => {
   await enableSuggestions("secret-key");
 
@@ -108,6 +135,23 @@ test.each([
   await enableSuggestions();
 
   expect(await fetchSuggestions()).toEqual([]);
+});
+
+test("an unanswered request times out without suggestions", async () => {
+  aiServer.settings.isResponding = false;
+  await enableSuggestions();
+  shortenRequestTimeouts();
+
+  expect(await fetchSuggestions()).toEqual([]);
+});
+
+test("the connection test reports a timeout", async () => {
+  aiServer.settings.isResponding = false;
+  shortenRequestTimeouts();
+
+  expect(
+    await device.session.replySuggestions.testConnection(server)
+  ).toMatchObject({ failure: "timeout" });
 });
 
 test("an unanswered request can be cancelled", async () => {

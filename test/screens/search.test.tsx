@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { startDeployment, type Deployment, type RoomMember } from "../bridges";
 import { startFakeAiServer, type FakeAiServer } from "../fakes/fake-ai-server";
-import { sendNumberedTexts } from "../support";
+import { registerCleanup, sendNumberedTexts } from "../support";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
 import {
   chooseSheetOption,
@@ -137,6 +137,21 @@ describe("AI suggestions", () => {
         path: `${mira.roomId}/send/`
       })
     ).toEqual([]);
+  });
+
+  test("the saved key is not sent to a changed address", async () => {
+    const otherServer = await startFakeAiServer();
+    registerCleanup(() => otherServer.close());
+    await fillField("Server address", aiServer.url);
+    await fillField("API key (optional)", "secret-key");
+    await pressButton("Save");
+    await screen.findByText("Server saved");
+
+    await fillField("Server address", otherServer.url);
+    await pressButton("Test connection");
+
+    await waitFor(() => expect(otherServer.requests).toHaveLength(2));
+    expect(JSON.stringify(otherServer.requests)).not.toContain("secret-key");
   });
 
   test("a rejected key is named, and leaves suggestions off", async () => {

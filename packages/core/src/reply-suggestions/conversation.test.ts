@@ -30,6 +30,9 @@ test.each([
   "@signal_4915550000001:example.org",
   "@ana:localhost:8448",
   "!abc:example.org",
+  "!31hneApxJ_1o-63DmFrpeqnkFfWppnzWso1JvH3ogLM",
+  "$Rqnc-F-dvnEYJTyHq_iKxU2bZ1CI92-kuZq3a5lr5Zg",
+  "%40ana%3Aexample.org",
   "#family:example.org",
   "https://matrix.to/#/%40ana%3Aexample.org",
   "matrix:u/ana:example.org"
@@ -37,6 +40,12 @@ test.each([
   expect(
     formatConversation([{ ...QUESTION, body: `Ask ${id} at 12:30` }])
   ).toBe("Them: Ask [ID] at 12:30");
+});
+
+test("a time is not taken for a user ID", () => {
+  expect(formatConversation([{ ...QUESTION, body: "Dinner @7:30?" }])).toBe(
+    "Them: Dinner @7:30?"
+  );
 });
 
 test("a thread that the user has answered needs no reply", () => {

@@ -13,9 +13,16 @@ const WRITTEN_KINDS: readonly MessageKind[] = [
   "video"
 ];
 
-/** Links to Matrix, and user IDs, room IDs and aliases, which a mention puts into the body. */
-const MATRIX_ID_PATTERN =
-  /(https:\/\/matrix\.to\/|matrix:(?=\w+\/)|mxc:\/\/)\S+|[@!#][\w.=/+-]{1,255}:([\w-]+(\.[\w-]+)*|\[[\da-f:]+\])(:\d+)?/gi;
+const MATRIX_ID_PATTERNS = [
+  // Links.
+  /(https:\/\/matrix\.to\/|matrix:(?=\w+\/)|mxc:\/\/)\S+/gi,
+  // User IDs, room IDs and aliases, but not a time such as "@7:30".
+  /[@!#](?!\d\d?:\d\d)[\w.=/+-]{1,255}:([\w-]+(\.[\w-]+)*|\[[\da-f:]+\])(:\d+)?/gi,
+  // The same, percent-encoded in the link of a web client.
+  /(%40|%21|%23|!)[\w.%-]{1,255}%3A[\w-]+(\.[\w-]+)*/gi,
+  // Event IDs, and from room version 12 room IDs, are a hash without a server name.
+  /[!$][\w-]{43}/g
+];
 
 type ConversationMessage = Pick<Message, "kind" | "body" | "direction">;
 
@@ -24,7 +31,9 @@ function isWritten({ kind, body, direction }: ConversationMessage): boolean {
 }
 
 function formatBody(body: string): string {
-  const line = body.replace(MATRIX_ID_PATTERN, "[ID]").replace(/\s+/g, " ");
+  let line = body.replace(/\s+/g, " ");
+  for (const pattern of MATRIX_ID_PATTERNS)
+    line = line.replace(pattern, "[ID]");
   return [...line].slice(0, MAX_MESSAGE_LENGTH).join("");
 }
 

@@ -1,4 +1,4 @@
-import { parseAiEndpoint, parseApiKey } from "./endpoint";
+import { applyServerEdits, parseAiEndpoint, parseApiKey } from "./endpoint";
 
 test.each([
   [" AI.example.org/ ", "https://ai.example.org/v1"],
@@ -23,4 +23,21 @@ test.each([
   ["sk-1…", null]
 ])("the key %j is read as %j", (text, expectedKey) => {
   expect(parseApiKey(text)).toBe(expectedKey);
+});
+
+test.each([
+  [{ model: "other" }, "saved"],
+  [{ endpoint: "AI.example.org/api/v2" }, "saved"],
+  [{ endpoint: "ai.example.com" }, ""],
+  [{ endpoint: "ai.example.org:8443" }, ""],
+  [{ endpoint: "http://ai.example.org" }, ""],
+  [{ endpoint: "ai.example.com", apiKey: "typed" }, "typed"]
+])("after the edits %j the key is %j", (edits, expectedKey) => {
+  const savedServer = {
+    endpoint: "https://ai.example.org/v1",
+    model: "qwen",
+    apiKey: "saved"
+  };
+
+  expect(applyServerEdits(savedServer, edits).apiKey).toBe(expectedKey);
 });

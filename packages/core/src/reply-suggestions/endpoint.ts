@@ -1,4 +1,5 @@
 import { isPlainHttpAddress, parseServerAddress } from "../matrix";
+import type { AiServer } from "./types";
 
 /** A route of the OpenAI API. What precedes it is the base URL. */
 const ROUTE_PATTERN = /\/(chat\/completions|completions|models)$/;
@@ -9,6 +10,8 @@ const VERSION_PATTERN = /\/v\d+$/;
 export interface AiEndpoint {
   /** The base URL, to which `/chat/completions` is appended. */
   url: string;
+  /** The scheme, host and port. */
+  origin: string;
   /** Requests would leave the device unencrypted. */
   isPlainHttp: boolean;
 }
@@ -26,6 +29,7 @@ export function parseAiEndpoint(text: string): AiEndpoint | null {
   const origin = `${address.scheme}://${address.host}`;
   return {
     url: origin + getBasePath(address.baseUrl.slice(origin.length)),
+    origin,
     isPlainHttp: isPlainHttpAddress(address)
   };
 }
@@ -34,4 +38,19 @@ export function parseAiEndpoint(text: string): AiEndpoint | null {
 export function parseApiKey(text: string): string | null {
   const apiKey = text.trim().replace(/^Bearer\s+/i, "");
   return /^[ -~]*$/.test(apiKey) ? apiKey : null;
+}
+
+/** The saved key carries over only to an address on the same origin. */
+export function applyServerEdits(
+  savedServer: AiServer,
+  edits: Partial<AiServer>
+): AiServer {
+  const isSameOrigin =
+    parseAiEndpoint(edits.endpoint ?? savedServer.endpoint)?.origin ===
+    parseAiEndpoint(savedServer.endpoint)?.origin;
+  return {
+    ...savedServer,
+    apiKey: isSameOrigin ? savedServer.apiKey : "",
+    ...edits
+  };
 }

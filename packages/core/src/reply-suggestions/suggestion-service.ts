@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { TimelineService } from "../messages";
 import type { PreferenceService, SecretStore } from "../preferences";
 import type { Logger } from "../runtime";
@@ -7,6 +8,9 @@ import { formatConversation } from "./conversation";
 import type { AiServer, ReplySuggestionService } from "./types";
 
 export const AI_KEY_SECRET = "aiApiKey";
+
+/** The keychain and the preferences cannot change atomically, so a key names its endpoint. */
+const storedKeySchema = z.object({ endpoint: z.string(), apiKey: z.string() });
 
 interface SuggestionDependencies {
   timeline: TimelineService;
@@ -21,10 +25,17 @@ export function createReplySuggestionService({
   secretStore,
   logger
 }: SuggestionDependencies): ReplySuggestionService {
+  async function readApiKey(endpoint: string) {
+    const secret = await secretStore.getSecret(AI_KEY_SECRET);
+    if (secret === null) return "";
+    const storedKey = storedKeySchema.parse(JSON.parse(secret));
+    return storedKey.endpoint === endpoint ? storedKey.apiKey : "";
+  }
+
   async function getServer(): Promise<AiServer | null> {
     const { aiEndpoint, aiModel } = preferences.getValue();
     if (aiEndpoint === null) return null;
-    const apiKey = (await secretStore.getSecret(AI_KEY_SECRET)) ?? "";
+    const apiKey = await readApiKey(aiEndpoint);
     return { endpoint: aiEndpoint, model: aiModel, apiKey };
   }
 
@@ -35,8 +46,10 @@ export function createReplySuggestionService({
     setEnabled: aiEnabled => preferences.updatePreferences({ aiEnabled }),
 
     async saveServer({ endpoint, model, apiKey }) {
-      if (apiKey === "") await secretStore.deleteSecret(AI_KEY_SECRET);
-      else await secretStore.setSecret(AI_KEY_SECRET, apiKey);
+      await secretStore.setSecret(
+        AI_KEY_SECRET,
+        JSON.stringify({ endpoint, apiKey })
+      );
       preferences.updatePreferences({ aiEndpoint: endpoint, aiModel: model });
     },
 

@@ -1,5 +1,6 @@
 import type { AiServer } from "@sheaf/core/reply-suggestions";
 import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useObservable, usePlatform, useSession } from "../../app/hooks";
@@ -57,6 +58,13 @@ function AiSettings({ initialServer }: { initialServer: AiServer | null }) {
   const { aiEnabled } = useObservable(useSession().replySuggestions.settings);
   const isConnected = useObservable(usePlatform().connectivity);
   const form = useServerForm(initialServer);
+  const [isRemoveSheetVisible, setIsRemoveSheetVisible] = useState(false);
+
+  function removeServer() {
+    setIsRemoveSheetVisible(false);
+    form.deleteServer();
+  }
+
   return (
     <PageContent>
       {!isConnected && (
@@ -104,7 +112,7 @@ function AiSettings({ initialServer }: { initialServer: AiServer | null }) {
             variant="destructive"
             label={t("ai.remove")}
             disabled={form.pendingAction !== null}
-            onPress={form.deleteServer}
+            onPress={() => setIsRemoveSheetVisible(true)}
           />
         )}
       </View>
@@ -116,6 +124,15 @@ function AiSettings({ initialServer }: { initialServer: AiServer | null }) {
         confirmLabel={t("ai.plainHttp.confirm")}
         onConfirm={form.confirmPlainHttp}
         onClose={form.cancelPlainHttp}
+      />
+      <ConfirmationSheet
+        destructive
+        visible={isRemoveSheetVisible}
+        title={t("ai.removal.title")}
+        message={t("ai.removal.message")}
+        confirmLabel={t("ai.removal.confirm")}
+        onConfirm={removeServer}
+        onClose={() => setIsRemoveSheetVisible(false)}
       />
       <DiscardGuard hasInput={form.hasChanges} />
     </PageContent>

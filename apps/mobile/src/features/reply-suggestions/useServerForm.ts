@@ -1,4 +1,5 @@
 import {
+  applyServerEdits,
   parseAiEndpoint,
   parseApiKey,
   type AiFailure,
@@ -22,13 +23,14 @@ export function useServerForm(initialServer: AiServer | null) {
   const { replySuggestions } = useSession();
   const showSnackbar = useSnackbar();
   const [savedServer, setSavedServer] = useState(initialServer ?? EMPTY_SERVER);
-  const [fields, setFields] = useState(savedServer);
+  const [edits, setEdits] = useState<Partial<AiServer>>({});
   const [outcome, setOutcome] = useState<FormOutcome | null>(null);
   const [offeredModels, setOfferedModels] = useState<string[]>([]);
   const [confirmedUrl, setConfirmedUrl] = useState(savedServer.endpoint);
   const [unconfirmedAction, setUnconfirmedAction] = useState<FormAction | null>(
     null
   );
+  const fields = applyServerEdits(savedServer, edits);
   const endpoint = parseAiEndpoint(fields.endpoint);
   const hasSavedServer = savedServer !== EMPTY_SERVER;
   const hasChanges =
@@ -38,7 +40,7 @@ export function useServerForm(initialServer: AiServer | null) {
   const showSaveError = () => showSnackbar({ message: t("ai.saveFailed") });
 
   function changeFields(changes: Partial<AiServer>) {
-    setFields({ ...fields, ...changes });
+    setEdits({ ...edits, ...changes });
     setOutcome(null);
   }
 
@@ -47,12 +49,14 @@ export function useServerForm(initialServer: AiServer | null) {
       await replySuggestions.testConnection(server);
     const testedServer = { ...server, model };
     setOutcome(failure ?? "connected");
-    if (models.length > 0) setFields(testedServer);
+    if (models.length > 0)
+      setEdits({ ...edits, endpoint: server.endpoint, model });
     if (action === "chooseModel") setOfferedModels(models);
     if (failure || action === "test" || action === "chooseModel") return;
 
     await replySuggestions.saveServer(testedServer);
     setSavedServer(testedServer);
+    setEdits({});
     if (action === "enable") replySuggestions.setEnabled(true);
     showSnackbar({ message: t("ai.saved") });
   }

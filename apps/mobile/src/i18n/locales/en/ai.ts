@@ -20,6 +20,12 @@ export const ai = {
   remove: "Remove server",
   saveFailed: "Couldn't save the change. Try again.",
   loadFailed: "Couldn't read these settings",
+  removal: {
+    title: "Remove this server?",
+    message:
+      "Suggestions turn off, and the address and key are deleted from this phone.",
+    confirm: "Remove"
+  },
   plainHttp: {
     title: "Connect without encryption?",
     message:
