@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import plist from "plist";
-import { Platform } from "react-native";
+import { AppState, Platform, type AppStateStatus } from "react-native";
 import BackgroundFetch from "react-native-background-fetch";
 import { readProjectFile } from "../../../../test/phone-project/project-files";
 import { IOS_IDLE_TASK_ID, startBackgroundFetch } from "./background-fetch";
@@ -18,12 +18,15 @@ jest.mock("react-native-background-fetch", () => ({
 
 const library = jest.mocked(BackgroundFetch);
 
-async function startAdapter(os: "android" | "ios") {
+function launchApp(os: "android" | "ios", appState: AppStateStatus) {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, "OS", os);
-  const { idleTasks, backgroundRefresh } = startBackgroundFetch(
-    createLogger(() => {}, systemClock)
-  );
+  AppState.currentState = appState;
+  return startBackgroundFetch(createLogger(() => {}, systemClock));
+}
+
+async function startAdapter(os: "android" | "ios") {
+  const { idleTasks, backgroundRefresh } = launchApp(os, "active");
   const idleListener = jest.fn<Promise<void>, [AbortSignal]>();
   const refreshListener = jest.fn(async () => {});
   idleTasks.onIdle(idleListener);
@@ -58,6 +61,25 @@ test("Android's headless task runs the idle listener, then finishes", async () =
 
   expect(idleListener).toHaveBeenCalledTimes(1);
   expect(library.finish.mock.calls).toEqual([["default"]]);
+});
+
+test("a headless launch on Android does not configure the running job", async () => {
+  launchApp("android", "background");
+
+  await setImmediate();
+
+  expect(library.configure.mock.calls).toEqual([]);
+});
+
+test("after a headless launch, Android's task is configured when the app opens", async () => {
+  launchApp("android", "background");
+  const [, changeAppState] =
+    jest.mocked(AppState).addEventListener.mock.calls[0]!;
+
+  changeAppState("active");
+  await setImmediate();
+
+  expect(library.configure.mock.calls).toHaveLength(1);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import {
   type Logger
 } from "@sheaf/core/runtime";
 import type { IdleTasks } from "@sheaf/core/session";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import BackgroundFetch from "react-native-background-fetch";
 
 /** Info.plist must permit it. */
@@ -37,6 +37,17 @@ export interface BackgroundRefresh {
   /** Rejects if the user has turned background refresh off. */
   startRefresh(): Promise<void>;
   stopRefresh(): Promise<void>;
+}
+
+async function waitUntilAppActive(): Promise<void> {
+  if (AppState.currentState === "active") return;
+  await new Promise<void>(resolve => {
+    const subscription = AppState.addEventListener("change", state => {
+      if (state !== "active") return;
+      subscription.remove();
+      resolve();
+    });
+  });
 }
 
 /** The library has one listener for all tasks, so call this once, while the bundle loads. */
@@ -86,7 +97,9 @@ export function startBackgroundFetch(logger: Logger): {
     if (timeout) finishTask(taskId);
     else await runTask(taskId);
   });
-  void scheduleTasks();
+  // On Android, `configure` ends the running job, which can be what started this process.
+  if (isIos) void scheduleTasks();
+  else void waitUntilAppActive().then(scheduleTasks);
 
   return {
     idleTasks: { onIdle: idlePeriods.subscribe },
