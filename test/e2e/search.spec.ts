@@ -18,7 +18,7 @@ test("a result opens its thread at an old message, from which the user can scrol
   await waitForSyncedInbox(page);
   await getButton(page, "Search").click();
   await getButton(page, "Index now").click();
-  await expect(getVisibleText(page, /older messages/i)).toBeHidden({
+  await expect(getVisibleText(page, /history of \d+ chat/i)).toBeHidden({
     timeout: 90_000
   });
   await getField(page, "Search messages and people").fill("crossword 585");

@@ -26,6 +26,16 @@ interface IndexDependencies {
   signal: AbortSignal;
 }
 
+/** A homeserver does not say how long a history is, so an incomplete one counts as half downloaded. */
+async function estimateMissingMessageCount(reader: Reader): Promise<number> {
+  const [storedCount = 0] = await selectValues<number>(
+    reader,
+    `SELECT count(*) FROM events WHERE kind IS NOT NULL AND roomId IN (
+       SELECT roomId FROM gaps JOIN rooms USING (roomId) WHERE threadId IS NOT NULL)`
+  );
+  return storedCount;
+}
+
 async function readProgress(
   reader: Reader,
   incompleteRoomCount: number
@@ -42,7 +52,10 @@ async function readProgress(
   const embeddedCount = documentCount - pendingCount;
   const isComplete =
     embeddedCount === messageCount && incompleteRoomCount === 0;
-  const embeddedShare = embeddedCount / Math.max(1, messageCount);
+  const missingCount =
+    incompleteRoomCount > 0 ? await estimateMissingMessageCount(reader) : 0;
+  const embeddedShare =
+    embeddedCount / Math.max(1, messageCount + missingCount);
   return {
     messageCount,
     embeddedCount,

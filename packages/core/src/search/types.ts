@@ -48,7 +48,7 @@ export interface IndexProgress {
   embeddedCount: number;
   /** The rooms whose history is not stored completely. */
   incompleteRoomCount: number;
-  /** An integer that is 100 only when nothing is left to download or index. */
+  /** An estimate while any history is incomplete. It is 100 only when nothing is left to download or index. */
   percent: number;
 }
 

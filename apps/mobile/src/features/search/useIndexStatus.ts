@@ -25,7 +25,8 @@ export function useIndexStatus() {
   } = useQuery({
     queryKey: ["search", "progress"],
     queryFn: () => searchIndex.getProgress(),
-    refetchInterval: isFocused && POLL_INTERVAL_MS,
+    refetchInterval: query =>
+      isFocused && query.state.data?.percent !== 100 && POLL_INTERVAL_MS,
     gcTime: 0
   });
 
