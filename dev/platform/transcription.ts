@@ -1,7 +1,13 @@
 import { parseOggOpus } from "@sheaf/core/audio";
 import type { TranscriptionPlatform } from "@sheaf/core/transcription";
-import { demoRecordings } from "../demo/voice/recordings";
+import {
+  demoRecordings,
+  longRecording,
+  silentRecording
+} from "../demo/voice/recordings";
 import { getRecordingUrl } from "./audio";
+
+const KNOWN_RECORDINGS = [...demoRecordings, longRecording, silentRecording];
 
 /** The encoded audio as text. Sending a recording rewrites its container, but not this. */
 async function readPackets(uri: string): Promise<string> {
@@ -16,7 +22,7 @@ export const browserTranscription: TranscriptionPlatform = {
     unloadModel: async () => {},
     async transcribeFile(uri) {
       const packets = await readPackets(uri);
-      for (const { fileName, text } of demoRecordings) {
+      for (const { fileName, text } of KNOWN_RECORDINGS) {
         if (packets === (await readPackets(getRecordingUrl(fileName))))
           return text;
       }

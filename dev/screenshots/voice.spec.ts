@@ -3,6 +3,7 @@ import { zipSync } from "fflate";
 import type { Deployment } from "../../test/bridges";
 import { sendVoiceMessage } from "../../test/bridges/voice-messages";
 import {
+  expect,
   getButton,
   getMessage,
   getVisibleText,
@@ -12,7 +13,11 @@ import {
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
 import { readRecording } from "../demo/voice/read-recording";
-import { demoRecordings } from "../demo/voice/recordings";
+import {
+  demoRecordings,
+  longRecording,
+  silentRecording
+} from "../demo/voice/recordings";
 import { signInToDeployment, test } from "./empty-deployment";
 
 const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
@@ -28,17 +33,51 @@ async function installIntervalSwitch(page: Page) {
     page.evaluate(`window.isSuspended = ${isSuspended}`);
 }
 
-async function openVoiceChat(page: Page, deployment: Deployment) {
+async function openVoiceChat(
+  page: Page,
+  deployment: Deployment,
+  recordings = demoRecordings.slice(0, 3)
+) {
   const { contact } = await deployment.bridges.signal.createDirectChat({
     name: "Henrik"
   });
-  for (const recording of demoRecordings.slice(0, 3))
+  for (const recording of recordings)
     await sendVoiceMessage(contact, deployment.user, {
       ...recording,
       content: readRecording(recording.fileName)
     });
   await signInToDeployment(page, deployment);
   await openThread(page, "Henrik");
+}
+
+/** Holds an import at the second chunk of its archive, until the returned function is called. */
+async function holdImport(page: Page) {
+  await page.evaluate(`{
+    const sliceBlob = Blob.prototype.slice;
+    const resumption = new Promise(resolve => { window.resumeImport = resolve; });
+    Blob.prototype.slice = function (start, end) {
+      const blob = sliceBlob.call(this, start, end);
+      const readBlob = blob.arrayBuffer.bind(blob);
+      if (start > 0) blob.arrayBuffer = () => resumption.then(readBlob);
+      return blob;
+    };
+    undefined;
+  }`);
+  return () => page.evaluate("window.resumeImport()");
+}
+
+async function importArchive(page: Page, entryName: string) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Import a model").click();
+  await (
+    await fileChooser
+  ).setFiles({
+    name: "vosk-model-small-de-0.15.zip",
+    mimeType: "application/zip",
+    buffer: Buffer.from(
+      zipSync({ [entryName]: new Uint8Array(150_000) }, { level: 0 })
+    )
+  });
 }
 
 test("recording", async ({ page, deployment, screenshots }) => {
@@ -115,27 +154,41 @@ test("problems", async ({ page, context, deployment, screenshots }) => {
   await screenshots.captureState("offline");
 });
 
+test("transcripts", async ({ page, deployment, screenshots }) => {
+  await openVoiceChat(page, deployment, [silentRecording, longRecording]);
+
+  await waitForText(page, "No speech detected");
+  await waitForText(page, "Show more");
+  await screenshots.captureState("transcript-collapsed");
+
+  await getButton(page, "Show more").click();
+  await screenshots.captureState("transcript-expanded");
+});
+
 test("importing a model", async ({ page, deployment, screenshots }) => {
-  async function importArchive(entryName: string) {
-    const fileChooser = page.waitForEvent("filechooser");
-    await getButton(page, "Import a model").click();
-    await (
-      await fileChooser
-    ).setFiles({
-      name: "vosk-model-small-de-0.15.zip",
-      mimeType: "application/zip",
-      buffer: Buffer.from(zipSync({ [entryName]: new Uint8Array(1) }))
-    });
-  }
-  await signInToDeployment(page, deployment);
+  await openVoiceChat(page, deployment);
+  await waitForText(page, "And mister john dashwood");
+  await getButton(page, "Back").click();
   await openSettings(page);
   await getButton(page, /Transcription/).click();
 
-  await importArchive("photo.jpg");
+  await importArchive(page, "photo.jpg");
   await waitForText(page, "That file isn't a Vosk model");
   await screenshots.captureState("model-refused");
 
-  await importArchive("model/am/final.mdl");
+  const resumeImport = await holdImport(page);
+  await importArchive(page, "model/am/final.mdl");
+  await waitForText(page, "Importing 43%");
+  await screenshots.captureState("model-importing");
+
+  await resumeImport();
   await waitForText(page, "Model imported");
   await screenshots.captureState("model-imported");
+
+  await getButton(page, "Back").click();
+  await page.getByRole("tab", { name: "Inbox" }).click();
+  await openThread(page, "Henrik");
+  await getButton(page, "Redo").last().click();
+  await expect(getButton(page, "Redo")).toHaveCount(2);
+  await screenshots.captureState("language-changed");
 });

@@ -1,6 +1,7 @@
 // Gradle and CocoaPods run this to put the speech model, and on iOS the engine, into the app.
-import { cpSync, writeFileSync } from "node:fs";
+import { appendFileSync, cpSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { UPSAMPLING_OPTION } from "@sheaf/core/transcription";
 import { getCacheEntry, verifyChecksum } from "../download-cache";
 import { runTool } from "../run-tool";
 import { fetchSpeechModel, MODEL_NAME } from "./fetch-model";
@@ -33,6 +34,7 @@ if (!outputDirectory || (platform !== "android" && platform !== "ios"))
 
 const modelDirectory = path.join(outputDirectory, "speech-model");
 cpSync(fetchSpeechModel(), modelDirectory, { recursive: true });
+appendFileSync(path.join(modelDirectory, "conf/mfcc.conf"), UPSAMPLING_OPTION);
 
 if (platform === "android") {
   // Vosk's StorageService copies the assets again whenever this file changes.

@@ -6,7 +6,12 @@ import { startVoiceScenario, waitForTranscript } from "../support/voice";
 
 /** Spans several chunks of the archive. */
 const ACOUSTIC_MODEL = randomBytes(150_000);
-const ARCHIVE = Buffer.from(zipSync({ "model/am/final.mdl": ACOUSTIC_MODEL }));
+const ARCHIVE = Buffer.from(
+  zipSync({
+    "model/am/final.mdl": ACOUSTIC_MODEL,
+    "model/conf/mfcc.conf": Buffer.from("--low-freq=20")
+  })
+);
 
 function importModel(device: TestDevice, fileName: string, archive = ARCHIVE) {
   return device.session.transcription.importModel(
@@ -22,7 +27,7 @@ async function startWithGermanModel() {
   return { ...scenario, getModel };
 }
 
-test("an imported model is unpacked unchanged", async () => {
+test("an imported acoustic model is unpacked unchanged", async () => {
   const { speechModelStore, getModel } = await startWithGermanModel();
 
   expect(
@@ -30,6 +35,14 @@ test("an imported model is unpacked unchanged", async () => {
       .get(`${getModel()?.id}/am/final.mdl`)
       ?.equals(ACOUSTIC_MODEL)
   ).toBe(true);
+});
+
+test("an imported model accepts audio below its sample rate", async () => {
+  const { speechModelStore, getModel } = await startWithGermanModel();
+
+  expect(
+    String(speechModelStore.files.get(`${getModel()?.id}/conf/mfcc.conf`))
+  ).toBe("--low-freq=20\n--allow-upsample=true\n");
 });
 
 test("an imported model transcribes new messages after a restart", async () => {
@@ -45,6 +58,19 @@ test("an imported model transcribes new messages after a restart", async () => {
   );
 
   expect(loadModel.mock.calls).toEqual([[getModel()?.id]]);
+});
+
+test("an earlier message is transcribed again with the imported model", async () => {
+  const { device, receiveVoiceMessage } = await startVoiceScenario();
+  const { eventId } = await receiveVoiceMessage();
+  await waitForTranscript(device, eventId, "done");
+  await importModel(device, "vosk-de.zip");
+
+  await device.session.transcription.requestTranscript(eventId);
+
+  expect((await waitForTranscript(device, eventId, "done")).modelId).toBe(
+    device.session.preferences.getValue().speechModel?.id
+  );
 });
 
 test("a model that the engine cannot load leaves the current one selected", async () => {

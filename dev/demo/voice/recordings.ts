@@ -53,3 +53,20 @@ export const demoRecordings: DemoRecording[] = [
     ]
   }
 ];
+
+const firstReadings = demoRecordings.slice(0, 3);
+
+/** The first three readings in one file. */
+export const longRecording: DemoRecording = {
+  fileName: "reading-long.ogg",
+  text: firstReadings.map(({ text }) => text).join(" "),
+  durationMs: 15_390,
+  waveform: firstReadings.flatMap(({ waveform }) => waveform)
+};
+
+export const silentRecording: DemoRecording = {
+  fileName: "silence.ogg",
+  text: "",
+  durationMs: 2000,
+  waveform: []
+};

@@ -5,7 +5,7 @@ import type { Store } from "../storage";
 import {
   findNextEntry,
   MAX_ATTEMPT_COUNT,
-  updateEntry,
+  setEntryStatus,
   type QueueEntry
 } from "./transcript-queue";
 
@@ -20,7 +20,7 @@ export async function downloadAudio(
   { store, media, isOnline }: DownloadDependencies,
   entry: QueueEntry
 ): Promise<void> {
-  if (!entry.source) return updateEntry(store, entry, { status: "failed" });
+  if (!entry.source) return setEntryStatus(store, entry, "failed");
   try {
     await media.loadFile(entry.source, MAX_VOICE_BYTES);
   } catch (error) {
@@ -28,11 +28,11 @@ export async function downloadAudio(
     if (failure === "cancelled" || !isOnline.getValue()) throw error;
     const attemptCount = entry.attemptCount + 1;
     if (failure || attemptCount >= MAX_ATTEMPT_COUNT)
-      return updateEntry(store, entry, { status: "failed" });
-    await updateEntry(store, entry, { status: "downloading", attemptCount });
+      return setEntryStatus(store, entry, "failed");
+    await setEntryStatus(store, entry, entry.status, attemptCount);
     throw error;
   }
-  await updateEntry(store, entry, { status: "pending" });
+  await setEntryStatus(store, entry, "pending");
 }
 
 export async function downloadQueuedAudio(

@@ -1,7 +1,9 @@
-import { Unzip, UnzipInflate, type UnzipFile } from "fflate";
+import { strToU8, Unzip, UnzipInflate, type UnzipFile } from "fflate";
 
 /** Vosk's small models unpack to less than this. Its large ones need gigabytes of memory. */
 export const MAX_MODEL_BYTES = 500 * 1024 * 1024;
+/** A line for a model's mfcc.conf, without which Vosk rejects audio below 16 kHz, such as AMR. */
+export const UPSAMPLING_OPTION = "\n--allow-upsample=true\n";
 const MAX_ENTRY_COUNT = 200;
 /** The acoustic model, in the current and the original layout. */
 const ACOUSTIC_MODEL_PATHS = ["am/final.mdl", "final.mdl"];
@@ -69,11 +71,13 @@ export function createModelExtractor(
     )
       throw new ModelImportError("notAModel");
     if (relativePath) relativePaths.add(relativePath);
-    entry.ondata = (error, bytes) => {
+    entry.ondata = (error, bytes, isEntryEnd) => {
       if (error) throw error;
       unpackedByteCount += bytes.length;
       if (unpackedByteCount > maxBytes) throw new ModelImportError("tooLarge");
       if (relativePath) fileChunks.push({ relativePath, bytes });
+      if (isEntryEnd && relativePath?.endsWith("mfcc.conf"))
+        fileChunks.push({ relativePath, bytes: strToU8(UPSAMPLING_OPTION) });
     };
     entry.start();
   }

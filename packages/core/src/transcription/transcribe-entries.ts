@@ -5,11 +5,13 @@ import type { Logger } from "../runtime";
 import type { Store } from "../storage";
 import type { SpeechEngine } from "./speech-engine";
 import {
+  completeEntry,
   findNextEntry,
   MAX_ATTEMPT_COUNT,
-  updateEntry,
+  setEntryStatus,
   type QueueEntry
 } from "./transcript-queue";
+import type { Recognition } from "./types";
 
 export interface RecognitionDependencies extends DecodingDependencies {
   store: Store;
@@ -21,14 +23,13 @@ export interface RecognitionDependencies extends DecodingDependencies {
 async function recognizeSpeech(
   dependencies: RecognitionDependencies,
   source: MediaSource
-): Promise<string> {
+): Promise<Recognition> {
   const { speechEngine, preferences } = dependencies;
   const file = await openDecodableFile(dependencies, source);
   try {
-    return await speechEngine.transcribeFile(
-      file.uri,
-      preferences.getValue().speechModel?.id ?? null
-    );
+    const modelId = preferences.getValue().speechModel?.id ?? null;
+    const text = await speechEngine.transcribeFile(file.uri, modelId);
+    return { text, modelId };
   } finally {
     await file.release();
   }
@@ -41,26 +42,19 @@ async function transcribeEntry(
   const { store, media, logger } = dependencies;
   const { source, attemptCount } = entry;
   if (!source || attemptCount >= MAX_ATTEMPT_COUNT)
-    return updateEntry(store, entry, { status: "failed" });
+    return setEntryStatus(store, entry, "failed");
   if (!(await media.findFile(source)))
-    return updateEntry(store, entry, { status: "downloading" });
+    return setEntryStatus(store, entry, "downloading");
 
   // Counted in advance, so that a file that crashes the native decoder cannot do so at every start.
-  await updateEntry(store, entry, {
-    status: "pending",
-    attemptCount: attemptCount + 1
-  });
-  const text = await recognizeSpeech(dependencies, source).catch(
-    (error: unknown) => {
-      logger.warn("transcription.recognitionFailed", error);
-      return null;
-    }
-  );
-  await updateEntry(
-    store,
-    entry,
-    text === null ? { status: "failed" } : { status: "done", text }
-  );
+  await setEntryStatus(store, entry, "pending", attemptCount + 1);
+  try {
+    const recognition = await recognizeSpeech(dependencies, source);
+    await completeEntry(store, entry, recognition);
+  } catch (error) {
+    logger.warn("transcription.recognitionFailed", error);
+    await setEntryStatus(store, entry, "failed");
+  }
 }
 
 /** Transcribes the `pending` entries for as long as `canContinue` holds. Needs no network. */

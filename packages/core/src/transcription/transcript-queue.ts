@@ -1,14 +1,18 @@
 import { parseContent } from "../matrix";
 import { parseAttachmentSources, type MediaSource } from "../media";
-import type { Reader, Store, Transaction } from "../storage";
-import type { Transcript, TranscriptStatus } from "./types";
+import type { Reader, SqlValue, Store, Transaction } from "../storage";
+import type { Recognition, Transcript, TranscriptStatus } from "./types";
 
 export const MAX_ATTEMPT_COUNT = 3;
+
+type UnfinishedStatus = Exclude<TranscriptStatus, "done">;
 
 export interface QueueEntry {
   eventId: string;
   roomId: string;
   mediaUrl: string;
+  status: UnfinishedStatus;
+  priorityTs: number;
   attemptCount: number;
   /** Null if the event names no usable file. */
   source: MediaSource | null;
@@ -16,14 +20,16 @@ export interface QueueEntry {
 
 export async function findNextEntry(
   store: Store,
-  status: TranscriptStatus
+  status: UnfinishedStatus,
+  beforeTs = Number.MAX_SAFE_INTEGER
 ): Promise<QueueEntry | null> {
   const [row] = await store.read(reader =>
     reader.selectRows<Omit<QueueEntry, "source"> & { content: string }>(
-      `SELECT eventId, roomId, mediaUrl, attemptCount, coalesce(editedContent, content) AS content
+      `SELECT eventId, roomId, mediaUrl, status, priorityTs, attemptCount,
+         coalesce(editedContent, content) AS content
        FROM transcripts CROSS JOIN events USING (eventId)
-       WHERE status = ? ORDER BY priorityTs DESC LIMIT 1`,
-      [status]
+       WHERE status = ? AND priorityTs < ? ORDER BY priorityTs DESC LIMIT 1`,
+      [status, beforeTs]
     )
   );
   if (!row) return null;
@@ -34,23 +40,43 @@ export async function findNextEntry(
 }
 
 /** Has no effect if the message was deleted, or its audio replaced, after `entry` was read. */
-export function updateEntry(
+function updateEntry(
   store: Store,
   { eventId, roomId, mediaUrl }: QueueEntry,
-  {
-    status,
-    text,
-    attemptCount = 0
-  }: { status: TranscriptStatus; text?: string; attemptCount?: number }
+  assignmentSql: string,
+  parameters: readonly SqlValue[]
 ): Promise<void> {
   return store.write(async transaction => {
     await transaction.execute(
-      `UPDATE transcripts SET status = ?, text = coalesce(?, text), attemptCount = ?
+      `UPDATE transcripts SET ${assignmentSql}
        WHERE eventId = (SELECT eventId FROM events WHERE eventId = ? AND mediaUrl = ?)`,
-      [status, text ?? null, attemptCount, eventId, mediaUrl]
+      [...parameters, eventId, mediaUrl]
     );
     transaction.markChanged("thread", [roomId]);
   });
+}
+
+export function setEntryStatus(
+  store: Store,
+  entry: QueueEntry,
+  status: UnfinishedStatus,
+  attemptCount = 0
+): Promise<void> {
+  return updateEntry(store, entry, "status = ?, attemptCount = ?", [
+    status,
+    attemptCount
+  ]);
+}
+
+export function completeEntry(
+  store: Store,
+  entry: QueueEntry,
+  { text, modelId }: Recognition
+): Promise<void> {
+  return updateEntry(store, entry, "status = 'done', text = ?, modelId = ?", [
+    text,
+    modelId
+  ]);
 }
 
 export async function requeueEntry(
@@ -70,7 +96,7 @@ export async function readTranscript(
   eventId: string
 ): Promise<Transcript | null> {
   const [transcript] = await reader.selectRows<Transcript>(
-    "SELECT status, text FROM transcripts WHERE eventId = ?",
+    "SELECT status, text, modelId FROM transcripts WHERE eventId = ?",
     [eventId]
   );
   return transcript ?? null;

@@ -1,10 +1,5 @@
 import type { OnlineJobFactory } from "../matrix";
-import {
-  createTaskQueue,
-  type AsyncEmitter,
-  type Clock,
-  type Observable
-} from "../runtime";
+import { createTaskQueue, type Clock, type Observable } from "../runtime";
 import {
   downloadAudio,
   downloadQueuedAudio,
@@ -32,16 +27,15 @@ type TranscriptionDependencies = Omit<
   createJob: OnlineJobFactory;
   isForeground: Observable<boolean>;
   isUnmetered: Observable<boolean>;
-  idleTasks: { onIdle: AsyncEmitter<AbortSignal>["subscribe"] };
 };
 
-/** Audio downloads whenever the app is online. The model runs only in the foreground, or while idle and charging. */
+/** Audio downloads whenever the app is online. The model runs only in the foreground, or for `transcribeBacklog`. */
 export function createTranscriptionService(
   baseDependencies: TranscriptionDependencies
 ): TranscriptionService {
   const speechEngine = createSpeechEngine(baseDependencies.transcriber);
   const dependencies = { ...baseDependencies, speechEngine };
-  const { store, clock, isForeground, isUnmetered, idleTasks, logger, signal } =
+  const { store, clock, isForeground, isOnline, isUnmetered, logger, signal } =
     dependencies;
   const downloadJob = dependencies.createJob("transcription.download", () =>
     downloadQueuedAudio(dependencies)
@@ -70,14 +64,18 @@ export function createTranscriptionService(
     });
   }
 
-  async function transcribeWhileIdle(idleSignal: AbortSignal) {
+  async function transcribeBacklog(idleSignal: AbortSignal) {
     const canContinue = () => !idleSignal.aborted && !signal.aborted;
     await transcribePendingEntries(dependencies, canContinue);
-    while (canContinue() && isUnmetered.getValue()) {
-      const entry = await findNextEntry(store, "deferred");
-      if (!entry) return;
-      await downloadAudio(dependencies, entry);
+    // Each entry gets one attempt per run, so that an outage does not fail them all.
+    let entry = await findNextEntry(store, "deferred");
+    while (entry && canContinue() && isUnmetered.getValue()) {
+      await downloadAudio(dependencies, entry).catch((error: unknown) => {
+        if (!isOnline.getValue()) throw error;
+        logger.warn("transcription.download.failed", error);
+      });
       await transcribePendingEntries(dependencies, canContinue);
+      entry = await findNextEntry(store, "deferred", entry.priorityTs);
     }
   }
 
@@ -85,16 +83,12 @@ export function createTranscriptionService(
     if (changes.has("thread")) requestRun();
   });
   signal.addEventListener("abort", isForeground.subscribe(requestRun));
-  signal.addEventListener(
-    "abort",
-    idleTasks.onIdle(idleSignal =>
-      enqueueRun(() => transcribeWhileIdle(idleSignal))
-    )
-  );
   requestRun();
 
   return {
     ...createModelService(dependencies),
+    transcribeBacklog: idleSignal =>
+      enqueueRun(() => transcribeBacklog(idleSignal)),
     getTranscript: eventId =>
       store.read(reader => readTranscript(reader, eventId)),
     requestTranscript: eventId =>

@@ -31,10 +31,16 @@ export interface TranscriptionPlatform {
 export type TranscriptStatus =
   "deferred" | "downloading" | "pending" | "done" | "failed";
 
-export interface Transcript {
-  status: TranscriptStatus;
-  /** Empty until `done`, and if no speech was detected. */
+export interface Recognition {
+  /** Empty if no speech was detected. */
   text: string;
+  /** Null for the bundled model. */
+  modelId: string | null;
+}
+
+/** Has no text until it is first `done`, and keeps its text while it is transcribed again. */
+export interface Transcript extends Recognition {
+  status: TranscriptStatus;
 }
 
 export interface TranscriptionService {
@@ -42,6 +48,8 @@ export interface TranscriptionService {
   getTranscript(eventId: string): Promise<Transcript | null>;
   /** Puts the message at the front of the queue, whatever its status. */
   requestTranscript(eventId: string): Promise<void>;
+  /** Also processes `deferred` messages on an unmetered network, until `signal` aborts. Never rejects. */
+  transcribeBacklog(signal: AbortSignal): Promise<void>;
   /** The completed fraction of the running model import, or null. */
   importProgress: Observable<number | null>;
   /** Installs and selects the Vosk model in a ZIP archive. Rejects with `ModelImportError` and keeps the current model. */

@@ -11,6 +11,8 @@ export const TRANSCRIPT_SCHEMA = [
   `CREATE TABLE transcripts (
      eventId TEXT PRIMARY KEY REFERENCES events (eventId) ON DELETE CASCADE,
      text TEXT NOT NULL DEFAULT '',
+     -- The imported model that produced text. Null for the bundled one.
+     modelId TEXT,
      -- A TranscriptStatus.
      status TEXT NOT NULL DEFAULT 'pending',
      -- The time of the message or of the user's request. The latest is processed first.

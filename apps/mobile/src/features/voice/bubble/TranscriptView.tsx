@@ -1,34 +1,29 @@
+import type { Transcript } from "@sheaf/core/transcription";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useSession } from "../../../app/hooks";
+import { useObservable, useSession } from "../../../app/hooks";
 import { useSnackbar } from "../../../components/ui";
 import type { BubbleColors } from "../../thread/bubble-colors";
 import { CardNote } from "../../thread/cards";
 import { TranscriptText } from "./TranscriptText";
 
-const NOTES_BY_STATUS = {
-  deferred: {
-    icon: "text-outline",
-    textKey: "deferred",
-    actionKey: "transcription.transcribe"
-  },
-  downloading: {
-    icon: "arrow-down-circle-outline",
-    textKey: "downloading",
-    actionKey: null
-  },
-  pending: {
-    icon: "phone-portrait-outline",
-    textKey: "pending",
-    actionKey: null
-  },
-  done: { icon: "volume-mute-outline", textKey: "noSpeech", actionKey: null },
-  failed: {
-    icon: "alert-circle-outline",
-    textKey: "failed",
-    actionKey: "common.retry"
-  }
+const NOTES = {
+  deferred: { icon: "text-outline", actionKey: "transcription.transcribe" },
+  downloading: { icon: "arrow-down-circle-outline", actionKey: null },
+  pending: { icon: "phone-portrait-outline", actionKey: null },
+  noSpeech: { icon: "volume-mute-outline", actionKey: null },
+  outdated: { icon: "language-outline", actionKey: "transcription.redo" },
+  failed: { icon: "alert-circle-outline", actionKey: "common.retry" }
 } as const;
+
+function getNoteKey(
+  { status, text, modelId }: Transcript,
+  selectedModelId: string | null
+): keyof typeof NOTES | null {
+  if (status !== "done") return status;
+  if (modelId !== selectedModelId) return "outdated";
+  return text === "" ? "noSpeech" : null;
+}
 
 interface TranscriptViewProps {
   roomId: string;
@@ -46,7 +41,8 @@ export function TranscriptView({
   showsStatus
 }: TranscriptViewProps) {
   const { t } = useTranslation();
-  const { transcription } = useSession();
+  const { transcription, preferences } = useSession();
+  const { speechModel } = useObservable(preferences);
   const showSnackbar = useSnackbar();
   const { data: transcript, isError } = useQuery({
     queryKey: ["thread", roomId, "transcript", eventId],
@@ -57,23 +53,32 @@ export function TranscriptView({
     onError: () => showSnackbar({ message: t("transcription.failed") })
   });
 
-  if (transcript?.text)
+  function renderNote() {
+    const noteKey = isError
+      ? "failed"
+      : transcript && getNoteKey(transcript, speechModel?.id ?? null);
+    if (!noteKey) return null;
+    const { icon, actionKey } = NOTES[noteKey];
     return (
-      <TranscriptText text={transcript.text} linkColor={bubbleColors.link} />
+      <CardNote
+        icon={icon}
+        text={t(`transcription.${noteKey}`)}
+        bubbleColors={bubbleColors}
+        action={
+          actionKey
+            ? { label: t(actionKey), onPress: () => requestMutation.mutate() }
+            : undefined
+        }
+      />
     );
-  const status = isError ? "failed" : transcript?.status;
-  if (!status || !showsStatus) return null;
-  const { icon, textKey, actionKey } = NOTES_BY_STATUS[status];
+  }
+
   return (
-    <CardNote
-      icon={icon}
-      text={t(`transcription.${textKey}`)}
-      bubbleColors={bubbleColors}
-      action={
-        actionKey
-          ? { label: t(actionKey), onPress: () => requestMutation.mutate() }
-          : undefined
-      }
-    />
+    <>
+      {transcript && transcript.text !== "" && (
+        <TranscriptText text={transcript.text} linkColor={bubbleColors.link} />
+      )}
+      {showsStatus && renderNote()}
+    </>
   );
 }

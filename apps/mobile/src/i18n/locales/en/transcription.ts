@@ -5,6 +5,8 @@ export const transcription = {
   failed: "Couldn't transcribe",
   deferred: "No transcript yet",
   transcribe: "Transcribe",
+  outdated: "Language changed",
+  redo: "Redo",
   showMore: "Show more",
   showLess: "Show less",
   settings: {
@@ -15,7 +17,7 @@ export const transcription = {
     imported: "Imported model",
     note: "Voice messages are transcribed on this device, never on a server. One language is used at a time; speech in another comes out as nonsense.",
     otherLanguages:
-      "For another language, download one of the small models from alphacephei.com/vosk/models, then import its ZIP file. Existing transcripts are kept.",
+      "For another language, download one of the small models from alphacephei.com/vosk/models, then import its ZIP file. Existing transcripts stay until you tap Redo.",
     import: "Import a model",
     importing: "Importing {{percent}}%",
     importDone: "Model imported",
