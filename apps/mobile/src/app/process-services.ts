@@ -95,9 +95,12 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
       runBackgroundTask(session => session.push.handleMessage(message))
     ),
     platform.idleTasks.onIdle(signal =>
-      runBackgroundTask(session =>
-        session.searchIndex.indexStoredMessages(signal)
-      )
+      runBackgroundTask(async ({ searchIndex, transcription }) => {
+        await Promise.all([
+          searchIndex.indexStoredMessages(signal),
+          transcription.transcribeBacklog(signal)
+        ]);
+      })
     ),
     subscribeToScheduleTasks(platform, runBackgroundTask),
     localNotifications.onResponse(async response => {
