@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import type { Identity } from "@sheaf/core/contacts";
+import type { Contact, Identity } from "@sheaf/core/contacts";
 import { formatHandle } from "@sheaf/core/threads";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +11,7 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { CompactRow } from "../CompactRow";
+import { IconCircle } from "../IconCircle";
 import { useDecisions } from "../useDecisions";
 
 type ContactNavigation = RootScreenProps<"Contact">["navigation"];
@@ -35,9 +36,9 @@ function redirectRoutes(
 }
 
 export function IdentityGroup({
-  identities
+  contact: { thread, identities }
 }: {
-  identities: readonly Identity[];
+  contact: Contact;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation<ContactNavigation>();
@@ -86,6 +87,13 @@ export function IdentityGroup({
             />
           );
         })}
+        <CompactRow
+          leading={<IconCircle icon="git-merge-outline" />}
+          title={t("contacts.mergeWith.title")}
+          onPress={() =>
+            navigation.navigate("MergeWith", { threadId: thread.id })
+          }
+        />
       </SettingsGroup>
       {selectedIdentity && (
         <ConfirmationSheet

@@ -46,11 +46,6 @@ export function PersonDetails({ contact }: { contact: Contact }) {
               navigation.navigate("Nickname", { threadId, nickname })
           },
           {
-            icon: "git-merge-outline",
-            label: t("contacts.mergeWith.title"),
-            onPress: () => navigation.navigate("MergeWith", { threadId })
-          },
-          {
             icon: "time-outline",
             label: t("scheduled.title"),
             onPress: () => navigation.navigate("ThreadSchedule", { threadId })
@@ -64,7 +59,7 @@ export function PersonDetails({ contact }: { contact: Contact }) {
           message={t("contacts.block.blocked")}
         />
       )}
-      <IdentityGroup identities={identities} />
+      <IdentityGroup contact={contact} />
       {networkCount > 1 && <ReplyNetworkGroup thread={thread} />}
       <SharedMediaGroup threadId={threadId} />
       <EncryptionGroup identities={identities} />
