@@ -126,3 +126,25 @@ test("limits, forwarding and editing", async ({
   await waitForText(page, "Delete this message?");
   await screenshots.captureState("delete");
 });
+
+test("typing and a link's confirmation", async ({
+  page,
+  demo,
+  screenshots
+}) => {
+  const { contact } = await demo.deployment.bridges.signal.createDirectChat({
+    name: "Noor Haddad"
+  });
+  await contact.sendText("Two questions about Saturday");
+  await signIn(page, demo);
+  await openThread(page, "Noor Haddad");
+  await contact.setTyping(true);
+  await waitForText(page, /typing/i);
+  await screenshots.captureState("typing");
+  await getButton(page, "Back").click();
+
+  await openThread(page, "Design team");
+  await page.getByRole("link", { name: "the review" }).click();
+  await expect(page.getByTestId("modal-sheet")).toBeVisible();
+  await screenshots.captureState("link-confirmation");
+});
