@@ -82,7 +82,13 @@ test("sending", async ({ page, demo, homeserver, screenshots }) => {
   await screenshots.captureState("attach");
   await getButton(page, "Camera").click();
   await screenshots.captureState("attach-camera");
-  await page.mouse.click(180, 200);
+  await page.evaluate(() =>
+    sessionStorage.setItem("refusedPermission", "camera")
+  );
+  await getButton(page, "Take a photo").click();
+  await waitForText(page, "Open settings");
+  await screenshots.captureState("camera-refused");
+  await getButton(page, "Not now").click();
 
   await pickFiles(page, "File", [
     { ...DOCUMENT, buffer: Buffer.alloc(8_000_000) }
@@ -141,6 +147,13 @@ test("failed downloads", async ({ page, demo, homeserver, screenshots }) => {
 
 test("storage and an incoming share", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
+  await openThread(page, "Jonas Weber");
+  await getButton(page, "Details of Jonas Weber").click();
+  await getVisibleText(page, "Photos, videos and files").click();
+  await waitForText(page, "No photos or videos");
+  await screenshots.captureState("shared-empty");
+  await page.reload();
+
   await waitForSyncedInbox(page);
   await openSettings(page);
   await getVisibleText(page, "Storage").click();
