@@ -3,6 +3,20 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "../../app/hooks";
 import { Banner, BusyLine } from "../../components/ui";
 
+const WARNINGS = [
+  { risk: "unsavedKeyCount", icon: "key-outline", messageKey: "unsavedKeys" },
+  {
+    risk: "unsentMessageCount",
+    icon: "time-outline",
+    messageKey: "unsentMessages"
+  },
+  {
+    risk: "unsavedChatCount",
+    icon: "git-merge-outline",
+    messageKey: "unsavedChats"
+  }
+] as const;
+
 /** Backs up pending keys, then names what signing out would still lose. */
 export function SignOutWarnings() {
   const { t } = useTranslation();
@@ -21,35 +35,14 @@ export function SignOutWarnings() {
       />
     );
   if (!risks) return <BusyLine label={t("security.signOut.checking")} />;
-  return (
-    <>
-      {risks.unsavedKeyCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="key-outline"
-          message={t("security.signOut.unsavedKeys", {
-            count: risks.unsavedKeyCount
-          })}
-        />
-      )}
-      {risks.unsentMessageCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          message={t("security.signOut.unsentMessages", {
-            count: risks.unsentMessageCount
-          })}
-        />
-      )}
-      {risks.unsavedChatCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="git-merge-outline"
-          message={t("security.signOut.unsavedChats", {
-            count: risks.unsavedChatCount
-          })}
-        />
-      )}
-    </>
+  return WARNINGS.filter(({ risk }) => risks[risk] > 0).map(
+    ({ risk, icon, messageKey }) => (
+      <Banner
+        key={risk}
+        tone="warning"
+        icon={icon}
+        message={t(`security.signOut.${messageKey}`, { count: risks[risk] })}
+      />
+    )
   );
 }
