@@ -117,6 +117,7 @@ export async function applySyncResponse(
   dependencies: ApplySyncDependencies
 ): Promise<void> {
   const { store, decryptor, clock } = dependencies;
+  const batches = await planRoomBatches(response, dependencies);
   await decryptor.receiveKeys(response);
   if (response.account_data.length > 0) {
     await store.write(transaction =>
@@ -124,7 +125,6 @@ export async function applySyncResponse(
     );
   }
 
-  const batches = await planRoomBatches(response, dependencies);
   for (const batch of batches) {
     const rooms = batch.map(({ roomId, membership, data }) =>
       parseSyncedRoom(roomId, membership, data)

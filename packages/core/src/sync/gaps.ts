@@ -7,7 +7,12 @@ import {
   type TimelineEvent
 } from "../messages";
 import { saveHistoricMembers } from "../rooms";
-import { selectValues, type Reader, type Transaction } from "../storage";
+import {
+  JSON_LIST,
+  selectValues,
+  type Reader,
+  type Transaction
+} from "../storage";
 import { rebuildThreads, updateRoomSummaries } from "../threads";
 import { storeTimelineEvents } from "./store-timeline-events";
 
@@ -29,13 +34,18 @@ export function isRoomFailure(error: unknown): boolean {
 /**
  * The gaps to fill without being asked, most recent room first: all missed events,
  * and one page of history where the unread count or the reply network depends on it.
+ * Reads the gaps of `roomIds`, or of every room if it is null.
  */
-export function readUrgentGaps(reader: Reader): Promise<Gap[]> {
+export function readUrgentGaps(
+  reader: Reader,
+  roomIds: ReadonlySet<string> | null
+): Promise<Gap[]> {
   return reader.selectRows<Gap>(
     `SELECT gaps.* FROM gaps JOIN rooms USING (roomId)
-     WHERE membership = 'join'
+     WHERE membership = 'join' ${roomIds ? `AND roomId IN ${JSON_LIST}` : ""}
        AND (gaps.kind = 'missed' OR (fetchedPageCount = 0 AND (unread > 0 OR lastInboundTs IS NULL)))
-     ORDER BY lastEventTs DESC`
+     ORDER BY lastEventTs DESC`,
+    roomIds ? [JSON.stringify([...roomIds])] : []
   );
 }
 

@@ -38,6 +38,8 @@ export function createHistoryService(
   /** Only opening their thread requests these again. */
   const refusedGapIds = new Set<number>();
   let pendingPageCount = 0;
+  /** The rooms that changed since their urgent gaps were filled. Null stands for every room. */
+  let changedRoomIds: Set<string> | null = null;
 
   async function fetchGapPage(gap: Gap) {
     pendingPageCount += 1;
@@ -59,10 +61,10 @@ export function createHistoryService(
   }
 
   /** One room that the homeserver cannot serve does not hold up the others. */
-  async function fillUrgentGaps() {
+  async function fillUrgentGaps(roomIds: ReadonlySet<string> | null) {
     const errorsByGapId = new Map<number, unknown>();
     const readGaps = async () =>
-      (await store.read(readUrgentGaps)).filter(
+      (await store.read(reader => readUrgentGaps(reader, roomIds))).filter(
         ({ id }) => !refusedGapIds.has(id) && !errorsByGapId.has(id)
       );
 
@@ -81,9 +83,21 @@ export function createHistoryService(
     if (errorsByGapId.size > 0) throw [...errorsByGapId.values()][0];
   }
 
-  const job = createJob("gaps", fillUrgentGaps);
+  const job = createJob("gaps", async () => {
+    const roomIds = changedRoomIds;
+    changedRoomIds = new Set();
+    try {
+      await fillUrgentGaps(roomIds);
+    } catch (error) {
+      changedRoomIds = null;
+      throw error;
+    }
+  });
   store.changes.subscribe(changeSet => {
-    if (changeSet.has("inbox")) job.requestRun();
+    if (!changeSet.has("inbox")) return;
+    for (const roomId of changeSet.get("thread") ?? [])
+      changedRoomIds?.add(roomId);
+    job.requestRun();
   });
 
   return {
