@@ -89,6 +89,14 @@ export function createSession(
     ensureRecentSync: () => syncLoop.ensureRecentSync()
   });
   const dependencies = { ...baseDependencies, decryptor, sendEvent };
+  // Creates the device's keys while the homeserver assembles the first sync.
+  if (syncToken === null) {
+    options.engine
+      .runOperation(() => {})
+      .catch((error: unknown) =>
+        platform.logger.warn("crypto.startFailed", error)
+      );
+  }
 
   startProfilePhoneJob(dependencies);
   const syncLoop = startSyncLoop({
