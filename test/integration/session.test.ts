@@ -223,6 +223,17 @@ describe("sign-out", () => {
     expect(device.platform.secretStore.secrets.size).toBe(0);
   });
 
+  test("deletes a setting that is saved while the session is ending", async () => {
+    const { device } = await createSignedInFixture();
+    const { settingsStore } = device.platform;
+
+    const signOut = device.manager.signOut();
+    settingsStore.setString("appearance", "dark");
+    await signOut;
+
+    expect(settingsStore.getString("appearance")).toBeUndefined();
+  });
+
   test("revokes the access token", async () => {
     const { device, homeserver } = await createSignedInFixture();
 

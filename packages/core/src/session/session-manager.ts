@@ -179,7 +179,10 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
       const endedSession = await enqueueTransition(async () => {
         const session = runningSession;
         state.setValue({ status: "loading" });
-        await reloadState(() => storage.deleteAllData());
+        await reloadState(() => {
+          platform.settingsStore.deleteAllValues();
+          return storage.deleteAllData();
+        });
         return session;
       });
       if (endedSession)

@@ -106,7 +106,7 @@ export interface SessionManager {
   ): Promise<void>;
   /** Rejects with `SignInError`. */
   signInWithSso(homeserver: Homeserver): Promise<void>;
-  /** Tries to back up pending keys, then wipes the databases, media and secrets, in any state and also when offline. */
+  /** Tries to back up pending keys, then wipes the settings, databases, media and secrets, in any state and also when offline. */
   signOut(): Promise<void>;
   /** Stops background work and closes the database, keeping all data. */
   closeSession(): Promise<void>;

@@ -7,7 +7,6 @@ export function useSignOut() {
   return useMutation({
     mutationFn: () => {
       appearance.setValue("system");
-      platform.settingsStore.deleteAllValues();
       return Promise.all([
         sessionManager.signOut(),
         platform.addressBook.deleteCachedPhotos()
