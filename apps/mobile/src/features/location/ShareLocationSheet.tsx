@@ -29,22 +29,38 @@ interface ShareLocationSheetProps {
   onClose: () => void;
 }
 
-/** Asks for the permission and reads the position when it is mounted. */
-export function ShareLocationSheet({
+/** Asks for the permission when it is mounted, and presents no sheet until the answer is known. */
+export function ShareLocationSheet(props: ShareLocationSheetProps) {
+  const { permissions } = usePlatform();
+  const { data: isGranted, isFetching } = useQuery({
+    queryKey: ["locationPermission"],
+    queryFn: () => permissions.requestPermission("location"),
+    gcTime: 0
+  });
+  if (isFetching) return null;
+  return isGranted ? (
+    <PositionSheet {...props} />
+  ) : (
+    <PermissionRefusedSheet
+      permission="location"
+      visible
+      onClose={props.onClose}
+    />
+  );
+}
+
+function PositionSheet({
   destination,
   onQueued,
   onClose
 }: ShareLocationSheetProps) {
   const { t } = useTranslation();
-  const { permissions, getCurrentPosition } = usePlatform();
+  const { getCurrentPosition } = usePlatform();
   const { location } = useSession();
-  // Null means that the permission was refused. No position outlives the sheet.
+  // No position outlives the sheet.
   const query = useQuery({
     queryKey: ["position"],
-    queryFn: async () =>
-      (await permissions.requestPermission("location"))
-        ? getCurrentPosition()
-        : null,
+    queryFn: () => getCurrentPosition(),
     gcTime: 0
   });
   const sendMutation = useMutation({
@@ -55,11 +71,6 @@ export function ShareLocationSheet({
       onQueued();
     }
   });
-
-  if (query.data === null)
-    return (
-      <PermissionRefusedSheet permission="location" visible onClose={onClose} />
-    );
 
   const hasFailed = query.isError && !query.isFetching;
   const position = query.isError || query.isFetching ? undefined : query.data;
