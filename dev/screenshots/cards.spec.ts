@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import type { Deployment } from "../../test/bridges";
 import {
   createCalendarText,
   createWhatsAppEventContent,
@@ -6,6 +7,7 @@ import {
   sendCalendarFile,
   sendPoll,
   sendPollEnd,
+  sendUndecryptableVote,
   sendVote
 } from "../../test/bridges/card-messages";
 import {
@@ -18,22 +20,22 @@ import {
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
-import type { DemoServer } from "../demo";
-import { test } from "./fixtures";
+import { signInToDeployment, test } from "./empty-deployment";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const DOWNLOAD_ROUTE = { path: "/media/download/" };
 
 const formatDaysAhead = (dayCount: number) =>
   formatCalendarTime(
     new Date(Date.now() + dayCount * DAY_MS).setHours(18, 0, 0, 0)
   );
 
-async function openNewChat(page: Page, demo: DemoServer) {
-  const chat = await demo.deployment.bridges.whatsapp.createDirectChat({
+async function openNewChat(page: Page, deployment: Deployment) {
+  const chat = await deployment.bridges.whatsapp.createDirectChat({
     name: "Ines Duarte"
   });
   await chat.contact.sendText("A few things for next week");
-  await signIn(page, demo);
+  await signInToDeployment(page, deployment);
   await openThread(page, "Ines Duarte");
   return chat;
 }
@@ -76,11 +78,11 @@ test("answering an invite", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("whatsapp-event");
 });
 
-test("invite states", async ({ page, demo, context, screenshots }) => {
-  const { contact, user } = await openNewChat(page, demo);
+test("invite states", async ({ page, deployment, context, screenshots }) => {
+  const { contact, user } = await openNewChat(page, deployment);
   const sendFile = (method: string, lines: string[], sender = contact) =>
     sendCalendarFile(
-      demo.deployment.user,
+      deployment.user,
       sender,
       createCalendarText(method, lines)
     );
@@ -141,8 +143,64 @@ test("invite states", async ({ page, demo, context, screenshots }) => {
   await screenshots.captureState("answer-queued");
 });
 
-test("polls", async ({ page, demo, context, homeserver, screenshots }) => {
-  const { contact, user } = await openNewChat(page, demo);
+test("an updated invite", async ({ page, deployment, screenshots }) => {
+  const { contact } = await openNewChat(page, deployment);
+  const { faults } = deployment.homeserver;
+  const sendVersion = (sequence: number) =>
+    sendCalendarFile(
+      deployment.user,
+      contact,
+      createCalendarText("REQUEST", [
+        "UID:1",
+        `SEQUENCE:${sequence}`,
+        "SUMMARY:Swimming",
+        `DTSTART:${formatDaysAhead(2 + sequence)}`,
+        "DURATION:PT1H",
+        "RRULE:FREQ=WEEKLY;BYDAY=MO,TU,FR",
+        `EXDATE:${formatDaysAhead(9)}`
+      ])
+    );
+  await sendVersion(0);
+  await getButton(page, "Accept").waitFor();
+
+  const download = faults.holdResponse(DOWNLOAD_ROUTE);
+  await sendVersion(1);
+  await waitForText(page, "Loading invite…");
+  await screenshots.captureState("invite-loading");
+
+  faults.respond(
+    { ...DOWNLOAD_ROUTE, times: Infinity },
+    errorResponses.internalError
+  );
+  download.drop();
+  await waitForText(page, "Couldn't load the invite");
+  await screenshots.captureState("invite-download-failed");
+
+  faults.clear();
+  await getButton(page, "Retry").click();
+  await waitForText(page, "Updated");
+  await screenshots.captureState("invite-updated");
+});
+
+test("a refused location permission", async ({
+  page,
+  deployment,
+  screenshots
+}) => {
+  await openNewChat(page, deployment);
+  await page.evaluate(() =>
+    sessionStorage.setItem("refusedPermission", "location")
+  );
+  await pressTile(page, "Location");
+  await waitForText(page, "Location access is off");
+  await screenshots.captureState("location-refused");
+
+  await getButton(page, "Not now").click();
+  await page.getByTestId("modal-sheet").waitFor({ state: "detached" });
+});
+
+test("polls", async ({ page, deployment, context, screenshots }) => {
+  const { contact, user } = await openNewChat(page, deployment);
   await pressTile(page, "Poll");
   await getField(page, "Option 1").fill("Friday");
   await getField(page, "Option 2").fill("friday");
@@ -165,7 +223,8 @@ test("polls", async ({ page, demo, context, homeserver, screenshots }) => {
   await sendVote(contact, pollId, ["Train", "Car"]);
   await sendVote(user, pollId, ["Train"]);
   await sendPollEnd(contact, pollId);
-  await waitForText(page, "Final results");
+  await sendUndecryptableVote(contact, pollId);
+  await waitForText(page, "Some votes can't be decrypted");
   await screenshots.captureState("poll-own-and-closed");
 
   await getButton(page, "End poll").click();
@@ -183,7 +242,7 @@ test("polls", async ({ page, demo, context, homeserver, screenshots }) => {
   await waitForText(page, "Your vote is queued");
   await screenshots.captureState("poll-hidden-queued");
 
-  homeserver.faults.respond(
+  deployment.homeserver.faults.respond(
     { path: "poll.response", times: Infinity },
     errorResponses.internalError
   );
@@ -192,13 +251,13 @@ test("polls", async ({ page, demo, context, homeserver, screenshots }) => {
   await screenshots.captureState("poll-vote-failed");
 });
 
-test("sharing a location", async ({ page, demo, screenshots }) => {
+test("sharing a location", async ({ page, deployment, screenshots }) => {
   const setPositionFix = (setting: string) =>
     page.evaluate(
       value => sessionStorage.setItem("positionFix", value),
       setting
     );
-  await openNewChat(page, demo);
+  await openNewChat(page, deployment);
   await setPositionFix("pending");
   await pressTile(page, "Location");
   await screenshots.captureState("location-finding");

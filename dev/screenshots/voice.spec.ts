@@ -105,6 +105,20 @@ test("recording", async ({ page, deployment, screenshots }) => {
   await screenshots.captureState("leaving");
 });
 
+test("a refused microphone permission", async ({
+  page,
+  deployment,
+  screenshots
+}) => {
+  await openVoiceChat(page, deployment);
+  await page.evaluate(() =>
+    sessionStorage.setItem("refusedPermission", "microphone")
+  );
+  await getButton(page, "Record a voice message").click();
+  await waitForText(page, "Microphone access is off");
+  await screenshots.captureState("permission-refused");
+});
+
 test("playback", async ({ page, deployment, screenshots }) => {
   await openVoiceChat(page, deployment);
 
