@@ -10,10 +10,11 @@ import {
   openThread,
   sendMessage,
   signIn,
+  signInToDeployment,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
-import { signInToDeployment, test } from "./empty-deployment";
+import { test } from "./fixtures";
 
 const PROFILE_ROUTE = { path: /\/profile\/@[\w-]+bot:/, times: Infinity };
 

@@ -1,8 +1,13 @@
 import type { Page } from "@playwright/test";
 import { Resvg } from "@resvg/resvg-js";
 import { LOGIN_INPUTS, OWN_PHONE_NUMBER, RoomMember } from "../../test/bridges";
-import { getButton, getField, waitForText } from "../../test/e2e/support";
-import { signInToDeployment, test } from "./empty-deployment";
+import {
+  getButton,
+  getField,
+  signInToDeployment,
+  waitForText
+} from "../../test/e2e/support";
+import { test } from "./fixtures";
 
 const CAPTCHA_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="180" fill="none" stroke="#223" stroke-width="9">
   <path d="M60 40l8 100M120 35l-56 60 62 40M160 50h66l-40 92M260 140l8-95 34 60 36-56 2 94M410 145l6-105-50 72h72"/>

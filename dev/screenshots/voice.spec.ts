@@ -9,6 +9,7 @@ import {
   getVisibleText,
   openSettings,
   openThread,
+  signInToDeployment,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
@@ -18,7 +19,7 @@ import {
   longRecording,
   silentRecording
 } from "../demo/voice/recordings";
-import { signInToDeployment, test } from "./empty-deployment";
+import { test } from "./fixtures";
 
 const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
 const DOWNLOAD_ROUTE = { path: "/media/download/", times: Infinity };

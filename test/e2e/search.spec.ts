@@ -5,30 +5,36 @@ import {
   getMessage,
   getVisibleText,
   scrollUntilVisible,
-  signIn,
+  signInToDeployment,
   test,
   waitForSyncedInbox
 } from "./support";
 
+// Not the demo account, because the history download pauses after each of its many rooms.
 test("a result opens its thread at an old message, from which the user can scroll to newer ones", async ({
   page,
-  demo
+  deployment
 }) => {
-  await signIn(page, demo);
+  const { contact } = await deployment.bridges.signal.createDirectChat({
+    name: "Tomás"
+  });
+  for (let puzzleNumber = 100; puzzleNumber <= 250; puzzleNumber++)
+    await contact.sendText(`Crossword #${puzzleNumber}`);
+  await signInToDeployment(page, deployment);
   await waitForSyncedInbox(page);
   await getButton(page, "Search").click();
   await getButton(page, "Index now").click();
   await expect(getVisibleText(page, /history of \d+ chat/i)).toBeHidden({
     timeout: 90_000
   });
-  await getField(page, "Search messages and people").fill("crossword 585");
+  await getField(page, "Search messages and people").fill("crossword 140");
 
-  await getButton(page, /Crossword #585/)
+  await getButton(page, /Crossword #140/)
     .first()
     .click();
 
-  await expect(getMessage(page, "Crossword #585")).toBeInViewport();
-  await scrollUntilVisible(getMessage(page, "Crossword #600"), 300);
+  await expect(getMessage(page, "Crossword #140")).toBeInViewport();
+  await scrollUntilVisible(getMessage(page, "Crossword #200"), 300);
   await getButton(page, "Jump to latest").click();
-  await expect(getMessage(page, "Crossword #612")).toBeInViewport();
+  await expect(getMessage(page, "Crossword #250")).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { mergedThreads } from "../../../dev/demo/data/merged-threads";
+import type { Deployment } from "../../bridges";
 
 interface Login {
   baseUrl: string;
@@ -79,6 +80,13 @@ export async function signIn(page: Page, login: Login) {
     await getButton(page, "Skip for now").click();
   }
   await expect(page.getByRole("tab", { name: "Inbox" })).toBeVisible();
+}
+
+export function signInToDeployment(
+  page: Page,
+  { homeserver, account }: Deployment
+) {
+  return signIn(page, { baseUrl: homeserver.baseUrl, ...account });
 }
 
 /** Turns the mouse wheel over the screen's list. A negative `deltaY` scrolls up. */

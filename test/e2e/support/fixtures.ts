@@ -4,6 +4,7 @@ import {
   type DemoServerOptions,
   startDemoServer
 } from "../../../dev/demo";
+import { startDeployment, type Deployment } from "../../bridges";
 import type { FakeHomeserver } from "../../homeserver";
 
 const EXPECTED_MESSAGE_PREFIXES = [
@@ -18,6 +19,8 @@ export interface Fixtures {
   /** A new demo account on its own homeserver. */
   demo: DemoServer;
   homeserver: FakeHomeserver;
+  /** An account without chats, which is much faster to set up than the demo. */
+  deployment: Deployment;
   /** Fails the test if the page logs an error or a warning, or throws. */
   consoleCheck: void;
 }
@@ -31,6 +34,12 @@ export const test = baseTest.extend<Fixtures>({
   },
   homeserver: ({ demo }, provideFixture) =>
     provideFixture(demo.deployment.homeserver),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  deployment: async ({}, provideFixture) => {
+    const deployment = await startDeployment();
+    await provideFixture(deployment);
+    await deployment.close();
+  },
   consoleCheck: [
     async ({ context }, provideFixture) => {
       const messages: string[] = [];
