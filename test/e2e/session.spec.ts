@@ -1,4 +1,4 @@
-import { startDemoServer } from "../../dev/demo";
+import { startDeployment, type Deployment } from "../bridges";
 import {
   expect,
   getButton,
@@ -8,11 +8,16 @@ import {
   openSignIn,
   openThread,
   signIn,
+  signInToDeployment,
   test,
-  waitForSyncedInbox,
   waitForText
 } from "./support";
 import { readBrowserStorage } from "./support/browser-storage";
+
+async function receiveMessage({ bridges }: Deployment, contactName: string) {
+  const chat = await bridges.signal.createDirectChat({ name: contactName });
+  await chat.contact.sendText("Hello");
+}
 
 test("SSO signs in through a popup", async ({ page, demo }) => {
   await openSignIn(page, demo.baseUrl);
@@ -44,27 +49,31 @@ test("a reload restores the session and a draft without the homeserver", async (
   await expect(getField(page, "Message")).toHaveValue("And olives");
 });
 
-test("after a restart of the demo server, signing in again shows only its chats", async ({
+test("after the homeserver has lost its data, signing in again shows only its new chats", async ({
   page,
-  demo
+  deployment
 }) => {
-  await signIn(page, demo);
-  await waitForSyncedInbox(page);
+  await receiveMessage(deployment, "Lena");
+  await signInToDeployment(page, deployment);
+  await expect(getInboxRow(page, "Lena")).toBeVisible();
 
-  await demo.close();
-  const restartedDemo = await startDemoServer({
-    port: Number(new URL(demo.baseUrl).port)
+  await deployment.close();
+  const restartedDeployment = await startDeployment({
+    account: deployment.account,
+    homeserver: { port: Number(new URL(deployment.homeserver.baseUrl).port) }
   });
   try {
+    await receiveMessage(restartedDeployment, "Noor");
     await page.reload();
     await waitForText(page, "Your session ended");
-    await getField(page, "Password").fill(demo.password);
+    await getField(page, "Password").fill(deployment.account.password);
     await getButton(page, "Sign in").click();
+    await getButton(page, "Skip for now").click();
 
-    await waitForSyncedInbox(page);
-    await expect(getInboxRow(page, "Weekend hikers")).toHaveCount(1);
+    await expect(getInboxRow(page, "Noor")).toBeVisible();
+    await expect(getInboxRow(page, "Lena")).toHaveCount(0);
   } finally {
-    await restartedDemo.close();
+    await restartedDeployment.close();
   }
 });
 
