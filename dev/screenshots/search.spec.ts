@@ -81,12 +81,12 @@ test("AI suggestions", async ({ page, demo, screenshots }) => {
   await page.getByRole("radio", { name: "qwen2.5:7b" }).click();
   await page.getByRole("switch", { name: "Suggest replies" }).click();
   await waitForText(page, "Remove server");
+  await expect(getVisibleText(page, "Server saved")).toBeHidden();
   await screenshots.captureState("ai-on");
 
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "Inbox" }).click();
   await openThread(page, "Mira Lindqvist");
   await waitForText(page, "Sounds good!");
-  await expect(getVisibleText(page, "Server saved")).toBeHidden();
   await screenshots.captureState("ai-chips");
 });

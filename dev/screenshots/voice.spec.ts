@@ -205,5 +205,6 @@ test("importing a model", async ({ page, deployment, screenshots }) => {
   await openThread(page, "Henrik");
   await getButton(page, "Redo").last().click();
   await expect(getButton(page, "Redo")).toHaveCount(2);
+  await expect(getVisibleText(page, /^Transcribing/)).toBeHidden();
   await screenshots.captureState("language-changed");
 });
