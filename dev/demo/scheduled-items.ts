@@ -32,18 +32,32 @@ const DEMO_ITEMS = [
   { contact: DEMO_CONTACTS.mum, daysAhead: 2, hour: 17 }
 ];
 
-async function addDemoItems({
-  threads,
-  timeline,
-  scheduledMessages,
-  reminders
-}: Session) {
+/** A contact's number and merged rooms can arrive after the first sync. Null if no chat has the name. */
+async function waitForThread(
+  { threads, changes }: Session,
+  { name, phoneNumber }: { name: string; phoneNumber: string }
+) {
   const inbox = await threads.getInboxPage(null);
+  const row = inbox.threads.find(({ title }) => title === name);
+  if (!row) return null;
+  for (;;) {
+    const nextChange = new Promise<void>(resolve => {
+      const unsubscribe = changes.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+    const thread = await threads.getThread(row.id);
+    if (thread?.rooms.some(room => room.handle === phoneNumber)) return thread;
+    await nextChange;
+  }
+}
+
+async function addDemoItems(session: Session) {
+  const { timeline, scheduledMessages, reminders } = session;
   for (const { contact, daysAhead, hour, body } of DEMO_ITEMS) {
-    const row = inbox.threads.find(({ title }) => title === contact.name);
-    const thread = row && (await threads.getThread(row.id));
-    if (!thread?.rooms.some(room => room.handle === contact.phoneNumber))
-      continue;
+    const thread = await waitForThread(session, contact);
+    if (!thread) continue;
 
     const dueTs = moment({ hour }).add(daysAhead, "days").valueOf();
     if (body) {
