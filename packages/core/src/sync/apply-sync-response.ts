@@ -28,7 +28,10 @@ import {
 import { appendTimelines } from "./append-timelines";
 import type { Decryptor } from "./decryptor";
 import { getMaxEventTs } from "./event-time";
-import { planRoomBatches } from "./room-batches";
+import { planRoomBatches, type UnparsedRoom } from "./room-batches";
+
+/** Without a JIT compiler, validating a whole batch at once would delay touch handling. */
+const PARSED_ROOMS_PER_TASK = 25;
 
 export interface ApplySyncDependencies {
   store: Store;
@@ -36,6 +39,21 @@ export interface ApplySyncDependencies {
   decryptor: Decryptor;
   userId: string;
   clock: Clock;
+}
+
+async function parseAndDecryptRooms(
+  batch: readonly UnparsedRoom[],
+  { decryptor, clock }: ApplySyncDependencies
+): Promise<SyncedRoom[]> {
+  const rooms: SyncedRoom[] = [];
+  for (const { roomId, membership, data } of batch) {
+    const room = parseSyncedRoom(roomId, membership, data);
+    const { timeline } = room;
+    timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
+    rooms.push(room);
+    if (rooms.length % PARSED_ROOMS_PER_TASK === 0) await clock.waitFor(0);
+  }
+  return rooms;
 }
 
 function hasStateChanges(room: SyncedRoom): boolean {
@@ -126,12 +144,7 @@ export async function applySyncResponse(
   }
 
   for (const batch of batches) {
-    const rooms = batch.map(({ roomId, membership, data }) =>
-      parseSyncedRoom(roomId, membership, data)
-    );
-    for (const { roomId, timeline } of rooms) {
-      timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
-    }
+    const rooms = await parseAndDecryptRooms(batch, dependencies);
     const isLastBatch = batch === batches.at(-1);
     await store.write(async transaction => {
       if (rooms.length > 0) await applyRooms(transaction, rooms, dependencies);
