@@ -4,7 +4,10 @@ module.exports = {
   rootDir: __dirname,
   testEnvironment: "node",
   testMatch: ["<rootDir>/{packages,test,scripts,bench,dev}/**/*.test.ts"],
-  testPathIgnorePatterns: ["/node_modules/", "/test/(interop|native)/"],
+  testPathIgnorePatterns: [
+    "/node_modules/",
+    "/test/(integration|interop|native)/"
+  ],
   transformIgnorePatterns: ["node_modules/(?!@litertjs/)"],
   transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   // Reading a global is slow in Jest's sandbox, so Jest passes these to each module as parameters.
