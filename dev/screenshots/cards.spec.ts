@@ -17,10 +17,11 @@ import {
   openThread,
   scrollUntilVisible,
   signIn,
-  waitForText
+  waitForText,
+  signInToDeployment,
+  test
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
-import { signInToDeployment, test } from "./empty-deployment";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DOWNLOAD_ROUTE = { path: "/media/download/" };
