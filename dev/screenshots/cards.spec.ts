@@ -18,10 +18,10 @@ import {
   scrollUntilVisible,
   signIn,
   waitForText,
-  signInToDeployment,
-  test
+  signInToDeployment
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
+import { test } from "./fixtures";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DOWNLOAD_ROUTE = { path: "/media/download/" };
