@@ -1,4 +1,5 @@
 import type { Session, SessionManager } from "@sheaf/core/session";
+import { StoreClosedError } from "@sheaf/core/storage";
 import moment from "moment";
 
 /** A number as well as a name, so that nothing is scheduled for a real account's contact. */
@@ -90,7 +91,10 @@ export function addDemoItemsAfterSignIn({ state }: SessionManager): void {
       const unsubscribe = session.sync.status.subscribe(({ phase }) => {
         if (phase !== "live") return;
         unsubscribe();
-        void addDemoItems(session);
+        addDemoItems(session).catch((error: unknown) => {
+          // The session can end before the last item is added.
+          if (!(error instanceof StoreClosedError)) throw error;
+        });
       });
     }
     wasSignedOut = currentState.status === "signedOut";
