@@ -43,8 +43,11 @@ export function openSynchronousDatabase(
   };
 }
 
-export function openNodeDatabase(filePath: string): Database {
-  const database = openSynchronousDatabase(filePath);
+export function openNodeDatabase(
+  filePath: string,
+  onStatement?: (sql: string) => void
+): Database {
+  const database = openSynchronousDatabase(filePath, onStatement);
   return {
     execute: async (sql, parameters = []) =>
       database.execute(sql, [...parameters]),
@@ -54,10 +57,12 @@ export function openNodeDatabase(filePath: string): Database {
 
 /** Real, unencrypted SQLite files in `directory`. */
 export function createNodeDatabaseProvider(
-  directory: string
+  directory: string,
+  onStatement?: (sql: string) => void
 ): DatabaseProvider {
   return {
-    openDatabase: async name => openNodeDatabase(path.join(directory, name)),
+    openDatabase: async name =>
+      openNodeDatabase(path.join(directory, name), onStatement),
     async deleteDatabase(name) {
       for (const suffix of ["", "-wal", "-shm"]) {
         await rm(path.join(directory, name + suffix), { force: true });

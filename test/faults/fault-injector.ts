@@ -1,0 +1,96 @@
+import type { Deployment } from "../bridges";
+import { createNodeDatabaseProvider } from "../fakes/node-databases";
+import { errorResponses, type FakeHomeserver } from "../homeserver";
+import type { TestDevice } from "../support";
+import { CHAT_COUNT } from "./chats";
+import { MAX_SEND_ATTEMPTS, type Fault } from "./simulation-plan";
+
+const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|COMMIT)/;
+const RETRY_AFTER_MS = 20;
+
+export class DiskFullError extends Error {
+  override message = "SQLITE_FULL: database or disk is full";
+}
+
+/** Repeats an earlier incremental sync, whose response overlaps what the device has stored. */
+async function fetchOverlappingSync(
+  homeserver: FakeHomeserver,
+  requestOffset: number
+) {
+  const [request] = homeserver
+    .findRequests({ path: "/sync" })
+    .filter(({ query }) => query.since)
+    .slice(-requestOffset);
+  if (!request) throw new Error("The device has sent no incremental sync");
+  const query = new URLSearchParams({ ...request.query, timeout: "0" });
+  const response = await fetch(
+    `${homeserver.internalUrl}${request.path}?${query}`,
+    { headers: { authorization: String(request.headers.authorization) } }
+  );
+  return { status: response.status, body: await response.json() };
+}
+
+/** Replaces the database provider of `device`, which takes effect at its next restart. */
+export function createFaultInjector(
+  { homeserver }: Deployment,
+  device: TestDevice
+) {
+  const { faults } = homeserver;
+  /** One element per upcoming write statement; true makes it fail. */
+  let writeFailures: boolean[] = [];
+
+  device.platform.databases = createNodeDatabaseProvider(
+    device.platform.dataDirectory,
+    sql => {
+      if (WRITE_STATEMENT_PATTERN.test(sql) && writeFailures.shift())
+        throw new DiskFullError();
+    }
+  );
+
+  async function injectFault({ kind, path, size }: Fault): Promise<void> {
+    switch (kind) {
+      case "droppedRequest":
+        return faults.dropRequest({ path });
+      case "lostResponse":
+        return faults.dropResponse({ path });
+      case "connectionReset":
+        faults.setReachable(false);
+        return faults.setReachable(true);
+      case "rateLimit":
+        return faults.respond(
+          { path, times: size },
+          errorResponses.rateLimited(RETRY_AFTER_MS)
+        );
+      case "internalError":
+        return faults.respond({ path }, errorResponses.internalError);
+      case "sendOutage":
+        return faults.respond(
+          { path: "/send/", times: MAX_SEND_ATTEMPTS * CHAT_COUNT },
+          errorResponses.badGateway
+        );
+      case "duplicatedSync":
+        faults.respond(
+          { path: "/sync" },
+          await fetchOverlappingSync(homeserver, size + 1)
+        );
+        return device.syncNow();
+      case "offline":
+        return device.setConnected(false);
+      case "fullDisk":
+        writeFailures = Array.from(
+          { length: 2 * size },
+          (_, index) => index >= size
+        );
+        return;
+      case "restart":
+        return device.restartApp();
+    }
+  }
+
+  function clearFaults() {
+    faults.clear();
+    writeFailures = [];
+  }
+
+  return { injectFault, clearFaults };
+}

@@ -1,0 +1,1 @@
+export const SEED = Number(process.env.FAULT_SEED ?? 1);
