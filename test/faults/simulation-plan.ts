@@ -100,6 +100,8 @@ function createRound(
   // Cycling the first fault puts every kind into a short plan too.
   firstFault.kind = FAULT_KINDS[roundIndex % FAULT_KINDS.length]!;
   const faultKinds = [firstFault.kind, secondFault.kind];
+  // An outage needs an outbound message to fail.
+  if (firstFault.kind === "sendOutage") bursts[0]!.isOutbound = true;
 
   const steps: Step[] = [];
   for (const [chatIndex, burst] of bursts.entries()) {
