@@ -197,7 +197,8 @@ test("key backup and sign-out", async ({
   await openSettings(page);
   await screenshots.captureState("settings");
   await getButton(page, "Sign out").click();
-  await waitForText(page, "hasn't been sent");
+  // The demo account also has three scheduled messages.
+  await waitForText(page, "4 messages haven't been sent");
   await screenshots.captureState("sign-out-warnings");
   await getButton(page, "Cancel").click();
 
