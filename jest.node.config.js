@@ -6,7 +6,7 @@ module.exports = {
   testMatch: ["<rootDir>/{packages,test,scripts,bench,dev}/**/*.test.ts"],
   testPathIgnorePatterns: [
     "/node_modules/",
-    "/test/(integration|interop|native)/"
+    "/test/(faults/long|integration|interop|native)/"
   ],
   transformIgnorePatterns: ["node_modules/(?!@litertjs/)"],
   transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },

@@ -1,0 +1,10 @@
+const nodeConfig = require("../../jest.node.config");
+
+/** The fault tests that take minutes. */
+module.exports = {
+  ...nodeConfig,
+  displayName: "faults",
+  testMatch: ["<rootDir>/test/faults/long/*.test.ts"],
+  testPathIgnorePatterns: ["/node_modules/"],
+  testTimeout: 900_000
+};
