@@ -72,10 +72,22 @@ test("a tap on a quote loads the history that holds its original", async () => {
 
   await pressButton("Show original");
 
+  await screen.findByTestId("jump-highlight");
   expect(await findBubble("Long ago")).toBeVisible();
   // The jump to the original recycles the reply's cell.
   scrollList("timeline", 0);
   expect(await screen.findByLabelText(/See, in reply to Mira/)).toBeVisible();
+});
+
+test("a tap on a quote says so when the history lacks its original", async () => {
+  await chat.contact.sendEvent("m.room.message", buildReply("$missing", "See"));
+  await signInAndOpenThread();
+
+  await pressButton("Show original");
+
+  expect(
+    await screen.findByText("Couldn't find the original message")
+  ).toBeOnTheScreen();
 });
 
 test("editing a message keeps the draft", async () => {

@@ -14,30 +14,42 @@ export function useJumpToMessage(
   const showSnackbar = useSnackbar();
   const [targetEventId, setTargetEventId] = useState<string | null>(null);
   const [highlightedKey, setHighlightedKey] = useState<string | null>(null);
+  const [failedJumpCount, setFailedJumpCount] = useState(0);
   const { items, isLoadingOlderMessages } = timeline;
+  const targetKey =
+    targetEventId === null ? undefined : findItemKey(items, targetEventId);
+  const targetIndex = items.findIndex(item => item.key === targetKey);
+  const isSeeking = targetEventId !== null && targetKey === undefined;
 
-  /** Resolves with whether the jump has ended. */
-  const advanceJump = useEffectEvent(async (eventId: string) => {
-    const itemKey = findItemKey(items, eventId);
-    if (itemKey !== undefined) {
-      await scrollToItem(itemKey).then(() => setHighlightedKey(itemKey));
-      return true;
-    }
-    if (isLoadingOlderMessages) return false;
-    if (timeline.canSeekFurther) {
-      timeline.seekFurther();
-      return false;
-    }
-    showSnackbar({ message: t("thread.quote.notFound") });
-    return true;
+  const showTarget = useEffectEvent((itemKey: string) => {
+    void scrollToItem(itemKey).then(() => {
+      setHighlightedKey(itemKey);
+      setTargetEventId(null);
+    });
   });
 
+  // A page that leaves `targetIndex` unchanged must not scroll again, because the user may have scrolled on.
   useEffect(() => {
-    if (targetEventId === null) return;
-    void advanceJump(targetEventId).then(hasEnded => {
-      if (hasEnded) setTargetEventId(null);
-    });
-  }, [targetEventId, items, isLoadingOlderMessages]);
+    if (targetKey !== undefined) showTarget(targetKey);
+  }, [targetKey, targetIndex]);
+
+  const needsOlderPage = isSeeking && !isLoadingOlderMessages;
+  if (needsOlderPage && !timeline.canSeekFurther) {
+    setTargetEventId(null);
+    setFailedJumpCount(failedJumpCount + 1);
+  }
+
+  const seekFurther = useEffectEvent(timeline.seekFurther);
+  useEffect(() => {
+    if (needsOlderPage) seekFurther();
+  }, [needsOlderPage, items]);
+
+  const reportFailedJump = useEffectEvent(() =>
+    showSnackbar({ message: t("thread.quote.notFound") })
+  );
+  useEffect(() => {
+    if (failedJumpCount > 0) reportFailedJump();
+  }, [failedJumpCount]);
 
   useEffect(() => {
     if (highlightedKey === null) return;
@@ -50,7 +62,7 @@ export function useJumpToMessage(
 
   return {
     highlightedKey,
-    isSeeking: targetEventId !== null && !findItemKey(items, targetEventId),
+    isSeeking,
     jumpToMessage: setTargetEventId
   };
 }
