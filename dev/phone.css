@@ -37,6 +37,8 @@ body {
   font-family:
     "Inter Variable", "Apple Color Emoji", "Segoe UI Emoji", "Noto Color Emoji",
     sans-serif;
+  /* Stands in for the system's text size, which the screenshots set. */
+  zoom: var(--font-scale, 1);
 }
 
 /* A native input has no intrinsic width, and a multiline one grows with its text. */

@@ -15,7 +15,7 @@ import { test } from "./fixtures";
 test("server setup", async ({ page, demo, homeserver, screenshots }) => {
   await page.goto("/");
   await waitForText(page, "Server address");
-  await screenshots.captureStateOnAllDevices("server");
+  await screenshots.captureState("server");
 
   await submitServerAddress(page, "http://sheaf.invalid");
   await waitForText(page, "Connect without encryption?");
@@ -42,7 +42,7 @@ test("server setup", async ({ page, demo, homeserver, screenshots }) => {
 test("sign-in", async ({ page, context, demo, homeserver, screenshots }) => {
   const loginRoute = { method: "POST", path: "/login" } as const;
   await openSignIn(page, demo.baseUrl);
-  await screenshots.captureStateOnAllDevices("sign-in");
+  await screenshots.captureState("sign-in");
 
   const loginResponse = homeserver.faults.holdResponse(loginRoute);
   await submitCredentials(page, { ...demo, password: "incorrect" });

@@ -34,7 +34,7 @@ test("list and details", async ({ page, context, demo, screenshots }) => {
   await signIn(page, demo);
   await openBridges(page);
   await waitForText(page, "Discord");
-  await screenshots.captureStateOnAllDevices("list");
+  await screenshots.captureState("list");
 
   await getButton(page, /Zulip/).click();
   await waitForText(page, "Trust this bridge?");

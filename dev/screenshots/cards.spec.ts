@@ -50,7 +50,7 @@ test("answering an invite", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await openThread(page, "Supper club");
   await getButton(page, /^Supper at Noor's/).waitFor();
-  await screenshots.captureStateOnAllDevices("invite");
+  await screenshots.captureState("invite");
 
   await getButton(page, /^Supper at Noor's/).click();
   await screenshots.captureState("invite-details");

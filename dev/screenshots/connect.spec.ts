@@ -30,7 +30,7 @@ test("codes", async ({ page, context, deployment, screenshots }) => {
   const { logins } = deployment.bridges.whatsapp;
   await getButton(page, /WhatsApp/).click();
   await waitForText(page, "Scan the QR code");
-  await screenshots.captureStateOnAllDevices("qr");
+  await screenshots.captureState("qr");
 
   await context.setOffline(true);
   await waitForText(page, "The code appears");

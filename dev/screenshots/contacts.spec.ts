@@ -33,7 +33,7 @@ test("merge suggestions", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("banner");
 
   await getButton(page, "Review").click();
-  await screenshots.captureStateOnAllDevices("suggestions");
+  await screenshots.captureState("suggestions");
 
   for (const cardCount of [3, 2, 1]) {
     await expect(getButton(page, "Merge")).toHaveCount(cardCount);
@@ -46,7 +46,7 @@ test("merge suggestions", async ({ page, demo, screenshots }) => {
 test("person", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await openDetails(page, "Mira Lindqvist");
-  await screenshots.captureStateOnAllDevices("person");
+  await screenshots.captureState("person");
 
   await getButton(page, "Unmerge").first().click();
   await screenshots.captureState("unmerge");
@@ -84,7 +84,7 @@ test("new chat", async ({ page, context, demo, screenshots }) => {
   await waitForSyncedInbox(page);
   await getButton(page, "New chat").click();
   await waitForText(page, "New Matrix group");
-  await screenshots.captureStateOnAllDevices("new-chat");
+  await screenshots.captureState("new-chat");
 
   const field = getField(page, "Name, number or Matrix ID");
   await field.fill("Quentin");

@@ -1,12 +1,16 @@
 import path from "node:path";
 import { test as baseTest } from "../../test/e2e/support";
 import { captureColorSchemes } from "./capture";
-import { emulateDevice } from "./devices";
+import { emulateDevice, type DeviceName } from "./devices";
 
-/** Files are named after the spec, then the state: `thread-offline-dark.png`. */
+const DEFAULT_DEVICE_NAMES: DeviceName[] = ["phone", "small-phone", "tablet"];
+
 interface Screenshots {
-  captureState(stateName: string): Promise<void>;
-  captureStateOnAllDevices(stateName: string): Promise<void>;
+  /**
+   * Writes files named after the spec, the state and the device, such as
+   * `thread-offline-tablet-dark.png`, and then emulates the phone again.
+   */
+  captureState(stateName: string, deviceNames?: DeviceName[]): Promise<void>;
 }
 
 export const test = baseTest.extend<{ screenshots: Screenshots }>({
@@ -16,19 +20,17 @@ export const test = baseTest.extend<{ screenshots: Screenshots }>({
     const cdpSession = await context.newCDPSession(page);
     await emulateDevice(page, cdpSession, "phone");
 
-    function captureState(stateName: string) {
-      return captureColorSchemes(page, `${featureName}-${stateName}`);
-    }
-
-    async function captureStateOnAllDevices(stateName: string) {
-      await captureState(stateName);
-      for (const deviceName of ["small-phone", "tablet"] as const) {
-        await emulateDevice(page, cdpSession, deviceName);
-        await captureState(`${stateName}-${deviceName}`);
+    await provideFixture({
+      async captureState(stateName, deviceNames = DEFAULT_DEVICE_NAMES) {
+        for (const deviceName of deviceNames) {
+          await emulateDevice(page, cdpSession, deviceName);
+          await captureColorSchemes(
+            page,
+            `${featureName}-${stateName}-${deviceName}`
+          );
+        }
+        await emulateDevice(page, cdpSession, "phone");
       }
-      await emulateDevice(page, cdpSession, "phone");
-    }
-
-    await provideFixture({ captureState, captureStateOnAllDevices });
+    });
   }
 });

@@ -11,7 +11,7 @@ const SYNC_ROUTE = { method: "GET", path: "/sync" } as const;
 test("chats", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await waitForSyncedInbox(page);
-  await screenshots.captureStateOnAllDevices("chats");
+  await screenshots.captureState("chats");
 
   await page.getByTestId("inbox").hover();
   for (const stateName of ["chats-middle", "chats-end"]) {

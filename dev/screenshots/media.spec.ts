@@ -42,7 +42,7 @@ test("bubbles, viewer and shared media", async ({
   await signIn(page, demo);
   await openThread(page, THREAD_TITLE);
   await expect(page.getByTestId("attachment-preview").nth(1)).toBeVisible();
-  await screenshots.captureStateOnAllDevices("thread");
+  await screenshots.captureState("thread");
 
   await getButton(page, "Open photo").first().click();
   await expect(page.getByAltText(/terrace/)).toBeAttached();

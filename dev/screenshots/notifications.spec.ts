@@ -88,7 +88,7 @@ test("UnifiedPush", async ({ page, demo, homeserver, screenshots }) => {
     endpoint: gateway.endpoint
   });
   await openNotificationSettings(page, demo);
-  await screenshots.captureStateOnAllDevices("sync");
+  await screenshots.captureState("sync");
 
   await page.getByRole("radio", { name: /^UnifiedPush/ }).click();
   await waitForText(page, "UnifiedPush isn't working");

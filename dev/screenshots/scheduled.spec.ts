@@ -35,7 +35,7 @@ test("lists and editor", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await openTab(page, "Scheduled");
   await waitForText(page, "Happy birthday, Mum");
-  await screenshots.captureStateOnAllDevices("messages");
+  await screenshots.captureState("messages");
 
   await getButton(page, /Happy birthday, Mum/).click();
   await waitForText(page, "Message to Mum");

@@ -52,7 +52,7 @@ test("search", async ({ page, demo, screenshots }) => {
   await getButton(page, "Search").click();
   await searchFor(page, "dinner");
   await waitForText(page, "Similar meaning");
-  await screenshots.captureStateOnAllDevices("results");
+  await screenshots.captureState("results");
 
   await searchFor(page, "90210");
   await waitForText(page, "No results");

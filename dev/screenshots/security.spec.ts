@@ -71,13 +71,13 @@ test("verify with the recovery key", async ({
   await screenshots.captureState("verify-offline");
   await context.setOffline(false);
   await waitForText(page, "Lost your key and devices?");
-  await screenshots.captureStateOnAllDevices("verify");
+  await screenshots.captureState("verify");
 
   await getButton(page, "Enter recovery key").click();
   await screenshots.captureState("enter-key");
   await submitRecoveryKey(page, WRONG_KEY);
   await waitForText(page, "That key doesn't match");
-  await screenshots.captureStateOnAllDevices("wrong-key");
+  await screenshots.captureState("wrong-key");
   homeserver.faults.holdResponse({ method: "GET", path: "/room_keys/keys" });
   await submitRecoveryKey(page, demo.recoveryKey);
   await waitForText(page, "Device verified");
@@ -143,7 +143,7 @@ test("new account", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("set-up");
   await getButton(page, "Create recovery key").click();
   await waitForText(page, "Save your recovery key");
-  await screenshots.captureStateOnAllDevices("save-key");
+  await screenshots.captureState("save-key");
 });
 
 test("devices", async ({ page, context, demo, homeserver, screenshots }) => {
@@ -159,7 +159,7 @@ test("devices", async ({ page, context, demo, homeserver, screenshots }) => {
   homeserver.faults.clear();
   await getButton(page, "Retry").click();
   await waitForText(page, "Other devices");
-  await screenshots.captureStateOnAllDevices("devices");
+  await screenshots.captureState("devices");
 
   await getButton(page, /Ana's laptop/).click();
   await getButton(page, "Sign out this device").click();

@@ -10,7 +10,7 @@ test("settings", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await openSettings(page);
   await waitForText(page, "Ana Ribeiro");
-  await screenshots.captureStateOnAllDevices("root");
+  await screenshots.captureState("root");
 
   await getButton(page, /Appearance/).click();
   await waitForText(page, "Dark");

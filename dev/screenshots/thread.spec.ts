@@ -19,7 +19,7 @@ const HISTORY_ROUTE = {
 test("merged thread", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await openThread(page, "Mira Lindqvist");
-  await screenshots.captureStateOnAllDevices("merged");
+  await screenshots.captureState("merged");
 });
 
 test("kinds of thread", async ({ page, demo, screenshots }) => {

@@ -97,7 +97,7 @@ test("recording", async ({ page, deployment, screenshots }) => {
   await getButton(page, "Record a voice message").click();
   await waitForText(page, "0:04");
   await setSuspended(true);
-  await screenshots.captureStateOnAllDevices("hands-free");
+  await screenshots.captureState("hands-free");
 
   await getButton(page, "Stop recording").click();
   await screenshots.captureState("stopped");
