@@ -15,6 +15,14 @@ jest.mock(
 // The real sheet opens and closes only after layout events, which the test renderer does not send.
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
+// The preset's window of 750 × 1334 would select the tablet layout.
+beforeEach(() => {
+  const { Dimensions } = require("react-native");
+  Dimensions.set({
+    window: { ...Dimensions.get("window"), width: 390, height: 844 }
+  });
+});
+
 // The app reacts to real HTTP responses at any moment, which act() cannot enclose.
 // Testing Library's asynchronous cleanup would turn the act() warnings on again.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
