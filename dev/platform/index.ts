@@ -19,7 +19,7 @@ import { createDatabaseProvider } from "./databases";
 import { DateTimePicker } from "./DateTimePicker";
 import { location } from "./location";
 import { createIdleTasks } from "./idle-tasks";
-import { writeLogEntry } from "./log-sink";
+import { readLogLines, writeLogEntry } from "./log-sink";
 import { createBrowserMedia } from "./media";
 import { createNotificationCapabilities } from "./notifications";
 import { createRandomHex } from "./random";
@@ -27,6 +27,7 @@ import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
 import { browserTranscription } from "./transcription";
+import { authenticateUser } from "./user-authentication";
 
 export function createBrowserPlatform(): AppPlatform {
   const media = createBrowserMedia();
@@ -69,7 +70,16 @@ export function createBrowserPlatform(): AppPlatform {
     openAuthSession,
     ssoRedirectUrl,
     setColorScheme,
+    authenticateUser,
+    // A browser has no app switcher.
+    setAppPreviewHidden: () => {},
+    readLogLines,
+    // A browser exposes only the convention of its locale.
+    uses24HourClock: () =>
+      !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions()
+        .hour12,
     appVersion: version,
+    systemVersion: navigator.platform,
     getDeviceName: () => "Browser preview",
     // A desktop browser has no haptic engine.
     triggerHaptic: () => {}

@@ -14,6 +14,7 @@ const ANDROID_PERMISSION_USES = {
   REQUEST_IGNORE_BATTERY_OPTIMIZATIONS:
     "Settings.ACTION_REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
   SCHEDULE_EXACT_ALARM: "setExactAndAllowWhileIdle(",
+  USE_BIOMETRIC: "ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE",
   WAKE_LOCK: "newWakeLock("
 };
 
@@ -21,6 +22,7 @@ const ANDROID_PERMISSION_USES = {
 const IOS_DECLARATION_USES = {
   NSCameraUsageDescription: "PERMISSIONS.IOS.CAMERA",
   NSContactsUsageDescription: "PERMISSIONS.IOS.CONTACTS",
+  NSFaceIDUsageDescription: "ACCESS_CONTROL.USER_PRESENCE",
   NSLocalNetworkUsageDescription: "discoverHomeserver(",
   NSLocationWhenInUseUsageDescription: "PERMISSIONS.IOS.LOCATION_WHEN_IN_USE",
   NSMicrophoneUsageDescription: "launchCamera(",

@@ -10,7 +10,7 @@ export const CachesDirectoryPath = path.join(containerDirectory, "Caches");
 export const DocumentDirectoryPath = path.join(containerDirectory, "Documents");
 export const TemporaryDirectoryPath = path.join(containerDirectory, "tmp/");
 
-export const { copyFile, stat } = fs.promises;
+export const { copyFile, readFile, stat } = fs.promises;
 export const appendFile = jest.fn(fs.promises.appendFile);
 export const writeFile = jest.fn(fs.promises.writeFile);
 

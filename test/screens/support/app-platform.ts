@@ -71,6 +71,12 @@ export function createTestAppPlatform(): TestAppPlatform {
     openMapsApp: jest.fn(async () => {}),
     setColorScheme: jest.fn(),
     appVersion: "1.2.3",
+    systemVersion: "Android 15",
+    authenticateUser: jest.fn(async () => "authenticated" as const),
+    setAppPreviewHidden: jest.fn(),
+    readLogLines: async () =>
+      platform.logEntries.map(entry => JSON.stringify(entry)),
+    uses24HourClock: jest.fn(() => false),
     triggerHaptic: effect => hapticEffects.push(effect),
     deviceContacts,
     hapticEffects,

@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider
 } from "react-native-safe-area-context";
+import { AppLockGate } from "../features/app-lock/AppLockGate";
 import { i18n } from "../i18n";
 import { ThemeProvider } from "../theme/ThemeProvider";
 import type { AppServices } from "./app-services";
@@ -42,7 +43,9 @@ export function App({ services }: { services: AppServices }) {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider mode={appearanceMode}>
                 <ErrorBoundary logger={platform.logger}>
-                  <SessionRouter />
+                  <AppLockGate>
+                    <SessionRouter />
+                  </AppLockGate>
                 </ErrorBoundary>
               </ThemeProvider>
             </I18nextProvider>

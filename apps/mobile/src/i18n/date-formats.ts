@@ -5,7 +5,13 @@ import { formatMessageTime } from "./time-formats";
 /** "Fri, Mar 26", with the year unless it is that of `nowTs`. */
 export function formatDate(ts: number, nowTs: number): string {
   const date = moment(ts);
-  return date.format(date.isSame(nowTs, "year") ? "ddd, MMM D" : "ddd, ll");
+  return date.format(
+    i18n.t(
+      date.isSame(nowTs, "year")
+        ? "formats.date.weekdayMonthDay"
+        : "formats.date.weekdayFullDate"
+    )
+  );
 }
 
 /** "Fri, Mar 26 at 20:00". */

@@ -1,17 +1,20 @@
 import { i18n } from "./i18n";
 
-const UNITS = ["B", "KB", "MB", "GB"];
 /** Servers set their limits in binary units, so that Synapse's default reads "50 MB". */
-const UNIT_RATIO = 1024;
+const UNITS = [
+  { name: "bytes", byteCount: 1 },
+  { name: "kilobytes", byteCount: 1024 },
+  { name: "megabytes", byteCount: 1024 ** 2 },
+  { name: "gigabytes", byteCount: 1024 ** 3 }
+] as const;
 
 /** "812 B", "4.2 MB" or "50 MB". */
 export function formatFileSize(sizeBytes: number): string {
-  let value = sizeBytes;
-  let unitIndex = 0;
-  while (value >= UNIT_RATIO && unitIndex < UNITS.length - 1) {
-    value /= UNIT_RATIO;
-    unitIndex += 1;
-  }
+  const unit =
+    UNITS.filter(({ byteCount }) => sizeBytes >= byteCount).at(-1) ?? UNITS[0];
+  const value = sizeBytes / unit.byteCount;
   const maximumFractionDigits = value < 100 ? 1 : 0;
-  return `${value.toLocaleString(i18n.language, { maximumFractionDigits })} ${UNITS[unitIndex]}`;
+  return i18n.t(`formats.fileSize.${unit.name}`, {
+    size: value.toLocaleString(i18n.language, { maximumFractionDigits })
+  });
 }

@@ -1,16 +1,22 @@
 import {
   formatDayLabel,
   formatMessageTime,
-  formatRowTime
+  formatRowTime,
+  setUses24HourClock
 } from "./time-formats";
 
 /** A Wednesday, five minutes after local midnight. */
 const NOW_TS = Date.parse("2027-03-17T00:05");
 
-test("a message time has the hour and minute in the device's hour cycle", () => {
-  expect(formatMessageTime(Date.parse("2027-03-17T18:42"))).toMatch(
-    /^(18:42|6:42 PM)$/
-  );
+test.each([
+  ["18:42", true, "18:42"],
+  ["18:42", false, "6:42 PM"],
+  ["00:05", true, "00:05"],
+  ["00:05", false, "12:05 AM"]
+])("%s with the 24-hour clock set to %s reads %s", (time, value, expected) => {
+  setUses24HourClock(value);
+
+  expect(formatMessageTime(Date.parse(`2027-03-17T${time}`))).toBe(expected);
 });
 
 test("a row from today shows its time", () => {

@@ -3,11 +3,17 @@ import { i18n } from "./i18n";
 
 const DAYS_PER_WEEK = 7;
 
-// moment knows only the app's language, whereas the hour cycle belongs to the device's region.
-const { hour12 } = new Intl.DateTimeFormat(undefined, {
-  hour: "numeric"
-}).resolvedOptions();
-const TIME_FORMAT = hour12 ? "h:mm A" : "HH:mm";
+let is24HourClock = true;
+
+export const uses24HourClock = (): boolean => is24HourClock;
+
+/** Applies the device's setting, which neither moment nor `Intl` on Hermes reads. */
+export function setUses24HourClock(value: boolean): void {
+  if (value === is24HourClock) return;
+  is24HourClock = value;
+  // Renders every component that calls `useTranslation` again.
+  void i18n.changeLanguage(i18n.language);
+}
 
 interface DayFormats {
   thisWeek: string;
@@ -36,7 +42,9 @@ export function isSameDay(firstTs: number, secondTs: number): boolean {
 
 /** "18:42" or "6:42 PM". */
 export function formatMessageTime(ts: number): string {
-  return moment(ts).format(TIME_FORMAT);
+  return moment(ts).format(
+    i18n.t(is24HourClock ? "formats.time.hour24" : "formats.time.hour12")
+  );
 }
 
 /** The time for today, then "Yesterday", "Mon", "Mar 4" and "Mar 4, 2025". */
@@ -44,7 +52,7 @@ export function formatRowTime(ts: number, nowTs: number): string {
   if (isSameDay(ts, nowTs)) return formatMessageTime(ts);
   return formatDay(ts, nowTs, {
     thisWeek: "ddd",
-    thisYear: "MMM D",
+    thisYear: i18n.t("formats.date.shortMonthDay"),
     otherYear: "ll"
   });
 }
@@ -53,7 +61,7 @@ export function formatRowTime(ts: number, nowTs: number): string {
 export function formatDayLabel(ts: number, nowTs: number): string {
   return formatDay(ts, nowTs, {
     thisWeek: "dddd",
-    thisYear: "MMMM D",
+    thisYear: i18n.t("formats.date.longMonthDay"),
     otherYear: "LL"
   });
 }

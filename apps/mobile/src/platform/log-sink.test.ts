@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { appendFile } from "@dr.pogodin/react-native-fs";
 import type { LogEntry } from "@sheaf/core/runtime";
 import { LOG_DIRECTORY } from "./file-system";
-import { createLogSink } from "./log-sink";
+import { createLogSink, readLogLines } from "./log-sink";
 
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../test/phone-project/mocks/react-native-fs")
@@ -41,6 +41,18 @@ test("keeps only the current file and the last full one", async () => {
   expect(readdirSync(LOG_DIRECTORY)).toEqual(["current.log", "previous.log"]);
   expect(readEntries("previous.log")).toEqual([4, 5, 6].map(createEntry));
   expect(readEntries("current.log")).toEqual([createEntry(7)]);
+});
+
+test("reads the lines of both files, oldest first", async () => {
+  await writeEntries([1, 2, 3, 4]);
+
+  expect(await readLogLines()).toEqual(
+    [1, 2, 3, 4].map(ts => JSON.stringify(createEntry(ts)))
+  );
+});
+
+test("reads no lines before the first entry", async () => {
+  expect(await readLogLines()).toEqual([]);
 });
 
 test("counts the entries of an earlier launch toward the size limit", async () => {

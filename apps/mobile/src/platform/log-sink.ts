@@ -1,4 +1,11 @@
-import { appendFile, mkdir, moveFile, stat } from "@dr.pogodin/react-native-fs";
+import {
+  appendFile,
+  exists,
+  mkdir,
+  moveFile,
+  readFile,
+  stat
+} from "@dr.pogodin/react-native-fs";
 import { createTaskQueue, type LogEntry } from "@sheaf/core/runtime";
 import { deletePath, LOG_DIRECTORY } from "./file-system";
 
@@ -12,6 +19,15 @@ async function appendLine(line: string, maxFileBytes: number) {
   if (size < maxFileBytes) return;
   await deletePath(PREVIOUS_LOG_PATH);
   await moveFile(CURRENT_LOG_PATH, PREVIOUS_LOG_PATH);
+}
+
+export async function readLogLines(): Promise<string[]> {
+  const texts = await Promise.all(
+    [PREVIOUS_LOG_PATH, CURRENT_LOG_PATH].map(async path =>
+      (await exists(path)) ? readFile(path, "utf8") : ""
+    )
+  );
+  return texts.flatMap(text => text.split("\n")).filter(line => line !== "");
 }
 
 /**

@@ -41,11 +41,14 @@ jest.mock("react-native-notify-kit", () =>
 jest.mock("react-native-contacts", () => ({}));
 jest.mock("react-native-fast-tflite", () => ({}));
 jest.mock("react-native-image-picker", () => ({}));
+jest.mock("react-native-localize", () => ({}));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-share", () => ({}));
 jest.mock("react-native-video", () => ({}));
 jest.mock("react-native-device-info", () => ({
   getModel: () => "Pixel 9",
+  getSystemName: () => "Android",
+  getSystemVersion: () => "15",
   getVersion: () => "1.2.3"
 }));
 jest.mock("react-native-haptic-feedback", () => ({ trigger: jest.fn() }));

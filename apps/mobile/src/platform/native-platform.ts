@@ -1,10 +1,12 @@
 import { createLogger, systemClock } from "@sheaf/core/runtime";
 import { createSentenceEmbedder } from "@sheaf/core/search";
 import { Appearance } from "react-native";
+import { uses24HourClock } from "react-native-localize";
 import { subtle } from "react-native-quick-crypto";
 import NativeAlarm from "../../specs/NativeAlarmAndroid";
 import { addressBook } from "./address-book";
 import { createForegroundState } from "./app-state";
+import { setAppPreviewHidden } from "./app-switcher";
 import { nativeAudio } from "./audio";
 import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { startBackgroundFetch } from "./background-fetch";
@@ -14,12 +16,12 @@ import { createConnectivity } from "./connectivity";
 import { createNativeCryptoRuntime } from "./crypto/native-crypto-runtime";
 import { createDatabaseProvider } from "./databases";
 import { DateTimePicker } from "./date-time-picker";
-import { getAppVersion, getDeviceName } from "./device";
+import { getAppVersion, getDeviceName, getSystemVersion } from "./device";
 import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
 import { incomingUrls } from "./incoming-urls";
 import { nativeLocation } from "./location/native-location";
-import { createLogSink } from "./log-sink";
+import { createLogSink, readLogLines } from "./log-sink";
 import { createNativeMedia } from "./media";
 import { createLocalNotifications } from "./notifications";
 import { permissions } from "./permissions";
@@ -31,6 +33,7 @@ import { createSettingsStore } from "./settings-store";
 import { speechModelStore } from "./speech/speech-model-store";
 import { transcriber } from "./speech/transcriber";
 import type { AppPlatform } from "./types";
+import { authenticateUser } from "./user-authentication";
 import { createWakeAlarm } from "./wake-alarm";
 
 const MAX_LOG_FILE_BYTES = 1024 * 1024;
@@ -52,6 +55,7 @@ export function createNativePlatform(): AppPlatform {
     ...createPushCapabilities(backgroundRefresh),
     addressBook,
     appVersion: getAppVersion(),
+    authenticateUser,
     clipboard,
     clock: systemClock,
     CodeScanner,
@@ -69,14 +73,18 @@ export function createNativePlatform(): AppPlatform {
     logger,
     openAuthSession,
     permissions,
+    readLogLines,
     secretStore,
+    setAppPreviewHidden,
     setColorScheme: Appearance.setColorScheme,
     settingsStore: createSettingsStore(),
     speechModelStore,
     ssoRedirectUrl: SSO_REDIRECT_URL,
     subtleCrypto: subtle,
+    systemVersion: getSystemVersion(),
     transcriber,
     triggerHaptic,
+    uses24HourClock,
     wakeAlarm: NativeAlarm ? createWakeAlarm(NativeAlarm) : null
   };
 }

@@ -17,6 +17,14 @@ export interface Clipboard {
   writeText(text: string): void;
 }
 
+export interface AuthenticationPrompt {
+  title: string;
+  cancelLabel: string;
+}
+
+export type AuthenticationResult =
+  "authenticated" | "cancelled" | "noScreenLock";
+
 /** Every device capability. Each entry point builds one and hands it to `App`. */
 export interface AppPlatform
   extends CorePlatform, LocationCapabilities, MediaCapabilities {
@@ -30,6 +38,15 @@ export interface AppPlatform
   CodeScanner: ComponentType<CodeScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   appVersion: string;
+  /** Such as "Android 15". */
+  systemVersion: string;
+  /** Asks for the device's biometrics or passcode. Rejects if the prompt fails. */
+  authenticateUser(prompt: AuthenticationPrompt): Promise<AuthenticationResult>;
+  /** Hides the app's content in the system's app switcher. */
+  setAppPreviewHidden(isHidden: boolean): void;
+  /** The stored log entries as JSON, oldest first. */
+  readLogLines(): Promise<string[]>;
+  uses24HourClock(): boolean;
   triggerHaptic(effect: HapticEffect): void;
   /** Sets the scheme of native views. `auto` follows the system. */
   setColorScheme(scheme: "auto" | "light" | "dark"): void;

@@ -1,7 +1,9 @@
 import { usePlatform } from "./useAppServices";
+import { useIsUnlocked } from "./useIsUnlocked";
 import { useObservable } from "./useObservable";
 
-/** Whether the app is in the foreground and receiving input. */
+/** Whether the app is in the foreground, unlocked and receiving input. */
 export function useIsAppActive(): boolean {
-  return useObservable(usePlatform().isForeground);
+  const isForeground = useObservable(usePlatform().isForeground);
+  return useIsUnlocked() && isForeground;
 }

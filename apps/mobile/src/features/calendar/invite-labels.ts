@@ -177,7 +177,7 @@ export function listInviteNotes(invite: Invite, nowTs: number): InviteNote[] {
 /** The recipient can be anywhere and read it at any time, so the time has its year and zone. */
 function formatReplyTime(time: EventTime, unknownZone: string | null): string {
   const ts = getEventTs(time);
-  const date = moment(ts).format("ddd, ll");
+  const date = moment(ts).format(i18n.t("formats.date.weekdayFullDate"));
   if (isDateOnly(time)) return date;
   return i18n.t("calendar.timeWithZone", {
     date,

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { NotifierRoot, type NotifierProps } from "react-native-notifier";
 import { useReducedMotion } from "react-native-reanimated";
-import { useAppServices } from "../../app/hooks";
+import { useAppServices, useIsUnlocked } from "../../app/hooks";
 import { durationsMs } from "../../theme";
 import { describeConversation, MessageBanner } from "./MessageBanner";
 
@@ -20,11 +20,14 @@ class BannerRoot extends NotifierRoot {
 /** Drops in the messages that arrive in other threads. */
 export function MessageBanners() {
   const { banners, pendingLink } = useAppServices();
+  const isUnlocked = useIsUnlocked();
   const isMotionReduced = useReducedMotion();
   const notifierRef = useRef<BannerRoot>(null);
   const [conversation, setConversation] = useState<Conversation | null>(null);
 
-  useEffect(() => banners.subscribe(setConversation), [banners]);
+  useEffect(() => {
+    if (isUnlocked) return banners.subscribe(setConversation);
+  }, [banners, isUnlocked]);
 
   useEffect(() => {
     if (!conversation) return;

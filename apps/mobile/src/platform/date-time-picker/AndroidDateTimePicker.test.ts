@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { setUses24HourClock } from "../../i18n";
 import { openDateTimeDialogs } from "./AndroidDateTimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -25,6 +26,18 @@ test("the time dialog opens on the chosen date", () => {
     value: new Date(2000)
   });
 });
+
+test.each([true, false])(
+  "the time dialog follows a 24-hour setting of %s",
+  is24Hour => {
+    setUses24HourClock(is24Hour);
+    openDateTimeDialogs({ ts: 1000, minimumTs: 0, onChange: jest.fn() });
+
+    confirmDialog(2000);
+
+    expect(getOpenDialog()).toMatchObject({ mode: "time", is24Hour });
+  }
+);
 
 test("only the time dialog changes the value", () => {
   const onChange = jest.fn();

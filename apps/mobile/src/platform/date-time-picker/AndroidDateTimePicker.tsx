@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 import { Button } from "../../components/ui";
+import { uses24HourClock } from "../../i18n";
 import { formatDateTime } from "../../i18n/date-formats";
 import type { DateTimePickerProps } from "./types";
 
@@ -18,6 +19,7 @@ export function openDateTimeDialogs({
       DateTimePickerAndroid.open({
         mode: "time",
         value: date,
+        is24Hour: uses24HourClock(),
         onValueChange: (_timeEvent, dateTime) => onChange(dateTime.getTime())
       })
   });

@@ -1,5 +1,6 @@
 export { ai } from "./ai";
 export { app } from "./app";
+export { appLock } from "./app-lock";
 export { auth } from "./auth";
 export { bridges } from "./bridges";
 export { calendar } from "./calendar";
@@ -8,8 +9,11 @@ export { composer } from "./composer";
 export { connect } from "./connect";
 export { connection } from "./connection";
 export { contacts } from "./contacts";
+export { diagnostics } from "./diagnostics";
+export { formats } from "./formats";
 export { inbox } from "./inbox";
 export { invites } from "./invites";
+export { licenses } from "./licenses";
 export { location } from "./location";
 export { media } from "./media";
 export { networks } from "./networks";

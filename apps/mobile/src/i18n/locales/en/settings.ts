@@ -15,6 +15,7 @@ export const settings = {
     typingDescription: "Let people see when you're typing"
   },
   account: { title: "Account", server: "Server", deviceId: "Device ID" },
+  about: "About",
   signOut: "Sign out",
   version: "Sheaf {{version}}"
 } as const;

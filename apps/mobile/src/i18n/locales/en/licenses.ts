@@ -1,0 +1,13 @@
+export const licenses = {
+  title: "Licenses",
+  search: "Search by name or license",
+  categories: {
+    app: "This app",
+    model: "Models",
+    artwork: "Icons and fonts",
+    native: "Native libraries",
+    package: "JavaScript packages"
+  },
+  empty: "No results for “{{query}}”",
+  error: "Couldn't load the licenses"
+} as const;
