@@ -1,11 +1,12 @@
 import { unlink } from "@dr.pogodin/react-native-fs";
 import Contacts from "react-native-contacts";
+import { check, type PermissionStatus } from "react-native-permissions";
 import { addressBook } from "./address-book";
 
-jest.mock("react-native-contacts", () => ({
-  checkPermission: jest.fn(),
-  getAll: jest.fn()
-}));
+jest.mock("react-native-contacts", () => ({ getAll: jest.fn() }));
+jest.mock("react-native-permissions", () =>
+  jest.requireActual("react-native-permissions/mock")
+);
 jest.mock("@dr.pogodin/react-native-fs", () => ({
   readDir: async () =>
     ["rncontacts_1.png", "media"].map(name => ({
@@ -15,8 +16,8 @@ jest.mock("@dr.pogodin/react-native-fs", () => ({
   unlink: jest.fn()
 }));
 
-function provideContact(fields: object, permission = "authorized") {
-  jest.mocked(Contacts.checkPermission).mockResolvedValue(permission);
+function provideContact(fields: object, status: PermissionStatus = "granted") {
+  jest.mocked(check).mockResolvedValue(status);
   jest.mocked(Contacts.getAll).mockResolvedValue([
     {
       recordID: "1",
@@ -59,10 +60,10 @@ test("converts an iOS contact under limited access", async () => {
   ]);
 });
 
-test.each(["denied", "undefined"])(
+test.each(["denied", "blocked"] as const)(
   "reads nothing while the permission is %s",
-  async permission => {
-    provideContact({ displayName: "Ana Keller" }, permission);
+  async status => {
+    provideContact({ displayName: "Ana Keller" }, status);
 
     expect(await addressBook.readContacts()).toBeNull();
   }

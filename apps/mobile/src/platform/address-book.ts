@@ -5,6 +5,7 @@ import {
 } from "@dr.pogodin/react-native-fs";
 import type { AddressBookContact } from "@sheaf/core/contacts";
 import Contacts from "react-native-contacts";
+import { hasPermission } from "./permissions";
 
 type DeviceContact = Awaited<ReturnType<typeof Contacts.getAll>>[number];
 
@@ -44,8 +45,8 @@ function convertContact(contact: DeviceContact): AddressBookContact {
 export const addressBook: AddressBook = {
   async readContacts() {
     // On Android, reading without the permission throws on a native thread.
-    const permission = await Contacts.checkPermission();
-    if (permission !== "authorized" && permission !== "limited") return null;
+    // From iOS 18, `Contacts.checkPermission` never settles for limited or unrequested access.
+    if (!(await hasPermission("contacts"))) return null;
     return (await Contacts.getAll()).map(convertContact);
   },
   async deleteCachedPhotos() {

@@ -1,10 +1,12 @@
 import { Platform } from "react-native";
 import {
+  check,
   openSettings,
   PERMISSIONS,
   request,
   requestMultiple,
-  RESULTS
+  RESULTS,
+  type PermissionStatus
 } from "react-native-permissions";
 
 /** Each entry also needs its line in the Podfile, Info.plist and AndroidManifest.xml. */
@@ -35,6 +37,22 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
+function isGranted(status: PermissionStatus): boolean {
+  return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
+}
+
+/** Null if this platform needs no permission for `name`. */
+function getNativePermission(name: PermissionName) {
+  const { ios, android } = NATIVE_PERMISSIONS[name];
+  return Platform.OS === "ios" ? ios : android;
+}
+
+/** Never asks the user. */
+export async function hasPermission(name: PermissionName): Promise<boolean> {
+  const permission = getNativePermission(name);
+  return permission === null || isGranted(await check(permission));
+}
+
 /** Android 12 ignores a request for the precise location alone, and lets the user grant only the approximate one. */
 async function requestAndroidLocation(): Promise<boolean> {
   const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PERMISSIONS.ANDROID;
@@ -47,13 +65,11 @@ async function requestAndroidLocation(): Promise<boolean> {
 
 export const permissions: Permissions = {
   async requestPermission(name) {
-    const { ios, android } = NATIVE_PERMISSIONS[name];
-    const permission = Platform.OS === "ios" ? ios : android;
+    const permission = getNativePermission(name);
     if (permission === null) return true;
     if (permission === PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)
       return requestAndroidLocation();
-    const status = await request(permission);
-    return status === RESULTS.GRANTED || status === RESULTS.LIMITED;
+    return isGranted(await request(permission));
   },
   openSettings: () => openSettings("application")
 };
