@@ -1,6 +1,8 @@
 import { mkdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
+import licenseData from "@sheaf/mobile/src/features/licenses/licenses.json";
 import { assertNoToolingSources } from "./bundle-sources";
+import { assertPackagesListed } from "./licenses/license-data";
 import { runTool } from "./run-tool";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "..");
@@ -92,6 +94,7 @@ function buildPlatform(platform: string) {
   runMetro(platform, bundlePath);
   const sourcePaths = readSourcePaths(`${bundlePath}.map`);
   assertNoToolingSources(sourcePaths, ROOT_DIRECTORY);
+  assertPackagesListed(sourcePaths, licenseData);
   compileBytecode(bundlePath, bytecodePath);
 
   const byteCount = statSync(bytecodePath).size.toLocaleString("en");
