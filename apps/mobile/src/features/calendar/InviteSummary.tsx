@@ -47,10 +47,10 @@ export function InviteSummary({
           style={[styles.tile, { backgroundColor: colors[tileBackground] }]}
         >
           <Text variant="micro" color={tileColor} style={styles.month}>
-            {start.format("MMM")}
+            {moment.monthsShort(start.month())}
           </Text>
           <Text variant="title" color={tileColor} tabular>
-            {start.format("D")}
+            {start.date()}
           </Text>
         </View>
         <View style={styles.lines}>
