@@ -2,3 +2,4 @@ export { avatarColors, type ColorToken } from "./colors";
 export * from "./metrics";
 export * from "./themes";
 export * from "./useTheme";
+export * from "./window-layout";

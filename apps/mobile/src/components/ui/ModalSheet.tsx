@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
@@ -27,10 +26,22 @@ import {
   createThemedStyles,
   MAX_CONTENT_WIDTH,
   radii,
-  spacing
+  spacing,
+  useWindowLayout
 } from "../../theme";
+import { SheetFrame } from "./SheetFrame";
 import { useHiddenScreens } from "./SheetHost";
 import { Text } from "./Text";
+
+/** A dialog is a card in the middle of an invisible full-height sheet, so that its content survives a resize. */
+const DIALOG_PROPS = {
+  snapPoints: ["100%"],
+  enableDynamicSizing: false,
+  enablePanDownToClose: false,
+  enableOverDrag: false,
+  backgroundComponent: null,
+  handleStyle: { opacity: 0 }
+};
 
 interface ModalSheetProps {
   visible: boolean;
@@ -41,7 +52,7 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet as high as its content. */
+/** A bottom sheet as high as its content, or a centred dialog in a large window. */
 export function ModalSheet({ visible, ...sheetProps }: ModalSheetProps) {
   // BottomSheetModal plays its closing animation when it is unmounted.
   return visible ? <PresentedSheet {...sheetProps} /> : null;
@@ -57,6 +68,8 @@ function PresentedSheet({
   // When this prop changes, the library reads a shared value while rendering.
   const [topInset] = useState(insets.top + spacing.lg);
   const { width } = useWindowDimensions();
+  const isDialog = useWindowLayout().isSplit;
+  const sheetMargin = Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
   const sheetRef = useRef<BottomSheetModal>(null);
   // Undefined for a sheet that belongs to no screen.
   const navigation = use(NavigationContext);
@@ -99,20 +112,20 @@ function PresentedSheet({
       topInset={topInset}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
-      style={{ marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }}
+      style={{ marginHorizontal: isDialog ? 0 : sheetMargin }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      {...(isDialog && DIALOG_PROPS)}
     >
-      <BottomSheetScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-      >
+      <SheetFrame isDialog={isDialog} onPressOutside={onClose}>
         <View
           testID="modal-sheet"
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
-            { paddingBottom: insets.bottom + spacing.xxl }
+            isDialog
+              ? styles.dialogContent
+              : { paddingBottom: insets.bottom + spacing.xxl }
           ]}
         >
           <Text
@@ -126,7 +139,7 @@ function PresentedSheet({
           </Text>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetFrame>
     </BottomSheetModal>
   );
 }
@@ -168,5 +181,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { width: 40, height: 4, backgroundColor: colors.listSeparator },
   content: { paddingHorizontal: spacing.lg },
+  dialogContent: { paddingTop: spacing.lg, paddingBottom: spacing.lg },
   title: { marginTop: spacing.xs, marginBottom: spacing.md }
 }));
