@@ -57,6 +57,11 @@ textarea {
   visibility: hidden;
 }
 
+/* A phone's focus and screen reader skip a covered pane, and so must the browser's. */
+[data-testid$="-pane"][aria-hidden="true"] {
+  visibility: hidden;
+}
+
 /* FlashList keeps the scroll position itself when rows are added. */
 [data-testid="timeline"] {
   overflow-anchor: none;

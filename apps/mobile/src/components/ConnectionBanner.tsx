@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useCurrentTime, useSession, useSyncStatus } from "../app/hooks";
-import { spacing } from "../theme";
-import { Banner } from "./ui";
+import { spacing, useWindowLayout } from "../theme";
+import { Banner, useIsBesideList } from "./ui";
 
-/** Says why messages are not syncing, and renders nothing while they are. */
+/** Says why messages are not syncing, and renders nothing while they are or while the list beside it does. */
 export function ConnectionBanner({
   offlineMessage
 }: {
@@ -13,6 +13,7 @@ export function ConnectionBanner({
   const { t } = useTranslation();
   const { sync } = useSession();
   const status = useSyncStatus();
+  const isBesideList = useIsBesideList();
   const retryAction = {
     label: t("common.retry"),
     onPress: () => void sync.syncNow()
@@ -56,8 +57,14 @@ export function ConnectionBanner({
     }
   }
 
+  if (isBesideList) return null;
   const banner = renderBanner();
   return banner && <View style={styles.container}>{banner}</View>;
+}
+
+/** For a list that needs no connection itself, but shows the banner for the detail beside it. */
+export function ListPaneConnectionBanner() {
+  return useWindowLayout().isSplit && <ConnectionBanner />;
 }
 
 function RateLimitBanner({ retryTs }: { retryTs: number }) {

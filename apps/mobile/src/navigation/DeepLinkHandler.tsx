@@ -1,8 +1,10 @@
 import {
   CommonActions,
   StackActions,
-  useNavigation
+  useNavigation,
+  type Route
 } from "@react-navigation/native";
+import type { Thread } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,12 +12,23 @@ import { useAppServices, useObservable, useSession } from "../app/hooks";
 import { useSnackbar } from "../components/ui";
 import type { DeepLink } from "./deep-links";
 
+const TAB_NAMES_BY_KIND = {
+  inbox: "Inbox",
+  bridges: "Bridges",
+  scheduled: "Scheduled"
+} as const;
+
+function isRouteOfThread({ name, params }: Route<string>, thread: Thread) {
+  if (name !== "Thread" || !params || !("threadId" in params)) return false;
+  return thread.rooms.some(room => room.roomId === params.threadId);
+}
+
 /** Opens the pending link. Render it after the navigator, inside its container. */
 export function DeepLinkHandler() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const { threads, notifications } = useSession();
+  const { threads } = useSession();
   const { pendingLink } = useAppServices();
   const link = useObservable(pendingLink);
 
@@ -27,8 +40,13 @@ export function DeepLinkHandler() {
   async function openRoom(roomId: string | null, eventId?: string) {
     const thread = roomId === null ? null : await threads.getThread(roomId);
     if (!thread) return showInboxWithNotice();
-    const openThreadId = notifications.openThreadId.getValue();
-    if (thread.rooms.some(room => room.roomId === openThreadId)) {
+    // A second screen of the same thread would have a second copy of its draft.
+    const routes = navigation.getState()?.routes ?? [];
+    const openIndex = routes.findIndex(route => isRouteOfThread(route, thread));
+    if (openIndex >= 0) {
+      const coveringCount = routes.length - 1 - openIndex;
+      if (coveringCount > 0)
+        navigation.dispatch(StackActions.pop(coveringCount));
       if (eventId) navigation.dispatch(CommonActions.setParams({ eventId }));
       return;
     }
@@ -42,7 +60,7 @@ export function DeepLinkHandler() {
     async mutationFn(deepLink: DeepLink) {
       if (deepLink.kind === "room")
         return openRoom(deepLink.roomId, deepLink.eventId);
-      const screen = deepLink.kind === "bridges" ? "Bridges" : "Scheduled";
+      const screen = TAB_NAMES_BY_KIND[deepLink.kind];
       navigation.dispatch(StackActions.popTo("Tabs", { screen }));
     },
     onError: showInboxWithNotice

@@ -1,4 +1,4 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { AddBridgeScreen } from "../features/bridges/AddBridgeScreen";
 import { BridgeScreen } from "../features/bridges/BridgeScreen";
@@ -40,15 +40,17 @@ import { ThreadScheduleScreen } from "../features/scheduled/ScheduledScreen";
 import { ForwardScreen } from "../features/thread/actions/ForwardScreen";
 import { ThreadScreen } from "../features/thread/ThreadScreen";
 import { TranscriptionSettingsScreen } from "../features/voice/settings/TranscriptionSettingsScreen";
+import { useTheme } from "../theme";
 import { DeepLinkHandler } from "./DeepLinkHandler";
-import type { RootStackParamList } from "./routes";
+import { createSplitNavigator } from "./split/SplitNavigator";
 import { TabNavigator } from "./TabNavigator";
 import { ThemedNavigationContainer } from "./ThemedNavigationContainer";
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createSplitNavigator();
 
 export function RootNavigator() {
   useAddressBookRefresh();
+  const contentStyle = { backgroundColor: useTheme().colors.screenBackground };
   const animation = useReducedMotion() ? "fade" : "slide_from_right";
   const initialRouteName = useVerificationPrompt().isPending
     ? "VerifyDevice"
@@ -57,7 +59,7 @@ export function RootNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false, animation }}
+        screenOptions={{ headerShown: false, animation, contentStyle }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
@@ -74,7 +76,12 @@ export function RootNavigator() {
             name="SendAttachments"
             component={SendAttachmentsScreen}
           />
-          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen
+            name="MediaViewer"
+            component={MediaViewerScreen}
+            // The thread stays attached in its own pane, where the input would keep the focus.
+            listeners={{ focus: () => Keyboard.dismiss() }}
+          />
         </Stack.Group>
         <Stack.Screen name="Bridge" component={BridgeScreen} />
         <Stack.Screen name="AddBridge" component={AddBridgeScreen} />

@@ -1,20 +1,23 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, type PressableProps } from "react-native";
+import { Pressable, StyleSheet, View, type PressableProps } from "react-native";
 import Animated from "react-native-reanimated";
-import { createThemedStyles, durationsMs } from "../../theme";
+import { createThemedStyles, durationsMs, radii, spacing } from "../../theme";
 
 interface PressableRowProps extends Omit<PressableProps, "children"> {
+  /** Marks the row whose screen is open beside the list. */
+  selected?: boolean;
   children: ReactNode;
 }
 
 /** A list row whose background fades in while it is pressed. */
 export function PressableRow({
+  selected = false,
   children,
   ...pressableProps
 }: PressableRowProps) {
   const styles = useStyles();
   return (
-    <Pressable role="button" {...pressableProps}>
+    <Pressable role="button" aria-selected={selected} {...pressableProps}>
       {({ pressed }) => (
         <>
           <Animated.View
@@ -30,6 +33,11 @@ export function PressableRow({
               }
             ]}
           />
+          {selected && (
+            <View style={styles.selection}>
+              <View style={styles.selectionBar} />
+            </View>
+          )}
           {children}
         </>
       )}
@@ -38,5 +46,21 @@ export function PressableRow({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  highlight: { backgroundColor: colors.controlBackground }
+  highlight: { backgroundColor: colors.controlBackground },
+  selection: {
+    position: "absolute",
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: spacing.xsPlus,
+    right: spacing.xsPlus,
+    justifyContent: "center",
+    borderRadius: radii.tile,
+    backgroundColor: colors.primaryContainer
+  },
+  selectionBar: {
+    width: 3,
+    height: "50%",
+    borderRadius: radii.full,
+    backgroundColor: colors.primary
+  }
 }));

@@ -9,6 +9,7 @@ interface SettingsRowProps {
   leading: ReactNode;
   title: string;
   value?: string;
+  selected?: boolean;
   /** Omit it for a row that only shows its value. */
   onPress?: () => void;
 }
@@ -17,6 +18,7 @@ export function SettingsRow({
   leading,
   title,
   value,
+  selected,
   onPress
 }: SettingsRowProps) {
   const content = (
@@ -39,7 +41,7 @@ export function SettingsRow({
       </View>
     );
   return (
-    <PressableRow onPress={onPress} style={styles.row}>
+    <PressableRow selected={selected} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" color="textTertiary" />
     </PressableRow>

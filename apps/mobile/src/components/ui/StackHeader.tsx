@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, MIN_TOUCH_TARGET, spacing } from "../../theme";
 import { IconButton } from "./IconButton";
+import { useIsDetailRoot } from "./pane";
 import { Text } from "./Text";
 
 interface StackHeaderProps {
@@ -11,25 +12,28 @@ interface StackHeaderProps {
   children?: ReactNode;
 }
 
-/** The header of a pushed screen. */
+/** The header of a pushed screen. It has no back button while the previous screen is beside it. */
 export function StackHeader({ onBack, title, children }: StackHeaderProps) {
   const { t } = useTranslation();
+  const hasBackButton = !useIsDetailRoot();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon="chevron-back"
-        iconSize={iconSizes.back}
-        color="textPrimary"
-        label={t("common.back")}
-        onPress={onBack}
-      />
+    <View style={[styles.header, hasBackButton && styles.headerWithButton]}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-back"
+          iconSize={iconSizes.back}
+          color="textPrimary"
+          label={t("common.back")}
+          onPress={onBack}
+        />
+      )}
       {title !== undefined && (
         <Text
           role="heading"
           variant="title"
           align="center"
           numberOfLines={1}
-          style={styles.title}
+          style={[styles.title, hasBackButton && styles.titleWithButton]}
         >
           {title}
         </Text>
@@ -44,9 +48,10 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.lg
+    paddingHorizontal: spacing.lg
   },
+  headerWithButton: { paddingLeft: spacing.xs },
+  title: { flex: 1 },
   // The margin balances the back button.
-  title: { flex: 1, marginRight: MIN_TOUCH_TARGET + spacing.xs - spacing.lg }
+  titleWithButton: { marginRight: MIN_TOUCH_TARGET + spacing.xs - spacing.lg }
 });

@@ -17,6 +17,7 @@ export * from "./ListSkeleton";
 export * from "./Logo";
 export * from "./ModalSheet";
 export * from "./PageContent";
+export * from "./pane";
 export * from "./PressableRow";
 export * from "./ProgressBar";
 export * from "./Screen";

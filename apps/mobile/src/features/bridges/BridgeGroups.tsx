@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Bridge, UnconfirmedBridge } from "@sheaf/core/bridges";
 import { useTranslation } from "react-i18next";
 import { SettingsGroup } from "../../components/ui";
+import { useSelectedRoute } from "../../navigation/split/selection";
 import { BridgeRow } from "./BridgeRow";
 import { UnconfirmedBridgeRow } from "./UnconfirmedBridgeRow";
 
@@ -25,6 +26,9 @@ export function BridgeGroups({
 }: BridgeGroupsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const bridgeRoute = useSelectedRoute("Bridge");
+  const connectRoute = useSelectedRoute("ConnectNetwork");
+  const selectedBotUserId = (bridgeRoute ?? connectRoute)?.params.botUserId;
 
   function openBridge({ botUserId, network, isInUse, isUserAdded }: Bridge) {
     // A bridge that the user added has a page even without a login, to remove it again.
@@ -43,6 +47,7 @@ export function BridgeGroups({
           <BridgeRow
             key={bridge.botUserId}
             bridge={bridge}
+            selected={bridge.botUserId === selectedBotUserId}
             onPress={() => openBridge(bridge)}
           />
         ))}

@@ -7,11 +7,12 @@ import { DetailRow } from "./DetailRow";
 interface BridgeRowProps {
   bridge: Pick<Bridge, "botUserId" | "network" | "state"> &
     Partial<Pick<Bridge, "isResponding" | "lastError">>;
+  selected?: boolean;
   onPress?: () => void;
 }
 
 /** A problem replaces the bot's ID. */
-export function BridgeRow({ bridge, onPress }: BridgeRowProps) {
+export function BridgeRow({ bridge, selected, onPress }: BridgeRowProps) {
   const { t } = useTranslation();
   const { botUserId, network, state, isResponding = true, lastError } = bridge;
   const problem = isResponding
@@ -24,6 +25,7 @@ export function BridgeRow({ bridge, onPress }: BridgeRowProps) {
       detail={problem ?? botUserId}
       detailColor={problem && state === "error" ? "error" : undefined}
       status={<BridgeStatePill state={state} />}
+      selected={selected}
       onPress={onPress}
     />
   );

@@ -12,6 +12,7 @@ interface DetailRowProps {
   status?: ReactNode;
   trailing?: ReactNode;
   expanded?: boolean;
+  selected?: boolean;
   onPress?: () => void;
 }
 
@@ -24,6 +25,7 @@ export function DetailRow({
   status,
   trailing,
   expanded,
+  selected,
   onPress
 }: DetailRowProps) {
   const content = (
@@ -46,7 +48,12 @@ export function DetailRow({
     </>
   );
   return onPress ? (
-    <PressableRow aria-expanded={expanded} onPress={onPress} style={styles.row}>
+    <PressableRow
+      aria-expanded={expanded}
+      selected={selected}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </PressableRow>
   ) : (

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   ListSkeleton,
   Screen,
@@ -43,6 +44,7 @@ export function ArchivedScreen({ navigation }: RootScreenProps<"Archived">) {
         title={t("inbox.archived.title")}
         onBack={() => navigation.goBack()}
       />
+      <ListPaneConnectionBanner />
       <InboxError inbox={inbox} />
       {renderContent()}
     </Screen>

@@ -16,6 +16,7 @@ import { isThreadUnread } from "./thread-actions";
 export interface InboxRowProps {
   thread: InboxThread;
   nowTs: number;
+  isSelected: boolean;
   onOpen: (threadId: string) => void;
   onLongPress: (thread: InboxThread) => void;
 }
@@ -23,6 +24,7 @@ export interface InboxRowProps {
 export const InboxRow = memo(function InboxRow({
   thread,
   nowTs,
+  isSelected,
   onOpen,
   onLongPress
 }: InboxRowProps) {
@@ -31,6 +33,8 @@ export const InboxRow = memo(function InboxRow({
   const preview = buildRowPreview(thread);
   const time = formatRowTime(thread.lastActivityTs, nowTs);
   const isEmphasized = isThreadUnread(thread) && !thread.flags.muted;
+  // `textTertiary` lacks contrast on the selection.
+  const timeColor = isSelected ? "textSecondary" : "textTertiary";
   const accessibilityLabel = [
     title,
     formatNetworkNames(thread.networks),
@@ -51,6 +55,7 @@ export const InboxRow = memo(function InboxRow({
   return (
     <PressableRow
       aria-label={accessibilityLabel}
+      selected={isSelected}
       onPress={() => onOpen(thread.id)}
       onLongPress={() => onLongPress(thread)}
       accessibilityActions={[
@@ -75,7 +80,7 @@ export const InboxRow = memo(function InboxRow({
           <Text
             variant="footnote"
             weight={isEmphasized ? "600" : "400"}
-            color={isEmphasized ? "linkText" : "textTertiary"}
+            color={isEmphasized ? "linkText" : timeColor}
             tabular
           >
             {time}

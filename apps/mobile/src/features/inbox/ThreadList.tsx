@@ -6,6 +6,7 @@ import { useCurrentTime, usePlatform } from "../../app/hooks";
 import { InboxRowSeparator } from "./InboxRow";
 import { SwipeableInboxRow } from "./SwipeableInboxRow";
 import { ThreadActionSheet } from "./ThreadActionSheet";
+import { useSelectedThreadId } from "./useSelectedThreadId";
 import { useThreadActions, type ThreadActionRequest } from "./useThreadActions";
 
 /** By default the list follows its first visible row, which hides a thread that moves above it. */
@@ -27,6 +28,7 @@ export function ThreadList(listProps: ThreadListProps) {
   const platform = usePlatform();
   const nowTs = useCurrentTime();
   const runAction = useThreadActions();
+  const selectedThreadId = useSelectedThreadId();
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
   const [sheetThread, setSheetThread] = useState<InboxThread | null>(null);
 
@@ -65,6 +67,7 @@ export function ThreadList(listProps: ThreadListProps) {
           <SwipeableInboxRow
             thread={item}
             nowTs={nowTs}
+            isSelected={item.id === selectedThreadId}
             isSwiped={item.id === swipedThreadId}
             onOpen={openThread}
             onLongPress={openSheet}

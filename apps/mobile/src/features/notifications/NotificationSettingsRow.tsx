@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { IconTile, SettingsRow } from "../../components/ui";
+import { useIsRouteSelected } from "../../navigation/split/selection";
 import { useFailedPushStep } from "./useFailedPushStep";
 
 export function NotificationSettingsRow() {
@@ -12,6 +13,7 @@ export function NotificationSettingsRow() {
       leading={<IconTile icon="notifications-outline" tint="amber" />}
       title={t("notifications.title")}
       value={isPermissionMissing ? t("notifications.off") : undefined}
+      selected={useIsRouteSelected("NotificationSettings")}
       onPress={() => navigation.navigate("NotificationSettings")}
     />
   );

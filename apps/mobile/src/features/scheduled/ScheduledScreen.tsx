@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   LargeHeader,
   Screen,
@@ -41,6 +42,7 @@ export function ScheduledScreen() {
   return (
     <Screen>
       <LargeHeader title={t("scheduled.title")} />
+      <ListPaneConnectionBanner />
       <ScheduleLists />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { getNetworkName, NetworkBadges } from "../../components/network";
 import { Icon, PressableRow, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
+import { useSelectedRoute } from "../../navigation/split/selection";
 import {
   avatarSizes,
   createThemedStyles,
@@ -28,6 +29,8 @@ export function SearchResultRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { message, thread, snippet } = result;
+  const openEventId = useSelectedRoute("Thread")?.params.eventId;
+  const isSelected = Boolean(openEventId) && openEventId === message.eventId;
   const title = getThreadTitle(thread);
   const time = formatRowTime(message.ts, nowTs);
   const { icon } = summarizeMessage(message);
@@ -47,6 +50,7 @@ export function SearchResultRow({
   return (
     <PressableRow
       aria-label={labelParts.filter(Boolean).join(", ")}
+      selected={isSelected}
       onPress={onPress}
       style={styles.row}
     >
@@ -59,7 +63,7 @@ export function SearchResultRow({
           <NetworkBadges networks={[message.network]} />
           <Text
             variant="footnote"
-            color="textTertiary"
+            color={isSelected ? "textSecondary" : "textTertiary"}
             tabular
             style={styles.time}
           >

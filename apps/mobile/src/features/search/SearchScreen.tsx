@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
   IconButton,
@@ -122,6 +123,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
         />
       </View>
       <SearchFilters filter={filter} onChange={setFilter} />
+      <ListPaneConnectionBanner />
       <IndexingStrip />
       {search.hasEmbedderFailed && (
         <View style={styles.banner}>

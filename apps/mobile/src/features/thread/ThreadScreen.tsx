@@ -25,7 +25,7 @@ import { TimelineSkeleton } from "./TimelineSkeleton";
 import { Wallpaper } from "./Wallpaper";
 
 /** Nothing is cached between visits, because the unread marker and the input keep their first values. */
-function useThread(threadId: string) {
+function useThread(threadId: string, routeKey: string) {
   const { threads } = useSession();
   const threadQuery = useQuery({
     queryKey: ["thread", threadId, "details"],
@@ -35,7 +35,7 @@ function useThread(threadId: string) {
   // A merge or unmerge changes whose draft this is, so the composer starts again.
   const roomIds = threadQuery.data?.rooms.map(room => room.roomId).sort();
   const draftQuery = useQuery({
-    queryKey: ["initialDraft", threadId, roomIds],
+    queryKey: ["initialDraft", routeKey, threadId, roomIds],
     queryFn: () => threads.getDraft(threadId),
     enabled: roomIds !== undefined,
     gcTime: 0
@@ -53,8 +53,10 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
   const { threadId, eventId } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { thread, initialDraft, isLoadingError, retryLoad } =
-    useThread(threadId);
+  const { thread, initialDraft, isLoadingError, retryLoad } = useThread(
+    threadId,
+    route.key
+  );
   useOpenThread(threadId);
   useStopPlaybackOnBlur();
   const goBack = () => navigation.goBack();

@@ -4,12 +4,12 @@ import type {
 } from "@sheaf/core/attachments";
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCurrentTime } from "../../../app/hooks";
 import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
 import { formatRowTime } from "../../../i18n";
-import { spacing } from "../../../theme";
+import { spacing, useWindowLayout } from "../../../theme";
 import { FileCard } from "../bubbles/FileCard";
 import { GridSkeleton, MediaTile } from "./MediaTile";
 import { useSharedMedia } from "./useSharedMedia";
@@ -39,7 +39,7 @@ interface SharedMediaListProps {
 export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { detailWidth } = useWindowLayout();
   const {
     data: messages,
     isLoadingError,
@@ -48,7 +48,7 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
   } = useSharedMedia(threadId, category);
   const isGrid = category === "media";
   const columnCount = isGrid
-    ? Math.max(MIN_COLUMN_COUNT, Math.round(width / PREFERRED_TILE_WIDTH))
+    ? Math.max(MIN_COLUMN_COUNT, Math.round(detailWidth / PREFERRED_TILE_WIDTH))
     : 1;
 
   if (isLoadingError) {

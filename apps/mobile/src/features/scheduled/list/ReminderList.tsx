@@ -1,4 +1,8 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import {
+  CommonActions,
+  StackActions,
+  useNavigation
+} from "@react-navigation/native";
 import type { Reminder } from "@sheaf/core/scheduling";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -57,7 +61,7 @@ export function ReminderList({ threadId }: { threadId?: string }) {
     navigation.dispatch(
       threadId
         ? StackActions.popTo("Thread", { eventId }, { merge: true })
-        : StackActions.push("Thread", { threadId: roomId, eventId })
+        : CommonActions.navigate("Thread", { threadId: roomId, eventId })
     );
   }
 

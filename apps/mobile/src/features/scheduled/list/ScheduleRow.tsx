@@ -16,6 +16,7 @@ interface ScheduleRowProps {
   text: string;
   dueTs: number;
   nowTs: number;
+  selected?: boolean;
   onPress: () => void;
   /** A second control, beside the row. */
   trailing?: ReactNode;
@@ -28,6 +29,7 @@ export function ScheduleRow({
   text,
   dueTs,
   nowTs,
+  selected,
   onPress,
   trailing,
   status
@@ -45,6 +47,7 @@ export function ScheduleRow({
       <View style={styles.line}>
         <PressableRow
           aria-label={label}
+          selected={selected}
           onPress={onPress}
           style={[styles.row, trailing ? styles.rowWithTrailing : null]}
         >
@@ -67,7 +70,7 @@ export function ScheduleRow({
               <Text
                 tabular
                 variant="footnote"
-                color="textTertiary"
+                color={selected ? "textSecondary" : "textTertiary"}
                 style={styles.time}
               >
                 {dueTs > nowTs

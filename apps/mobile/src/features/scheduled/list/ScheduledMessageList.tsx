@@ -16,7 +16,8 @@ import {
   Text,
   useSnackbar
 } from "../../../components/ui";
-import { iconSizes } from "../../../theme";
+import { useSelectedRoute } from "../../../navigation/split/selection";
+import { iconSizes, useWindowLayout } from "../../../theme";
 import { AlarmPermissionBanner } from "../AlarmPermissionBanner";
 import { formatDueDay } from "../schedule-labels";
 import { useScheduledMessages } from "../schedule-queries";
@@ -58,6 +59,8 @@ export function ScheduledMessageList({ threadId }: { threadId?: string }) {
   const { wakeAlarm } = usePlatform();
   const nowTs = useCurrentTime(CLOCK_INTERVAL_MS);
   const isServerReachable = useIsServerReachable();
+  const { isSplit } = useWindowLayout();
+  const editorRoute = useSelectedRoute("EditScheduledMessage");
   const query = useScheduledMessages(threadId);
   const messages = query.data && [
     ...query.data.filter(isFailed),
@@ -83,7 +86,11 @@ export function ScheduledMessageList({ threadId }: { threadId?: string }) {
       items={messages}
       banners={
         <>
-          <ConnectionBanner offlineMessage={t("scheduled.messages.offline")} />
+          {!isSplit && (
+            <ConnectionBanner
+              offlineMessage={t("scheduled.messages.offline")}
+            />
+          )}
           <AlarmPermissionBanner subject="messages" />
         </>
       }
@@ -104,6 +111,7 @@ export function ScheduledMessageList({ threadId }: { threadId?: string }) {
           text={message.body}
           dueTs={message.sendAt}
           nowTs={nowTs}
+          selected={message.id === editorRoute?.params.message.id}
           status={renderStatus(message)}
           onPress={() =>
             navigation.navigate("EditScheduledMessage", { message })

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useObservable, useSession } from "../../../app/hooks";
 import { IconTile, SettingsRow } from "../../../components/ui";
+import { useIsRouteSelected } from "../../../navigation/split/selection";
 
 export function TranscriptionSettingsRow() {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function TranscriptionSettingsRow() {
           ? "transcription.settings.imported"
           : "transcription.settings.english"
       )}
+      selected={useIsRouteSelected("TranscriptionSettings")}
       onPress={() => navigation.navigate("TranscriptionSettings")}
     />
   );

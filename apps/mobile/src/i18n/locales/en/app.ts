@@ -5,6 +5,24 @@ export const app = {
     inboxUnread_other: "Inbox, {{count}} unread chats",
     settings: "Settings"
   },
+  emptyDetail: {
+    Inbox: {
+      title: "Select a chat",
+      description: "Pick one from the list, or start a new one."
+    },
+    Scheduled: {
+      title: "Select a message",
+      description: "Pick a scheduled message to change its text or time."
+    },
+    Bridges: {
+      title: "Select a network",
+      description: "Pick one to connect it or to see its logins."
+    },
+    Settings: {
+      title: "Select a setting",
+      description: "Pick one from the list to see its options."
+    }
+  },
   crash: {
     title: "Something went wrong",
     description: "Sheaf couldn't show this screen. Your messages are safe.",

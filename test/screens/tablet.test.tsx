@@ -1,0 +1,176 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import {
+  startDeployment,
+  type Deployment,
+  type DirectPortal
+} from "../bridges";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderSignedInApp,
+  type TestAppPlatform
+} from "./support";
+import { findInboxRow } from "./support/chat";
+
+const PHONE = { width: 390, height: 844 };
+const PORTRAIT = { width: 768, height: 1024 };
+const LANDSCAPE = { width: 1024, height: 768 };
+
+let deployment: Deployment;
+let platform: TestAppPlatform;
+let miraChat: DirectPortal;
+let jonasChat: DirectPortal;
+
+function resizeWindow(size: typeof PHONE) {
+  act(() =>
+    Dimensions.set({ window: { ...Dimensions.get("window"), ...size } })
+  );
+}
+
+function getPane(name: "list" | "detail") {
+  return within(screen.getByTestId(`${name}-pane`));
+}
+
+function findInput(name: "Mira" | "Jonas") {
+  const network = name === "Mira" ? "Signal" : "WhatsApp";
+  return screen.findByPlaceholderText(`Message on ${network}`);
+}
+
+/** Resolves with the thread's input. */
+async function selectThread(name: "Mira" | "Jonas") {
+  fireEvent.press(await findInboxRow(name));
+  return findInput(name);
+}
+
+beforeEach(async () => {
+  deployment = await startDeployment();
+  miraChat = await deployment.bridges.signal.createDirectChat({
+    name: "Mira",
+    phoneNumber: "+4915550000001"
+  });
+  jonasChat = await deployment.bridges.whatsapp.createDirectChat({
+    name: "Jonas",
+    phoneNumber: "+4915550000002"
+  });
+  await miraChat.contact.sendText("Hello");
+  await jonasChat.contact.sendText("Lunch?");
+  resizeWindow(LANDSCAPE);
+  platform = await renderSignedInApp(deployment.homeserver, deployment.account);
+});
+
+afterEach(() => deployment.close());
+
+test("the empty detail asks for a chat", () => {
+  expect(getPane("detail").getByText("Select a chat")).toBeOnTheScreen();
+});
+
+test.each([
+  { size: PHONE, hasList: false, hasRail: false, hasBackButton: true },
+  { size: PORTRAIT, hasList: true, hasRail: false, hasBackButton: false },
+  { size: LANDSCAPE, hasList: true, hasRail: true, hasBackButton: false }
+])("the layout at a width of $size.width", async ({ size, ...expected }) => {
+  resizeWindow(size);
+
+  await selectThread("Mira");
+
+  expect({
+    hasList: screen.queryByTestId("inbox") !== null,
+    hasRail: screen.queryByTestId("navigation-rail") !== null,
+    hasBackButton: screen.queryByRole("button", { name: "Back" }) !== null
+  }).toEqual(expected);
+});
+
+test("only the open thread's row is selected", async () => {
+  await selectThread("Mira");
+  await selectThread("Jonas");
+
+  const inbox = within(screen.getByTestId("inbox"));
+  expect(inbox.getByRole("button", { selected: true })).toHaveAccessibleName(
+    /^Jonas,/
+  );
+});
+
+test("a resize during typing remounts neither the input nor the lists", async () => {
+  const getViews = () => [
+    screen.getByDisplayValue("Half a thought"),
+    screen.getByTestId("timeline"),
+    screen.getByTestId("inbox", { hidden: true })
+  ];
+  await selectThread("Mira");
+  await screen.findByTestId("timeline");
+  await fillField("Message", "Half a thought");
+  const initialViews = getViews();
+
+  for (const size of [PORTRAIT, PHONE, LANDSCAPE]) resizeWindow(size);
+
+  const viewIndexes = getViews().map(view => initialViews.indexOf(view));
+  expect(viewIndexes).toEqual([0, 1, 2]);
+});
+
+test("a draft stays with its thread when another one is selected", async () => {
+  await selectThread("Mira");
+  await fillField("Message", "For Mira");
+
+  expect(await selectThread("Jonas")).toHaveDisplayValue("");
+  expect(await selectThread("Mira")).toHaveDisplayValue("For Mira");
+});
+
+test("a link to a covered thread returns to its draft", async () => {
+  await selectThread("Mira");
+  await fillField("Message", "For Mira");
+  platform.incomingUrls.emit(`sheaf://room/${jonasChat.roomId}`);
+  await findInput("Jonas");
+
+  platform.incomingUrls.emit(`sheaf://room/${miraChat.roomId}`);
+
+  expect(await findInput("Mira")).toHaveDisplayValue("For Mira");
+});
+
+test("a quote does not pass to the next thread", async () => {
+  await selectThread("Mira");
+  fireEvent(await getPane("detail").findByLabelText(/Hello/), "longPress");
+  await pressButton("Reply");
+  await screen.findByRole("button", { name: "Cancel reply" });
+
+  await selectThread("Jonas");
+
+  expect(screen.queryByRole("button", { name: "Cancel reply" })).toBeNull();
+});
+
+test("a recording must be discarded before another thread opens", async () => {
+  await selectThread("Mira");
+  await pressButton("Record a voice message");
+
+  fireEvent.press(await findInboxRow("Jonas"));
+  await pressButton("Discard");
+
+  await findInput("Jonas");
+  expect(screen.getByLabelText("Record a voice message")).toBeOnTheScreen();
+});
+
+test("a message that arrives in the detail pane is read", async () => {
+  await selectThread("Mira");
+
+  await miraChat.contact.sendText("Still there");
+
+  expect(await findInboxRow("Mira, Signal, Still there")).toBeOnTheScreen();
+});
+
+test("the offline banner is shown once, over the list", async () => {
+  await selectThread("Mira");
+
+  platform.connectivity.setValue(false);
+
+  expect(await getPane("list").findByText(/You.re offline/)).toBeOnTheScreen();
+  expect(getPane("detail").queryByText(/You.re offline/)).toBeNull();
+});
+
+test("another tab closes the detail", async () => {
+  await selectThread("Mira");
+
+  await openTab("Scheduled");
+
+  expect(await screen.findByText("Select a message")).toBeOnTheScreen();
+});
