@@ -8,7 +8,12 @@ import type { Thread } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppServices, useObservable, useSession } from "../app/hooks";
+import {
+  useAppServices,
+  useIsUnlocked,
+  useObservable,
+  useSession
+} from "../app/hooks";
 import { useSnackbar } from "../components/ui";
 import type { DeepLink } from "./deep-links";
 
@@ -31,6 +36,7 @@ export function DeepLinkHandler() {
   const { threads } = useSession();
   const { pendingLink } = useAppServices();
   const link = useObservable(pendingLink);
+  const isUnlocked = useIsUnlocked();
 
   function showInboxWithNotice() {
     navigation.dispatch(StackActions.popTo("Tabs", { screen: "Inbox" }));
@@ -67,10 +73,10 @@ export function DeepLinkHandler() {
   });
 
   useEffect(() => {
-    if (!link) return;
+    if (!link || !isUnlocked) return;
     pendingLink.setValue(null);
     openLink(link);
-  }, [link, pendingLink, openLink]);
+  }, [link, isUnlocked, pendingLink, openLink]);
 
   return null;
 }

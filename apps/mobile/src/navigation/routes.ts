@@ -65,6 +65,10 @@ export type RootStackParamList = {
   Devices: undefined;
   Device: { deviceId: string };
   KeyBackup: undefined;
+  AppLock: undefined;
+  DiagnosticLog: undefined;
+  Licenses: undefined;
+  License: { name: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthParamList> =
