@@ -2,7 +2,8 @@ module.exports = {
   projects: [
     "<rootDir>/jest.node.config.js",
     "<rootDir>/jest.integration.config.js",
-    "<rootDir>/jest.screens.config.js"
+    "<rootDir>/jest.screens.config.js",
+    "<rootDir>/jest.android.config.js"
   ],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
