@@ -13,31 +13,30 @@ const backupInfoSchema = z.object({
   count: z.int()
 });
 
-const sessionDataSchema = z
-  .object({
-    session_data: z.object({
-      ephemeral: z.string(),
-      mac: z.string(),
-      ciphertext: z.string()
-    })
+const backupEntrySchema = z.object({
+  session_data: z.object({
+    ephemeral: z.string(),
+    mac: z.string(),
+    ciphertext: z.string()
   })
-  .transform(entry => entry.session_data);
-
-/** A malformed entry is null, so that it cannot stop a restore. */
-const backupEntrySchema = sessionDataSchema.nullable().catch(null);
+});
 
 const allKeysSchema = z.object({
-  rooms: z.record(
-    z.string(),
-    z.object({ sessions: z.record(z.string(), backupEntrySchema) })
-  )
+  rooms: z.record(z.string(), z.object({ sessions: jsonObjectSchema }))
 });
 
 export type BackupInfo = z.infer<typeof backupInfoSchema>;
 
-export interface BackedUpKey extends z.infer<typeof sessionDataSchema> {
+export interface BackedUpKey {
   roomId: string;
   sessionId: string;
+  /** Left to `parseSessionData`, because validating a whole backup at once blocks the thread. */
+  entry: unknown;
+}
+
+/** Throws if the entry of `key` is malformed. */
+export function parseSessionData(key: BackedUpKey) {
+  return backupEntrySchema.parse(key.entry).session_data;
 }
 
 /** The account's current key backup, or null if it has none. */
@@ -73,9 +72,9 @@ export async function fetchBackedUpKey(
   const entry = await fetchOptionalResource(
     client,
     buildClientPath`/room_keys/keys/${roomId}/${sessionId}?version=${version}`,
-    backupEntrySchema
+    jsonObjectSchema
   );
-  return entry && { ...entry, roomId, sessionId };
+  return entry && { roomId, sessionId, entry };
 }
 
 export async function fetchAllBackedUpKeys(
@@ -89,8 +88,10 @@ export async function fetchAllBackedUpKeys(
     timeoutMs: ALL_KEYS_TIMEOUT_MS
   });
   return Object.entries(rooms).flatMap(([roomId, { sessions }]) =>
-    Object.entries(sessions).flatMap(([sessionId, entry]) =>
-      entry ? { ...entry, roomId, sessionId } : []
-    )
+    Object.entries(sessions).map(([sessionId, entry]) => ({
+      roomId,
+      sessionId,
+      entry
+    }))
   );
 }

@@ -2,7 +2,12 @@ import type {
   BackupDecryptionKey,
   RoomId
 } from "@matrix-org/matrix-sdk-crypto-wasm";
-import { parseContent, type BackedUpKey, type JsonObject } from "../../matrix";
+import {
+  parseContent,
+  parseSessionData,
+  type BackedUpKey,
+  type JsonObject
+} from "../../matrix";
 import { groupByKey } from "../../runtime";
 import type { CryptoDependencies } from "../dependencies";
 
@@ -19,10 +24,11 @@ export function importBackedUpKeys(
 ): Promise<number> {
   function decryptSessions(roomKeys: BackedUpKey[]) {
     const sessions = new Map<string, JsonObject>();
-    for (const { sessionId, ephemeral, mac, ciphertext } of roomKeys) {
+    for (const key of roomKeys) {
       try {
+        const { ephemeral, mac, ciphertext } = parseSessionData(key);
         sessions.set(
-          sessionId,
+          key.sessionId,
           parseContent(decryptionKey.decryptV1(ephemeral, mac, ciphertext))
         );
       } catch (error) {
