@@ -15,6 +15,7 @@ const OTHER_RECOVERY_KEY =
   "EsSz ygLv VP1b xF1C v7kE eBQx MxDP buG5 w25T L3b6 hfyG Kkrd";
 const UPLOAD_ROUTE = { method: "PUT", path: "/room_keys/keys" } as const;
 const DOWNLOAD_ROUTE = { method: "GET", path: "/room_keys/keys" } as const;
+const LOOKUP_ROUTE = { method: "GET", path: "/room_keys/keys/" } as const;
 
 async function startBackedUpScenario() {
   const deployment = await startTestDeployment();
@@ -29,6 +30,27 @@ async function startNewDeviceScenario() {
   const scenario = await startBackedUpScenario();
   const device = await signInWithKeys(scenario.deployment);
   return { ...scenario, device, security: device.session.security };
+}
+
+/** The new device has restored the backup. Only the closed first device can add the key of "Late" to it. */
+async function startLateKeyScenario() {
+  const deployment = await startTestDeployment();
+  const { faults } = deployment.homeserver;
+  const firstDevice = await signInWithKeys(deployment);
+  const recoveryKey =
+    await firstDevice.session.security.recovery.createRecoveryKey();
+  const portal = await createEncryptedPortal(deployment);
+  await firstDevice.manager.closeSession();
+  await portal.sendContactText("Late");
+  // Rules out a key request, which the first device would answer.
+  faults.respond(
+    { method: "PUT", path: "/sendToDevice/", times: Infinity },
+    { status: 200, body: {} }
+  );
+  const device = await signInWithKeys(deployment);
+  await device.session.security.recovery.recoverWithKey(recoveryKey);
+  await device.session.security.backup.restoreKeys();
+  return { ...deployment, device, firstDevice, portal };
 }
 
 describe("a new device", () => {
@@ -128,26 +150,12 @@ describe("a new device", () => {
   });
 
   test("finds a key that reached the backup after its restore, despite a failed request", async () => {
-    const deployment = await startTestDeployment();
-    const { faults } = deployment.homeserver;
-    const firstDevice = await signInWithKeys(deployment);
-    const recoveryKey =
-      await firstDevice.session.security.recovery.createRecoveryKey();
-    const portal = await createEncryptedPortal(deployment);
-    await firstDevice.manager.closeSession();
-    await portal.sendContactText("Late");
-    // Rules out a key request, which the first device would answer.
-    faults.respond(
-      { method: "PUT", path: "/sendToDevice/", times: Infinity },
-      { status: 200, body: {} }
-    );
-    const device = await signInWithKeys(deployment);
-    await device.session.security.recovery.recoverWithKey(recoveryKey);
-    await device.session.security.backup.restoreKeys();
+    const { device, firstDevice, portal, homeserver } =
+      await startLateKeyScenario();
     await firstDevice.restartApp();
     await waitForBackedUpKeyCount(firstDevice, 1);
     await device.manager.closeSession();
-    faults.respond(
+    homeserver.faults.respond(
       { ...DOWNLOAD_ROUTE, times: 2 },
       errorResponses.rateLimited(10)
     );
@@ -155,6 +163,24 @@ describe("a new device", () => {
     await device.restartApp();
 
     await waitForTexts(device, portal.roomId, ["Late"]);
+  });
+
+  test("finds a key that reached the backup after its lookup, without a restart", async () => {
+    const { device, firstDevice, portal, homeserver } =
+      await startLateKeyScenario();
+    await device.manager.closeSession();
+    const lookup = homeserver.faults.holdResponse(LOOKUP_ROUTE);
+    await device.restartApp();
+    await lookup.handled;
+    lookup.release();
+
+    await firstDevice.restartApp();
+    await waitForBackedUpKeyCount(firstDevice, 1);
+
+    await waitUntil(async () => {
+      device.platform.clock.advanceTime(5000);
+      expect(await device.getTexts(portal.roomId)).toEqual(["Late"]);
+    });
   });
 });
 

@@ -19,6 +19,7 @@ export interface CryptoDependencies {
   clock: Clock;
   logger: Logger;
   createJob: OnlineJobFactory;
+  signal: AbortSignal;
   createRandomHex: (byteCount: number) => string;
   openAuthSession: (url: string) => Promise<string | null>;
 }

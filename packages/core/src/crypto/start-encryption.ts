@@ -78,7 +78,7 @@ export function startEncryption(
   const downloader = startBackupDownloader(
     dependencies,
     connection,
-    lateDecryption.retrySessions
+    lateDecryption
   );
 
   const updateTrust = createTrustUpdater(dependencies, () => {

@@ -14,8 +14,10 @@ import {
 import type { Reader } from "../../storage";
 import type { CryptoDependencies } from "../dependencies";
 import { readOwnDevice, updateOwnDevice } from "../own-device";
+import type { LateDecryption } from "../rooms/late-decryption";
 import type { BackupConnection } from "./backup-connection";
 import { importBackedUpKeys, type ReadableBackup } from "./import-keys";
+import { startLookupRetry } from "./lookup-retry";
 
 /** The SDK runs on the JavaScript thread, which is released after this many keys. */
 const KEYS_PER_BATCH = 25;
@@ -53,12 +55,16 @@ async function sortByRoomActivity(reader: Reader, keys: BackedUpKey[]) {
 export function startBackupDownloader(
   dependencies: CryptoDependencies,
   { trustedBackup }: BackupConnection,
-  onKeysRestored: (sessionIds: string[]) => void
+  lateDecryption: LateDecryption
 ): BackupDownloader {
   const { client, store, clock, logger, createJob } = dependencies;
   const restoreProgress = createObservable<RestoreProgress | null>(null);
   const enqueueRestore = createTaskQueue();
   const roomIdsByMissingSessionId = new Map<string, string>();
+  const reportFailedLookup = startLookupRetry(
+    dependencies,
+    lateDecryption.retryRecentSessions
+  );
 
   function getReadableBackup(): ReadableBackup | null {
     const { version, decryptionKey } = trustedBackup.getValue() ?? {};
@@ -74,9 +80,11 @@ export function startBackupDownloader(
     for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
       restoredCount += await importBackedUpKeys(batch, backup, dependencies);
       // The engine does not announce the keys that an interrupted restore has already imported.
-      onKeysRestored(batch.map(key => key.sessionId));
+      lateDecryption.retrySessions(batch.map(key => key.sessionId));
       restoreProgress.setValue({ restoredCount, totalCount: keys.length });
       await clock.waitFor(0);
+      // Otherwise each statement of a screen's read would wait for another batch.
+      await store.read(async () => {});
     }
     await updateOwnDevice(store, "restoredBackupVersion", backup.version);
     return restoredCount;
@@ -95,6 +103,7 @@ export function startBackupDownloader(
     });
   }
 
+  /** Resolves with whether the backup has the key. */
   async function importMissingKey(
     backup: ReadableBackup,
     roomId: string,
@@ -108,6 +117,7 @@ export function startBackupDownloader(
         sessionId
       );
       if (key) await importBackedUpKeys([key], backup, dependencies);
+      return key !== null;
     } catch (error) {
       if (
         error instanceof TransportError ||
@@ -116,6 +126,7 @@ export function startBackupDownloader(
         throw error;
       // The sender chooses the session ID, so one that always fails must not block the others.
       logger.warn("backup.keyLookupFailed", error);
+      return false;
     }
   }
 
@@ -126,8 +137,9 @@ export function startBackupDownloader(
     if (device?.restoredBackupVersion !== backup.version) await restoreKeys();
 
     for (const [sessionId, roomId] of roomIdsByMissingSessionId) {
-      await importMissingKey(backup, roomId, sessionId);
+      const isFound = await importMissingKey(backup, roomId, sessionId);
       roomIdsByMissingSessionId.delete(sessionId);
+      if (!isFound) reportFailedLookup(sessionId);
     }
   });
   trustedBackup.subscribe(job.requestRun);
