@@ -46,11 +46,20 @@ async function signInAndOpenThread(title = "Mira"): Promise<TestAppPlatform> {
 
 /** Adds "Message 1" to "Message `messageCount`", all read. */
 async function createHistory(messageCount: number) {
-  let eventId = "";
+  const eventIds: string[] = [];
   for (let number = 1; number <= messageCount; number++) {
-    eventId = await chat.contact.sendText(`Message ${number}`);
+    eventIds.push(await chat.contact.sendText(`Message ${number}`));
   }
-  await chat.user.sendReceipt(eventId);
+  await chat.user.sendReceipt(eventIds.at(-1)!);
+  return eventIds;
+}
+
+/** Scrolls until "Message `number`" of `messageCount` is in the middle of the screen. */
+function scrollToMessage(number: number, messageCount: number) {
+  return waitFor(() => {
+    scrollList("timeline", (messageCount - number - 5) * ROW_HEIGHT);
+    expect(screen.getByText(`Message ${number}`)).toBeOnTheScreen();
+  });
 }
 
 function findBubble(text: string) {
@@ -189,12 +198,21 @@ describe("earlier messages", () => {
     await signInAndOpenThread();
     await findBubble("Message 112");
 
-    for (const number of [75, 25, 1]) {
-      await waitFor(() => {
-        scrollList("timeline", (115 - number) * ROW_HEIGHT);
-        expect(screen.getByText(`Message ${number}`)).toBeOnTheScreen();
-      });
-    }
+    for (const number of [75, 25, 1]) await scrollToMessage(number, 120);
+  });
+
+  test("show a deletion that arrived while they were far from the screen", async () => {
+    const eventIds = await createHistory(200);
+    await signInAndOpenThread();
+    await findBubble("Message 192");
+    for (const number of [155, 105, 55, 20]) await scrollToMessage(number, 200);
+
+    await chat.contact.redact(eventIds[124]!);
+    await chat.contact.sendText("New");
+    await screen.findByLabelText(/^Mira, Signal, 1 unread/, { hidden: true });
+
+    await scrollToMessage(126, 200);
+    await waitFor(() => expect(screen.queryByText("Message 125")).toBeNull());
   });
 
   test("offer Retry above the stored ones when they fail to load", async () => {

@@ -124,6 +124,9 @@ export function Timeline({
           openedEventId ? jumpToMessage(openedEventId) : scrollToUnreadMarker()
         }
         onScroll={handleScroll}
+        onViewableItemsChanged={({ viewableItems }) =>
+          timeline.setVisibleKeys(viewableItems.map(({ key }) => key))
+        }
         onEndReached={timeline.loadOlderMessages}
         onEndReachedThreshold={1}
       />

@@ -1,8 +1,8 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCurrentTime } from "../../app/hooks";
+import { arePropsEqual } from "../../components/compare-props";
 import { Icon } from "../../components/ui";
 import { formatDayLabel } from "../../i18n";
 import { iconSizes } from "../../theme";
@@ -23,11 +23,6 @@ interface TimelineRowProps {
 function DateDivider({ dayTs }: { dayTs: number }) {
   const nowTs = useCurrentTime();
   return <TimelinePill label={formatDayLabel(dayTs, nowTs)} />;
-}
-
-/** Compares by value, because every read of the timeline creates new item objects. */
-function arePropsEqual(previous: TimelineRowProps, next: TimelineRowProps) {
-  return replaceEqualDeep(previous, next) === previous;
 }
 
 export const TimelineRow = memo(function TimelineRow({

@@ -1,5 +1,4 @@
 import type { MembershipChange, Message } from "@sheaf/core/messages";
-import moment from "moment";
 
 export interface MessageItem {
   type: "message";
@@ -52,7 +51,7 @@ function createMessageItem(
 }
 
 function getDayTs({ ts }: { ts: number }): number {
-  return moment(ts).startOf("day").valueOf();
+  return new Date(ts).setHours(0, 0, 0, 0);
 }
 
 /** Both lists are newest first; the result is oldest first and keeps the order of `messages`. */

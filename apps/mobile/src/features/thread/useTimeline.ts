@@ -87,7 +87,11 @@ export function useTimeline(thread: Thread, openedEventId?: string | null) {
   const firstUnreadKey =
     openedEventId === undefined ? unreadState.firstUnreadKey : null;
   const [requestedPageCount, setRequestedPageCount] = useState(1);
-  const query = useTimelinePages(threadId, openedEventId);
+  const { query, pages, setVisibleKeys } = useTimelinePages(
+    threadId,
+    thread.rooms,
+    openedEventId
+  );
   const remoteHistory = useRemoteHistory(
     threadId,
     requestedPageCount * TIMELINE_PAGE_SIZE,
@@ -95,7 +99,6 @@ export function useTimeline(thread: Thread, openedEventId?: string | null) {
   );
 
   const { data, hasNextPage } = query;
-  const pages = useMemo(() => data?.pages ?? [], [data]);
   const isSeekingUnread =
     hasNextPage &&
     firstUnreadKey !== null &&
@@ -128,6 +131,7 @@ export function useTimeline(thread: Thread, openedEventId?: string | null) {
 
   return {
     items,
+    setVisibleKeys,
     isLoadingOlderMessages:
       query.isFetching ||
       remoteHistory.status === "loading" ||
