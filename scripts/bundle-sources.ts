@@ -3,6 +3,12 @@ import path from "node:path";
 const TOOLING_DIRECTORY_PATTERN = /^(dev|test|bench|scripts)[\\/]/;
 const TEST_FILE_PATTERN = /^(apps|packages)[\\/].*\.(test|spec)\.tsx?$/;
 
+/** Undefined for a source outside node_modules. */
+export function findPackageName(sourcePath: string): string | undefined {
+  const posixPath = sourcePath.replaceAll("\\", "/");
+  return /.*\/node_modules\/((@[^/]+\/)?[^/]+)/.exec(posixPath)?.[1];
+}
+
 /** Throws if `sourcePaths`, the absolute `sources` of a source map, include code that must not ship. */
 export function assertNoToolingSources(
   sourcePaths: readonly string[],

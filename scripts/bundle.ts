@@ -1,7 +1,9 @@
-import { mkdirSync, readFileSync, rmSync, statSync } from "node:fs";
+import { mkdirSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
 import licenseData from "@sheaf/mobile/src/features/licenses/licenses.json";
+import { readBundleSections } from "./bundle-sections";
 import { assertNoToolingSources } from "./bundle-sources";
+import { assertPackagesDeferred } from "./deferred-packages";
 import { assertPackagesListed } from "./licenses/license-data";
 import { runTool } from "./run-tool";
 
@@ -74,14 +76,6 @@ function compileBytecode(bundlePath: string, bytecodePath: string) {
   ]);
 }
 
-/** Metro writes an index map, with one section per module. */
-function readSourcePaths(sourceMapPath: string): string[] {
-  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(
-    readFileSync(sourceMapPath, "utf8")
-  );
-  return sourceMap.sections.flatMap(section => section.map.sources);
-}
-
 function buildPlatform(platform: string) {
   const outputDirectory = path.join(ROOT_DIRECTORY, "build", platform);
   const bundlePath = path.join(outputDirectory, "index.bundle");
@@ -92,9 +86,11 @@ function buildPlatform(platform: string) {
   console.log(`Bundling ${platform}…`);
   runCodegen(platform, path.join(outputDirectory, "codegen"));
   runMetro(platform, bundlePath);
-  const sourcePaths = readSourcePaths(`${bundlePath}.map`);
+  const sections = readBundleSections(bundlePath);
+  const sourcePaths = sections.map(section => section.sourcePath);
   assertNoToolingSources(sourcePaths, ROOT_DIRECTORY);
   assertPackagesListed(sourcePaths, licenseData);
+  assertPackagesDeferred(sections);
   compileBytecode(bundlePath, bytecodePath);
 
   const byteCount = statSync(bytecodePath).size.toLocaleString("en");

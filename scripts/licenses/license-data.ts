@@ -3,9 +3,8 @@ import type {
   LicenseCategory,
   LicenseData
 } from "@sheaf/mobile/src/features/licenses/types";
+import { findPackageName } from "../bundle-sources";
 import type { PackageLicense } from "./npm-packages";
-
-const PACKAGE_NAME_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 export interface Component extends PackageLicense {
   category: LicenseCategory;
@@ -37,10 +36,7 @@ export function assertPackagesListed(
   data: LicenseData
 ): void {
   const missingNames = new Set(
-    sourcePaths.flatMap(
-      sourcePath =>
-        PACKAGE_NAME_PATTERN.exec(sourcePath.replaceAll("\\", "/"))?.[1] ?? []
-    )
+    sourcePaths.flatMap(sourcePath => findPackageName(sourcePath) ?? [])
   );
   for (const { name } of data.components) missingNames.delete(name);
   if (missingNames.size > 0)

@@ -15,5 +15,5 @@ export {
 } from "./media-files";
 export * from "./media-service";
 export { getSourceId } from "./media-sources";
-export * from "./mime-types";
+export { BINARY_MIME_TYPE, getExtension, resolveMimeType } from "./mime-types";
 export * from "./types";

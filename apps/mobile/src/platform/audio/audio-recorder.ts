@@ -10,7 +10,8 @@ import { createParentDirectory, getFilePath } from "../media/media-store";
 
 const KEEP_AWAKE_TAG = "recording";
 
-const OPUS_SETTINGS: AudioSet = {
+/** A function, because reading the enums loads the library. */
+const getOpusSettings = (): AudioSet => ({
   // The library has no values for Ogg and Opus. Its patch in patches/ maps these two to them.
   OutputFormatAndroid: OutputFormatAndroidType.WEBM,
   AudioEncoderAndroid: AudioEncoderAndroidType.VORBIS,
@@ -18,7 +19,7 @@ const OPUS_SETTINGS: AudioSet = {
   AudioChannels: 1,
   AudioSamplingRate: 48_000,
   AudioEncodingBitRate: 32_000
-};
+});
 
 export const audioRecorder: AudioRecorder = {
   async startRecording(path, onProgress) {
@@ -30,7 +31,7 @@ export const audioRecorder: AudioRecorder = {
     // A screen lock would send the app to the background and end the recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     try {
-      await Sound.startRecorder(getFilePath(path), OPUS_SETTINGS, true);
+      await Sound.startRecorder(getFilePath(path), getOpusSettings(), true);
     } catch (error) {
       await deactivateKeepAwake(KEEP_AWAKE_TAG);
       throw error;

@@ -1,5 +1,6 @@
 import { formatCoordinates } from "@sheaf/core/location";
 import { Accuracy, getCurrentPositionAsync } from "expo-location";
+import { createElement } from "react";
 import { Linking } from "react-native";
 import { LocationMap } from "./LocationMap.ios";
 import type { LocationCapabilities } from "./types";
@@ -16,5 +17,6 @@ export const nativeLocation: LocationCapabilities = {
     const point = formatCoordinates(coordinates, ",");
     await Linking.openURL(`maps://?ll=${point}&q=${point}`);
   },
-  LocationMap
+  // The wrapper loads the maps library with the first map.
+  LocationMap: props => createElement(LocationMap, props)
 };

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import Video from "react-native-video";
+import { Video } from "react-native-video";
 import type { VideoPlayerProps } from "./types";
 
 export function VideoPlayer({ uri, autoplay, onError }: VideoPlayerProps) {
