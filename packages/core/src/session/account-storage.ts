@@ -16,11 +16,18 @@ const CRYPTO_STORE_NAME = "sheaf-crypto.db";
 const DATABASE_KEY_SECRET = "databaseKey";
 const ACCESS_TOKEN_SECRET = "accessToken";
 const DATABASE_KEY_BYTES = 32;
+/** Holds the argument of `beginSignOut` until all data has been deleted. */
+const PENDING_SIGN_OUT_KEY = "pendingSignOut";
 
 export interface StoredAccount extends AccountRecord {
   store: Store;
   /** Null once the homeserver has rejected it. */
   accessToken: string | null;
+}
+
+interface ServerToken {
+  baseUrl: string;
+  accessToken: string;
 }
 
 /** Everything that the device keeps for the account. Calls must not overlap. */
@@ -32,11 +39,15 @@ export interface AccountStorage {
   /** A soft logout keeps all data; otherwise only what the user wrote is kept. */
   expireAccessToken(isSoftLogout: boolean): Promise<void>;
   closeDatabase(): Promise<void>;
-  deleteAllData(): Promise<void>;
+  /** May overlap other calls, and outlasts the process. `baseUrl` is empty if there is no token to revoke. */
+  beginSignOut(baseUrl: string): void;
+  /** Deletes all data if a sign-out has begun. Resolves with the token that remains to be revoked. */
+  finishPendingSignOut(): Promise<ServerToken | null>;
 }
 
 export function createAccountStorage(platform: CorePlatform): AccountStorage {
-  const { databases, cryptoRuntime, secretStore, mediaStore } = platform;
+  const { databases, cryptoRuntime, secretStore, settingsStore, mediaStore } =
+    platform;
   let store: Store | null = null;
 
   async function openExistingStore() {
@@ -86,7 +97,20 @@ export function createAccountStorage(platform: CorePlatform): AccountStorage {
   return {
     loadAccount,
     closeDatabase,
-    deleteAllData,
+
+    beginSignOut: baseUrl =>
+      settingsStore.setString(PENDING_SIGN_OUT_KEY, baseUrl),
+
+    async finishPendingSignOut() {
+      const baseUrl = settingsStore.getString(PENDING_SIGN_OUT_KEY);
+      if (baseUrl === undefined) return null;
+      const accessToken =
+        baseUrl && (await secretStore.getSecret(ACCESS_TOKEN_SECRET));
+      await deleteAllData();
+      // Last, so that the next start repeats an interrupted sign-out.
+      settingsStore.deleteAllValues();
+      return accessToken ? { baseUrl, accessToken } : null;
+    },
 
     async openCryptoStore() {
       const databaseKey = await secretStore.getSecret(DATABASE_KEY_SECRET);

@@ -22,8 +22,6 @@ interface RunningSession {
   session: Session;
   engine: CryptoEngine;
   controller: AbortController;
-  baseUrl: string;
-  accessToken: string;
 }
 
 export function createSessionManager(platform: CorePlatform): SessionManager {
@@ -31,6 +29,8 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
   const storage = createAccountStorage(platform);
   const enqueueTransition = createTaskQueue();
   let runningSession: RunningSession | null = null;
+  /** Runs outside the transitions, so that an unreachable homeserver delays no sign-in. */
+  let tokenRevocation = Promise.resolve();
 
   function startSession(
     storedAccount: StoredAccount,
@@ -58,13 +58,7 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
       signal: controller.signal,
       onTokenRejected
     });
-    return {
-      session,
-      engine,
-      controller,
-      baseUrl: homeserver.baseUrl,
-      accessToken
-    };
+    return { session, engine, controller };
   }
 
   async function stopSession() {
@@ -116,6 +110,12 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
     }
   }
 
+  async function finishPendingSignOut() {
+    const token = await storage.finishPendingSignOut();
+    if (token)
+      tokenRevocation = revokeAccessToken(token.baseUrl, token.accessToken);
+  }
+
   async function signInWithBody(homeserver: Homeserver, body: JsonObject) {
     const previous = await storage.loadAccount();
     const { userId, deviceId, accessToken } = await requestCredentials(
@@ -148,7 +148,7 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
 
     restoreSession: () =>
       enqueueTransition(async () => {
-        if (!runningSession) await reloadState();
+        if (!runningSession) await reloadState(finishPendingSignOut);
       }),
 
     discoverHomeserver: (address, options) =>
@@ -174,19 +174,15 @@ export function createSessionManager(platform: CorePlatform): SessionManager {
     },
 
     async signOut() {
-      await runningSession?.session.security.backup.flushPendingKeys();
-      await runningSession?.session.push.removePusher();
-      const endedSession = await enqueueTransition(async () => {
-        const session = runningSession;
+      const session = runningSession?.session;
+      storage.beginSignOut(session?.account.homeserver.baseUrl ?? "");
+      await session?.security.backup.flushPendingKeys();
+      await session?.push.removePusher();
+      await enqueueTransition(() => {
         state.setValue({ status: "loading" });
-        await reloadState(() => {
-          platform.settingsStore.deleteAllValues();
-          return storage.deleteAllData();
-        });
-        return session;
+        return reloadState(finishPendingSignOut);
       });
-      if (endedSession)
-        await revokeAccessToken(endedSession.baseUrl, endedSession.accessToken);
+      await tokenRevocation;
     },
 
     closeSession: () =>

@@ -127,6 +127,14 @@ test("deleteAllFiles deletes cached and queued files", async () => {
   expect(await mediaStore.findFile(STAGED_PATH)).toBeNull();
 });
 
+test("deleteAllFiles deletes a copy that a picker left behind", async () => {
+  const uri = createFile(`${TemporaryDirectoryPath}photo.jpg`);
+
+  await mediaStore.deleteAllFiles();
+
+  expect(existsSync(fileURLToPath(uri))).toBe(false);
+});
+
 test("downloads in a cancellable foreground session", async () => {
   const createTask = jest.spyOn(File, "createDownloadTask");
 

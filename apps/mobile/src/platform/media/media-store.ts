@@ -15,7 +15,6 @@ import { Buffer } from "react-native-quick-crypto";
 import { deletePath } from "../file-system";
 import {
   convertUriToPath,
-  IOS_INBOX_DIRECTORY,
   isInDirectory,
   MEDIA_DIRECTORIES,
   TEMPORARY_DIRECTORIES
@@ -40,6 +39,15 @@ export function createParentDirectory({ directory }: MediaPath): Promise<void> {
 function getTaskOptions({ headers, signal }: FileTransfer) {
   // A background session would write the access token to disk.
   return { headers, signal, sessionType: "foreground" } as const;
+}
+
+async function emptySystemDirectory(directory: string): Promise<void> {
+  if (!(await exists(directory))) return;
+  const entries = await readDir(directory);
+  // The system may protect entries of its own, which must not block a sign-out.
+  await Promise.allSettled(
+    entries.map(({ name }) => deletePath(`${directory}/${name}`))
+  );
 }
 
 export const mediaStore: MediaStore = {
@@ -114,10 +122,10 @@ export const mediaStore: MediaStore = {
   deleteDirectory: directory => deletePath(MEDIA_DIRECTORIES[directory]),
 
   async deleteAllFiles() {
-    for (const directory of [
-      ...Object.values(MEDIA_DIRECTORIES),
-      IOS_INBOX_DIRECTORY
-    ])
+    for (const directory of Object.values(MEDIA_DIRECTORIES))
       await deletePath(directory);
+    // A picker's or encoder's copy stays behind if the process dies while it is in use.
+    for (const directory of TEMPORARY_DIRECTORIES)
+      await emptySystemDirectory(directory);
   }
 };
