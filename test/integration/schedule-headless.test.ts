@@ -173,31 +173,73 @@ describe("a scheduled message", () => {
   });
 });
 
-describe("a reminder", () => {
-  const HIDDEN_TEXT = "Open the chat to see the message.";
+const HIDDEN_TEXT = "Open the chat to see the message.";
 
-  function waitForTrigger(notification: { title?: string; body: string }) {
-    return waitUntil(() =>
-      expect(listTriggers()).toMatchObject([{ notification, triggerTs: dueTs }])
-    );
+function setReminder() {
+  return phone.session.reminders.setReminder({
+    eventId,
+    roomId: chat.roomId,
+    network: "signal",
+    remindAt: dueTs
+  });
+}
+
+describe("a reminder", () => {
+  async function restartAtDueTime() {
+    await phone.stopProcess();
+    phone.platform.clock.advanceTime(HOUR_MS);
+    await phone.restartApp();
   }
 
   async function fireReminder() {
-    await phone.stopProcess();
-    phone.platform.clock.advanceTime(HOUR_MS);
-    await phone.notifications.fireDueTriggers(dueTs);
-    await phone.restartApp();
+    await restartAtDueTime();
+    await phone.platform.wakeAlarm.fireAlarm();
     return phone.getOnlyNotification();
   }
 
   beforeEach(async () => {
-    await phone.session.reminders.setReminder({
-      eventId,
-      roomId: chat.roomId,
-      network: "signal",
-      remindAt: dueTs
+    await setReminder();
+    await waitUntil(() => expect(listTriggers()).toHaveLength(1));
+  });
+
+  test("sets the alarm", async () => {
+    await waitUntil(() =>
+      expect(phone.platform.wakeAlarm.triggerTs).toBe(dueTs)
+    );
+  });
+
+  test("gives the system no name or text while it is pending", () => {
+    expect(JSON.stringify(listTriggers())).not.toMatch(/Mira|Bring the keys/);
+  });
+
+  test("notifies once with its text when the alarm starts the process", async () => {
+    await fireReminder();
+
+    expect(phone.notifications.alerts).toMatchObject([
+      { title: "Reminder: Mira", body: "Bring the keys" }
+    ]);
+    expect(listTriggers()).toEqual([]);
+  });
+
+  describe("whose alarm has not started the process", () => {
+    beforeEach(() => phone.notifications.fireDueTriggers(dueTs + MINUTE_MS));
+
+    test("notifies without its text", () => {
+      expect(phone.notifications.alerts).toMatchObject([
+        { title: "Reminder", body: HIDDEN_TEXT }
+      ]);
     });
-    await waitForTrigger({ title: "Reminder: Mira", body: "Bring the keys" });
+
+    test("gets its text silently at the next task", async () => {
+      await restartAtDueTime();
+
+      await phone.receivePush();
+
+      expect(phone.getOnlyNotification()).toMatchObject({
+        body: "Bring the keys",
+        isSilent: true
+      });
+    });
   });
 
   test("links to its message", async () => {
@@ -247,17 +289,6 @@ describe("a reminder", () => {
     expect(delaysInHours).toEqual([expect.closeTo(1, 1)]);
   });
 
-  test("follows an edit of its message", async () => {
-    await chat.contact.sendEvent(
-      "m.room.message",
-      buildEdit(eventId, "Bring the map")
-    );
-
-    await phone.receivePush();
-
-    await waitForTrigger({ body: "Bring the map" });
-  });
-
   test.each(["pending", "shown"])(
     "is deleted with its message while it is %s",
     async phase => {
@@ -270,6 +301,37 @@ describe("a reminder", () => {
       expect([...phone.notifications.shown, ...listTriggers()]).toEqual([]);
     }
   );
+
+  test("is cancelled on sign-out", async () => {
+    await phone.manager.signOut();
+
+    await waitUntil(() => expect(listTriggers()).toEqual([]));
+  });
+});
+
+describe("a reminder on a platform without an alarm", () => {
+  function waitForTrigger(notification: { title?: string; body: string }) {
+    return waitUntil(() =>
+      expect(listTriggers()).toMatchObject([{ notification, triggerTs: dueTs }])
+    );
+  }
+
+  beforeEach(async () => {
+    Object.assign(phone.platform, { wakeAlarm: null });
+    await setReminder();
+    await waitForTrigger({ title: "Reminder: Mira", body: "Bring the keys" });
+  });
+
+  test("follows an edit of its message", async () => {
+    await chat.contact.sendEvent(
+      "m.room.message",
+      buildEdit(eventId, "Bring the map")
+    );
+
+    await phone.receivePush();
+
+    await waitForTrigger({ body: "Bring the map" });
+  });
 
   test("loses its text when notifications stop showing text", async () => {
     phone.session.preferences.updatePreferences({
@@ -293,11 +355,5 @@ describe("a reminder", () => {
     await phone.signIn(deployment);
 
     await waitForTrigger({ body: "Bring the keys" });
-  });
-
-  test("is cancelled on sign-out", async () => {
-    await phone.manager.signOut();
-
-    await waitUntil(() => expect(listTriggers()).toEqual([]));
   });
 });

@@ -1,3 +1,4 @@
+import type { Reminder } from "@sheaf/core/scheduling";
 import type { CorePlatform, Session } from "@sheaf/core/session";
 import {
   buildAnonymousReminder,
@@ -6,16 +7,53 @@ import {
   buildReminderNotification,
   getFailureNotificationId
 } from "./notification-content";
-import { updateTimedNotifications } from "./timed-notifications";
+import {
+  updateTimedNotifications,
+  type TimedNotification
+} from "./timed-notifications";
 
 /** Gives a running app the time to send the message and withdraw the notification. */
 const DUE_NOTIFICATION_DELAY_MS = 5000;
+/** Gives the alarm's task the time to show a reminder with its text. */
+const REMINDER_FALLBACK_DELAY_MS = 30_000;
 
-async function updateAlarm({ wakeAlarm }: CorePlatform, session: Session) {
+async function updateAlarm(
+  { wakeAlarm, clock }: CorePlatform,
+  session: Session
+) {
   if (!wakeAlarm) return;
-  const wakeTs = await session.scheduledMessages.getNextWakeTs();
-  if (wakeTs === null) await wakeAlarm.cancelAlarm();
+  const reminders = await session.reminders.listReminders();
+  const wakeTs = Math.min(
+    (await session.scheduledMessages.getNextWakeTs()) ?? Infinity,
+    ...reminders
+      .map(reminder => reminder.remindAt)
+      .filter(remindAt => remindAt > clock.getTime())
+  );
+  if (wakeTs === Infinity) await wakeAlarm.cancelAlarm();
   else await wakeAlarm.setAlarm(wakeTs);
+}
+
+/**
+ * A pending notification is stored outside the encrypted database. Where an alarm can start
+ * the app, it is therefore only a fallback without the chat's name and the message's text.
+ */
+function createReminderEntry(
+  { wakeAlarm, clock }: CorePlatform,
+  reminder: Reminder,
+  showsText: boolean
+): TimedNotification {
+  if (wakeAlarm && reminder.remindAt > clock.getTime())
+    return {
+      notification: buildReminderNotification(
+        { ...reminder, thread: null },
+        false
+      ),
+      triggerTs: reminder.remindAt + REMINDER_FALLBACK_DELAY_MS
+    };
+  return {
+    notification: buildReminderNotification(reminder, showsText),
+    triggerTs: reminder.remindAt
+  };
 }
 
 async function announceOutcomes(
@@ -34,10 +72,9 @@ async function updateNotifications(platform: CorePlatform, session: Session) {
   const canWakeProcess = await platform.wakeAlarm?.hasPermission();
   const { showsNotificationText } = session.preferences.getValue();
 
-  const reminderEntries = reminders.map(reminder => ({
-    notification: buildReminderNotification(reminder, showsNotificationText),
-    triggerTs: reminder.remindAt
-  }));
+  const reminderEntries = reminders.map(reminder =>
+    createReminderEntry(platform, reminder, showsNotificationText)
+  );
   const dueEntries = messages
     .filter(message => message.state === "pending" && !canWakeProcess)
     .map(message => ({
