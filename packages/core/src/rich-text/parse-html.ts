@@ -1,13 +1,14 @@
 import { Parser } from "htmlparser2";
 import { isSafeUrl, isUserLink } from "./links";
 import {
+  MAX_TEXT_LENGTH,
   PARAGRAPH_STYLE,
   type BlockStyle,
   type SpanStyle,
   type TextBlock
 } from "./types";
 
-/** An element nested deeper than this is replaced by an ellipsis. */
+/** The parser's time per tag grows with the depth. */
 export const MAX_HTML_DEPTH = 100;
 
 type Attributes = Record<string, string>;
@@ -108,19 +109,23 @@ function createBlockWriter() {
   return { blocks, writeText, writeCollapsedText, closeBlock, startListItem };
 }
 
-/** Unknown elements contribute only their text, and an image only its description. */
-export function parseHtml(html: string): TextBlock[] {
+/**
+ * Unknown elements contribute only their text, and an image only its description.
+ * Null if `html` exceeds `MAX_TEXT_LENGTH` or `MAX_HTML_DEPTH`.
+ */
+export function parseHtml(html: string): TextBlock[] | null {
+  if (html.length > MAX_TEXT_LENGTH) return null;
   const writer = createBlockWriter();
   const scopes: Scope[] = [];
+  let isTooDeep = false;
   const getScope = () => scopes.at(-1) ?? ROOT_SCOPE;
 
   function openElement(tag: string, attributes: Attributes) {
-    const parent = getScope();
-    const scope = createScope(parent, tag, attributes);
+    const scope = createScope(getScope(), tag, attributes);
     scopes.push(scope);
-    if (scopes.length > MAX_HTML_DEPTH && !scope.isHidden) {
-      writer.writeText("…", parent);
-      scope.isHidden = true;
+    if (scopes.length > MAX_HTML_DEPTH) {
+      isTooDeep = true;
+      parser.pause();
     }
     if (scope.isHidden) return;
 
@@ -143,11 +148,12 @@ export function parseHtml(html: string): TextBlock[] {
     if (!scope?.isHidden && BLOCK_TAG_PATTERN.test(tag)) writer.closeBlock();
   }
 
-  new Parser({
+  const parser = new Parser({
     onopentag: openElement,
     ontext: addText,
     onclosetag: closeElement
-  }).end(html);
+  });
+  parser.end(html);
   writer.closeBlock();
-  return writer.blocks;
+  return isTooDeep ? null : writer.blocks;
 }

@@ -50,8 +50,29 @@ test("text at the maximum depth is kept", () => {
   expect(parseTexts(`${"<b>".repeat(MAX_HTML_DEPTH)}Deep`)).toEqual(["Deep"]);
 });
 
-test.each([MAX_HTML_DEPTH + 1, 20_000])("text at depth %d is cut", depth => {
-  expect(parseTexts(`Kept ${"<b>".repeat(depth)}Deep`)).toEqual(["Kept …"]);
+test.each([MAX_HTML_DEPTH + 1, 20_000])(
+  "markup of depth %d is shown as plain text",
+  depth => {
+    expect(parseTexts(`${"<b>".repeat(depth)}Deep`)).toEqual(["Plain text"]);
+  }
+);
+
+test("markup above the size of an event is shown as plain text", () => {
+  expect(parseTexts("a".repeat(65_537))).toEqual(["Plain text"]);
+});
+
+test("text with too many addresses is shown without links", () => {
+  expect(listLinks({ body: "example.org ".repeat(1000), content: {} })).toEqual(
+    []
+  );
+});
+
+test("a very long URL is a link", () => {
+  const url = `https://example.org/?token=${"a1".repeat(1000)}`;
+
+  expect(listLinks({ body: `See ${url} now`, content: {} })).toMatchObject([
+    { url }
+  ]);
 });
 
 test("markup with too many spans is shown as plain text", () => {

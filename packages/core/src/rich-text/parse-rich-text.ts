@@ -4,16 +4,20 @@ import { detectLinks } from "./links";
 import { parseHtml } from "./parse-html";
 import { PARAGRAPH_STYLE, type Link, type TextBlock } from "./types";
 
-/** Markup with more spans would stall the timeline, so its plain text is shown instead. */
+/** More spans would stall the timeline, so the text is shown without its markup or detected links. */
 const MAX_SPAN_COUNT = 1000;
 
 type TextSource = Pick<Message, "body" | "content">;
 
+function countSpans(blocks: readonly TextBlock[]): number {
+  return blocks.reduce((sum, block) => sum + block.spans.length, 0);
+}
+
 function parseFormattedBody({ content }: TextSource): TextBlock[] | null {
   const html = readString(content, "formatted_body");
   if (!html || content.format !== "org.matrix.custom.html") return null;
-  const blocks = parseHtml(html);
-  const spanCount = blocks.flatMap(block => block.spans).length;
+  const blocks = parseHtml(html) ?? [];
+  const spanCount = countSpans(blocks);
   return spanCount > 0 && spanCount <= MAX_SPAN_COUNT ? blocks : null;
 }
 
@@ -22,10 +26,11 @@ export function parseRichText(source: TextSource): TextBlock[] {
   const blocks = parseFormattedBody(source) ?? [
     { ...PARAGRAPH_STYLE, listMarker: null, spans: [{ text: source.body }] }
   ];
-  return blocks.map(block => ({
+  const linkedBlocks = blocks.map(block => ({
     ...block,
     spans: block.spans.flatMap(detectLinks)
   }));
+  return countSpans(linkedBlocks) <= MAX_SPAN_COUNT ? linkedBlocks : blocks;
 }
 
 /** Each distinct link outside a spoiler, in order. */

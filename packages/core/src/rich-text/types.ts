@@ -1,3 +1,6 @@
+/** The size limit of a Matrix event. Longer text is not parsed. */
+export const MAX_TEXT_LENGTH = 65_536;
+
 export interface Link {
   /** Has one of the schemes http, https, mailto and tel. */
   url: string;
