@@ -23,6 +23,8 @@ export interface BotRoom {
   roomId: string;
 }
 
+/** Several times the longest real reply, which is the help text. */
+const MAX_BODY_LENGTH = 32_768;
 const IMAGE_FILE_NAME_PATTERN = /\.(png|jpe?g|gif|webp)$/i;
 
 function getMessageKind(content: JsonObject, body: string): BotMessage["kind"] {
@@ -32,13 +34,18 @@ function getMessageKind(content: JsonObject, body: string): BotMessage["kind"] {
   return isFileName ? "image" : "qrCode";
 }
 
-/** An edit counts as a new message. Null for a state notice, which answers no command. */
+/** An edit counts as a new message. Null for a state notice, which answers no command, and for an oversized reply. */
 export function parseBotMessage(
   eventContent: JsonObject
 ): Omit<BotMessage, "eventId" | "ts"> | null {
   const content = readObject(eventContent, "m.new_content") ?? eventContent;
   const body = readString(content, "body");
-  if (!body || "fi.mau.bridge_state" in content) return null;
+  if (
+    !body ||
+    body.length > MAX_BODY_LENGTH ||
+    "fi.mau.bridge_state" in content
+  )
+    return null;
   return {
     body,
     formattedBody: readString(content, "formatted_body"),

@@ -1,6 +1,8 @@
 import { mapStateEvent, type BridgeLogin } from "../bridges";
 
 const LOGIN_LINE_PATTERN = /^[*-] `(.+?)` \((.*)\) - *`*(\w*)`*$/;
+/** Bounds the backtracking of `LOGIN_LINE_PATTERN`. */
+const MAX_LOGIN_LINE_LENGTH = 500;
 const COMMAND_PREFIX_PATTERN =
   /prefixing commands with `(\S+)`|Use `(\S+) help` for help/;
 
@@ -9,6 +11,7 @@ export function parseLoginList(body: string): BridgeLogin[] | null {
   if (body === "You're not logged in") return [];
   const logins: BridgeLogin[] = [];
   for (const line of body.split("\n")) {
+    if (line.length > MAX_LOGIN_LINE_LENGTH) return null;
     const [, loginId, name, stateEvent = ""] =
       LOGIN_LINE_PATTERN.exec(line) ?? [];
     if (!loginId) return null;

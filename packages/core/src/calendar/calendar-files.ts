@@ -8,9 +8,8 @@ import {
 import type { Logger } from "../runtime";
 import type { Reader, Store, Transaction } from "../storage";
 import type { ParseResult } from "./icalendar/parse-calendar";
-import { CALENDAR_MIME_TYPE } from "./types";
+import { CALENDAR_MIME_TYPE, MAX_CALENDAR_BYTES } from "./types";
 
-const MAX_FILE_BYTES = 256 * 1024;
 const MAX_FILES_PER_LOAD = 20;
 
 export interface FileLoadDependencies {
@@ -60,9 +59,9 @@ async function downloadAndParse(
   { media }: FileLoadDependencies,
   { eventId, attachment }: UnloadedFile
 ): Promise<ParseResult> {
-  if ((attachment.sizeBytes ?? 0) > MAX_FILE_BYTES)
+  if ((attachment.sizeBytes ?? 0) > MAX_CALENDAR_BYTES)
     return { problem: "tooLarge" };
-  const bytes = await media.readFile(attachment.source, MAX_FILE_BYTES);
+  const bytes = await media.readFile(attachment.source, MAX_CALENDAR_BYTES);
   const { parseCalendarFile } = await import("./icalendar");
   return parseCalendarFile(bytes, eventId);
 }

@@ -98,3 +98,4 @@ export interface CalendarService {
 }
 
 export const CALENDAR_MIME_TYPE = "text/calendar";
+export const MAX_CALENDAR_BYTES = 256 * 1024;

@@ -5,6 +5,8 @@ import { formatInstant } from "./event-times";
 import type { ScheduledEvent } from "./types";
 
 const LOCATION_PREFIX = "Location:";
+/** Without line breaks. Bounds the depth of the tree, which `DomUtils` walks recursively. */
+const MAX_TAG_COUNT = 200;
 
 /** Reads the HTML into which the WhatsApp bridge converts an event. Null for any other message. */
 export function parseWhatsAppEvent({
@@ -16,7 +18,11 @@ export function parseWhatsAppEvent({
   if (network !== "whatsapp" || !eventId || !html?.startsWith("<h4>"))
     return null;
 
-  const document = parseDocument(html.replace(/<br\s*\/?>/g, "\n"));
+  const markup = html.replace(/<br\s*\/?>/g, "\n");
+  const tagCount = markup.split("<").length - 1;
+  if (tagCount > MAX_TAG_COUNT) return null;
+
+  const document = parseDocument(markup);
   const findElements = (tagName: string) =>
     DomUtils.getElementsByTagName(tagName, document);
   const headingNodes = findElements("h4")[0]?.children ?? [];

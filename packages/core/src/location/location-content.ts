@@ -3,9 +3,10 @@ import { readObject, readString, type JsonObject } from "../matrix";
 const LOCATION_KEY = "org.matrix.msc3488.location";
 /** About one metre. */
 const COORDINATE_DECIMALS = 5;
+const MAX_GEO_URI_LENGTH = 2048;
 
 const GEO_URI_PATTERN = /^geo:\s*([+-]?[\d.]+),\s*([+-]?[\d.]+)(?:[,;?]|$)/i;
-const UNCERTAINTY_PATTERN = /;u=(\d+(?:\.\d+)?)/i;
+const UNCERTAINTY_PATTERN = /;u=(\d{1,8}(?:\.\d+)?)(?!\d)/i;
 /** A line of a fallback body that only repeats the position, as a link or as coordinates. */
 const POSITION_LINE_PATTERN = /geo:|https?:\/\/|\d\.\d{3,}\D+\d+\.\d{3}/;
 
@@ -34,6 +35,7 @@ export function formatCoordinates(
 
 /** Reads an RFC 5870 URI, and ignores its altitude. */
 function parseGeoUri(uri: string): Position | null {
+  if (uri.length > MAX_GEO_URI_LENGTH) return null;
   const match = GEO_URI_PATTERN.exec(uri);
   const latitude = Number(match?.[1]);
   const longitude = Number(match?.[2]);

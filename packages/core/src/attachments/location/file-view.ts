@@ -1,5 +1,15 @@
 import { CHUNK_BYTES, type MediaPath, type MediaStore } from "../../media";
 
+/** Enough for a PNG of 150 MB in chunks of 8 KB. */
+const MAX_ACCESS_COUNT = 20_000;
+/** Offsets in the metadata can point at the same bytes any number of times. */
+const MAX_EXTRA_ACCESS_BYTES = 16 * 1024 * 1024;
+
+/** The file's location may be intact, so it must not be sent. */
+export class MetadataLimitError extends Error {
+  override name = "MetadataLimitError";
+}
+
 /** A byte range of a stored file. Offsets count from the start of the range. */
 export interface FileView {
   sizeBytes: number;
@@ -10,10 +20,27 @@ export interface FileView {
   createSubview(offset: number, byteCount?: number): FileView;
 }
 
+/** An access rejects with `MetadataLimitError` once the work exceeds what any real file needs. */
 export async function openFileView(
   mediaStore: MediaStore,
   path: MediaPath
 ): Promise<FileView> {
+  const fileSizeBytes = await mediaStore.getFileSize(path);
+  let accessCount = 0;
+  let accessedBytes = 0;
+
+  function countAccess(byteCount: number) {
+    accessCount += 1;
+    accessedBytes += byteCount;
+    if (
+      accessCount > MAX_ACCESS_COUNT ||
+      accessedBytes > 2 * fileSizeBytes + MAX_EXTRA_ACCESS_BYTES
+    )
+      throw new MetadataLimitError(
+        `The metadata exceeds the limit at accessCount ${accessCount} and accessedBytes ${accessedBytes}`
+      );
+  }
+
   function createView(startOffset: number, sizeBytes: number): FileView {
     const clampCount = (offset: number, byteCount: number) =>
       Math.max(0, Math.min(byteCount, sizeBytes - offset));
@@ -21,17 +48,20 @@ export async function openFileView(
       sizeBytes,
       async readBytes(offset, byteCount) {
         const readableCount = clampCount(offset, byteCount);
+        countAccess(readableCount);
         return readableCount === 0
           ? new Uint8Array()
           : mediaStore.readBytes(path, startOffset + offset, readableCount);
       },
-      writeBytes: (offset, bytes) =>
-        mediaStore.writeBytes(path, startOffset + offset, bytes),
+      async writeBytes(offset, bytes) {
+        countAccess(bytes.length);
+        await mediaStore.writeBytes(path, startOffset + offset, bytes);
+      },
       createSubview: (offset, byteCount = Infinity) =>
         createView(startOffset + offset, clampCount(offset, byteCount))
     };
   }
-  return createView(0, await mediaStore.getFileSize(path));
+  return createView(0, fileSizeBytes);
 }
 
 export async function fillWithZeros(view: FileView): Promise<void> {

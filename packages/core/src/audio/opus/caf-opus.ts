@@ -7,6 +7,8 @@ import {
   readRange
 } from "./bytes";
 import {
+  assertChannelCount,
+  assertPacketCount,
   AudioFormatError,
   countPacketSamples,
   countPlayableSamples,
@@ -43,6 +45,8 @@ const TABLE = {
 const TABLE_HEADER_BYTES = 24;
 /** Precedes the packets in the `data` chunk. */
 const EDIT_COUNT_BYTES = 4;
+/** The lowest input rate of an Opus encoder. */
+const MIN_SAMPLE_RATE = 8000;
 
 function findChunk(bytes: Uint8Array, type: string): Uint8Array | null {
   let offset = FILE_HEADER.length;
@@ -67,10 +71,11 @@ function getChunk(bytes: Uint8Array, type: string): Uint8Array {
 }
 
 /** Each byte holds seven bits, most significant first. Its top bit is set if another byte follows. */
-function decodeVarints(bytes: Uint8Array): number[] {
+function decodeVarints(bytes: Uint8Array, maxCount: number): number[] {
   const values: number[] = [];
   let value = 0;
   for (const byte of bytes) {
+    if (values.length >= maxCount) break;
     value = value * 0x80 + (byte & 0x7f);
     if (byte & 0x80) continue;
     values.push(value);
@@ -93,14 +98,18 @@ function readPacketSizes(
   dataByteCount: number
 ): number[] {
   const bytesPerPacket = description.getUint32(DESCRIPTION.bytesPerPacket);
+  const packetCount =
+    bytesPerPacket > 0
+      ? Math.floor(dataByteCount / bytesPerPacket)
+      : Number(createView(table).getBigUint64(TABLE.packetCount));
+  assertPacketCount(packetCount);
   if (bytesPerPacket > 0)
-    return Array<number>(Math.floor(dataByteCount / bytesPerPacket)).fill(
-      bytesPerPacket
-    );
+    return Array<number>(packetCount).fill(bytesPerPacket);
   const stride = description.getUint32(DESCRIPTION.framesPerPacket) > 0 ? 1 : 2;
-  return decodeVarints(table.subarray(TABLE_HEADER_BYTES))
-    .filter((_, index) => index % stride === 0)
-    .slice(0, Number(createView(table).getBigInt64(TABLE.packetCount)));
+  return decodeVarints(
+    table.subarray(TABLE_HEADER_BYTES),
+    packetCount * stride
+  ).filter((_, index) => index % stride === 0);
 }
 
 /** Throws `AudioFormatError` unless `bytes` is a complete CAF file of Opus packets. */
@@ -119,6 +128,14 @@ export function parseCafOpus(bytes: Uint8Array): OpusStream {
     throw new AudioFormatError(`formatId is "${formatId}", expected "opus"`);
 
   const description = createView(descriptionBytes);
+  const channelCount = description.getUint32(DESCRIPTION.channelCount);
+  assertChannelCount(channelCount);
+  const sampleRate = description.getFloat64(DESCRIPTION.sampleRate);
+  if (Number.isNaN(sampleRate) || sampleRate < MIN_SAMPLE_RATE)
+    throw new AudioFormatError(
+      `sampleRate is ${sampleRate}, expected at least ${MIN_SAMPLE_RATE}`
+    );
+
   const isConstantSize = description.getUint32(DESCRIPTION.bytesPerPacket) > 0;
   const table = isConstantSize
     ? (findChunk(bytes, "pakt") ?? new Uint8Array(TABLE_HEADER_BYTES))
@@ -132,10 +149,9 @@ export function parseCafOpus(bytes: Uint8Array): OpusStream {
     packets.push(readRange(data, offset, size));
     offset += size;
   }
-  const samplesPerFrame =
-    OPUS_SAMPLE_RATE / description.getFloat64(DESCRIPTION.sampleRate);
+  const samplesPerFrame = OPUS_SAMPLE_RATE / sampleRate;
   return {
-    channelCount: description.getUint32(DESCRIPTION.channelCount),
+    channelCount,
     preSkipCount: Math.round(
       tableHeader.getUint32(TABLE.primingFrames) * samplesPerFrame
     ),

@@ -12,6 +12,7 @@ import {
   type OggPage
 } from "./ogg-pages";
 import {
+  assertChannelCount,
   AudioFormatError,
   countSamples,
   OPUS_SAMPLE_RATE,
@@ -39,6 +40,8 @@ export function parseOggOpus(bytes: Uint8Array): OpusStream {
   const mappingFamily = header.getUint8(ID_HEADER.mappingFamily);
   if (mappingFamily !== 0)
     throw new AudioFormatError(`mappingFamily is ${mappingFamily}, expected 0`);
+  const channelCount = header.getUint8(ID_HEADER.channelCount);
+  assertChannelCount(channelCount);
 
   // The second packet is the comment header.
   const packets = allPackets.slice(2).filter(packet => packet.length > 0);
@@ -47,7 +50,7 @@ export function parseOggOpus(bytes: Uint8Array): OpusStream {
   const isTrimmed =
     excessCount > 0 && excessCount <= countSamples(packets.slice(-1));
   return {
-    channelCount: header.getUint8(ID_HEADER.channelCount),
+    channelCount,
     preSkipCount: header.getUint16(ID_HEADER.preSkipCount, true),
     endTrimCount: isTrimmed ? excessCount : 0,
     packets

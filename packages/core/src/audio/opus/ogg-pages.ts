@@ -5,7 +5,7 @@ import {
   hasSignature,
   readRange
 } from "./bytes";
-import { AudioFormatError } from "./opus-stream";
+import { assertPacketCount, AudioFormatError } from "./opus-stream";
 
 export const OGG_SIGNATURE = "OggS";
 
@@ -26,8 +26,6 @@ const MAX_SEGMENT_BYTES = 255;
 const MAX_SEGMENT_COUNT = 255;
 /** One second of 20 ms packets. Players seek by page. */
 const MAX_PAGE_PACKET_COUNT = 50;
-/** Two hours of 20 ms packets. Bounds the memory that a file of tiny packets can take. */
-const MAX_PACKET_COUNT = 360_000;
 const SERIAL_NUMBER = 1;
 const CRC_POLYNOMIAL = 0x04c11db7;
 
@@ -82,10 +80,7 @@ export function readOggPackets(bytes: Uint8Array): OggPage {
       packets.push(concatenateBytes(segments));
       segments = [];
     }
-    if (packets.length > MAX_PACKET_COUNT)
-      throw new AudioFormatError(
-        `The Ogg stream has more than ${MAX_PACKET_COUNT} packets`
-      );
+    assertPacketCount(packets.length);
   }
   return { packets, granulePosition };
 }

@@ -15,6 +15,23 @@ export class AudioFormatError extends Error {
   override name = "AudioFormatError";
 }
 
+/** Two hours of 20 ms packets. Bounds the memory that a file of tiny packets can take. */
+const MAX_PACKET_COUNT = 360_000;
+
+export function assertPacketCount(packetCount: number): void {
+  if (packetCount > MAX_PACKET_COUNT)
+    throw new AudioFormatError(
+      `The stream has more than ${MAX_PACKET_COUNT} packets`
+    );
+}
+
+export function assertChannelCount(channelCount: number): void {
+  if (channelCount !== 1 && channelCount !== 2)
+    throw new AudioFormatError(
+      `channelCount is ${channelCount}, expected 1 or 2`
+    );
+}
+
 /** By the configuration number in a packet's first byte (RFC 6716, section 3.1). */
 const FRAME_DURATIONS_MS = [
   [10, 20, 40, 60, 10, 20, 40, 60, 10, 20, 40, 60], // SILK

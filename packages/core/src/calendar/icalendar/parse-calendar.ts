@@ -1,15 +1,18 @@
 import ICAL from "ical.js";
-import type {
-  Answer,
-  CalendarEvent,
-  CalendarFile,
-  FileProblem
+import {
+  MAX_CALENDAR_BYTES,
+  type Answer,
+  type CalendarEvent,
+  type CalendarFile,
+  type FileProblem
 } from "../types";
 import { readEventTime, readRecurrence, readSchedule } from "./parse-schedule";
 
 const LINE_END_PATTERN = /\r\n?|\n/;
 const FOLD_PATTERN = /(\r\n?|\n)[ \t]/g;
 const MAX_COMPONENT_COUNT = 100;
+/** Each rule can have exclusions, and each of those needs a time zone lookup. */
+const MAX_RECURRING_EVENT_COUNT = 5;
 const REPLY_RESPONSES = ["accepted", "declined", "tentative"] as const;
 
 export type ParseResult =
@@ -89,6 +92,12 @@ function readCalendar(text: string, fallbackUid: string): ParseResult {
 
   const method = readText(calendar, "method").toUpperCase();
   const components = calendar.getAllSubcomponents("vevent");
+  const recurringEvents = components.filter(event =>
+    event.hasProperty("rrule")
+  );
+  if (recurringEvents.length > MAX_RECURRING_EVENT_COUNT)
+    return { problem: "multipleEvents" };
+
   const mainComponent =
     components.find(component => !component.hasProperty("recurrence-id")) ??
     components[0];
@@ -116,6 +125,7 @@ export function parseCalendarFile(
   bytes: Uint8Array,
   fallbackUid: string
 ): ParseResult {
+  if (bytes.length > MAX_CALENDAR_BYTES) return { problem: "tooLarge" };
   try {
     return readCalendar(decodeCalendar(bytes), fallbackUid);
   } catch (cause) {
