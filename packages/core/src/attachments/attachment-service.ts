@@ -7,6 +7,7 @@ import {
 import { SendRefusedError, type EventQueue } from "../outbox";
 import { createEmitter } from "../runtime";
 import { startFileCleanup, type CleanupDependencies } from "./file-cleanup";
+import { MetadataLimitError } from "./location/file-view";
 import { buildAttachmentContent, getPhotoEncoding } from "./outgoing-content";
 import { readAttachmentMessage, readSharedMedia } from "./shared-media";
 import { stageAttachment, type StagingDependencies } from "./stage-attachment";
@@ -40,7 +41,11 @@ export function createAttachmentService(
     const { content, preparation, sizeBytes } = await stageAttachment(
       dependencies,
       attachment
-    );
+    ).catch((error: unknown) => {
+      throw error instanceof MetadataLimitError
+        ? new SendRefusedError("locationNotErased", roomId)
+        : error;
+    });
     const refusal = await findServerRefusal(sizeBytes);
     if (refusal)
       throw new SendRefusedError(refusal.reason, roomId, refusal.limit);

@@ -7,6 +7,7 @@ import { findMaxBy, groupByKey } from "../runtime";
 import { selectValues, type Reader } from "../storage";
 
 const COUNTRY_SAMPLE_SIZE = 50;
+const MAX_INPUT_LENGTH = 250;
 
 function findCommonestCountry(
   phones: readonly string[]
@@ -45,6 +46,7 @@ export function parseTypedPhoneNumber(
   text: string,
   defaultCountry: CountryCode | undefined
 ): string | null {
+  if (text.length > MAX_INPUT_LENGTH) return null;
   const plainText = text
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")

@@ -9,6 +9,21 @@ export function isJsonObject(value: unknown): value is JsonObject {
 /** Accepts any object without copying it. */
 export const jsonObjectSchema = z.custom<JsonObject>(isJsonObject);
 
+/** SQLite's JSON functions fail above 1,000 levels, and `JSON.stringify` recurses. */
+const MAX_CONTENT_DEPTH = 64;
+
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== "object" || value === null) return true;
+  return (
+    maxDepth > 0 &&
+    Object.values(value).every(child => isWithinDepth(child, maxDepth - 1))
+  );
+}
+
+const contentSchema = z.custom<JsonObject>(
+  value => isJsonObject(value) && isWithinDepth(value, MAX_CONTENT_DEPTH)
+);
+
 /** An array whose invalid items are dropped, so that one bad event cannot stop sync. */
 export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
   return z
@@ -20,7 +35,7 @@ export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
 /** Account data and ephemeral events. */
 export const basicEventSchema = z.object({
   type: z.string(),
-  content: jsonObjectSchema
+  content: contentSchema
 });
 
 /** The stripped state of an invite has no timestamp. */

@@ -1,6 +1,8 @@
 const USER_ID_PATTERN =
   /^(?:https:\/\/matrix\.to\/#\/)?(?:@|%40)?([a-z0-9._=/+-]+)(?:(?:[:@]|%3a)((?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d+)?))?(?:\?\S*)?$/;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
+/** The limit of the Matrix specification. */
+const MAX_USER_ID_LENGTH = 255;
 
 /** Reads a Matrix ID, a link to one or a bare localpart, as people type or paste it. */
 export function parseUserId(
@@ -11,5 +13,6 @@ export function parseUserId(
     USER_ID_PATTERN.exec(
       text.replace(INVISIBLE_CHARACTER_PATTERN, "").trim().toLowerCase()
     ) ?? [];
-  return localpart ? `@${localpart}:${serverName}` : null;
+  const userId = `@${localpart}:${serverName}`;
+  return localpart && userId.length <= MAX_USER_ID_LENGTH ? userId : null;
 }

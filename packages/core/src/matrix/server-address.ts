@@ -13,9 +13,11 @@ const ADDRESS_PATTERN =
 const USER_PREFIX_PATTERN = /^(@[^\s:]+:|[^\s@/]+@)/;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
 const MAX_PORT = 65_535;
+const MAX_ADDRESS_LENGTH = 2048;
 
 /** Reads a server name, URL or Matrix ID as people type or paste it. HTTPS is the default. */
 export function parseServerAddress(text: string): ServerAddress | null {
+  if (text.length > MAX_ADDRESS_LENGTH) return null;
   const address = text
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
     .trim()

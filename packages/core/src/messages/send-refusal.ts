@@ -7,6 +7,7 @@ export type SendRefusalReason =
   | "fileTypeUnsupported"
   | "fileTooLargeForNetwork"
   | "fileTooLargeForServer"
+  | "locationNotErased"
   | "captionUnsupported"
   | "captionTooLong"
   | "locationUnsupported"

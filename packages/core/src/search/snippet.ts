@@ -1,3 +1,4 @@
+import { removeExcessMarks } from "../threads";
 import {
   isDistinctive,
   listTokens,
@@ -83,7 +84,7 @@ export function buildSnippet(
   terms: readonly Term[]
 ): SnippetPart[] {
   const segments = splitIntoSegments(
-    text.normalize().replace(/\s+/g, " ").trim()
+    removeExcessMarks(text).normalize().replace(/\s+/g, " ").trim()
   );
   const matchingSegments = findMatchingSegments(segments, terms);
   const startOffset = getStartOffset(

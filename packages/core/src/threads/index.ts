@@ -6,7 +6,7 @@ export {
   PREFERENCES_EVENT_TYPE,
   type RoomPreferences
 } from "./preference-record";
-export { splitIntoWords } from "./name-words";
+export { removeExcessMarks, splitIntoWords } from "./name-words";
 export { startProfilePhoneJob } from "./profile-phone-job";
 export { saveReceipts } from "./read-markers";
 export { deleteLeftRooms, rebuildThreads } from "./rebuild-threads";

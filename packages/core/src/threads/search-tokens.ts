@@ -3,7 +3,7 @@ import { getNationalDigits, getSignificantDigits } from "./phone-forms";
 
 /** Kana, Han and Hangul, in which names are written without spaces. */
 const UNSPACED_SCRIPT_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
-const NUMBER_QUERY_PATTERN = /^[^\p{L}]*\d[^\p{L}]*$/u;
+const NUMBER_QUERY_PATTERN = /^[^\p{L}\d]*\d[^\p{L}]*$/u;
 /** Bounds the rows that one name, which a remote party chooses, can add. */
 const MAX_INDEXED_LENGTH = 100;
 

@@ -30,6 +30,9 @@ const ALGORITHM = "m.secret_storage.v1.aes-hmac-sha2";
 const KEY_ID_BYTES = 16;
 /** A key's description holds the MAC of this text, encrypted under an empty secret name. */
 const KEY_CHECK_PLAINTEXT = "\0".repeat(32);
+/** Ten times what Element uses. Above either limit, only the recovery key is offered. */
+const MAX_PASSPHRASE_ITERATIONS = 5_000_000;
+const MAX_PASSPHRASE_BITS = 512;
 
 const keyDescriptionSchema = z.object({
   algorithm: z.literal(ALGORITHM),
@@ -39,8 +42,8 @@ const keyDescriptionSchema = z.object({
     .object({
       algorithm: z.literal("m.pbkdf2"),
       salt: z.string(),
-      iterations: z.int().positive(),
-      bits: z.int().positive().default(256)
+      iterations: z.int().positive().max(MAX_PASSPHRASE_ITERATIONS),
+      bits: z.int().positive().max(MAX_PASSPHRASE_BITS).default(256)
     })
     .optional()
     .catch(undefined)

@@ -43,6 +43,8 @@ export const composer = {
     fileTypeUnsupported: "{{network}} doesn't accept this type of file",
     fileTooLargeForNetwork: "{{network}} accepts files up to {{limit}}",
     fileTooLargeForServer: "Your server accepts files up to {{limit}}",
+    locationNotErased:
+      "This file looks damaged, so Sheaf can't remove its location",
     captionUnsupported: "{{network}} doesn't allow a caption on this file",
     captionTooLong:
       "{{network}} allows up to {{limit}} characters in a caption",
