@@ -9,6 +9,7 @@ import {
 import {
   ACCOUNT,
   closeApp,
+  fillField,
   openTab,
   pressButton,
   renderApp,
@@ -93,6 +94,47 @@ describe("Appearance", () => {
 
     expect(await screen.findByRole("heading", { name: "Inbox" })).toHaveStyle(
       darkTextStyle
+    );
+  });
+});
+
+describe("Licenses", () => {
+  test("a search leads to a component's license", async () => {
+    await openSettings();
+    await pressButton("Licenses");
+
+    await fillField("Search by name or license", " sqlcipher");
+    await pressButton("SQLCipher, BSD-3-Clause");
+
+    expect(await screen.findByText("Copyright ZETETIC LLC")).toBeOnTheScreen();
+    expect(screen.getByText(/^Redistribution and use/)).toBeOnTheScreen();
+  });
+});
+
+describe("Diagnostic log", () => {
+  async function openLogWithEntry() {
+    const { platform } = await openSettings();
+    platform.logger.warn("test.failed", new TypeError("Private"), { count: 2 });
+    await pressButton("Diagnostic log");
+    await screen.findByText("TypeError count=2");
+    return platform;
+  }
+
+  test("shares nothing when it opens", async () => {
+    const { sharing } = await openLogWithEntry();
+
+    expect(sharing.shareFile).not.toHaveBeenCalled();
+  });
+
+  test("shares the versions and the entries that it shows", async () => {
+    const { sharing, mediaStore } = await openLogWithEntry();
+
+    await pressButton("Share log");
+
+    await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+    const [{ uri }] = jest.mocked(sharing.shareFile).mock.calls[0];
+    expect(mediaStore.files.get(uri)?.toString()).toMatch(
+      /^Sheaf 1\.2\.3, Android 15, Test phone\n.*Z warn test\.failed TypeError count=2/s
     );
   });
 });

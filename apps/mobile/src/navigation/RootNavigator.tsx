@@ -1,5 +1,6 @@
 import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { AppLockScreen } from "../features/app-lock/AppLockScreen";
 import { AddBridgeScreen } from "../features/bridges/AddBridgeScreen";
 import { BridgeScreen } from "../features/bridges/BridgeScreen";
 import { ConnectNetworkScreen } from "../features/bridges/connect/ConnectNetworkScreen";
@@ -14,7 +15,10 @@ import { ContactListScreen } from "../features/contacts/settings/ContactListScre
 import { ContactSettingsScreen } from "../features/contacts/settings/ContactSettingsScreen";
 import { useAddressBookRefresh } from "../features/contacts/settings/useAddressBook";
 import { MergeSuggestionsScreen } from "../features/contacts/suggestions/MergeSuggestionsScreen";
+import { DiagnosticLogScreen } from "../features/diagnostics/DiagnosticLogScreen";
 import { ArchivedScreen } from "../features/inbox/ArchivedScreen";
+import { LicenseScreen } from "../features/licenses/LicenseScreen";
+import { LicensesScreen } from "../features/licenses/LicensesScreen";
 import { IncomingShareScreen } from "../features/media/compose/IncomingShareScreen";
 import { SendAttachmentsScreen } from "../features/media/compose/SendAttachmentsScreen";
 import { SharedMediaScreen } from "../features/media/shared/SharedMediaScreen";
@@ -141,6 +145,10 @@ export function RootNavigator() {
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="Device" component={DeviceScreen} />
         <Stack.Screen name="KeyBackup" component={KeyBackupScreen} />
+        <Stack.Screen name="AppLock" component={AppLockScreen} />
+        <Stack.Screen name="DiagnosticLog" component={DiagnosticLogScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
       </Stack.Navigator>
       <DeepLinkHandler />
       <MessageBanners />

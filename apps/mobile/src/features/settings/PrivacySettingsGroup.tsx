@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useObservable, useSession } from "../../app/hooks";
 import { IconTile, SettingsGroup, SwitchRow } from "../../components/ui";
+import { AppLockRow } from "../app-lock/AppLockRow";
 
 export function PrivacySettingsGroup() {
   const { t } = useTranslation();
@@ -9,6 +10,7 @@ export function PrivacySettingsGroup() {
     useObservable(preferences);
   return (
     <SettingsGroup label={t("settings.privacy.title")}>
+      <AppLockRow />
       <SwitchRow
         leading={<IconTile icon="checkmark-done-outline" tint="cyan" />}
         title={t("settings.privacy.readReceipts")}

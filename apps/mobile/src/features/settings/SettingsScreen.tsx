@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { usePlatform, useSession } from "../../app/hooks";
+import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   IconTile,
   LargeHeader,
@@ -18,6 +19,7 @@ import { SearchSettingsGroup } from "../search/SearchSettingsGroup";
 import { SecuritySettingsGroup } from "../security/SecuritySettingsGroup";
 import { SignOutWarnings } from "../security/SignOutWarnings";
 import { TranscriptionSettingsRow } from "../voice/settings/TranscriptionSettingsRow";
+import { AboutSettingsGroup } from "./AboutSettingsGroup";
 import { AppearanceRow } from "./AppearanceRow";
 import { PrivacySettingsGroup } from "./PrivacySettingsGroup";
 import { ProfileSummary } from "./ProfileSummary";
@@ -29,6 +31,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <LargeHeader title={t("settings.title")} />
+      <ListPaneConnectionBanner />
       <ScrollView contentContainerStyle={styles.content}>
         <ProfileSummary />
         <SettingsGroup label={t("settings.preferences")}>
@@ -53,6 +56,7 @@ export function SettingsScreen() {
             value={account.deviceId}
           />
         </SettingsGroup>
+        <AboutSettingsGroup />
         <SignOutButton
           label={t("settings.signOut")}
           variant="destructive"

@@ -1,5 +1,6 @@
 export const licenses = {
   title: "Licenses",
+  detailTitle: "License",
   search: "Search by name or license",
   categories: {
     app: "This app",
