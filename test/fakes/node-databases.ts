@@ -43,6 +43,15 @@ export function openSynchronousDatabase(
   };
 }
 
+/** libsql returns a blob as an ArrayBuffer, the only object that a row can hold. */
+function convertBlobs(row: SqlRow): SqlRow {
+  for (const column in row) {
+    const value = row[column];
+    if (value && typeof value === "object") row[column] = new Uint8Array(value);
+  }
+  return row;
+}
+
 export function openNodeDatabase(
   filePath: string,
   onStatement?: (sql: string) => void
@@ -50,7 +59,7 @@ export function openNodeDatabase(
   const database = openSynchronousDatabase(filePath, onStatement);
   return {
     execute: async (sql, parameters = []) =>
-      database.execute(sql, [...parameters]),
+      database.execute(sql, [...parameters]).map(convertBlobs),
     close: async () => database.close()
   };
 }

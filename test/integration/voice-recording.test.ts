@@ -9,7 +9,7 @@ const grantPermission = async () => true;
 async function startRecording(opusContainer?: "ogg" | "caf") {
   const scenario = await startVoiceScenario(opusContainer);
   const recorder = scenario.device.session.voice.createRecorder();
-  await recorder.startRecording(grantPermission);
+  await recorder.startRecording(scenario.chat.roomId, grantPermission);
   return { ...scenario, recorder, roomId: scenario.chat.roomId };
 }
 
@@ -108,8 +108,10 @@ test.each<[string, (scenario: Scenario) => unknown]>([
   ],
   [
     "another recorder starts",
-    ({ device }) =>
-      device.session.voice.createRecorder().startRecording(grantPermission)
+    ({ device, roomId }) =>
+      device.session.voice
+        .createRecorder()
+        .startRecording(roomId, grantPermission)
   ],
   [
     "a message is played",
@@ -130,11 +132,12 @@ test.each<[string, (scenario: Scenario) => unknown]>([
 );
 
 test("leaving the app while the recorder starts turns the microphone off", async () => {
-  const { device, audioRecorder, isForeground } = await startVoiceScenario();
+  const { device, chat, audioRecorder, isForeground } =
+    await startVoiceScenario();
 
   const started = device.session.voice
     .createRecorder()
-    .startRecording(grantPermission);
+    .startRecording(chat.roomId, grantPermission);
   isForeground.setValue(false);
   await started;
 

@@ -8,11 +8,13 @@ import {
 import { sendVoiceMessage } from "../bridges/voice-messages";
 import { SPEECH_OGG } from "../fakes/fake-audio";
 import {
+  closeApp,
+  renderApp,
   renderSignedInApp,
   pressButton,
   type TestAppPlatform
 } from "./support";
-import { findOwnMessage, openThread } from "./support/chat";
+import { findInboxRow, findOwnMessage, openThread } from "./support/chat";
 
 const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 
@@ -114,6 +116,19 @@ test("leaving during a recording asks before it is discarded", async () => {
   await pressButton("Discard");
 
   await waitFor(() => expect(platform.mediaStore.files.size).toBe(0));
+});
+
+test("a recording is back in the composer after a restart", async () => {
+  await recordHandsFree();
+  await pressButton("Stop recording");
+  await waitForMicrophone(false);
+  await closeApp(platform);
+
+  renderApp(platform);
+  fireEvent.press(await findInboxRow("Mira"));
+  await pressButton("Send voice message");
+
+  expect(await findOwnMessage("Voice message", "Sent")).toBeOnTheScreen();
 });
 
 test("a recording outlasts an automatic merge of its thread", async () => {

@@ -3,7 +3,8 @@ import {
   getFileUri,
   runWithTransferFile,
   type FileDependencies,
-  type MediaPath
+  type MediaPath,
+  type MediaStore
 } from "../media";
 import { parseCafOpus } from "./opus/caf-opus";
 import { parseOggOpus, writeOggOpus } from "./opus/ogg-opus";
@@ -18,6 +19,13 @@ export interface SendingDependencies
   attachments: AttachmentService;
 }
 
+export async function readRecording(
+  mediaStore: MediaStore,
+  path: MediaPath
+): Promise<Uint8Array> {
+  return mediaStore.readBytes(path, 0, await mediaStore.getFileSize(path));
+}
+
 /** Queues the recorder's file as Ogg Opus, the only voice format that every bridge accepts. */
 export async function queueRecording(
   dependencies: SendingDependencies,
@@ -27,11 +35,7 @@ export async function queueRecording(
 ): Promise<void> {
   const { mediaStore, attachments, opusContainer } = dependencies;
   const stream = PARSERS_BY_CONTAINER[opusContainer](
-    await mediaStore.readBytes(
-      recordingPath,
-      0,
-      await mediaStore.getFileSize(recordingPath)
-    )
+    await readRecording(mediaStore, recordingPath)
   );
   const bytes = writeOggOpus(stream);
   const durationMs = getDurationMs(stream);

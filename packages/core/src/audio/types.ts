@@ -63,17 +63,22 @@ export type VoiceDestination = Pick<
 /** Calls take effect in order, so a recording can be sent or discarded while it is still starting. */
 export interface VoiceRecorder {
   recording: Observable<Recording | null>;
-  /** Resolves with false if `requestPermission` does. */
+  /** Resolves with false if `requestPermission` does. The draft will belong to `roomId`. */
   startRecording: (
+    roomId: string,
     requestPermission: () => Promise<boolean>
   ) => Promise<boolean>;
-  /** Turns the microphone off and keeps the recording. */
+  /** Turns the microphone off and saves the recording as a draft. */
   stopCapture: () => void;
+  /** Loads a draft from the thread of `roomId`, unless there is a recording. Resolves with whether it did. */
+  restoreDraft: (roomId: string) => Promise<boolean>;
   /** Keeps the recording if it rejects, as it does with `SendRefusedError`. */
   sendRecording: (
     destination: VoiceDestination
   ) => Promise<"queued" | "tooShort">;
   discardRecording: () => void;
+  /** Frees the microphone and the temporary file, and keeps the draft. */
+  closeRecorder: () => void;
 }
 
 export const PLAYBACK_SPEEDS = [1, 1.5, 2];

@@ -1,6 +1,11 @@
 import { createRandomPath } from "../media";
 import { createObservable, type Logger, type TaskQueue } from "../runtime";
-import { queueRecording, type SendingDependencies } from "./send-recording";
+import type { Store } from "../storage";
+import {
+  queueRecording,
+  readRecording,
+  type SendingDependencies
+} from "./send-recording";
 import {
   MAX_RECORDING_MS,
   MIN_RECORDING_MS,
@@ -9,10 +14,19 @@ import {
   type RecordingProgress,
   type VoiceRecorder
 } from "./types";
+import {
+  deleteVoiceDraft,
+  findVoiceDraft,
+  saveVoiceDraft,
+  type VoiceDraft
+} from "./voice-drafts";
 import { convertDecibelsToLevel } from "./waveform";
+
+const DRAFT_ID_BYTES = 8;
 
 export interface RecorderDependencies extends SendingDependencies {
   audioRecorder: AudioRecorder;
+  store: Store;
   logger: Logger;
 }
 
@@ -20,16 +34,18 @@ export function createVoiceRecorder(
   dependencies: RecorderDependencies,
   enqueueTask: TaskQueue
 ): VoiceRecorder {
-  const { audioRecorder, mediaStore, opusContainer, logger } = dependencies;
+  const { audioRecorder, mediaStore, opusContainer, store, logger } =
+    dependencies;
   const recording = createObservable<Recording | null>(null);
   // Core Audio selects the container by the extension.
   const path = createRandomPath(dependencies, "transfers", opusContainer);
+  let draftKey: Pick<VoiceDraft, "id" | "roomId"> | null = null;
 
   function logFailure(error: unknown) {
     logger.warn("voice.recorderCallFailed", error);
   }
 
-  async function finishCapture() {
+  async function stopMicrophone() {
     const current = recording.getValue();
     if (!current?.isCapturing) return;
     recording.setValue({ ...current, isCapturing: false });
@@ -37,10 +53,30 @@ export function createVoiceRecorder(
     await audioRecorder.stopRecording().catch(logFailure);
   }
 
-  async function deleteRecording() {
+  async function saveDraft({ durationMs, levels }: Recording) {
+    if (!draftKey || durationMs < MIN_RECORDING_MS) return;
+    const audio = await readRecording(mediaStore, path);
+    await saveVoiceDraft(store, { ...draftKey, durationMs, levels, audio });
+  }
+
+  async function finishCapture() {
+    const current = recording.getValue();
+    if (!current?.isCapturing) return;
+    await stopMicrophone();
+    await saveDraft(current).catch(logFailure);
+  }
+
+  async function releaseRecording() {
     await finishCapture();
+    draftKey = null;
     recording.setValue(null);
     await mediaStore.deleteFile(path).catch(logFailure);
+  }
+
+  async function deleteRecording() {
+    await stopMicrophone();
+    if (draftKey) await deleteVoiceDraft(store, draftKey.id).catch(logFailure);
+    await releaseRecording();
   }
 
   const stopCapture = () => void enqueueTask(finishCapture);
@@ -58,11 +94,26 @@ export function createVoiceRecorder(
     stopCapture,
     discardRecording: () => void enqueueTask(deleteRecording),
 
-    startRecording: requestPermission =>
+    closeRecorder: () => void enqueueTask(releaseRecording),
+
+    restoreDraft: roomId =>
+      enqueueTask(async () => {
+        if (recording.getValue()) return false;
+        const draft = await findVoiceDraft(store, roomId);
+        if (!draft) return false;
+        const { durationMs, levels, audio, ...key } = draft;
+        await mediaStore.writeBytes(path, 0, audio);
+        draftKey = key;
+        recording.setValue({ isCapturing: false, durationMs, levels });
+        return true;
+      }),
+
+    startRecording: (roomId, requestPermission) =>
       enqueueTask(async () => {
         if (!(await requestPermission())) return false;
-        await deleteRecording();
+        await releaseRecording();
         await audioRecorder.startRecording(path, handleProgress);
+        draftKey = { id: dependencies.createRandomHex(DRAFT_ID_BYTES), roomId };
         recording.setValue({ isCapturing: true, durationMs: 0, levels: [] });
         return true;
       }),

@@ -28,7 +28,7 @@ export function createVoiceService(
   signal.addEventListener("abort", () => {
     unsubscribe();
     player.stopPlayback();
-    latestRecorder?.discardRecording();
+    latestRecorder?.closeRecorder();
   });
 
   return {
@@ -43,11 +43,14 @@ export function createVoiceService(
       const recorder = createVoiceRecorder(dependencies, enqueueTask);
       return {
         ...recorder,
-        async startRecording(requestPermission) {
+        async startRecording(roomId, requestPermission) {
           player.pausePlayback();
           latestRecorder?.stopCapture();
           latestRecorder = recorder;
-          const hasStarted = await recorder.startRecording(requestPermission);
+          const hasStarted = await recorder.startRecording(
+            roomId,
+            requestPermission
+          );
           // The user can leave the app while the recorder starts.
           if (!isForeground.getValue()) recorder.stopCapture();
           return hasStarted;

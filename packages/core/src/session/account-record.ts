@@ -11,6 +11,7 @@ const USER_DATA_TABLES = [
   "account",
   "outbox",
   "drafts",
+  "voice_drafts",
   "scheduled_messages",
   "reminders",
   "room_preferences"

@@ -9,6 +9,7 @@ import { ConfirmationSheet } from "../../components/ui";
 
 interface DiscardGuardProps {
   hasInput: boolean;
+  onDiscard?: () => void;
   /** The default texts describe typed input. */
   title?: string;
   message?: string;
@@ -16,7 +17,11 @@ interface DiscardGuardProps {
 }
 
 /** Asks before the user goes back from a form with unsaved input. */
-export function DiscardGuard({ hasInput, ...texts }: DiscardGuardProps) {
+export function DiscardGuard({
+  hasInput,
+  onDiscard,
+  ...texts
+}: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -33,7 +38,10 @@ export function DiscardGuard({ hasInput, ...texts }: DiscardGuardProps) {
       confirmLabel={t("contacts.discard.confirm")}
       cancelLabel={t("contacts.discard.cancel")}
       {...texts}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

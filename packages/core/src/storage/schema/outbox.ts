@@ -1,4 +1,4 @@
-// Neither table references rooms: both outlive the cache when a session expires.
+// No table here references rooms: all outlive the cache when a session expires.
 export const OUTBOX_SCHEMA = [
   `CREATE TABLE outbox (
      id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -29,5 +29,14 @@ export const OUTBOX_SCHEMA = [
   `CREATE TABLE drafts (
      roomId TEXT PRIMARY KEY,
      text TEXT NOT NULL
+   ) STRICT`,
+
+  `CREATE TABLE voice_drafts (
+     id TEXT PRIMARY KEY,
+     roomId TEXT NOT NULL,
+     durationMs REAL NOT NULL,
+     -- A JSON array.
+     levels TEXT NOT NULL,
+     audio BLOB NOT NULL
    ) STRICT`
 ];

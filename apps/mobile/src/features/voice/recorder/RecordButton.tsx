@@ -93,6 +93,7 @@ export function RecordButton({ controls }: { controls: RecorderControls }) {
       />
       <DiscardGuard
         hasInput={mode !== null}
+        onDiscard={controls.discardRecording}
         title={t("voice.recorder.leaveTitle")}
         message={t("voice.recorder.leaveMessage")}
         cancelLabel={t("voice.recorder.leaveCancel")}

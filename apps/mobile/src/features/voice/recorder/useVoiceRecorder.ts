@@ -34,7 +34,7 @@ export interface RecorderControls extends Pick<
 export function useScreenRecorder(): VoiceRecorder {
   const [recorder] = useState(useSession().voice.createRecorder);
   useFocusEffect(useCallback(() => recorder.stopCapture, [recorder]));
-  useEffect(() => recorder.discardRecording, [recorder]);
+  useEffect(() => recorder.closeRecorder, [recorder]);
   return recorder;
 }
 
@@ -51,9 +51,18 @@ export function useVoiceRecorder(
   );
   useEffect(() => recorder.stopCapture, [recorder]);
 
+  useEffect(() => {
+    recorder.restoreDraft(destination.roomId).then(
+      isRestored => {
+        if (isRestored) setMode("handsFree");
+      },
+      (error: unknown) => platform.logger.warn("voice.restoreFailed", error)
+    );
+  }, [recorder, destination.roomId, platform]);
+
   const startMutation = useMutation({
     mutationFn: () =>
-      recorder.startRecording(() =>
+      recorder.startRecording(destination.roomId, () =>
         platform.permissions.requestPermission("microphone")
       ),
     onError: () => showSnackbar({ message: t("voice.recorder.startFailed") }),
