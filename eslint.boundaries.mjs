@@ -27,6 +27,7 @@ const coreLayers = [
   "search",
   "reply-suggestions",
   "contacts",
+  "companion",
   "session"
 ];
 

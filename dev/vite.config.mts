@@ -1,3 +1,4 @@
+import path from "node:path";
 import { transformAsync } from "@babel/core";
 import react from "@vitejs/plugin-react";
 import { defineConfig, type Plugin } from "vite";
@@ -16,8 +17,12 @@ const extensions = [
 const rolldownOptions = {
   // react-native-reanimated publishes JSX in .js files.
   moduleTypes: { ".js": "jsx" as const },
-  // The icon library requires expo-font only where `globalThis.expo` exists.
-  external: ["expo-font"]
+  external: [
+    // The icon library requires it only where `globalThis.expo` exists.
+    "expo-font",
+    // The widget library requires it only on Android.
+    /\/NativeAndroidWidget$/
+  ]
 };
 
 /** Applies the worklets Babel plugin, as Metro does, to modules that can declare worklets. */
@@ -71,6 +76,13 @@ export default defineConfig({
       plugins: [createWorkletsPlugin()]
     }
   },
-  build: { rolldownOptions },
+  build: {
+    rolldownOptions: {
+      ...rolldownOptions,
+      input: ["index.html", "widgets.html"].map(page =>
+        path.join(import.meta.dirname, page)
+      )
+    }
+  },
   server: { host: "127.0.0.1", strictPort: true }
 });

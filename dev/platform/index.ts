@@ -28,6 +28,7 @@ import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
 import { browserTranscription } from "./transcription";
 import { authenticateUser } from "./user-authentication";
+import { createBrowserWidgets } from "./widgets";
 
 export function createBrowserPlatform(): AppPlatform {
   const media = createBrowserMedia();
@@ -44,6 +45,8 @@ export function createBrowserPlatform(): AppPlatform {
     connectivity: createConnectivity(),
     isForeground: createForegroundState(),
     ...createNotificationCapabilities(),
+    widgets: createBrowserWidgets(),
+    watch: null,
     // Open the preview with ?link=sheaf://room/… to follow a deep link.
     incomingUrls: {
       getInitialUrl: async () =>

@@ -21,6 +21,7 @@ import { FakeAudioPlayer, FakeAudioRecorder } from "./fake-audio";
 import { createFakeEmbedder } from "./fake-embedder";
 import { createFakeMediaEncoder } from "./fake-media-encoder";
 import { FakeTranscriber, MemorySpeechModelStore } from "./fake-transcriber";
+import { FakeWatch } from "./fake-watch";
 import {
   createMemoryMediaStore,
   type MemoryMediaStore
@@ -32,6 +33,7 @@ import {
 } from "./memory-secret-store";
 import { createMemorySettingsStore } from "./memory-settings-store";
 import { MemoryWakeAlarm } from "./memory-wake-alarm";
+import { MemoryWidgets } from "./memory-widgets";
 import { createNodeDatabaseProvider } from "./node-databases";
 
 // Each request in flight listens to its session's signal, and Node 20 warns above 10 listeners.
@@ -49,6 +51,8 @@ export interface TestPlatform extends CorePlatform {
   isForeground: MutableObservable<boolean>;
   wakeAlarm: MemoryWakeAlarm;
   localNotifications: MemoryNotifications;
+  widgets: MemoryWidgets;
+  watch: FakeWatch;
   pushChannels: Record<"sync" | "unifiedpush", FakePushChannel>;
   clock: AdjustableClock;
   isUnmetered: MutableObservable<boolean>;
@@ -85,6 +89,8 @@ export function createTestPlatform(): TestPlatform {
     isForeground: createObservable(true),
     wakeAlarm: new MemoryWakeAlarm(),
     localNotifications: new MemoryNotifications(),
+    widgets: new MemoryWidgets(),
+    watch: new FakeWatch(),
     pushChannels: {
       sync: new FakePushChannel(),
       unifiedpush: new FakePushChannel()

@@ -235,6 +235,25 @@ describe("a shown notification", () => {
     expect(listAlertTitles()).toContain("Reply not sent");
   });
 
+  test("saves a reply as a draft if the bridge would run it as a command", async () => {
+    await sendReply("!signal logout");
+
+    expect(await signalChat.getUserTexts()).toEqual([]);
+    expect(await phone.session.threads.getDraft(signalChat.roomId)).toBe(
+      "!signal logout"
+    );
+    expect(listAlertTitles()).toContain("Reply not sent");
+  });
+
+  test("offers the quick replies that a Wear OS watch shows", () => {
+    expect(phone.getOnlyNotification().actions?.[0]?.choices).toEqual([
+      "OK",
+      "On my way",
+      "Can't talk now",
+      "👍"
+    ]);
+  });
+
   test("marks the thread read from a cold start", async () => {
     await phone.restartApp();
 

@@ -117,13 +117,15 @@ describe("Xcode target", () => {
     );
   });
 
-  test("compiles every source file in its directory", () => {
+  test("compiles every source file in its directory, and the widgets' snapshot file", () => {
     const compiledPaths = target
       .getSourcesBuildPhase()
       .props.files.map(file => `ios/${file.props.fileRef?.props.path}`);
 
     expect(compiledPaths.sort()).toEqual(
-      listProjectFiles(/^ios\/Sheaf\/.*\.(swift|mm?)$/).sort()
+      listProjectFiles(
+        /^ios\/(Sheaf\/.*|SheafShared\/SnapshotFile)\.(swift|mm?)$/
+      ).sort()
     );
   });
 

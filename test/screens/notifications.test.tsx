@@ -1,4 +1,7 @@
-import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
+import {
+  buildRoomUrl,
+  INBOX_URL
+} from "@sheaf/mobile/src/navigation/deep-links";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { WAKE_MESSAGE } from "../../dev/FakePushChannel";
 import { startDeployment, type Deployment, type DirectChat } from "../bridges";
@@ -103,16 +106,64 @@ test("tapping a notification opens its thread from a cold start", async () => {
   ).toBeOnTheScreen();
 });
 
-test("a link to an unknown room opens the inbox with a notice", async () => {
+test.each([buildRoomUrl("!unknown"), "sheaf://room/%E0%A4%A"])(
+  "%s opens the inbox with a notice",
+  async url => {
+    await signIn();
+    await openThread("Jonas");
+
+    platform.incomingUrls.emit(url);
+
+    expect(
+      await screen.findByText("That chat isn't in your inbox")
+    ).toBeOnTheScreen();
+    expect(await findInboxRow("Mira")).toBeOnTheScreen();
+  }
+);
+
+test("a widget's background opens the inbox", async () => {
   await signIn();
   await openThread("Jonas");
 
-  platform.incomingUrls.emit(buildRoomUrl("!unknown"));
+  platform.incomingUrls.emit(INBOX_URL);
+
+  expect(await findInboxRow("Mira")).toBeOnTheScreen();
+});
+
+test("a widget's row opens its thread from a cold start, after a merge", async () => {
+  const { signal, whatsapp } = deployment.bridges;
+  const noor = { name: "Noor", phoneNumber: "+4915550000077" };
+  const [signalChat, whatsappChat] = [
+    await signal.createDirectChat(noor),
+    await whatsapp.createDirectChat(noor)
+  ];
+  await signalChat.contact.sendText("Lunch?");
+  await whatsappChat.contact.sendText("Or dinner?");
+  await signIn();
+  await closeApp(platform);
+  // A merged thread takes the smaller room ID, so the other one is a former thread ID.
+  const [, formerThreadId] = [signalChat.roomId, whatsappChat.roomId].sort();
+  platform.incomingUrls.getInitialUrl = async () =>
+    buildRoomUrl(formerThreadId!);
+
+  renderApp(platform);
+
+  expect(await screen.findByLabelText(/^Noor, Lunch\?/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Noor, Or dinner\?/)).toBeOnTheScreen();
+});
+
+test("a link's parameters neither send nor type a message", async () => {
+  await signIn();
+
+  platform.incomingUrls.emit(
+    `${buildRoomUrl(miraChat.roomId)}?text=Hello&send=true`
+  );
 
   expect(
-    await screen.findByText("That chat isn't in your inbox")
-  ).toBeOnTheScreen();
-  expect(await findInboxRow("Mira")).toBeOnTheScreen();
+    await screen.findByPlaceholderText("Message on Signal")
+  ).toHaveDisplayValue("");
+  await runPushTask();
+  expect(await miraChat.getUserTexts()).toEqual([]);
 });
 
 test("granting the permission from the inbox's prompt starts the sync connection", async () => {

@@ -1,5 +1,6 @@
 import type { LocalNotification } from "@sheaf/core/notifications";
 import type { PushMode } from "@sheaf/core/push";
+import { createObservable } from "@sheaf/core/runtime";
 import { startProcessServices } from "@sheaf/mobile/src/app/process-services";
 import { WAKE_MESSAGE } from "../../dev/FakePushChannel";
 import { startPushGateway, type PushGateway } from "../fakes/push-gateway";
@@ -10,11 +11,12 @@ import { TestDevice, type SignInTarget } from "./test-device";
 export class HeadlessPhone extends TestDevice {
   readonly notifications = this.platform.localNotifications;
   readonly channels = this.platform.pushChannels;
+  readonly isAppLockEnabled = createObservable(false);
   private services = this.startProcess();
 
   private startProcess() {
     this.platform.isForeground.setValue(false);
-    const services = startProcessServices(this.platform);
+    const services = startProcessServices(this.platform, this.isAppLockEnabled);
     registerCleanup(services.stopServices);
     this.manager = services.sessionManager;
     return services;

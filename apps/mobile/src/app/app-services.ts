@@ -23,7 +23,7 @@ export function startAppServices(platform: AppPlatform): AppServices {
   platform.isForeground.subscribe(updateHourCycle);
 
   const appLock = createAppLock(platform);
-  const services = startProcessServices(platform);
+  const services = startProcessServices(platform, appLock.isEnabled);
   // Sign-out wipes the settings.
   services.sessionManager.state.subscribe(appLock.reloadSettings);
   platform.incomingUrls.subscribe(services.openUrl);

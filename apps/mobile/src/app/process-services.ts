@@ -2,6 +2,7 @@ import type { Conversation } from "@sheaf/core/notifications";
 import {
   createObservable,
   type MutableObservable,
+  type Observable,
   type Subscribable
 } from "@sheaf/core/runtime";
 import {
@@ -10,6 +11,8 @@ import {
   type Session,
   type SessionManager
 } from "@sheaf/core/session";
+import { subscribeToCompanionRequests } from "../features/companion/companion-requests";
+import { startSnapshotPublisher } from "../features/companion/snapshot-publisher";
 import { handleConversationAction } from "../features/notifications/conversation-actions";
 import { startNotificationPresenter } from "../features/notifications/presenter";
 import { subscribeToScheduleTasks } from "../features/scheduled/background/schedule-tasks";
@@ -17,7 +20,8 @@ import { parseDeepLink, type DeepLink } from "../navigation/deep-links";
 
 /**
  * Runs `task` on the process's session, which it opens if necessary. Then it syncs,
- * sends what is queued and updates the notifications. Does nothing while signed out.
+ * sends what is queued and updates the notifications, the widgets and the watch.
+ * Does nothing while signed out.
  */
 export type BackgroundTaskRunner = (
   task: (session: Session) => Promise<void>
@@ -49,13 +53,21 @@ function waitUntilLoaded({ state }: SessionManager): Promise<void> {
   });
 }
 
-export function startProcessServices(platform: CorePlatform): ProcessServices {
+export function startProcessServices(
+  platform: CorePlatform,
+  isAppLockEnabled: Observable<boolean>
+): ProcessServices {
   const { pushChannels, localNotifications, logger } = platform;
   const channels = [pushChannels.sync, pushChannels.unifiedpush].filter(
     channel => channel !== null
   );
   const sessionManager = createSessionManager(platform);
   const presenter = startNotificationPresenter(platform, sessionManager.state);
+  const publisher = startSnapshotPublisher(
+    platform,
+    sessionManager.state,
+    isAppLockEnabled
+  );
   const pendingLink = createObservable<DeepLink | null>(null);
 
   const runBackgroundTask: BackgroundTaskRunner = async task => {
@@ -71,6 +83,7 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
     // If the homeserver has ended the session, the process must not be suspended before it notifies.
     await waitUntilLoaded(sessionManager);
     await presenter.refreshNotifications();
+    await publisher.publishSnapshot();
   };
 
   function openUrl(url: string) {
@@ -103,6 +116,12 @@ export function startProcessServices(platform: CorePlatform): ProcessServices {
       })
     ),
     subscribeToScheduleTasks(platform, runBackgroundTask),
+    subscribeToCompanionRequests(platform, {
+      sessionManager,
+      runBackgroundTask,
+      publisher,
+      isAppLockEnabled
+    }),
     localNotifications.onResponse(async response => {
       if (response.kind === "open") openUrl(response.url);
       else

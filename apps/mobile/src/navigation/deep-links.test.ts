@@ -1,4 +1,4 @@
-import { buildRoomUrl, parseDeepLink } from "./deep-links";
+import { buildRoomUrl, INBOX_URL, parseDeepLink } from "./deep-links";
 
 test.each(["!abc:example.org:8448", "!a/b+c_d-e"])(
   "the link to %s names that room",
@@ -21,6 +21,10 @@ test.each([
   });
 });
 
+test("the widgets' background link names the inbox", () => {
+  expect(parseDeepLink(INBOX_URL)).toEqual({ kind: "inbox" });
+});
+
 test.each([
   "sheaf://room",
   "sheaf://room/",
@@ -33,6 +37,8 @@ test.each([
 test.each([
   "sheaf://sso?loginToken=abc",
   "sheaf://rooms/!abc",
+  "sheaf://send?room=!abc&text=Hello",
+  "sheaf://settings?aiEnabled=true",
   "file:///inbox/photo.jpg"
 ])("%s is not a deep link", url => {
   expect(parseDeepLink(url)).toBeNull();

@@ -4,8 +4,9 @@ import { scheme } from "../../app.json";
 export type DeepLink =
   /** `roomId` is null if the link's ID is malformed. */
   | { kind: "room"; roomId: string | null; eventId?: string }
-  | { kind: "bridges" | "scheduled" };
+  | { kind: "inbox" | "bridges" | "scheduled" };
 
+export const INBOX_URL = `${scheme}://inbox`;
 export const BRIDGES_URL = `${scheme}://bridges`;
 export const SCHEDULED_URL = `${scheme}://scheduled`;
 
@@ -35,6 +36,7 @@ function decodeId(encodedId: string, pattern: RegExp): string | null {
 
 /** Null for a URL that has another handler, such as the single sign-on callback. */
 export function parseDeepLink(url: string): DeepLink | null {
+  if (url === INBOX_URL) return { kind: "inbox" };
   if (url === BRIDGES_URL) return { kind: "bridges" };
   if (url === SCHEDULED_URL) return { kind: "scheduled" };
   const match = ROOM_URL_PATTERN.exec(url);

@@ -5,6 +5,7 @@ jest.mock("react-native", () => {
   const reactNative = jest.requireActual("react-native");
   reactNative.NativeModules.NativeMatrixCrypto = {};
   reactNative.NativeModules.NativeSpeech = {};
+  reactNative.NativeModules.NativeWidgetsIOS = {};
   return reactNative;
 });
 jest.mock("react-native-permissions", () =>
@@ -45,6 +46,9 @@ jest.mock("react-native-localize", () => ({}));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-share", () => ({}));
 jest.mock("react-native-video", () => ({}));
+jest.mock("react-native-watch-connectivity", () => ({
+  watchEvents: { addListener: jest.fn() }
+}));
 jest.mock("react-native-device-info", () => ({
   getModel: () => "Pixel 9",
   getSystemName: () => "Android",

@@ -12,6 +12,7 @@ import { openAuthSession, SSO_REDIRECT_URL } from "./auth-session";
 import { startBackgroundFetch } from "./background-fetch";
 import { clipboard } from "./clipboard";
 import { CodeScanner } from "./code-scanner";
+import { createCompanionPlatform } from "./companion/native-companion";
 import { createConnectivity } from "./connectivity";
 import { createNativeCryptoRuntime } from "./crypto/native-crypto-runtime";
 import { createDatabaseProvider } from "./databases";
@@ -51,6 +52,7 @@ export function createNativePlatform(): AppPlatform {
   return {
     ...nativeAudio,
     ...nativeLocation,
+    ...createCompanionPlatform(),
     ...createNativeMedia(logger),
     ...createPushCapabilities(backgroundRefresh),
     addressBook,

@@ -1,5 +1,5 @@
 import { readThreadRoomIds } from "../messages";
-import { createTextContent, type EventQueue } from "../outbox";
+import type { EventQueue } from "../outbox";
 import { createObservable, type Clock, type Observable } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import { takeAlerts } from "./alerts";
@@ -8,6 +8,7 @@ import {
   pruneNotificationEvents,
   readConversations
 } from "./notification-events";
+import { queueQuickReply } from "./quick-reply";
 import type { NotificationService } from "./types";
 
 interface NotificationDependencies {
@@ -73,13 +74,7 @@ export function createNotificationService({
         alerts: await takeUnseenAlerts(transaction)
       })),
 
-    sendQuickReply: (roomId, text) =>
-      store.write(async transaction => {
-        await outbox.queueEventInTransaction(transaction, {
-          roomId,
-          type: "m.room.message",
-          content: await createTextContent(transaction, roomId, text)
-        });
-      })
+    sendQuickReply: reply =>
+      store.write(transaction => queueQuickReply(transaction, outbox, reply))
   };
 }

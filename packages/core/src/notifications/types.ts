@@ -20,6 +20,20 @@ export interface NotificationUpdate {
   alerts: (Alert & { isNew: boolean })[];
 }
 
+/** A reply from a notification or a watch. */
+export interface QuickReply {
+  /** The destination that the user was shown. */
+  roomId: string;
+  text: string;
+}
+
+export type QuickReplyResult =
+  | { status: "queued"; txnId: string }
+  /** The text is in the thread's draft. `blocked`: the room's network is not connected. */
+  | { status: "blocked" | "drafted" }
+  /** No thread holds the room, so the text was not stored. */
+  | { status: "failed" };
+
 export interface NotificationService {
   /** The thread whose screen has the focus. */
   openThreadId: MutableObservable<string | null>;
@@ -28,8 +42,8 @@ export interface NotificationService {
    * conversations that have new messages or hold one of `shownRoomIds`.
    */
   takeUpdate(shownRoomIds: readonly string[]): Promise<NotificationUpdate>;
-  /** Like `OutboxService.sendText`, but keeps the thread's draft. */
-  sendQuickReply(roomId: string, text: string): Promise<void>;
+  /** Keeps the thread's draft, and never sends a bridge command. */
+  sendQuickReply(reply: QuickReply): Promise<QuickReplyResult>;
 }
 
 export type NotificationChannel = "messages" | "reminders" | "alerts";
@@ -39,6 +53,8 @@ export interface NotificationAction {
   title: string;
   /** Asks for text, which the response carries as `input`. */
   hasInput?: boolean;
+  /** Ready-made values for the input, which Android and Wear OS show as buttons. */
+  choices?: string[];
   /** What the action applies to. An update with another target leaves an unfinished input its original `data`. */
   targetId?: string;
 }

@@ -1,3 +1,4 @@
+export { isBridgeCommand } from "./bridge-command";
 export type { EventSender } from "./deliver-event";
 export * from "./message-actions";
 export { deleteEchoedEntries } from "./outbox-entries";

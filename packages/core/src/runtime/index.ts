@@ -5,3 +5,4 @@ export * from "./collections";
 export * from "./logger";
 export * from "./observable";
 export * from "./task-queue";
+export * from "./truncate-text";

@@ -12,6 +12,7 @@ const USER_DATA_TABLES = [
   "outbox",
   "drafts",
   "voice_drafts",
+  "watch_replies",
   "scheduled_messages",
   "reminders",
   "room_preferences"

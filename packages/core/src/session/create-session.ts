@@ -5,6 +5,7 @@ import {
 import { createVoiceService } from "../audio";
 import { createBridgeService } from "../bridge-management";
 import { createCalendarService } from "../calendar";
+import { createCompanionService } from "../companion";
 import { createContactService, createNewChatService } from "../contacts";
 import { startEncryption, type CryptoEngine } from "../crypto";
 import { createInviteService } from "../invites";
@@ -121,6 +122,7 @@ export function createSession(
     media,
     outbox
   });
+  const threads = createThreadService(dependencies);
   const timeline = createTimelineService(store);
   const { fetchHistory, historyDownload } = createHistoryService(dependencies);
   startKeywordJob({ ...dependencies, syncStatus: syncLoop.status });
@@ -133,7 +135,7 @@ export function createSession(
     invites,
     contacts: createContactService(contactDependencies),
     newChats: createNewChatService(contactDependencies),
-    threads: createThreadService(dependencies),
+    threads,
     timeline,
     search: createSearchService(dependencies),
     searchIndex: createSearchIndexService({ ...dependencies, historyDownload }),
@@ -162,6 +164,13 @@ export function createSession(
     reminders: createReminderService(dependencies),
     notifications: createNotificationService({ ...dependencies, outbox }),
     push: createPushService({ ...dependencies, syncNow }),
+    companion: createCompanionService({
+      ...dependencies,
+      outbox,
+      threads,
+      syncNow,
+      syncStatus: syncLoop.status
+    }),
     security,
     finishPendingWork: () =>
       finishPendingWork({ ...dependencies, syncNow, scheduledMessages }),

@@ -1,4 +1,5 @@
 import type { AudioPlatform } from "../audio";
+import type { CompanionPlatform } from "../companion";
 import type { SubtleCrypto } from "../crypto";
 import type { CryptoRuntime } from "../crypto/wasm";
 import type { MediaPlatform } from "../media";
@@ -18,7 +19,11 @@ export interface IdleTasks {
 
 /** The device capabilities that the core uses. */
 export interface CorePlatform
-  extends AudioPlatform, MediaPlatform, TranscriptionPlatform {
+  extends
+    AudioPlatform,
+    CompanionPlatform,
+    MediaPlatform,
+    TranscriptionPlatform {
   databases: DatabaseProvider;
   cryptoRuntime: CryptoRuntime;
   subtleCrypto: SubtleCrypto;

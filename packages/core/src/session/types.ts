@@ -2,6 +2,7 @@ import type { AttachmentService } from "../attachments";
 import type { VoiceService } from "../audio";
 import type { BridgeService } from "../bridge-management";
 import type { CalendarService } from "../calendar";
+import type { CompanionService } from "../companion";
 import type { ContactService, NewChatService } from "../contacts";
 import type { SecurityServices } from "../crypto";
 import type { InviteService } from "../invites";
@@ -69,6 +70,7 @@ export interface Session {
   reminders: ReminderService;
   notifications: NotificationService;
   push: PushService;
+  companion: CompanionService;
   security: SecurityServices;
   search: SearchService;
   searchIndex: SearchIndexService;

@@ -42,6 +42,9 @@ const FILTER_CONDITIONS: Record<InboxFilter["kind"], string> = {
   archived: "archived = 1"
 };
 
+/** The condition on `threads` for the unread total. */
+export const COUNTED_UNREAD_SQL = `${FILTER_CONDITIONS.unread} AND (markedUnread OR NOT muted)`;
+
 type FlagColumns = Record<ThreadFlag, number>;
 
 function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
@@ -157,10 +160,7 @@ async function countThreads(reader: Reader, condition: string) {
 }
 
 export function countUnreadThreads(reader: Reader): Promise<number> {
-  return countThreads(
-    reader,
-    `${FILTER_CONDITIONS.unread} AND (markedUnread OR NOT muted)`
-  );
+  return countThreads(reader, COUNTED_UNREAD_SQL);
 }
 
 export async function readInboxOverview(

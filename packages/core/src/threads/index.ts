@@ -1,5 +1,6 @@
-export { replaceDraft } from "./drafts";
+export { joinDrafts, replaceDraft } from "./drafts";
 export { applyPhoneNumbers, readListedPhoneNumbers } from "./identities";
+export { COUNTED_UNREAD_SQL, countUnreadThreads } from "./inbox";
 export type { MatchKeyKind } from "./match-keys";
 export { formatHandle } from "./phone-forms";
 export {

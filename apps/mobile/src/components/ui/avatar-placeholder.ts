@@ -1,4 +1,4 @@
-import { avatarColors } from "../../theme";
+import { avatarColors } from "../../theme/colors";
 
 /** The first letter of `name`, or null if it has none, as with a phone number. */
 export function getAvatarInitial(name: string): string | null {

@@ -1,39 +1,27 @@
-import type { NotificationResponse } from "@sheaf/core/notifications";
-import { SendRefusedError } from "@sheaf/core/outbox";
-import type { CorePlatform, Session } from "@sheaf/core/session";
+import type {
+  NotificationResponse,
+  QuickReply
+} from "@sheaf/core/notifications";
+import type { CorePlatform } from "@sheaf/core/session";
 import type { BackgroundTaskRunner } from "../../app/process-services";
 import { i18n } from "../../i18n";
 import { buildRoomUrl } from "../../navigation/deep-links";
 import { MARK_READ_ACTION_ID, REPLY_ACTION_ID } from "./notification-content";
 
-interface Reply {
-  /** The destination that the notification showed. */
-  roomId: string;
-  text: string;
-}
-
-async function appendToDraft({ threads }: Session, { roomId, text }: Reply) {
-  const draft = await threads.getDraft(roomId);
-  await threads.saveDraft(roomId, draft ? `${draft}\n${text}` : text);
-}
-
 /** A reply that cannot be queued is kept as a draft, or else in a notification. */
 async function sendReply(
-  reply: Reply,
+  reply: QuickReply,
   { localNotifications, createRandomHex }: CorePlatform,
   runBackgroundTask: BackgroundTaskRunner
 ) {
   const { roomId, text } = reply;
   let failureText: string | null = text;
   await runBackgroundTask(async session => {
-    if (!(await session.threads.getThread(roomId))) return;
-    try {
-      await session.notifications.sendQuickReply(roomId, text);
+    const { status } = await session.notifications.sendQuickReply(reply);
+    if (status === "queued") {
       failureText = null;
       await session.threads.markThreadRead(roomId);
-    } catch (error) {
-      if (!(error instanceof SendRefusedError)) throw error;
-      await appendToDraft(session, reply);
+    } else if (status !== "failed") {
       failureText = i18n.t("notifications.alerts.failedReply.body");
     }
   });

@@ -5,10 +5,12 @@ import type {
   LocalNotification,
   NotificationAction
 } from "@sheaf/core/notifications";
+import { truncateText } from "@sheaf/core/runtime";
 import type { ReplyRoute } from "@sheaf/core/threads";
 import { getNetworkName } from "../../components/network/network-names";
 import { i18n } from "../../i18n";
 import { BRIDGES_URL, buildRoomUrl } from "../../navigation/deep-links";
+import { listQuickReplies } from "../companion/quick-replies";
 import { summarizeMessage } from "../thread/message-summary";
 import { getThreadTitle } from "../thread/thread-title";
 
@@ -20,9 +22,7 @@ const MAX_TEXT_LENGTH = 500;
 
 export function getMessageText(message: Message): string {
   if (message.kind === "undecrypted") return i18n.t("notifications.newMessage");
-  const characters = [...summarizeMessage(message).text];
-  const text = characters.slice(0, MAX_TEXT_LENGTH).join("");
-  return characters.length > MAX_TEXT_LENGTH ? `${text}…` : text;
+  return truncateText(summarizeMessage(message).text, MAX_TEXT_LENGTH);
 }
 
 function listActions({
@@ -40,6 +40,7 @@ function listActions({
       network: getNetworkName(network)
     }),
     hasInput: true,
+    choices: listQuickReplies(),
     targetId: roomId
   };
   return status === "ready" ? [reply, markRead] : [markRead];

@@ -7,6 +7,7 @@ import {
   AndroidCategory,
   AndroidStyle,
   AndroidVisibility,
+  type AndroidInput,
   type Notification,
   type NotificationAndroid
 } from "react-native-notify-kit";
@@ -23,6 +24,11 @@ function formatPressActionId({ id, targetId }: NotificationAction): string {
 
 export function parseActionId(pressActionId: string): string {
   return pressActionId.replace(/ .*/, "");
+}
+
+function buildInput({ choices }: NotificationAction): AndroidInput {
+  // Generated replies would hand the conversation to the system's assistant.
+  return { allowGeneratedReplies: false, ...(choices && { choices }) };
 }
 
 function buildStyleOptions({
@@ -73,8 +79,7 @@ export function buildAndroidNotification(
       actions: actions.map(action => ({
         title: escapeHtml(action.title),
         pressAction: { id: formatPressActionId(action) },
-        // Generated replies would hand the conversation to the system's assistant.
-        ...(action.hasInput && { input: { allowGeneratedReplies: false } })
+        ...(action.hasInput && { input: buildInput(action) })
       })),
       ...buildStyleOptions(notification)
     }

@@ -16,8 +16,8 @@ import notifyKit, {
   type Notification,
   type NotificationSettings
 } from "react-native-notify-kit";
-import BackgroundTime from "../../../specs/NativeBackgroundTimeIOS";
 import { i18n } from "../../i18n";
+import { runWithBackgroundTime } from "../background-time";
 import {
   buildAndroidNotification,
   parseActionId
@@ -73,12 +73,7 @@ export function createLocalNotifications(): LocalNotifications {
     const response = readResponse(event);
     if (!response) return;
     // The library tells iOS at once that the response is handled, which allows suspension.
-    const taskId = BackgroundTime?.beginTask();
-    try {
-      await responses.emit(response);
-    } finally {
-      if (taskId !== undefined) BackgroundTime?.endTask(taskId);
-    }
+    await runWithBackgroundTime(() => responses.emit(response));
   }
   notifyKit.onBackgroundEvent(handleEvent);
   notifyKit.onForegroundEvent(event => void handleEvent(event));

@@ -23,6 +23,7 @@ const REPLY_ACTION = {
   id: "reply",
   title: "Reply on Signal",
   hasInput: true,
+  choices: ["OK", "On my way"],
   targetId: "!room"
 };
 
@@ -52,6 +53,15 @@ async function displayOn(
   await createLocalNotifications().showNotification(notification);
   return library.displayNotification.mock.lastCall![0];
 }
+
+test("Android offers an input's choices, but no generated replies", async () => {
+  const { android } = await displayOn("android", createConversation("Hello"));
+
+  expect(android?.actions?.[0]?.input).toEqual({
+    choices: ["OK", "On my way"],
+    allowGeneratedReplies: false
+  });
+});
 
 describe.each([
   ["an alert", ALERT],

@@ -38,5 +38,12 @@ export const OUTBOX_SCHEMA = [
      -- A JSON array.
      levels TEXT NOT NULL,
      audio BLOB NOT NULL
-   ) STRICT`
+   ) STRICT`,
+
+  // The result of each reply from the watch, which can deliver a request twice.
+  `CREATE TABLE watch_replies (
+     requestId TEXT PRIMARY KEY,
+     status TEXT NOT NULL,
+     txnId TEXT
+   ) STRICT, WITHOUT ROWID`
 ];

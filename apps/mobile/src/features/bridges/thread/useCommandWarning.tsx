@@ -1,4 +1,5 @@
 import type { Bridge } from "@sheaf/core/bridges";
+import { isBridgeCommand } from "@sheaf/core/outbox";
 import type { Thread } from "@sheaf/core/threads";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +7,6 @@ import { getNetworkName } from "../../../components/network";
 import { ConfirmationSheet } from "../../../components/ui";
 import { useBridges } from "../useBridges";
 
-/** A bridge takes any text that starts with its prefix, such as "!wait" for "!wa", as a command. */
 export function useCommandWarning(thread: Pick<Thread, "rooms">) {
   const { t } = useTranslation();
   const { data: bridges = [] } = useBridges();
@@ -21,7 +21,7 @@ export function useCommandWarning(thread: Pick<Thread, "rooms">) {
     const bridge = bridges.find(
       ({ botUserId }) => botUserId === room?.botUserId
     );
-    if (bridge?.commandPrefix && text.trim().startsWith(bridge.commandPrefix))
+    if (bridge && isBridgeCommand(text, bridge.commandPrefix))
       setHeldMessage({ bridge, sendText });
     else sendText();
   }

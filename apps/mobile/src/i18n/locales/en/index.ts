@@ -5,6 +5,7 @@ export { auth } from "./auth";
 export { bridges } from "./bridges";
 export { calendar } from "./calendar";
 export { common } from "./common";
+export { companion } from "./companion";
 export { composer } from "./composer";
 export { connect } from "./connect";
 export { connection } from "./connection";

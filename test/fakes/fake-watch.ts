@@ -1,0 +1,45 @@
+import type {
+  IncomingReply,
+  ReplyResult,
+  Snapshot,
+  WatchLink
+} from "@sheaf/core/companion";
+import { createAsyncEmitter } from "@sheaf/core/runtime";
+
+export class FakeWatch implements WatchLink {
+  private readonly refreshRequests = createAsyncEmitter<void>();
+  private readonly replies = createAsyncEmitter<IncomingReply>();
+  private hasApp = false;
+  readonly onRefreshRequest = this.refreshRequests.subscribe;
+  readonly onReply = this.replies.subscribe;
+
+  /** What the watch shows. */
+  snapshot: Snapshot | null = null;
+
+  async isAppInstalled(): Promise<boolean> {
+    return this.hasApp;
+  }
+
+  sendSnapshot(snapshot: Snapshot): void {
+    this.snapshot = snapshot;
+  }
+
+  /** Installs the watch app if necessary. Resolves when the phone's task has finished. */
+  openApp(): Promise<void> {
+    this.hasApp = true;
+    return this.refreshRequests.emit();
+  }
+
+  /** Resolves with the phone's only answer, once its task has finished. */
+  async sendReply(request: unknown): Promise<ReplyResult> {
+    const results: ReplyResult[] = [];
+    await this.replies.emit({
+      request,
+      sendResult: result => results.push(result)
+    });
+    const [result] = results;
+    if (!result || results.length > 1)
+      throw new Error(`The phone sent ${results.length} results, not 1`);
+    return result;
+  }
+}
