@@ -4,6 +4,7 @@ import licenseData from "@sheaf/mobile/src/features/licenses/licenses.json";
 import { readBundleSections } from "./bundle-sections";
 import { assertNoToolingSources } from "./bundle-sources";
 import { assertPackagesDeferred } from "./deferred-packages";
+import { assertHermesSupport } from "./hermes-support";
 import { assertPackagesListed } from "./licenses/license-data";
 import { runTool } from "./run-tool";
 
@@ -91,6 +92,7 @@ function buildPlatform(platform: string) {
   assertNoToolingSources(sourcePaths, ROOT_DIRECTORY);
   assertPackagesListed(sourcePaths, licenseData);
   assertPackagesDeferred(sections);
+  assertHermesSupport(sections);
   compileBytecode(bundlePath, bytecodePath);
 
   const byteCount = statSync(bytecodePath).size.toLocaleString("en");
