@@ -19,6 +19,8 @@ import {
 import { File } from "expo-file-system";
 import { mediaStore } from "./media-store";
 
+const mockDownloadAsync = jest.fn(async () => null);
+
 jest.mock("@dr.pogodin/react-native-fs", () =>
   jest.requireActual("../../../../../test/phone-project/mocks/react-native-fs")
 );
@@ -26,7 +28,7 @@ jest.mock("react-native-quick-crypto", () => jest.requireActual("node:buffer"));
 jest.mock("expo-file-system", () => ({
   File: class {
     static createDownloadTask() {
-      return { downloadAsync: async () => null };
+      return { downloadAsync: mockDownloadAsync };
     }
     async upload() {
       return { status: 200, body: "{}" };
@@ -141,6 +143,18 @@ test("downloads in a cancellable foreground session", async () => {
   await mediaStore.downloadFile(transfer);
 
   expect(createTask.mock.lastCall?.[2]).toMatchObject(expectedTaskOptions);
+});
+
+test("rejects a cancelled download whose native task never settles", async () => {
+  const controller = new AbortController();
+  mockDownloadAsync.mockImplementationOnce(() => {
+    controller.abort();
+    return new Promise(() => {});
+  });
+
+  await expect(
+    mediaStore.downloadFile({ ...transfer, signal: controller.signal })
+  ).rejects.toThrow("aborted");
 });
 
 test("uploads in a cancellable foreground session", async () => {

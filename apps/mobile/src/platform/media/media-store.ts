@@ -50,6 +50,14 @@ async function emptySystemDirectory(directory: string): Promise<void> {
   );
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener("abort", () =>
+      reject(new Error("The download's signal was aborted"))
+    );
+  });
+}
+
 export const mediaStore: MediaStore = {
   async findFile(path) {
     if (!(await exists(getFilePath(path)))) return null;
@@ -96,12 +104,14 @@ export const mediaStore: MediaStore = {
   },
 
   async downloadFile(transfer) {
-    const { url, path, onProgress } = transfer;
+    const { url, path, signal, onProgress } = transfer;
     await createParentDirectory(path);
-    await File.createDownloadTask(url, new File(getFileUri(path)), {
+    const task = File.createDownloadTask(url, new File(getFileUri(path)), {
       ...getTaskOptions(transfer),
       onProgress: event => onProgress(event.bytesWritten, event.totalBytes)
-    }).downloadAsync();
+    });
+    // On Android, a task that is cancelled between two reads of the response never settles.
+    await Promise.race([rejectOnAbort(signal), task.downloadAsync()]);
   },
 
   uploadFile(transfer) {
