@@ -1,9 +1,5 @@
 import type { MatrixClient } from "../matrix";
-import {
-  assertNotAborted,
-  DownloadError,
-  type DownloadFailure
-} from "./errors";
+import { DownloadError, type DownloadFailure } from "./errors";
 import { decryptFile, type CipherDependencies } from "./file-cipher";
 import type { MediaCache } from "./media-cache";
 import { getFileUri, runWithTransferFile } from "./media-files";
@@ -83,7 +79,7 @@ export function createDownloader(
     const cachedUri = await mediaStore.findFile(cachePath);
     if (cachedUri) return cachedUri;
 
-    assertNotAborted(sessionSignal);
+    sessionSignal.throwIfAborted();
     await runWithTransferFile(dependencies, async path => {
       await fetchPlaintext(download, path);
       await cache.addFile(source, path, controller.signal);

@@ -14,8 +14,3 @@ export class DownloadError extends Error {
 export function getDownloadFailure(error: unknown): DownloadFailure | null {
   return error instanceof DownloadError ? error.reason : null;
 }
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error("The transfer's signal was aborted");
-}

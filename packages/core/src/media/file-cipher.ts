@@ -1,5 +1,4 @@
 import { base64nopad, base64urlnopad, hex } from "@scure/base";
-import { assertNotAborted } from "./errors";
 import type { FileEncryption, MediaPath, MediaPlatform } from "./types";
 
 /** The most that is held in memory at once. A multiple of `BLOCK_BYTES`. */
@@ -77,7 +76,7 @@ async function applyKeystream(
   if (sizeBytes === 0) await mediaStore.writeBytes(output, 0, new Uint8Array());
 
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-    assertNotAborted(signal);
+    signal.throwIfAborted();
     const inputBytes = await mediaStore.readBytes(
       input,
       offset,

@@ -1,6 +1,5 @@
 import { hex } from "@scure/base";
 import { createTaskQueue } from "../runtime";
-import { assertNotAborted } from "./errors";
 import { deleteDownloadedMedia } from "./media-files";
 import { getSourceId } from "./media-sources";
 import type {
@@ -81,7 +80,7 @@ export function createMediaCache(
       enqueueTask(async () => {
         const path = getPath(source);
         estimatedBytes += await mediaStore.getFileSize(completedPath);
-        assertNotAborted(signal);
+        signal.throwIfAborted();
         await mediaStore.moveFile(completedPath, path);
         if (estimatedBytes > maxBytes) await evictFiles(path.name);
       }),
