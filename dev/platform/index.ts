@@ -17,6 +17,7 @@ import { setColorScheme } from "./color-scheme";
 import { createConnectivity } from "./connectivity";
 import { createDatabaseProvider } from "./databases";
 import { DateTimePicker } from "./DateTimePicker";
+import { hardwareEnterKey } from "./hardware-keyboard";
 import { location } from "./location";
 import { createIdleTasks } from "./idle-tasks";
 import { readLogLines, writeLogEntry } from "./log-sink";
@@ -55,6 +56,7 @@ export function createBrowserPlatform(): AppPlatform {
     },
     addressBook,
     clipboard,
+    hardwareEnterKey,
     // Set `sessionStorage.refusedPermission` to a name such as "location" to preview its refusal.
     permissions: {
       requestPermission: async name =>

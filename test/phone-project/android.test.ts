@@ -29,6 +29,23 @@ function parseApplicationResource(attributeName: string): Document {
 }
 
 describe("manifest", () => {
+  test.each([
+    "orientation",
+    "screenLayout",
+    "screenSize",
+    "smallestScreenSize",
+    "keyboard",
+    "navigation"
+  ])("keeps the activity when %s changes", changeName => {
+    const [changeNames] = findAttributes(
+      manifest,
+      "activity",
+      "android:configChanges"
+    );
+
+    expect(changeNames?.split("|")).toContain(changeName);
+  });
+
   test("disables backup", () => {
     expect(
       findAttributes(manifest, "application", "android:allowBackup")

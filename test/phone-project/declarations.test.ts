@@ -163,8 +163,11 @@ test("Info.plist declares exactly the capabilities that the source uses", () => 
 test.each(Object.entries(mobilePackage.codegenConfig.ios.modulesProvider))(
   "%s is implemented by %s",
   (moduleName, className) => {
-    expect(readSources(/^ios\/.*\.mm$/)).toContain(
-      `@interface ${className} : NSObject <${moduleName}Spec>`
+    // A module that emits events extends its generated base class.
+    const superclass = `(NSObject|${moduleName}SpecBase)`;
+
+    expect(readSources(/^ios\/.*\.mm$/)).toMatch(
+      new RegExp(`@interface ${className} : ${superclass} <${moduleName}Spec>`)
     );
   }
 );

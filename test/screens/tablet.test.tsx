@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { BackHandler, Dimensions } from "react-native";
 import {
   startDeployment,
   type Deployment,
@@ -12,11 +12,13 @@ import {
   renderSignedInApp,
   type TestAppPlatform
 } from "./support";
-import { findInboxRow } from "./support/chat";
+import { findInboxRow, findOwnMessage } from "./support/chat";
 
 const PHONE = { width: 390, height: 844 };
 const PORTRAIT = { width: 768, height: 1024 };
 const LANDSCAPE = { width: 1024, height: 768 };
+
+const addBackListener = jest.spyOn(BackHandler, "addEventListener");
 
 let deployment: Deployment;
 let platform: TestAppPlatform;
@@ -173,4 +175,49 @@ test("another tab closes the detail", async () => {
   await openTab("Scheduled");
 
   expect(await screen.findByText("Select a message")).toBeOnTheScreen();
+});
+
+test("Android's back button closes the detail", async () => {
+  await selectThread("Mira");
+  const [, handleBackPress] = addBackListener.mock.lastCall!;
+
+  handleBackPress({ type: "hardwareBackPress", timeStamp: 0 });
+
+  expect(await screen.findByText("Select a chat")).toBeOnTheScreen();
+});
+
+describe("Enter on a hardware keyboard", () => {
+  function pressEnter() {
+    act(() => platform.hardwareEnterKey.emit());
+  }
+
+  beforeEach(async () => {
+    fireEvent(await selectThread("Mira"), "focus");
+  });
+
+  test("sends the text", async () => {
+    await fillField("Message", "On my way");
+
+    pressEnter();
+
+    await findOwnMessage("On my way", "Sent");
+    expect(await miraChat.getUserTexts()).toEqual(["On my way"]);
+  });
+
+  test("does not send blank text", async () => {
+    await fillField("Message", " ");
+
+    pressEnter();
+
+    expect(await findInput("Mira")).toHaveProp("value", " ");
+  });
+
+  test("does not send once the input has lost the focus", async () => {
+    await fillField("Message", "Not yet");
+    fireEvent(await findInput("Mira"), "blur");
+
+    pressEnter();
+
+    expect(await findInput("Mira")).toHaveDisplayValue("Not yet");
+  });
 });

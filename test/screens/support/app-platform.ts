@@ -16,6 +16,7 @@ import { createFakeMediaCapabilities } from "./media-capabilities";
 export type TestAppPlatform = TestPlatform &
   AppPlatform & {
     incomingUrls: Emitter<string>;
+    hardwareEnterKey: Emitter<void>;
     deviceContacts: AddressBookContact[];
     hapticEffects: HapticEffect[];
     refusedPermissions: Set<PermissionName>;
@@ -51,6 +52,7 @@ export function createTestAppPlatform(): TestAppPlatform {
       openSettings: jest.fn(async () => {})
     },
     batteryExemption: null,
+    hardwareEnterKey: createEmitter<void>(),
     incomingUrls: {
       ...createEmitter<string>(),
       getInitialUrl: async () => null

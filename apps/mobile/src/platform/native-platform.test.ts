@@ -3,6 +3,7 @@ import { createNativePlatform } from "./native-platform";
 
 jest.mock("react-native", () => {
   const reactNative = jest.requireActual("react-native");
+  reactNative.NativeModules.NativeHardwareKeyboard = {};
   reactNative.NativeModules.NativeMatrixCrypto = {};
   reactNative.NativeModules.NativeSpeech = {};
   reactNative.NativeModules.NativeWidgetsIOS = {};

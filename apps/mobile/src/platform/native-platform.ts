@@ -4,6 +4,7 @@ import { Appearance } from "react-native";
 import { uses24HourClock } from "react-native-localize";
 import { subtle } from "react-native-quick-crypto";
 import NativeAlarm from "../../specs/NativeAlarmAndroid";
+import NativeHardwareKeyboard from "../../specs/NativeHardwareKeyboard";
 import { addressBook } from "./address-book";
 import { createForegroundState } from "./app-state";
 import { setAppPreviewHidden } from "./app-switcher";
@@ -20,6 +21,7 @@ import { DateTimePicker } from "./date-time-picker";
 import { getAppVersion, getDeviceName, getSystemVersion } from "./device";
 import { excludeDataFromBackup } from "./file-system";
 import { triggerHaptic } from "./haptics";
+import { createHardwareEnterKey } from "./hardware-keyboard";
 import { incomingUrls } from "./incoming-urls";
 import { nativeLocation } from "./location/native-location";
 import { createLogSink, readLogLines } from "./log-sink";
@@ -68,6 +70,7 @@ export function createNativePlatform(): AppPlatform {
     DateTimePicker,
     embedder: createSentenceEmbedder(loadSearchModel),
     getDeviceName,
+    hardwareEnterKey: createHardwareEnterKey(NativeHardwareKeyboard),
     idleTasks,
     incomingUrls,
     isForeground: createForegroundState(),

@@ -1,3 +1,4 @@
+import type { Subscribable } from "@sheaf/core/runtime";
 import type { CorePlatform } from "@sheaf/core/session";
 import type { ComponentType } from "react";
 import type { AddressBook } from "./address-book";
@@ -34,6 +35,8 @@ export interface AppPlatform
   /** Null on iOS. */
   batteryExemption: BatteryExemption | null;
   incomingUrls: IncomingUrls;
+  /** Enter without modifiers on a hardware keyboard. While it has a subscriber, the key adds no line. */
+  hardwareEnterKey: Subscribable<void>;
   /** A camera view that fills its parent and reads QR codes. Needs the `camera` permission. */
   CodeScanner: ComponentType<CodeScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

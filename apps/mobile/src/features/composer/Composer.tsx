@@ -121,6 +121,7 @@ export function Composer({
   };
   const recorder = useVoiceRecorder(voiceRecorder, actionProps);
   const isRecording = recorder.mode !== null;
+  const canSend = hasText && refusal === null && !isRecording;
   useDestinationNotice(thread, destination, hasText || isRecording);
 
   function renderInputAction() {
@@ -160,6 +161,8 @@ export function Composer({
           target={target}
           action={renderInputAction()}
           recordingBar={isRecording && <RecordingBar controls={recorder} />}
+          canSend={canSend}
+          onSend={handleSend}
           onChangeText={changeText}
           onCursorChange={index =>
             setCursorIndex(index < text.length ? index : Infinity)
@@ -174,7 +177,7 @@ export function Composer({
             label={t(isEditing ? "composer.saveEdit" : "composer.send")}
             variant="primary"
             iconSize={isEditing ? iconSizes.bar : iconSizes.row}
-            disabled={!hasText || refusal !== null}
+            disabled={!canSend}
             onPress={handleSend}
           />
         )}

@@ -12,6 +12,7 @@ import {
 } from "../../theme";
 import type { ComposerTarget } from "./destination";
 import { TargetPreview } from "./TargetPreview";
+import { useEnterToSend } from "./useEnterToSend";
 
 const MAX_INPUT_HEIGHT = 132;
 
@@ -23,6 +24,8 @@ interface MessageInputProps {
   action: ReactNode;
   /** Replaces the text field and `action` while it is set. */
   recordingBar: ReactNode;
+  canSend: boolean;
+  onSend: () => void;
   onChangeText: (text: string) => void;
   onCursorChange: (cursorIndex: number) => void;
   onCancelTarget: () => void;
@@ -34,6 +37,8 @@ export function MessageInput({
   target,
   action,
   recordingBar,
+  canSend,
+  onSend,
   onChangeText,
   onCursorChange,
   onCancelTarget
@@ -42,6 +47,7 @@ export function MessageInput({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const enterKeyProps = useEnterToSend(canSend, onSend);
 
   useEffect(() => {
     if (target) inputRef.current?.focus();
@@ -53,6 +59,7 @@ export function MessageInput({
       {recordingBar}
       <View style={recordingBar ? styles.hidden : styles.row}>
         <TextInput
+          {...enterKeyProps}
           ref={inputRef}
           aria-label={t("composer.inputLabel")}
           multiline

@@ -10,6 +10,7 @@ import {
   typography,
   useTheme
 } from "../../../theme";
+import { useEnterToSend } from "../../composer/useEnterToSend";
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
@@ -33,9 +34,11 @@ export function CaptionInput({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const enterKeyProps = useEnterToSend(canSend && !isSending, onSend);
   return (
     <View style={styles.row}>
       <TextInput
+        {...enterKeyProps}
         aria-label={t("media.compose.captionLabel")}
         multiline
         value={caption}
