@@ -14,6 +14,7 @@ const cryptoEngine = new WebAssembly.Module(
 );
 
 const commonModules = {
+  NativeHardwareKeyboard: {},
   NativeMatrixCrypto: {
     createInstance: (imports: WebAssembly.ModuleImports) =>
       new WebAssembly.Instance(cryptoEngine, {
