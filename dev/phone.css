@@ -23,13 +23,13 @@ body {
   display: flex;
 }
 
-#root * {
+body * {
   outline: none;
   scrollbar-width: none;
 }
 
 /* Inter stands in for the phone's system font wherever a style names no family. */
-#root
+:is(#root, [aria-modal])
   :is([dir="auto"], input, textarea):not(
     [style*="font-family"],
     [class*="r-fontFamily"]

@@ -21,3 +21,30 @@ test("settings", async ({ page, demo, screenshots }) => {
   await waitForText(page, "Sign out?");
   await screenshots.captureState("sign-out");
 });
+
+test("about", async ({ page, context, demo, screenshots }) => {
+  await signIn(page, demo);
+  // A lost connection gives the log an entry.
+  await context.route("**/sync?*", route => route.abort());
+  await page.reload();
+  await openSettings(page);
+  await getButton(page, "Sign out").scrollIntoViewIfNeeded();
+  await screenshots.captureState("about", ["phone"]);
+
+  await getButton(page, /Diagnostic log/).click();
+  await waitForText(page, "Share log");
+  await screenshots.captureState("log");
+  await getButton(page, "Back").click();
+
+  await getButton(page, /Licenses/).click();
+  await waitForText(page, "Vosk English model");
+  await screenshots.captureState("licenses");
+
+  await getButton(page, "Ionicons, MIT").click();
+  await waitForText(page, "Copyright Ionic");
+  await screenshots.captureState("license");
+  await getButton(page, "Back").click();
+
+  await page.getByPlaceholder("Search by name or license").fill("Firebase");
+  await screenshots.captureState("licenses-empty", ["phone"]);
+});

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from "react-native";
 import { i18n } from "../../i18n";
 import type { AppPlatform, AuthenticationResult } from "../../platform/types";
 
-export const LOCK_DELAYS_MINUTES = [0, 1, 15, 60];
+export const LOCK_DELAYS_MINUTES = [0, 1, 5, 30];
 
 const ENABLED_KEY = "appLock.isEnabled";
 const DELAY_KEY = "appLock.delayMinutes";

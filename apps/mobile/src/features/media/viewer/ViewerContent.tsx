@@ -2,7 +2,7 @@ import type { AttachmentMessage } from "@sheaf/core/attachments";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, Pressable, StyleSheet, View } from "react-native";
-import { usePlatform, useSession } from "../../../app/hooks";
+import { useIsUnlocked, usePlatform, useSession } from "../../../app/hooks";
 import { createThemedStyles, radii } from "../../../theme";
 import { MediaProblemView } from "../MediaProblemView";
 import { TransferButton } from "../TransferButton";
@@ -19,6 +19,7 @@ export function ViewerContent({ message }: { message: AttachmentMessage }) {
   const { source, preview, width, height } = message.details;
   const { data: previewUri } = usePreviewFile(preview);
   const { data: uri, error, refetch } = useMediaFile(source);
+  const isUnlocked = useIsUnlocked();
   const problem = useDownloadProblem(error);
   const [undecodableUri, setUndecodableUri] = useState<string>();
 
@@ -27,7 +28,13 @@ export function ViewerContent({ message }: { message: AttachmentMessage }) {
     if (fileUri === undecodableUri)
       return <MediaProblemView problem="undecodable" />;
     if (message.kind === "video")
-      return <VideoPlayer uri={fileUri} autoplay onError={handleError} />;
+      return (
+        <VideoPlayer
+          uri={fileUri}
+          autoplay={isUnlocked}
+          onError={handleError}
+        />
+      );
     return (
       <ZoomableImage
         uri={fileUri}
