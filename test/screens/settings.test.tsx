@@ -6,6 +6,7 @@ import {
   waitFor,
   within
 } from "@testing-library/react-native";
+import { startTestDeployment } from "../support/test-deployment";
 import {
   ACCOUNT,
   closeApp,
@@ -14,9 +15,11 @@ import {
   pressButton,
   renderApp,
   renderSignedInApp,
+  setAppState,
   startEmptyHomeserver,
   USER_ID
 } from "./support";
+import { openThread } from "./support/chat";
 
 async function openSettings() {
   const server = await startEmptyHomeserver();
@@ -62,6 +65,26 @@ test("a profile that failed to load appears once the server is reachable", async
   platform.clock.advanceTime(60_000);
 
   expect(await screen.findByText("Ana Keller")).toBeOnTheScreen();
+});
+
+test("a message's time follows a change to the device's 24-hour setting", async () => {
+  const { homeserver, account, bridges } = await startTestDeployment();
+  const chat = await bridges.signal.createDirectChat({ name: "Mira" });
+  await chat.contact.sendText("Hello", {
+    timestamp: Date.parse("2024-03-17T18:42")
+  });
+  const platform = await renderSignedInApp(homeserver, account);
+  await openThread("Mira");
+  await screen.findByLabelText(/^Mira, Hello.*6:42 PM/);
+  setAppState("background");
+
+  jest.mocked(platform.uses24HourClock).mockReturnValue(true);
+  setAppState("active");
+
+  await screen.findByLabelText(/^Mira, Hello.*18:42/);
+  expect(
+    screen.queryAllByText(/6:42 PM/, { includeHiddenElements: true })
+  ).toEqual([]);
 });
 
 describe("Appearance", () => {
