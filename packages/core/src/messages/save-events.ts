@@ -4,9 +4,11 @@ import {
   readString,
   type RoomEvent
 } from "../matrix";
+import { splitIntoBatches } from "../runtime";
 import {
   insertRows,
   JSON_LIST,
+  ROWS_PER_STATEMENT,
   selectValues,
   type Reader,
   type Transaction
@@ -97,13 +99,18 @@ export async function saveEvents(
   transaction: Transaction,
   events: readonly TimelineEvent[]
 ): Promise<void> {
-  const rows = events.map(createEventRow);
-  await insertRows(transaction, "events", rows, REPLACE_CIPHERTEXT_SQL);
+  const affectedEventIds: string[] = [];
+  // Each statement's rows are built while SQLite stores those of the previous one.
+  for (const batch of splitIntoBatches(events, ROWS_PER_STATEMENT)) {
+    const rows = batch.map(createEventRow);
+    await insertRows(transaction, "events", rows, REPLACE_CIPHERTEXT_SQL);
+    for (const { eventId, relatedEventId } of rows) {
+      affectedEventIds.push(eventId);
+      if (relatedEventId) affectedEventIds.push(relatedEventId);
+    }
+  }
   await saveMembershipChanges(transaction, events);
-  await refreshMessages(transaction, [
-    ...rows.map(row => row.eventId),
-    ...rows.map(row => row.relatedEventId).filter(eventId => eventId !== null)
-  ]);
+  await refreshMessages(transaction, affectedEventIds);
 }
 
 export async function findStoredEventIds(

@@ -5,8 +5,58 @@ import type { Reader, Transaction } from "./store";
 /** The right-hand side of `IN`. Bind a JSON array of any length to its one parameter. */
 export const JSON_LIST = "(SELECT value FROM json_each(?))";
 
-/** Far below SQLite's limit of 32,766, so that one call stays short. */
-const MAX_PARAMETER_COUNT = 8000;
+/** Keeps one call short, and a statement below SQLite's limit of 32,766 parameters. */
+export const ROWS_PER_STATEMENT = 1000;
+
+/** `JSON.stringify` escapes only unpaired surrogates. The first alternative skips an escaped backslash. */
+const SURROGATE_ESCAPE_PATTERN = /(\\\\)|\\ud[89a-f]../g;
+
+/** The `SELECT` or `VALUES` part of an `INSERT`. */
+interface RowSource {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** SQLite would decode an unpaired surrogate to invalid UTF-8. */
+function stringifyWellFormed(value: unknown): string {
+  return JSON.stringify(value).replace(
+    SURROGATE_ESCAPE_PATTERN,
+    (_escape, backslash?: string) => backslash ?? "\ufffd"
+  );
+}
+
+/**
+ * One parameter and a short statement, whatever the row count: the driver converts
+ * each parameter separately, and op-sqlite compiles the statement on every call.
+ */
+function createJsonSource(
+  rows: readonly SqlRow[],
+  columns: readonly string[]
+): RowSource {
+  const nonNullColumns = columns.filter(column =>
+    rows.some(row => row[column] !== null)
+  );
+  const expressions = columns.map(column =>
+    nonNullColumns.includes(column) ? `fields ->> '$.${column}'` : "NULL"
+  );
+  return {
+    // OFFSET prevents flattening, which would parse each row once per column. An upsert requires WHERE.
+    sql: `SELECT ${expressions.join()}
+      FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`,
+    parameters: [stringifyWellFormed(rows)]
+  };
+}
+
+function createValuesSource(
+  rows: readonly SqlRow[],
+  columns: readonly string[]
+): RowSource {
+  const placeholders = `(${columns.map(() => "?").join()})`;
+  return {
+    sql: `VALUES ${rows.map(() => placeholders).join()}`,
+    parameters: rows.flatMap(row => columns.map(column => row[column] ?? null))
+  };
+}
 
 /**
  * Inserts many rows per statement, because each call crosses into native code.
@@ -20,17 +70,14 @@ export async function insertRows(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const placeholders = `(${columns.map(() => "?").join()})`;
-  const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+  // JSON cannot hold a blob.
+  const hasBlobs = Object.values(rows[0]).some(ArrayBuffer.isView);
+  const createSource = hasBlobs ? createValuesSource : createJsonSource;
 
-  for (const batch of splitIntoBatches(rows, batchSize)) {
-    const parameters: SqlValue[] = [];
-    for (const row of batch) {
-      for (const column of columns) parameters.push(row[column] ?? null);
-    }
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    const { sql, parameters } = createSource(batch, columns);
     await transaction.execute(
-      `INSERT INTO ${table} (${columns.join()})
-       VALUES ${batch.map(() => placeholders).join()} ${conflictClause}`,
+      `INSERT INTO ${table} (${columns.join()}) ${sql} ${conflictClause}`,
       parameters
     );
   }

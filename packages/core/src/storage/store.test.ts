@@ -59,6 +59,54 @@ test("insertRows accepts more rows than one statement has parameters", async () 
   expect(await readNotes()).toHaveLength(40_000);
 });
 
+test.each([
+  [
+    "quotes and backslashes",
+    String.raw`"a" \ud83d \\`,
+    String.raw`"a" \ud83d \\`
+  ],
+  ["JSON", '{ "a": [1] }', '{ "a": [1] }'],
+  ["digits", "007", "007"],
+  ["a null character", "a\0b", "a\0b"],
+  ["an emoji", "🙈", "🙈"],
+  ["an unpaired surrogate", "\\\ud83d!", "\\\ufffd!"]
+])(
+  "insertRows stores text with %s as UTF-8",
+  async (_description, text, expectedText) => {
+    await writeNote(text);
+
+    expect(
+      await store.read(reader =>
+        selectValues(reader, "SELECT lower(hex(text)) FROM notes")
+      )
+    ).toEqual([Buffer.from(expectedText).toString("hex")]);
+  }
+);
+
+test("a failure of the last statement rejects the write", async () => {
+  const write = store.write(async transaction => {
+    await insertRows(transaction, "notes", [{ text: "lost" }]);
+    await transaction.execute("NOT SQL");
+  });
+
+  await expect(write).rejects.toMatchObject({ code: "SQLITE_ERROR" });
+  expect(await readNotes()).toEqual([]);
+});
+
+test("no statement runs after one that made SQLite roll back", async () => {
+  const write = store.write(async transaction => {
+    await transaction.execute(
+      "INSERT OR ROLLBACK INTO notes (rowid) VALUES (1), (1)"
+    );
+    await insertRows(transaction, "notes", [{ text: "lost" }]);
+  });
+
+  await expect(write).rejects.toMatchObject({
+    code: "SQLITE_CONSTRAINT_ROWID"
+  });
+  expect(await readNotes()).toEqual([]);
+});
+
 test("a failed migration leaves the data unchanged", async () => {
   await writeNote("kept");
   const failingMigration = {

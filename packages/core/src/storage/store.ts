@@ -1,6 +1,6 @@
 import { createEmitter, createTaskQueue, type Subscribable } from "../runtime";
 import type { ChangeSet, ChangeTopic } from "./changes";
-import type { Database, SqlValue } from "./database";
+import type { Database, SqlRow, SqlValue } from "./database";
 import { applyMigrations, MIGRATIONS } from "./migrations";
 
 export interface Reader {
@@ -12,6 +12,10 @@ export interface Reader {
 }
 
 export interface Transaction extends Reader {
+  /**
+   * Resolves once the statement has started, so that the caller builds the next one
+   * while SQLite works. A failure rejects the transaction's next call, or its commit.
+   */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
   /** Announces a change to subscribers once the transaction has committed. */
   markChanged(topic: ChangeTopic, ids?: Iterable<string>): void;
@@ -40,18 +44,49 @@ const CONNECTION_PRAGMAS = [
   "PRAGMA journal_mode = WAL",
   // A queued message must survive a power loss.
   "PRAGMA synchronous = FULL",
-  "PRAGMA foreign_keys = ON"
+  "PRAGMA foreign_keys = ON",
+  // 16 MB, which holds the pages that one batch of a large sync changes.
+  "PRAGMA cache_size = -16000",
+  // With the default of 1,000 pages, every such batch would be written twice at once.
+  "PRAGMA wal_autocheckpoint = 8000",
+  "PRAGMA journal_size_limit = 4000000"
 ];
+
+/** Runs the statements of one transaction in order, and none after a failed one. */
+function createStatementChain(database: Database) {
+  let lastResult = Promise.resolve<SqlRow[]>([]);
+  let lastSettlement: Promise<unknown> = lastResult;
+
+  function runStatement(sql: string, parameters?: readonly SqlValue[]) {
+    lastResult = lastResult.then(() => database.execute(sql, parameters));
+    lastSettlement = Promise.allSettled([lastResult]);
+    return lastResult;
+  }
+
+  async function startStatement(sql: string, parameters?: readonly SqlValue[]) {
+    const previousResult = lastResult;
+    void runStatement(sql, parameters);
+    await previousResult;
+  }
+
+  return { runStatement, startStatement, waitUntilIdle: () => lastSettlement };
+}
+
+function createReader(runStatement: Database["execute"]): Reader {
+  return {
+    selectRows: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
+      runStatement(sql, parameters) as Promise<Row[]>
+  };
+}
 
 export function createStore(database: Database): Store {
   const enqueueTask = createTaskQueue();
   const changes = createEmitter<ChangeSet>();
   let isClosed = false;
 
-  const reader: Reader = {
-    selectRows: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
-      database.execute(sql, parameters) as Promise<Row[]>
-  };
+  const reader = createReader((sql, parameters) =>
+    database.execute(sql, parameters)
+  );
 
   function enqueueIfOpen<Result>(task: () => Promise<Result>) {
     return isClosed
@@ -63,25 +98,25 @@ export function createStore(database: Database): Store {
     callback: (transaction: Transaction) => Promise<Result>
   ) {
     const changeSet = new Map<ChangeTopic, Set<string>>();
+    const { runStatement, startStatement, waitUntilIdle } =
+      createStatementChain(database);
     const transaction: Transaction = {
-      ...reader,
-      async execute(sql, parameters) {
-        await database.execute(sql, parameters);
-      },
+      ...createReader(runStatement),
+      execute: startStatement,
       markChanged(topic, ids = []) {
-        changeSet.set(
-          topic,
-          new Set([...(changeSet.get(topic) ?? []), ...ids])
-        );
+        const changedIds = changeSet.get(topic) ?? new Set();
+        for (const id of ids) changedIds.add(id);
+        changeSet.set(topic, changedIds);
       }
     };
 
     let result: Result;
-    await database.execute("BEGIN IMMEDIATE");
+    await runStatement("BEGIN IMMEDIATE");
     try {
       result = await callback(transaction);
-      await database.execute("COMMIT");
+      await runStatement("COMMIT");
     } catch (error) {
+      await waitUntilIdle();
       // On a full disk SQLite has already rolled back; that ROLLBACK error must not replace the cause.
       await Promise.allSettled([database.execute("ROLLBACK")]);
       throw error;
