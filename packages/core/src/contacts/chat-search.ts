@@ -13,7 +13,8 @@ const MAX_TERM_COUNT = 12;
 const MAX_CHARACTER = "\u{10FFFF}";
 
 const HAS_TOKEN_SQL = `AND id IN (
-  SELECT threadId FROM room_search_tokens CROSS JOIN rooms USING (roomId) WHERE token BETWEEN ? AND ?)`;
+  SELECT threadId FROM room_search_tokens CROSS JOIN indexed_rooms USING (indexId) CROSS JOIN rooms USING (roomId)
+  WHERE token BETWEEN ? AND ?)`;
 
 export async function searchChats(
   reader: Reader,

@@ -5,6 +5,8 @@ import { findMatch, MAX_THREADS_PER_KEY, type Match } from "./match-rules";
 import type { SuggestionList } from "./types";
 
 const SUGGESTION_PAGE_SIZE = 30;
+/** Rules out a common first name without reading its rooms. Allows for threads of 10 rooms each. */
+const MAX_ROWS_PER_KEY = MAX_THREADS_PER_KEY * 10;
 
 interface KeyHolder {
   threadId: string;
@@ -21,8 +23,9 @@ function readSharedKeys(reader: Reader) {
   return reader.selectRows<{ holders: string; threadCount: number }>(
     `SELECT json_group_array(json_object('threadId', threadId, 'keyKind', keyKind)) AS holders,
        count(DISTINCT threadId) AS threadCount
-     FROM match_keys CROSS JOIN rooms USING (roomId) CROSS JOIN identities USING (roomId)
-     WHERE matchKey IN (SELECT matchKey FROM match_keys GROUP BY matchKey HAVING count(*) > 1)
+     FROM match_keys CROSS JOIN indexed_rooms USING (indexId)
+       CROSS JOIN rooms USING (roomId) CROSS JOIN identities USING (roomId)
+     WHERE matchKey IN (SELECT matchKey FROM match_keys GROUP BY matchKey HAVING count(*) BETWEEN 2 AND ${MAX_ROWS_PER_KEY})
        AND threadId IS NOT NULL AND NOT EXISTS (SELECT 1 FROM own_ghosts WHERE userId = peerUserId)
      GROUP BY matchKey HAVING threadCount BETWEEN 2 AND ${MAX_THREADS_PER_KEY}`
   );

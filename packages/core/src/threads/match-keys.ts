@@ -88,7 +88,7 @@ export function listMatchKeys({
   addressBookIds
 }: IdentityFacts): MatchKey[] {
   // Turns the non-breaking spaces and full-width digits of a formatted number into plain ones.
-  const plainNames = names.map(name => name.normalize("NFKC"));
+  const plainNames = names.filter(Boolean).map(name => name.normalize("NFKC"));
   const phoneKeys = phone
     ? [
         createPhoneKey("number", phone),

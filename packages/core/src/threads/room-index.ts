@@ -8,6 +8,11 @@ interface RoomFacts extends IdentityFacts {
   aliases: string[];
 }
 
+interface FactsRow {
+  roomId: string;
+  facts: string;
+}
+
 /** The JSON of a `RoomFacts`. */
 const ROOM_FACTS_SQL = `json_object(
   'isDirect', kind = 'direct',
@@ -30,13 +35,26 @@ function linkAddressBook(transaction: Transaction, roomIds: readonly string[]) {
   );
 }
 
+function createIndexRow({ roomId, facts }: FactsRow) {
+  const room = JSON.parse(facts) as RoomFacts;
+  const keys = room.isDirect ? listMatchKeys(room) : [];
+  return {
+    roomId,
+    facts,
+    matchKeys: JSON.stringify(keys.map(key => [key.matchKey, key.keyKind])),
+    tokens: JSON.stringify(
+      listSearchTokens([...room.names, ...room.aliases], room.phone)
+    )
+  };
+}
+
 /** Replaces the match keys and search tokens of those rooms whose names or numbers changed. */
 export async function indexRooms(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<void> {
   await linkAddressBook(transaction, roomIds);
-  const rows = await transaction.selectRows<{ roomId: string; facts: string }>(
+  const rows = await transaction.selectRows<FactsRow>(
     `SELECT roomId, ${ROOM_FACTS_SQL} AS facts
      FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN room_preferences USING (roomId)
      WHERE roomId IN ${JSON_LIST}
@@ -45,28 +63,10 @@ export async function indexRooms(
   );
   if (rows.length === 0) return;
 
-  const rooms = rows.map(({ roomId, facts }) => ({
-    roomId,
-    ...(JSON.parse(facts) as RoomFacts)
-  }));
-  const keyRows = rooms
-    .filter(room => room.isDirect)
-    .flatMap(room =>
-      listMatchKeys(room).map(key => ({ ...key, roomId: room.roomId }))
-    );
-  const tokenRows = rooms.flatMap(({ roomId, names, aliases, phone }) =>
-    listSearchTokens([...names, ...aliases], phone).map(token => ({
-      token,
-      roomId
-    }))
-  );
-
   await transaction.execute(
     `DELETE FROM indexed_rooms WHERE roomId IN ${JSON_LIST}`,
     [JSON.stringify(rows.map(row => row.roomId))]
   );
-  await insertRows(transaction, "indexed_rooms", rows);
-  await insertRows(transaction, "match_keys", keyRows);
-  await insertRows(transaction, "room_search_tokens", tokenRows);
+  await insertRows(transaction, "indexed_rooms", rows.map(createIndexRow));
   transaction.markChanged("contacts");
 }

@@ -25,6 +25,7 @@ export function listSearchTokens(
   phone: string | null
 ): string[] {
   const nameTokens = names
+    .filter(Boolean)
     .map(name => name.slice(0, MAX_INDEXED_LENGTH))
     .flatMap(name => [...splitIntoWords(name), ...listSearchTerms(name)])
     .flatMap(listWordTokens);

@@ -13,25 +13,39 @@ export const CONTACT_SCHEMA = [
   "CREATE INDEX preferences_by_merge_group ON room_preferences (mergeGroupId)",
 
   `CREATE TABLE indexed_rooms (
-     roomId TEXT PRIMARY KEY REFERENCES rooms ON DELETE CASCADE,
-     -- The RoomFacts from which the room's match keys and search tokens were derived.
-     facts TEXT NOT NULL
+     indexId INTEGER PRIMARY KEY,
+     roomId TEXT NOT NULL UNIQUE REFERENCES rooms ON DELETE CASCADE,
+     -- The RoomFacts from which matchKeys and tokens were derived.
+     facts TEXT NOT NULL,
+     -- JSON arrays of [matchKey, keyKind] and of tokens. Triggers copy them to the next two tables.
+     matchKeys TEXT NOT NULL,
+     tokens TEXT NOT NULL
    ) STRICT`,
 
   `CREATE TABLE match_keys (
      matchKey TEXT NOT NULL,
-     roomId TEXT NOT NULL REFERENCES indexed_rooms ON DELETE CASCADE,
+     indexId INTEGER NOT NULL,
      keyKind TEXT NOT NULL,
-     PRIMARY KEY (matchKey, roomId, keyKind)
+     PRIMARY KEY (matchKey, indexId, keyKind)
    ) STRICT, WITHOUT ROWID`,
-  "CREATE INDEX match_keys_by_room ON match_keys (roomId)",
 
   `CREATE TABLE room_search_tokens (
      token TEXT NOT NULL,
-     roomId TEXT NOT NULL REFERENCES indexed_rooms ON DELETE CASCADE,
-     PRIMARY KEY (token, roomId)
+     indexId INTEGER NOT NULL,
+     PRIMARY KEY (token, indexId)
    ) STRICT, WITHOUT ROWID`,
-  "CREATE INDEX room_search_tokens_by_room ON room_search_tokens (roomId)",
+
+  `CREATE TRIGGER add_room_index_entries AFTER INSERT ON indexed_rooms BEGIN
+     INSERT OR IGNORE INTO match_keys
+     SELECT value ->> 0, NEW.indexId, value ->> 1 FROM json_each(NEW.matchKeys);
+     INSERT OR IGNORE INTO room_search_tokens SELECT value, NEW.indexId FROM json_each(NEW.tokens);
+   END`,
+  `CREATE TRIGGER delete_room_index_entries AFTER DELETE ON indexed_rooms BEGIN
+     DELETE FROM match_keys
+     WHERE matchKey IN (SELECT value ->> 0 FROM json_each(OLD.matchKeys)) AND indexId = OLD.indexId;
+     DELETE FROM room_search_tokens
+     WHERE token IN (SELECT value FROM json_each(OLD.tokens)) AND indexId = OLD.indexId;
+   END`,
 
   // A copy of the device's address book, with one row per number.
   `CREATE TABLE address_book (
