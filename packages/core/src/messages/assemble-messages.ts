@@ -10,17 +10,22 @@ import {
   readPendingChanges
 } from "./pending-changes";
 import { aggregateReactions, readReactionEvents } from "./reactions";
-import type { Message, Quote } from "./types";
+import type { Message, Quote, RoomSnippet, Snippet } from "./types";
+
+async function readQuotedRows(reader: Reader, eventIds: readonly string[]) {
+  if (eventIds.length === 0) return [];
+  return readStoredRows(
+    reader,
+    `SELECT id FROM events WHERE eventId IN ${JSON_LIST}`,
+    [JSON.stringify(eventIds)]
+  );
+}
 
 async function readRelatedRows(reader: Reader, rows: readonly MessageRow[]) {
   const eventIds = rows.flatMap(row => row.eventId ?? []);
   const quotedIds = rows.flatMap(row => row.replyToEventId ?? []);
   return {
-    quotedRows: await readStoredRows(
-      reader,
-      `SELECT id FROM events WHERE eventId IN ${JSON_LIST}`,
-      [JSON.stringify(quotedIds)]
-    ),
+    quotedRows: await readQuotedRows(reader, quotedIds),
     changes: await readPendingChanges(reader, [...eventIds, ...quotedIds]),
     reactionEvents: await readReactionEvents(reader, eventIds),
     readPositions: await readPeerReadPositions(
@@ -47,11 +52,26 @@ function createQuote(
   return { eventId, message: { kind, body, direction, senderName } };
 }
 
+function createSnippet(
+  row: MessageRow,
+  content = parseContent(row.content)
+): Snippet {
+  const { kind, body, direction, redaction, sendState } = row;
+  const preparation = row.preparation ? parseContent(row.preparation) : null;
+  return {
+    kind,
+    body,
+    details: parseMessageDetails({ kind, content, preparation, redaction }),
+    direction,
+    senderName: removeBridgeSuffix(row.senderName),
+    sendState
+  };
+}
+
 function createMessage(storedRow: MessageRow, related: RelatedRows): Message {
   const row = applyPendingChanges(storedRow, related.changes);
-  const { eventId, kind, redaction, position } = row;
+  const { eventId, kind, position } = row;
   const content = parseContent(row.content);
-  const preparation = row.preparation ? parseContent(row.preparation) : null;
   const isDeleted = kind === "deleted";
   const reactionEvents = related.reactionEvents.filter(
     event => event.targetId === eventId
@@ -63,25 +83,20 @@ function createMessage(storedRow: MessageRow, related: RelatedRows): Message {
     roomId: row.roomId,
     network: row.network,
     sender: row.sender,
-    senderName: removeBridgeSuffix(row.senderName),
     senderAvatarUrl: row.senderAvatarUrl,
-    direction: row.direction,
     ts: row.ts,
-    kind,
-    body: row.body,
     mediaUrl: row.mediaUrl,
     content,
-    details: parseMessageDetails({ kind, content, preparation, redaction }),
     editCount: row.editCount,
     replyTo: isDeleted ? null : createQuote(row, related),
     reactions: isDeleted ? [] : aggregateReactions(reactionEvents),
-    sendState: row.sendState,
     isRead:
       row.direction === "outbound" &&
       position !== null &&
       position <= (related.readPositions.get(row.roomId) ?? -Infinity),
     failedChange: findFailedChange(row, related.changes),
-    warning: isDeleted ? null : row.warning
+    warning: isDeleted ? null : row.warning,
+    ...createSnippet(row, content)
   };
 }
 
@@ -93,4 +108,19 @@ export async function assembleMessages(
   if (rows.length === 0) return [];
   const related = await readRelatedRows(reader, rows);
   return rows.map(row => createMessage(row, related));
+}
+
+/** Like `assembleMessages`, without the reads that a snippet does not need. */
+export async function assembleSnippets(
+  reader: Reader,
+  rows: readonly MessageRow[]
+): Promise<RoomSnippet[]> {
+  const changes = await readPendingChanges(
+    reader,
+    rows.flatMap(row => row.eventId ?? [])
+  );
+  return rows.map(row => ({
+    roomId: row.roomId,
+    snippet: createSnippet(applyPendingChanges(row, changes))
+  }));
 }

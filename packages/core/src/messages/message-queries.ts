@@ -4,14 +4,19 @@ import {
   type Reader,
   type SqlValue
 } from "../storage";
-import { assembleMessages } from "./assemble-messages";
+import { assembleMessages, assembleSnippets } from "./assemble-messages";
 import {
   NEWEST_FIRST_SQL,
   readOutboxRows,
   readStoredRows,
   type StoredMessageRow
 } from "./message-rows";
-import { TIMELINE_PAGE_SIZE, type Message, type TimelineCursor } from "./types";
+import {
+  TIMELINE_PAGE_SIZE,
+  type Message,
+  type RoomSnippet,
+  type TimelineCursor
+} from "./types";
 
 /** The ID of the thread that holds the room bound to its one parameter. */
 export const THREAD_ID_SQL = "(SELECT threadId FROM rooms WHERE roomId = ?)";
@@ -64,17 +69,26 @@ export async function readCursorAround(
   return cursor ?? null;
 }
 
-/** The latest message of each room, newest first. */
-export function readLatestMessages(
+function readRoomOutboxRows(reader: Reader, roomIds: readonly string[]) {
+  return readOutboxRows(reader, `roomId IN ${JSON_LIST}`, [
+    JSON.stringify(roomIds)
+  ]);
+}
+
+/** The rooms' unsent messages, then the latest stored message of each, newest first. */
+export async function readLatestSnippets(
   reader: Reader,
   roomIds: readonly string[]
-): Promise<Message[]> {
-  return readMessagesById(
-    reader,
-    `SELECT (SELECT events.id FROM events WHERE roomId = value AND kind IS NOT NULL ${NEWEST_FIRST_SQL} LIMIT 1)
-     FROM json_each(?)`,
-    [JSON.stringify(roomIds)]
-  );
+): Promise<RoomSnippet[]> {
+  return assembleSnippets(reader, [
+    ...(await readRoomOutboxRows(reader, roomIds)),
+    ...(await readStoredRows(
+      reader,
+      `SELECT (SELECT events.id FROM events WHERE roomId = value AND kind IS NOT NULL ${NEWEST_FIRST_SQL} LIMIT 1)
+       FROM json_each(?)`,
+      [JSON.stringify(roomIds)]
+    ))
+  ]);
 }
 
 /** The messages that have not come back through sync yet, newest first. */
@@ -82,10 +96,7 @@ export async function readOutboxMessages(
   reader: Reader,
   roomIds: readonly string[]
 ): Promise<Message[]> {
-  const rows = await readOutboxRows(reader, `roomId IN ${JSON_LIST}`, [
-    JSON.stringify(roomIds)
-  ]);
-  return assembleMessages(reader, rows);
+  return assembleMessages(reader, await readRoomOutboxRows(reader, roomIds));
 }
 
 /** Also finds a message that the homeserver has accepted but not echoed yet. */

@@ -135,3 +135,14 @@ export interface TimelineService {
 }
 
 export const TIMELINE_PAGE_SIZE = 50;
+
+/** What the inbox shows of a message. */
+export type Snippet = Pick<
+  Message,
+  "kind" | "body" | "details" | "direction" | "senderName" | "sendState"
+>;
+
+export interface RoomSnippet {
+  roomId: string;
+  snippet: Snippet;
+}

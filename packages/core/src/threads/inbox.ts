@@ -1,9 +1,5 @@
 import type { Network } from "../bridges";
-import {
-  readLatestMessages,
-  readOutboxMessages,
-  type Message
-} from "../messages";
+import { readLatestSnippets, type RoomSnippet } from "../messages";
 import { groupByKey } from "../runtime";
 import { selectValues, type Reader } from "../storage";
 import { joinDrafts } from "./drafts";
@@ -18,7 +14,6 @@ import type {
   InboxOverview,
   InboxPage,
   InboxThread,
-  Snippet,
   ThreadFlag,
   ThreadFlags
 } from "./types";
@@ -56,49 +51,22 @@ function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
   };
 }
 
-function createSnippet({
-  kind,
-  body,
-  details,
-  direction,
-  senderName,
-  sendState
-}: Message): Snippet {
-  return { kind, body, details, direction, senderName, sendState };
-}
-
 function assembleInboxThread(
   rows: readonly ThreadRoomRow[],
   flags: ThreadFlags,
-  newestFirstMessages: readonly Message[]
+  newestFirstSnippets: readonly RoomSnippet[]
 ): InboxThread | null {
   const thread = assembleThread(rows);
   if (!thread) return null;
-  const {
-    id,
-    kind,
-    title,
-    avatarUrl,
-    photoUri,
-    networks,
-    unread,
-    lastActivityTs
-  } = thread;
-  const lastMessage = newestFirstMessages.find(message =>
-    rows.some(row => row.roomId === message.roomId)
+  const { pinnedNetwork, lastInboundNetwork, rooms, replyRoute, ...fields } =
+    thread;
+  const latest = newestFirstSnippets.find(({ roomId }) =>
+    rooms.some(room => room.roomId === roomId)
   );
-  const snippet = lastMessage ? createSnippet(lastMessage) : null;
   return {
-    id,
-    kind,
-    title,
-    avatarUrl,
-    photoUri,
-    networks,
-    unread,
-    lastActivityTs,
+    ...fields,
     flags,
-    snippet,
+    snippet: latest?.snippet ?? null,
     draft: joinDrafts(rows) || null
   };
 }
@@ -124,16 +92,13 @@ export async function readInboxPage(
   );
   const roomIds = rooms.map(room => room.roomId);
   const roomsByThreadId = groupByKey(rooms, room => room.threadId);
-  const messages = [
-    ...(await readOutboxMessages(reader, roomIds)),
-    ...(await readLatestMessages(reader, roomIds))
-  ];
+  const snippets = await readLatestSnippets(reader, roomIds);
 
   return {
     threads: pageRows.flatMap(row => {
       const threadRooms = roomsByThreadId.get(row.id) ?? [];
       const flags = convertFlagColumns(row);
-      return assembleInboxThread(threadRooms, flags, messages) ?? [];
+      return assembleInboxThread(threadRooms, flags, snippets) ?? [];
     }),
     nextCursor: rows.length > INBOX_PAGE_SIZE ? (pageRows.at(-1) ?? null) : null
   };

@@ -1,12 +1,9 @@
 import type { BridgeState, Network } from "../bridges";
-import type { Message } from "../messages";
+import type { Snippet } from "../messages";
 
 export type ThreadKind = "direct" | "group";
 
-export type Snippet = Pick<
-  Message,
-  "kind" | "body" | "details" | "direction" | "senderName" | "sendState"
->;
+export type { Snippet };
 
 export type ThreadFlag = "pinned" | "muted" | "archived" | "markedUnread";
 
