@@ -5,32 +5,34 @@ import {
   updateBridgeRecord,
   type BridgeLogin
 } from "../bridges";
-import { JSON_LIST, selectValues, type Transaction } from "../storage";
+import type { Transaction } from "../storage";
 import { rebuildThreads } from "../threads";
 import type { BotClient } from "./bot-client";
 import { parseLoginList } from "./bot-replies";
 import type { BridgeDependencies } from "./dependencies";
-import { isHealthy, readCheckSchedule } from "./status-schedule";
+import {
+  hasNewLoginInRooms,
+  isHealthy,
+  readCheckSchedule
+} from "./status-schedule";
 
 /** Stores and returns the logins that the bot lists. Null if it has no such command. */
 export type StatusChecker = (
   botUserId: string
 ) => Promise<BridgeLogin[] | null>;
 
-/** A direct chat with a guest counts as a group until its login proves to be the user's own. */
 async function applyLoginList(
   transaction: Transaction,
   botUserId: string,
   logins: readonly BridgeLogin[],
   listedTs: number
 ) {
-  const affectedRoomIds = await selectValues<string>(
+  const affectedRoomIds = await saveLoginList(
     transaction,
-    `SELECT roomId FROM rooms WHERE botUserId = ? AND kind = 'group' AND loginId IN ${JSON_LIST}
-       AND loginId NOT IN (SELECT loginId FROM bridge_logins WHERE botUserId = rooms.botUserId)`,
-    [botUserId, JSON.stringify(logins.map(login => login.loginId))]
+    botUserId,
+    logins,
+    listedTs
   );
-  await saveLoginList(transaction, botUserId, logins, listedTs);
   await rebuildThreads(transaction, affectedRoomIds);
 }
 
@@ -115,7 +117,21 @@ export function startStatusMonitor(
     }
     if (delaysMs.length > 0) void scheduleRun(Math.min(...delaysMs));
   });
+
+  // The schedule reads every room, so a message wakes it only if it reveals a login.
+  const changedRoomIds = new Set<string>();
+  const newLoginJob = createJob("bridges.newLogins", async () => {
+    const roomIds = [...changedRoomIds];
+    changedRoomIds.clear();
+    if (await store.read(reader => hasNewLoginInRooms(reader, roomIds)))
+      job.requestRun();
+  });
   store.changes.subscribe(changeSet => {
     if (changeSet.has("bridges")) job.requestRun();
+    else if (changeSet.has("inbox")) {
+      for (const roomId of changeSet.get("thread") ?? [])
+        changedRoomIds.add(roomId);
+      newLoginJob.requestRun();
+    }
   });
 }

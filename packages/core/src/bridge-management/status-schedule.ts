@@ -1,10 +1,5 @@
-import {
-  readBridgeRecord,
-  readBridges,
-  type Bridge,
-  type BridgeRecord
-} from "../bridges";
-import type { Reader } from "../storage";
+import { readBridgeRecord, readBridges, type Bridge } from "../bridges";
+import { JSON_LIST, type Reader } from "../storage";
 import { readManagementRoom } from "./management-room";
 
 const HEALTHY_INTERVAL_MS = 12 * 60 * 60 * 1000;
@@ -45,16 +40,24 @@ export function getCheckIntervalMs(
  */
 async function hasNewLogin(
   reader: Reader,
-  { botUserId, listedTs }: BridgeRecord
-) {
+  roomCondition: string,
+  parameter: string
+): Promise<boolean> {
   const rows = await reader.selectRows(
-    `SELECT 1 FROM rooms WHERE botUserId = ? AND loginId IS NOT NULL
-       AND (createdTs > ? OR (kind = 'direct' AND lastInboundTs > ?))
+    `SELECT 1 FROM rooms JOIN bridges USING (botUserId) WHERE ${roomCondition} AND loginId IS NOT NULL
+       AND (createdTs > listedTs OR (kind = 'direct' AND lastInboundTs > listedTs))
        AND loginId NOT IN (SELECT loginId FROM bridge_logins WHERE botUserId = rooms.botUserId)
      LIMIT 1`,
-    [botUserId, listedTs, listedTs]
+    [parameter]
   );
   return rows.length > 0;
+}
+
+export function hasNewLoginInRooms(
+  reader: Reader,
+  roomIds: readonly string[]
+): Promise<boolean> {
+  return hasNewLogin(reader, `roomId IN ${JSON_LIST}`, JSON.stringify(roomIds));
 }
 
 async function readDueTs(
@@ -65,7 +68,10 @@ async function readDueTs(
   if (!(await readManagementRoom(reader, bridge.botUserId))) return null;
   const record = await readBridgeRecord(reader, bridge.botUserId);
   if (!record?.checkedTs) return 0;
-  if (bridge.isResponding && (await hasNewLogin(reader, record)))
+  if (
+    bridge.isResponding &&
+    (await hasNewLogin(reader, "botUserId = ?", bridge.botUserId))
+  )
     return record.checkedTs + FIRST_ERROR_INTERVAL_MS;
   return bridge.isInUse
     ? record.checkedTs + getCheckIntervalMs(bridge, record.failedCheckCount)

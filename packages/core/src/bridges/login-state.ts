@@ -1,5 +1,10 @@
 import { readObject, readString, type RoomEvent } from "../matrix";
-import { insertRows, JSON_LIST, type Transaction } from "../storage";
+import {
+  insertRows,
+  JSON_LIST,
+  selectValues,
+  type Transaction
+} from "../storage";
 import {
   markBridgeChanged,
   readBridgeRecord,
@@ -68,14 +73,24 @@ function parseStateNotice(
   };
 }
 
-/** A list of logins has no error texts, so a notice's text lasts as long as its state. */
-function saveLogins(
+/**
+ * Returns the rooms to classify again: a direct chat with a guest counts as a group
+ * until its login proves to be the user's own.
+ */
+async function saveLogins(
   transaction: Transaction,
   botUserId: string,
   logins: readonly BridgeLogin[],
   updatedTs: number
-): Promise<void> {
-  return insertRows(
+): Promise<string[]> {
+  const affectedRoomIds = await selectValues<string>(
+    transaction,
+    `SELECT roomId FROM json_each(?) CROSS JOIN rooms ON botUserId = ? AND loginId = value AND kind = 'group'
+     WHERE value NOT IN (SELECT loginId FROM bridge_logins WHERE botUserId = ?)`,
+    [JSON.stringify(logins.map(login => login.loginId)), botUserId, botUserId]
+  );
+  // A list of logins has no error texts, so a notice's text lasts as long as its state.
+  await insertRows(
     transaction,
     "bridge_logins",
     logins.map(login => ({ ...login, botUserId, updatedTs })),
@@ -84,37 +99,42 @@ function saveLogins(
        lastError = coalesce(excluded.lastError, iif(state = excluded.state, lastError, NULL))
      WHERE excluded.updatedTs >= updatedTs`
   );
+  return affectedRoomIds;
 }
 
-/** Stores the login states that `botEvents`, all from trusted bots, announce. */
+/** Stores the login states that `botEvents`, all from trusted bots, announce. Returns the rooms to classify again. */
 export async function applyStateNotices(
   transaction: Transaction,
   userId: string,
   botEvents: readonly RoomEvent[]
-): Promise<void> {
+): Promise<string[]> {
+  const affectedRoomIds: string[] = [];
   for (const event of botEvents) {
     const login = parseStateNotice(event, userId);
     if (!login) continue;
     const record = await readBridgeRecord(transaction, event.sender);
     // A notice from history must not bring back a login that has been removed since.
     if (event.origin_server_ts < (record?.listedTs ?? 0)) continue;
-    await saveLogins(
-      transaction,
-      event.sender,
-      [login],
-      event.origin_server_ts
+    affectedRoomIds.push(
+      ...(await saveLogins(
+        transaction,
+        event.sender,
+        [login],
+        event.origin_server_ts
+      ))
     );
     await markBridgeChanged(transaction, event.sender);
   }
+  return affectedRoomIds;
 }
 
-/** Stores the bot's answer to `list-logins`, which it sent at `listedTs`. */
+/** Stores the bot's answer to `list-logins`, which it sent at `listedTs`. Returns the rooms to classify again. */
 export async function saveLoginList(
   transaction: Transaction,
   botUserId: string,
   logins: readonly BridgeLogin[],
   listedTs: number
-): Promise<void> {
+): Promise<string[]> {
   // A bridge that has lost its last login keeps it as an error, so that the user is told.
   const unlistedLoginAction =
     logins.length === 0
@@ -124,9 +144,9 @@ export async function saveLoginList(
     `${unlistedLoginAction} WHERE botUserId = ? AND updatedTs <= ? AND loginId NOT IN ${JSON_LIST}`,
     [botUserId, listedTs, JSON.stringify(logins.map(login => login.loginId))]
   );
-  await saveLogins(transaction, botUserId, logins, listedTs);
   await updateBridgeRecord(transaction, botUserId, {
     listedTs,
     unansweredTs: null
   });
+  return saveLogins(transaction, botUserId, logins, listedTs);
 }

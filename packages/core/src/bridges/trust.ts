@@ -1,5 +1,5 @@
 import { getServerName } from "../matrix";
-import { readOwnUserId, selectValues, type Reader } from "../storage";
+import type { Reader } from "../storage";
 import { listDefaultBotIds } from "./default-bridges";
 
 /**
@@ -7,10 +7,12 @@ import { listDefaultBotIds } from "./default-bridges";
  * mautrix's default names, and those that the user or the well-known file named.
  */
 export async function readTrustedBotIds(reader: Reader): Promise<Set<string>> {
-  const serverName = getServerName(await readOwnUserId(reader));
-  const confirmedBotIds = await selectValues<string>(
-    reader,
-    "SELECT botUserId FROM bridges WHERE isTrusted"
-  );
-  return new Set([...listDefaultBotIds(serverName), ...confirmedBotIds]);
+  const rows = await reader.selectRows<{
+    userId: string;
+    botUserId: string | null;
+  }>("SELECT userId, botUserId FROM account LEFT JOIN bridges ON isTrusted");
+  return new Set([
+    ...(rows[0] ? listDefaultBotIds(getServerName(rows[0].userId)) : []),
+    ...rows.flatMap(row => row.botUserId ?? [])
+  ]);
 }

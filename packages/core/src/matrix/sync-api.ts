@@ -8,6 +8,7 @@ import {
   readObject,
   roomEventSchema,
   stateEventSchema,
+  type JsonObject,
   type StateEvent
 } from "./events";
 
@@ -101,7 +102,10 @@ export function parseSyncedRoom(
   };
 }
 
-function peekEvents(data: unknown, section: "state" | "timeline"): unknown[] {
+function peekEvents(
+  data: unknown,
+  section: "state" | "timeline" | "account_data"
+): unknown[] {
   const events = isJsonObject(data)
     ? readObject(data, section)?.events
     : undefined;
@@ -117,17 +121,28 @@ export function peekLastEventTs(data: unknown): number {
     : 0;
 }
 
+function findEventOfType(events: unknown[], type: string): unknown {
+  return events.find(event => isJsonObject(event) && event.type === type);
+}
+
 /** The first state event of `type` in a room that is not validated yet. */
 export function peekStateEvent(
   data: unknown,
   type: string
 ): StateEvent | undefined {
-  const hasType = (event: unknown) =>
-    isJsonObject(event) && event.type === type;
   const event =
-    peekEvents(data, "state").find(hasType) ??
-    peekEvents(data, "timeline").find(hasType);
+    findEventOfType(peekEvents(data, "state"), type) ??
+    findEventOfType(peekEvents(data, "timeline"), type);
   return event ? stateEventSchema.safeParse(event).data : undefined;
+}
+
+/** The content of the account data of `type` in a room that is not validated yet. */
+export function peekAccountData(
+  data: unknown,
+  type: string
+): JsonObject | undefined {
+  const event = findEventOfType(peekEvents(data, "account_data"), type);
+  return isJsonObject(event) ? readObject(event, "content") : undefined;
 }
 
 interface SyncRequest {

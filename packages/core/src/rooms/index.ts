@@ -1,4 +1,6 @@
 export * from "./account-data";
+export { saveFetchedMembers, saveHistoricMembers } from "./members";
 export * from "./reclassify-rooms";
+export { readRoomSnapshots } from "./room-snapshot";
 export * from "./save-rooms";
 export * from "./types";

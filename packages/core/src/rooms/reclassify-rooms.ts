@@ -15,7 +15,6 @@ import {
 } from "../storage";
 import { readDirectPeerIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
-import { readRoomSnapshots } from "./room-snapshot";
 import type { AccountContext, ClassifiedRoom, RoomSnapshot } from "./types";
 
 interface Reclassification {
@@ -57,10 +56,10 @@ function claimsToBePortal({ stateEvents }: RoomSnapshot): boolean {
   return stateEvents.some(event => PORTAL_EVENT_TYPES.includes(event.type));
 }
 
-/** Classifies rooms from their stored state, and stores the result. */
+/** Classifies rooms from their state, and stores the result. */
 export async function reclassifyRooms(
   transaction: Transaction,
-  roomIds: readonly string[]
+  snapshots: readonly RoomSnapshot[]
 ): Promise<Reclassification> {
   const account: AccountContext = {
     userId: await readOwnUserId(transaction),
@@ -70,7 +69,6 @@ export async function reclassifyRooms(
     ),
     directPeerIds: await readDirectPeerIds(transaction)
   };
-  const snapshots = await readRoomSnapshots(transaction, roomIds);
   const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));
 
   await upsertRows(

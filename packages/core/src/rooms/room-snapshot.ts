@@ -19,6 +19,8 @@ const SNAPSHOT_STATE_TYPES = [
   "io.element.functional_members"
 ] as const;
 
+const SNAPSHOT_MEMBERSHIPS = ["join", "invite", "unknown"];
+
 const MAX_NAMES_IN_TITLE = 4;
 
 type StateRow = Omit<StateEvent, "content"> & {
@@ -30,6 +32,7 @@ export async function readRoomSnapshots(
   reader: Reader,
   roomIds: readonly string[]
 ): Promise<RoomSnapshot[]> {
+  if (roomIds.length === 0) return [];
   const roomIdList = JSON.stringify(roomIds);
   const rooms = await reader.selectRows<
     Pick<RoomSnapshot, "roomId" | "memberCount">
@@ -48,8 +51,8 @@ export async function readRoomSnapshots(
   );
   const members = await reader.selectRows<Member & { roomId: string }>(
     `SELECT roomId, userId, membership, displayName, avatarUrl FROM members
-     WHERE roomId IN ${JSON_LIST} AND membership IN ('join', 'invite', 'unknown')`,
-    [roomIdList]
+     WHERE roomId IN ${JSON_LIST} AND membership IN ${JSON_LIST}`,
+    [roomIdList, JSON.stringify(SNAPSHOT_MEMBERSHIPS)]
   );
 
   const stateRowsByRoom = groupByKey(stateRows, row => row.roomId);
@@ -62,6 +65,30 @@ export async function readRoomSnapshots(
     })),
     members: membersByRoom.get(room.roomId) ?? []
   }));
+}
+
+/** The last item with each key, in the order of the keys, as a table would return them. */
+function listLatestByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string
+): Item[] {
+  const itemsByKey = new Map(items.map(item => [getKey(item), item]));
+  return [...itemsByKey.keys()]
+    .sort()
+    .flatMap(key => itemsByKey.get(key) ?? []);
+}
+
+/** Stands in for `readRoomSnapshots` if `room` lists every state change since the room was first stored. */
+export function createRoomSnapshot(room: RoomSnapshot): RoomSnapshot {
+  return {
+    ...room,
+    stateEvents: listLatestByKey(room.stateEvents, event =>
+      JSON.stringify([event.type, event.state_key])
+    ),
+    members: listLatestByKey(room.members, member => member.userId).filter(
+      member => SNAPSHOT_MEMBERSHIPS.includes(member.membership)
+    )
+  };
 }
 
 export function findStateEvent(

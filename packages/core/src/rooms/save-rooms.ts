@@ -1,6 +1,6 @@
 import {
   isStateEvent,
-  readString,
+  type Membership,
   type StateEvent,
   type SyncedRoom
 } from "../matrix";
@@ -9,9 +9,12 @@ import {
   JSON_LIST,
   selectValues,
   upsertRows,
-  type SqlRow,
+  type Reader,
   type Transaction
 } from "../storage";
+import { createMemberRow, isMemberEvent } from "./members";
+import { createRoomSnapshot, readRoomSnapshots } from "./room-snapshot";
+import type { RoomSnapshot } from "./types";
 
 /** The inviter's server can forge stripped state, so only what describes the invite is read. */
 const INVITE_STATE_TYPES = [
@@ -21,20 +24,6 @@ const INVITE_STATE_TYPES = [
   "m.room.canonical_alias",
   "m.room.member"
 ];
-
-function createMemberRow(
-  roomId: string,
-  { state_key, sender, content }: StateEvent
-) {
-  return {
-    roomId,
-    userId: state_key,
-    membership: readString(content, "membership") ?? "leave",
-    sender,
-    displayName: readString(content, "displayname"),
-    avatarUrl: readString(content, "avatar_url")
-  };
-}
 
 function createStateRow(roomId: string, event: StateEvent) {
   return {
@@ -58,16 +47,89 @@ export function listStateEvents(room: SyncedRoom): StateEvent[] {
   ];
 }
 
+function createRoomUpdate(room: SyncedRoom) {
+  const { roomId, membership, summary } = room;
+  const events = listStateEvents(room);
+  return {
+    roomId,
+    row: {
+      roomId,
+      membership,
+      joinedMemberCount: summary?.["m.joined_member_count"] ?? null,
+      invitedMemberCount: summary?.["m.invited_member_count"] ?? null,
+      serverUnread: room.unread_notifications?.notification_count ?? null,
+      encrypted: Number(
+        events.some(
+          event => event.type === "m.room.encryption" && event.state_key === ""
+        )
+      )
+    },
+    // The content of an invite says whether the room is a direct chat.
+    stateEvents: events.filter(
+      event => membership === "invite" || !isMemberEvent(event)
+    ),
+    members: events
+      .filter(isMemberEvent)
+      .map(event => createMemberRow(roomId, event, event.origin_server_ts))
+  };
+}
+
+type RoomUpdate = ReturnType<typeof createRoomUpdate>;
+
+function affectsInvites({ row, stateEvents }: RoomUpdate): boolean {
+  return (
+    row.membership === "invite" ||
+    stateEvents.some(event => event.type === "m.room.tombstone")
+  );
+}
+
+function createNewRoomSnapshot({
+  roomId,
+  row,
+  stateEvents,
+  members
+}: RoomUpdate) {
+  const { joinedMemberCount, invitedMemberCount } = row;
+  const memberCount =
+    joinedMemberCount === null
+      ? null
+      : joinedMemberCount + (invitedMemberCount ?? 0);
+  return createRoomSnapshot({ roomId, stateEvents, members, memberCount });
+}
+
+async function readMemberships(reader: Reader, rooms: readonly SyncedRoom[]) {
+  const rows = await reader.selectRows<{
+    roomId: string;
+    membership: Membership;
+  }>(`SELECT roomId, membership FROM rooms WHERE roomId IN ${JSON_LIST}`, [
+    JSON.stringify(rooms.map(room => room.roomId))
+  ]);
+  return new Map(rows.map(row => [row.roomId, row.membership]));
+}
+
+/** The homeserver repeats the sender's member event with every message, which changes nothing. */
+async function findRoomsWithMemberChanges(
+  reader: Reader,
+  updates: readonly RoomUpdate[]
+): Promise<string[]> {
+  const members = updates.flatMap(update => update.members);
+  if (members.length === 0) return [];
+  const conditions = Object.keys(members[0] ?? {}).map(
+    column => `${column} IS value ->> '${column}'`
+  );
+  return selectValues<string>(
+    reader,
+    `SELECT DISTINCT value ->> 'roomId' FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM members WHERE ${conditions.join(" AND ")})`,
+    [JSON.stringify(members)]
+  );
+}
+
 /** The real state of a joined room replaces the stripped state of its invite. */
 async function deleteInviteState(
   transaction: Transaction,
-  rooms: readonly SyncedRoom[]
+  roomIds: readonly string[]
 ) {
-  const roomIds = await selectValues<string>(
-    transaction,
-    `SELECT roomId FROM rooms WHERE roomId IN ${JSON_LIST} AND membership = 'invite'`,
-    [JSON.stringify(rooms.map(room => room.roomId))]
-  );
   if (roomIds.length === 0) return;
   transaction.markChanged("invites");
   for (const table of ["room_state", "members"]) {
@@ -78,46 +140,15 @@ async function deleteInviteState(
   }
 }
 
-/** Stores each room's membership, counts and current state. */
-export async function saveRooms(
+async function writeUpdates(
   transaction: Transaction,
-  rooms: readonly SyncedRoom[]
-): Promise<void> {
-  const roomRows: SqlRow[] = [];
-  const stateRows: SqlRow[] = [];
-  const memberRows: SqlRow[] = [];
-  for (const room of rooms) {
-    const stateEvents = listStateEvents(room);
-    const isInvite = room.membership === "invite";
-    for (const event of stateEvents) {
-      const isMember = event.type === "m.room.member";
-      if (isMember) memberRows.push(createMemberRow(room.roomId, event));
-      // The content of an invite says whether the room is a direct chat.
-      if (!isMember || isInvite)
-        stateRows.push(createStateRow(room.roomId, event));
-      if (isInvite || event.type === "m.room.tombstone")
-        transaction.markChanged("invites");
-    }
-    roomRows.push({
-      roomId: room.roomId,
-      membership: room.membership,
-      joinedMemberCount: room.summary?.["m.joined_member_count"] ?? null,
-      invitedMemberCount: room.summary?.["m.invited_member_count"] ?? null,
-      serverUnread: room.unread_notifications?.notification_count ?? null,
-      encrypted: Number(
-        stateEvents.some(
-          event => event.type === "m.room.encryption" && event.state_key === ""
-        )
-      )
-    });
-  }
-
-  await deleteInviteState(transaction, rooms);
+  updates: readonly RoomUpdate[]
+) {
   // The homeserver omits counts that have not changed.
   await insertRows(
     transaction,
     "rooms",
-    roomRows,
+    updates.map(update => update.row),
     `ON CONFLICT (roomId) DO UPDATE SET
        membership = excluded.membership,
        joinedMemberCount = coalesce(excluded.joinedMemberCount, joinedMemberCount),
@@ -127,40 +158,51 @@ export async function saveRooms(
   );
   await upsertRows(
     transaction,
+    "members",
+    ["roomId", "userId"],
+    updates.flatMap(update => update.members)
+  );
+  await upsertRows(
+    transaction,
     "room_state",
     ["roomId", "type", "stateKey"],
-    stateRows
+    updates.flatMap(({ roomId, stateEvents }) =>
+      stateEvents.map(event => createStateRow(roomId, event))
+    )
   );
-  await upsertRows(transaction, "members", ["roomId", "userId"], memberRows);
+  if (updates.some(affectsInvites)) transaction.markChanged("invites");
 }
 
-/** Stores the names of past senders. History never changes the current state. */
-export function saveHistoricMembers(
+/** Stores each room's membership, counts and state. Returns the rooms in which one of them changed. */
+export async function saveRooms(
   transaction: Transaction,
-  roomId: string,
-  stateEvents: readonly StateEvent[]
-): Promise<void> {
-  const rows = stateEvents
-    .filter(event => event.type === "m.room.member")
-    .map(event => ({
-      ...createMemberRow(roomId, event),
-      membership: "unknown"
-    }));
-  return insertRows(transaction, "members", rows);
-}
+  rooms: readonly SyncedRoom[]
+): Promise<RoomSnapshot[]> {
+  const updates = rooms.map(createRoomUpdate);
+  const memberships = await readMemberships(transaction, rooms);
+  const knownUpdates = updates.filter(({ roomId }) => memberships.has(roomId));
+  const newUpdates = updates.filter(({ roomId }) => !memberships.has(roomId));
+  const changedRoomIds = [
+    ...(await findRoomsWithMemberChanges(transaction, knownUpdates)),
+    ...knownUpdates
+      .filter(
+        ({ roomId, row, stateEvents }) =>
+          row.membership !== memberships.get(roomId) ||
+          row.joinedMemberCount !== null ||
+          stateEvents.length > 0
+      )
+      .map(update => update.roomId)
+  ];
 
-/** Adds the members that sync has not reported. What sync has reported may be newer, so it stays. */
-export function saveFetchedMembers(
-  transaction: Transaction,
-  roomId: string,
-  memberEvents: readonly StateEvent[]
-): Promise<void> {
-  return insertRows(
+  await deleteInviteState(
     transaction,
-    "members",
-    memberEvents.map(event => createMemberRow(roomId, event)),
-    `ON CONFLICT (roomId, userId) DO UPDATE
-     SET membership = excluded.membership, displayName = excluded.displayName, avatarUrl = excluded.avatarUrl
-     WHERE membership = 'unknown'`
+    [...memberships.keys()].filter(
+      roomId => memberships.get(roomId) === "invite"
+    )
   );
+  await writeUpdates(transaction, updates);
+  return [
+    ...newUpdates.map(createNewRoomSnapshot),
+    ...(await readRoomSnapshots(transaction, changedRoomIds))
+  ];
 }

@@ -1,6 +1,7 @@
 import type { SyncedRoom } from "../matrix";
-import { findStoredEventIds, type TimelineEvent } from "../messages";
+import type { TimelineEvent } from "../messages";
 import { insertRows, type Reader, type Transaction } from "../storage";
+import { countNewMessages } from "../threads";
 import type { Gap } from "./gaps";
 import { storeTimelineEvents } from "./store-timeline-events";
 
@@ -8,10 +9,10 @@ import { storeTimelineEvents } from "./store-timeline-events";
 const GAP_CAPACITY = 10_000_000;
 
 interface TimelineTail {
-  /** Null if the room has no stored event. */
-  lastPosition: number | null;
+  roomId: string;
+  lastPosition: number;
   /** The timeline starts with a stored event, as when a response is applied again after a crash. */
-  isOverlapping: boolean;
+  isOverlapping: number;
 }
 
 interface Segment {
@@ -21,15 +22,16 @@ interface Segment {
 
 function createSegment(
   { roomId, timeline }: SyncedRoom,
-  tail: TimelineTail,
+  tail: TimelineTail | undefined,
   nowTs: number
 ): Segment {
-  const isNewRoom = tail.lastPosition === null;
+  const isNewRoom = tail === undefined;
   const isContiguous =
-    tail.isOverlapping ||
+    tail?.isOverlapping ||
     timeline.events[0]?.type === "m.room.create" ||
     !(timeline.limited || isNewRoom);
-  const position = (tail.lastPosition ?? 0) + (isContiguous ? 1 : GAP_CAPACITY);
+  const position =
+    (tail?.lastPosition ?? 0) + (isContiguous ? 1 : GAP_CAPACITY);
   const events = timeline.events.map((event, index) => ({
     roomId,
     position: position + index,
@@ -51,15 +53,20 @@ function createSegment(
   };
 }
 
-async function readLastPositions(reader: Reader, rooms: readonly SyncedRoom[]) {
-  const rows = await reader.selectRows<{
-    roomId: string;
-    position: number | null;
-  }>(
-    "SELECT value AS roomId, (SELECT max(position) FROM events WHERE roomId = value) AS position FROM json_each(?)",
-    [JSON.stringify(rooms.map(room => room.roomId))]
+/** By room ID. A room without stored events has none. */
+async function readTails(reader: Reader, rooms: readonly SyncedRoom[]) {
+  const firstEventIds = rooms.map(({ roomId, timeline }) => [
+    roomId,
+    timeline.events[0]?.event_id
+  ]);
+  const tails = await reader.selectRows<TimelineTail>(
+    `SELECT value ->> 0 AS roomId,
+       (SELECT max(position) FROM events WHERE roomId = value ->> 0) AS lastPosition,
+       EXISTS (SELECT 1 FROM events WHERE eventId = value ->> 1) AS isOverlapping
+     FROM json_each(?) WHERE lastPosition IS NOT NULL`,
+    [JSON.stringify(firstEventIds)]
   );
-  return new Map(rows.map(row => [row.roomId, row.position]));
+  return new Map(tails.map(tail => [tail.roomId, tail]));
 }
 
 /** Stores each room's new events after its last stored one, and records any gap between them. */
@@ -69,26 +76,13 @@ export async function appendTimelines(
   rooms: readonly SyncedRoom[],
   nowTs: number
 ): Promise<void> {
-  const lastPositions = await readLastPositions(transaction, rooms);
-  const getFirstEventId = (room: SyncedRoom) =>
-    room.timeline.events[0]?.event_id ?? "";
-  const storedEventIds = await findStoredEventIds(
-    transaction,
-    rooms.map(getFirstEventId)
+  const tails = await readTails(transaction, rooms);
+  const segments = rooms.map(room =>
+    createSegment(room, tails.get(room.roomId), nowTs)
   );
-
-  const segments = rooms.map(room => {
-    const tail = {
-      lastPosition: lastPositions.get(room.roomId) ?? null,
-      isOverlapping: storedEventIds.has(getFirstEventId(room))
-    };
-    return createSegment(room, tail, nowTs);
-  });
-  await storeTimelineEvents(
-    transaction,
-    userId,
-    segments.flatMap(segment => segment.events)
-  );
+  const eventLists = segments.map(segment => segment.events);
+  await storeTimelineEvents(transaction, userId, eventLists.flat());
+  await countNewMessages(transaction, eventLists);
   await insertRows(
     transaction,
     "gaps",

@@ -8,7 +8,6 @@ import {
 import { queueNotificationEvents } from "../notifications";
 import {
   GLOBAL_SCOPE,
-  listStateEvents,
   readDirectPeerIds,
   saveAccountData,
   saveRooms
@@ -18,6 +17,7 @@ import type { Store, Transaction } from "../storage";
 import {
   applySyncedMutes,
   applySyncedPreferences,
+  assignRoomsToThreads,
   deleteLeftRooms,
   rebuildThreads,
   saveReceipts,
@@ -41,26 +41,24 @@ export interface ApplySyncDependencies {
   clock: Clock;
 }
 
-async function parseAndDecryptRooms(
+async function parseRooms(
   batch: readonly UnparsedRoom[],
-  { decryptor, clock }: ApplySyncDependencies
+  clock: Clock
 ): Promise<SyncedRoom[]> {
   const rooms: SyncedRoom[] = [];
   for (const { roomId, membership, data } of batch) {
-    const room = parseSyncedRoom(roomId, membership, data);
-    const { timeline } = room;
-    timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
-    rooms.push(room);
+    rooms.push(parseSyncedRoom(roomId, membership, data));
     if (rooms.length % PARSED_ROOMS_PER_TASK === 0) await clock.waitFor(0);
   }
   return rooms;
 }
 
-function hasStateChanges(room: SyncedRoom): boolean {
-  return (
-    room.summary?.["m.joined_member_count"] !== undefined ||
-    listStateEvents(room).length > 0
-  );
+async function decryptTimelines(
+  rooms: readonly SyncedRoom[],
+  decryptor: Decryptor
+) {
+  for (const { roomId, timeline } of rooms)
+    timeline.events = await decryptor.decryptEvents(roomId, timeline.events);
 }
 
 async function applyGlobalAccountData(
@@ -89,7 +87,12 @@ async function applyRooms(
   rooms: readonly SyncedRoom[],
   { userId, clock, client }: ApplySyncDependencies
 ) {
-  await saveRooms(transaction, rooms);
+  const changedRooms = await saveRooms(transaction, rooms);
+  // Before the events, because a room's kind decides how they are stored and indexed.
+  const regroupedRoomIds = await assignRoomsToThreads(
+    transaction,
+    changedRooms
+  );
   await saveAccountData(
     transaction,
     rooms.flatMap(({ roomId, account_data }) =>
@@ -107,15 +110,10 @@ async function applyRooms(
   await saveReceipts(transaction, userId, rooms);
   await saveTypingStates(transaction, rooms, clock.getTime());
 
-  const rebuiltRoomIds = rooms.filter(hasStateChanges).map(room => room.roomId);
-  await rebuildThreads(transaction, rebuiltRoomIds);
   await applySyncedPreferences(transaction, rooms);
-  await updateRoomSummaries(
-    transaction,
-    rooms
-      .map(room => room.roomId)
-      .filter(roomId => !rebuiltRoomIds.includes(roomId))
-  );
+  await updateRoomSummaries(transaction, [
+    ...new Set([...rooms.map(room => room.roomId), ...regroupedRoomIds])
+  ]);
   // In the same transaction, so that a declined invite never appears as a thread.
   if (rooms.some(room => room.membership === "leave"))
     await deleteLeftRooms(transaction);
@@ -143,14 +141,16 @@ export async function applySyncResponse(
     );
   }
 
-  for (const batch of batches) {
-    const rooms = await parseAndDecryptRooms(batch, dependencies);
-    const isLastBatch = batch === batches.at(-1);
+  let parsedRooms = parseRooms(batches[0] ?? [], clock);
+  for (const nextBatch of [...batches.slice(1), null]) {
+    const rooms = await parsedRooms;
+    await decryptTimelines(rooms, decryptor);
     await store.write(async transaction => {
       if (rooms.length > 0) await applyRooms(transaction, rooms, dependencies);
-      if (isLastBatch) await completeSync(transaction, response.next_batch);
+      if (!nextBatch) await completeSync(transaction, response.next_batch);
+      // Runs while SQLite commits, and yields to rendering and touch handling first.
+      else
+        parsedRooms = clock.waitFor(0).then(() => parseRooms(nextBatch, clock));
     });
-    // Yields to rendering and touch handling.
-    if (!isLastBatch) await clock.waitFor(0);
   }
 }

@@ -13,7 +13,11 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
-import { rebuildThreads, updateRoomSummaries } from "../threads";
+import {
+  countNewMessages,
+  rebuildThreads,
+  updateRoomSummaries
+} from "../threads";
 import { storeTimelineEvents } from "./store-timeline-events";
 
 /** A range of events that is not stored, just before the event at `position` and `ts`. */
@@ -135,6 +139,7 @@ export async function applyHistoryPage(
 
   const events = await listMissingEvents(transaction, gap, page, nowTs);
   await storeTimelineEvents(transaction, userId, events);
+  await countNewMessages(transaction, [events]);
   const hasNewMembers = await savePageMembers(transaction, gap.roomId, page);
 
   const oldestEvent = events.at(-1);

@@ -2,6 +2,7 @@ import { applyBotEvents, removeManagementInputs } from "../bridges";
 import { saveEvents, type TimelineEvent } from "../messages";
 import { deleteEchoedEntries } from "../outbox";
 import type { Transaction } from "../storage";
+import { rebuildThreads } from "../threads";
 
 /**
  * The one path by which timeline events, from sync or from history, enter the database.
@@ -21,5 +22,8 @@ export async function storeTimelineEvents(
     transaction,
     events.filter(event => event.sender === userId)
   );
-  await applyBotEvents(transaction, timelineEvents);
+  await rebuildThreads(
+    transaction,
+    await applyBotEvents(transaction, timelineEvents)
+  );
 }

@@ -23,15 +23,17 @@ function containsSeparation(rooms: readonly GroupableRoom[]): boolean {
 /**
  * Partitions rooms into threads. Two rooms share a thread only through a chain of
  * manual merges and exact matches, and never if either is separated from the other.
- * The result does not depend on the order of `rooms`.
+ * The result does not depend on the order of `rooms`: it is sorted by smallest room ID.
  */
-export function groupRooms(rooms: readonly GroupableRoom[]): string[][] {
+export function partitionRooms<Room extends GroupableRoom>(
+  rooms: readonly Room[]
+): Room[][] {
   const sortedRooms = [...rooms].sort((first, second) =>
     first.roomId < second.roomId ? -1 : 1
   );
   const groupsByRoom = new Map(sortedRooms.map(room => [room, [room]]));
 
-  function joinGroups(first: GroupableRoom, second: GroupableRoom) {
+  function joinGroups(first: Room, second: Room) {
     if (groupsByRoom.get(first) === groupsByRoom.get(second)) return;
     const group = [first, second].flatMap(room => groupsByRoom.get(room) ?? []);
     if (containsSeparation(group)) return;
@@ -48,7 +50,12 @@ export function groupRooms(rooms: readonly GroupableRoom[]): string[][] {
         joinGroups(first, second);
     }
   }
-  return [...new Set(groupsByRoom.values())].map(group =>
+  return [...new Set(groupsByRoom.values())];
+}
+
+/** The sorted room IDs of each thread. */
+export function groupRooms(rooms: readonly GroupableRoom[]): string[][] {
+  return partitionRooms(rooms).map(group =>
     group.map(room => room.roomId).sort()
   );
 }

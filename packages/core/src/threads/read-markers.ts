@@ -15,7 +15,8 @@ import {
   type Store,
   type Transaction
 } from "../storage";
-import { IS_UNREAD_SQL, updateRoomSummaries } from "./summaries";
+import { updateRoomSummaries } from "./summaries";
+import { FIND_UNREAD_SQL } from "./unread-counts";
 
 const RECEIPT_TYPES = ["m.read", "m.read.private"];
 
@@ -118,7 +119,7 @@ export async function readFirstUnreadKey(
   const [key] = await selectValues<string>(
     reader,
     `SELECT ${MESSAGE_KEY_SQL} FROM rooms CROSS JOIN messages
-     WHERE rooms.threadId = ${THREAD_ID_SQL} AND ${IS_UNREAD_SQL}
+     WHERE rooms.threadId = ${THREAD_ID_SQL} AND ${FIND_UNREAD_SQL}
      ORDER BY ts, position LIMIT 1`,
     [threadId]
   );

@@ -1,27 +1,42 @@
-import { reclassifyRooms } from "../rooms";
+import {
+  readRoomSnapshots,
+  reclassifyRooms,
+  type RoomSnapshot
+} from "../rooms";
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
 import { saveIdentities } from "./identities";
 import { regroupRooms } from "./regroup-rooms";
 import { indexRooms } from "./room-index";
 import { updateRoomSummaries, updateThreadSummaries } from "./summaries";
+import { invalidateUnreadCounts } from "./unread-counts";
 
-/** Derives everything that depends on the rooms' state again: kind, identity, thread and summary. */
+/** Derives kind, identity and thread from `snapshots`. Returns the rooms that need `updateRoomSummaries`. */
+export async function assignRoomsToThreads(
+  transaction: Transaction,
+  snapshots: readonly RoomSnapshot[]
+): Promise<string[]> {
+  if (snapshots.length === 0) return [];
+  const roomIds = snapshots.map(snapshot => snapshot.roomId);
+  const { rooms, ownGhostRoomIds } = await reclassifyRooms(
+    transaction,
+    snapshots
+  );
+  await invalidateUnreadCounts(transaction, [...roomIds, ...ownGhostRoomIds]);
+  await saveIdentities(transaction, rooms);
+  await indexRooms(transaction, roomIds);
+  return [...(await regroupRooms(transaction, roomIds)), ...ownGhostRoomIds];
+}
+
+/** Derives everything that depends on the rooms' stored state again. */
 export async function rebuildThreads(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<void> {
-  if (roomIds.length === 0) return;
-  const { rooms, ownGhostRoomIds } = await reclassifyRooms(
+  const snapshots = await readRoomSnapshots(transaction, roomIds);
+  await updateRoomSummaries(
     transaction,
-    roomIds
+    await assignRoomsToThreads(transaction, snapshots)
   );
-  await saveIdentities(transaction, rooms);
-  await indexRooms(transaction, roomIds);
-  const regroupedRoomIds = await regroupRooms(transaction, roomIds);
-  await updateRoomSummaries(transaction, [
-    ...regroupedRoomIds,
-    ...ownGhostRoomIds
-  ]);
 }
 
 /** Deletes the rooms that the user has left. One that holds a draft or an unsent message stays visible. */

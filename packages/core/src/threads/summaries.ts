@@ -1,41 +1,36 @@
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
 import type { ThreadFlag } from "./types";
+import { RECOUNT_ASSIGNMENTS } from "./unread-counts";
 
-/** Selects, from `messages`, those after the read marker of the current row of `rooms`. */
-const AFTER_READ_MARKER_SQL = `
-  messages.roomId = rooms.roomId
-  AND position > coalesce(rooms.readPosition, ${Number.MIN_SAFE_INTEGER})`;
+const ACTIVITY_ASSIGNMENT = `
+  lastEventTs = coalesce(
+    (SELECT max(ts) FROM events WHERE roomId = rooms.roomId AND events.kind IS NOT NULL), createdTs),
+  lastInboundTs = (
+    SELECT ts FROM messages WHERE roomId = rooms.roomId AND direction = 'inbound'
+    ORDER BY ts DESC LIMIT 1),
+  readPosition = coalesce(
+    (SELECT max(position) FROM read_markers CROSS JOIN events USING (eventId, roomId)
+     WHERE roomId = rooms.roomId),
+    readPosition)`;
 
-/**
- * Writing in a chat reads what came before. Both orders must agree on "before",
- * because bridges deliver old messages late.
- */
-export const IS_UNREAD_SQL = `
-  ${AFTER_READ_MARKER_SQL} AND direction = 'inbound' AND messages.kind != 'deleted'
-  AND (rooms.answeredPosition IS NULL OR position > rooms.answeredPosition OR ts > rooms.answeredTs)`;
+/** The homeserver's count stands in for unread messages that are not stored yet. */
+const UNREAD_ASSIGNMENT = `unread = max(
+  storedUnread,
+  coalesce(serverUnread, 0) * EXISTS (
+    SELECT 1 FROM gaps WHERE roomId = rooms.roomId
+    AND position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})))`;
 
-/** Applied in order: each assignment reads the result of the one before. */
-const ROOM_SUMMARY_ASSIGNMENTS = [
-  `lastEventTs = coalesce(
-     (SELECT max(ts) FROM events WHERE roomId = rooms.roomId AND events.kind IS NOT NULL), createdTs),
-   lastInboundTs = (
-     SELECT ts FROM messages WHERE roomId = rooms.roomId AND direction = 'inbound'
-     ORDER BY ts DESC LIMIT 1),
-   readPosition = coalesce(
-     (SELECT max(position) FROM read_markers CROSS JOIN events USING (eventId, roomId)
-      WHERE roomId = rooms.roomId),
-     readPosition)`,
+function buildRoomUpdateSql(assignment: string): string {
+  return `UPDATE rooms SET ${assignment} WHERE roomId IN ${JSON_LIST}`;
+}
 
-  `(answeredPosition, answeredTs) = (
-     SELECT max(position), max(ts) FROM messages
-     WHERE ${AFTER_READ_MARKER_SQL} AND direction = 'outbound')`,
-
-  // The homeserver's count stands in for unread messages that are not stored yet.
-  `unread = max(
-     (SELECT count(*) FROM messages WHERE ${IS_UNREAD_SQL}),
-     coalesce(serverUnread, 0) * EXISTS (
-       SELECT 1 FROM gaps WHERE roomId = rooms.roomId
-       AND position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})))`
+/** Each statement reads the result of the one before. */
+const ROOM_SUMMARY_STATEMENTS = [
+  buildRoomUpdateSql(ACTIVITY_ASSIGNMENT),
+  ...RECOUNT_ASSIGNMENTS.map(
+    assignment => `${buildRoomUpdateSql(assignment)} AND storedUnread IS NULL`
+  ),
+  buildRoomUpdateSql(UNREAD_ASSIGNMENT)
 ];
 
 /** Whether the current row of `rooms` has `flag`. */
@@ -79,11 +74,8 @@ export async function updateRoomSummaries(
   roomIds: readonly string[]
 ): Promise<void> {
   if (roomIds.length === 0) return;
-  for (const assignments of ROOM_SUMMARY_ASSIGNMENTS) {
-    await transaction.execute(
-      `UPDATE rooms SET ${assignments} WHERE roomId IN ${JSON_LIST}`,
-      [JSON.stringify(roomIds)]
-    );
-  }
+  const parameters = [JSON.stringify(roomIds)];
+  for (const statement of ROOM_SUMMARY_STATEMENTS)
+    await transaction.execute(statement, parameters);
   await updateThreadSummaries(transaction, roomIds);
 }

@@ -27,6 +27,8 @@ export const ROOM_SCHEMA = [
      -- The user's latest message after readPosition.
      answeredPosition INTEGER,
      answeredTs INTEGER,
+     -- The unread messages among the stored ones. Null if they must be counted again.
+     storedUnread INTEGER,
      unread INTEGER NOT NULL DEFAULT 0,
 
      -- Null unless the room is a conversation.
@@ -43,7 +45,7 @@ export const ROOM_SCHEMA = [
      ts INTEGER NOT NULL,
      content TEXT NOT NULL,
      PRIMARY KEY (roomId, type, stateKey)
-   ) STRICT`,
+   ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE members (
      roomId TEXT NOT NULL REFERENCES rooms ON DELETE CASCADE,
@@ -53,6 +55,8 @@ export const ROOM_SCHEMA = [
      sender TEXT NOT NULL,
      displayName TEXT,
      avatarUrl TEXT,
+     -- The time of the member event that sync reported last, if any.
+     syncedTs INTEGER,
      PRIMARY KEY (roomId, userId)
    ) STRICT, WITHOUT ROWID`,
 

@@ -1,3 +1,6 @@
+const INVALIDATE_UNREAD_COUNT_SQL =
+  "BEGIN UPDATE rooms SET storedUnread = NULL WHERE roomId = NEW.roomId; END";
+
 export const THREAD_SCHEMA = [
   `CREATE TABLE threads (
      id TEXT PRIMARY KEY,
@@ -62,5 +65,13 @@ export const THREAD_SCHEMA = [
      eventId TEXT NOT NULL,
      isReceiptPending INTEGER NOT NULL DEFAULT 0,
      PRIMARY KEY (roomId, source)
-   ) STRICT, WITHOUT ROWID`
+   ) STRICT, WITHOUT ROWID`,
+
+  `CREATE TRIGGER recount_after_marker_change AFTER UPDATE OF readPosition ON rooms
+   WHEN OLD.readPosition IS NOT NEW.readPosition AND NEW.storedUnread IS NOT NULL
+   ${INVALIDATE_UNREAD_COUNT_SQL}`,
+  // A redaction, a late decryption or a hidden delivery report.
+  `CREATE TRIGGER recount_after_kind_change AFTER UPDATE OF kind ON events
+   WHEN OLD.kind IS NOT NEW.kind
+   ${INVALIDATE_UNREAD_COUNT_SQL}`
 ];
