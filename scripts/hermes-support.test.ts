@@ -16,7 +16,7 @@ test.each([
 
 test.each([
   ["an available feature", "new Intl.Collator(); new TextDecoder()"],
-  ["a local variable", "function open(document) { return document; }"],
+  ["a local variable", "const document = {}; document.title"],
   ["a tested feature", 'if (typeof Worker !== "undefined") new Worker()']
 ])("accepts %s", (_description, code) => {
   expect(() =>
