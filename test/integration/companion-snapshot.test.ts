@@ -2,11 +2,9 @@ import { createEmptySnapshot, snapshotSchema } from "@sheaf/core/companion";
 import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
 import type { Deployment, DirectPortal } from "../bridges";
 import type { TestPlatform } from "../fakes/test-platform";
+import { errorResponses } from "../homeserver";
 import { MIRA, startTestDeployment, waitUntil } from "../support";
-import {
-  signInHeadlessPhone,
-  type HeadlessPhone
-} from "../support/headless-phone";
+import { HeadlessPhone, signInHeadlessPhone } from "../support/headless-phone";
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -106,6 +104,24 @@ describe("the widgets", () => {
 
     expect(widgets.snapshot?.unreadThreads).toMatchObject([{ title: "Mira" }]);
     expect(widgets.snapshot?.staleSinceTs).toBeLessThanOrEqual(stopTs);
+  });
+
+  test("show an error, not an empty inbox, if the first sync fails", async () => {
+    const { homeserver, account } = deployment;
+    homeserver.faults.respond(
+      { path: "/sync", times: Infinity },
+      errorResponses.badGateway
+    );
+    const newPhone = new HeadlessPhone();
+    await newPhone.manager.signInWithPassword(
+      phone.session.account.homeserver,
+      account.username,
+      account.password
+    );
+
+    await newPhone.receivePush();
+
+    expect(newPhone.platform.widgets.snapshot?.status).toBe("error");
   });
 
   test("show an error while the keystore cannot be read", async () => {

@@ -19,29 +19,30 @@ export function createCompanionService(
   const { store, syncStatus, settingsStore, clock, signal } = dependencies;
 
   /** The time is stored, because the next process may start without a connection. */
-  function saveUpdateTime() {
-    if (signal.aborted) return;
+  function saveUpdateTimeIfLive() {
+    if (signal.aborted || syncStatus.getValue().phase !== "live") return;
     settingsStore.setString(UPDATE_TIME_KEY, String(clock.getTime()));
   }
-
-  function getUpdateTime() {
-    const storedValue = settingsStore.getString(UPDATE_TIME_KEY);
-    return storedValue ? Number(storedValue) : null;
-  }
+  syncStatus.subscribe(saveUpdateTimeIfLive);
 
   return {
     async createSnapshot(options) {
+      saveUpdateTimeIfLive();
       const { phase } = syncStatus.getValue();
       if (phase === "initial") return createEmptySnapshot("loading");
-      if (phase === "live") saveUpdateTime();
-      const isCurrent = phase === "live" || phase === "updating";
+
+      const isStale = phase !== "live" && phase !== "updating";
+      const updateTime = settingsStore.getString(UPDATE_TIME_KEY);
+      // The first sync has failed, so an empty store does not mean that nothing is unread.
+      if (isStale && !updateTime) return createEmptySnapshot("error");
+
       const content = await store.read(reader =>
         readSnapshotContent(reader, options)
       );
       return buildSnapshot(
         content,
         options,
-        isCurrent ? null : getUpdateTime()
+        isStale ? Number(updateTime) : null
       );
     },
 
