@@ -12,3 +12,14 @@ test.each([
 ])("the installed Android recorder has the patched mapping %s", mapping => {
   expect(mapping.test(readFileSync(RECORDER_SOURCE_PATH, "utf8"))).toBe(true);
 });
+
+test("the installed widget library gives its bitmaps unpredictable names", () => {
+  const sourcePath = path.join(
+    path.dirname(require.resolve("react-native-android-widget/package.json")),
+    "android/src/main/java/com/reactnativeandroidwidget/RNWidget.java"
+  );
+
+  expect(readFileSync(sourcePath, "utf8")).toMatch(
+    /String fileName = .*UUID\.randomUUID\(\)/
+  );
+});
