@@ -93,7 +93,11 @@ export function convertWidgetTree(
   }
   if (node.type === TextWidget) {
     const props = node.props as TextWidgetProps;
-    return <div style={convertTextStyle(props, fontScale)}>{props.text}</div>;
+    return (
+      <div dir="auto" style={convertTextStyle(props, fontScale)}>
+        {props.text}
+      </div>
+    );
   }
   if (node.type === SvgWidget) {
     const { svg, style } = node.props as SvgWidgetProps;

@@ -60,7 +60,8 @@ export const notifications = {
   privacy: "Privacy",
   showText: {
     title: "Show message text",
-    description: "When off, you see only who wrote."
+    description:
+      "When off, notifications, widgets and your watch show only who wrote."
   },
   test: {
     title: "Self-test",
