@@ -127,6 +127,21 @@ test("scrolling reaches threads beyond the first page", async () => {
   expect(await findInboxRow("Contact 31")).toBeOnTheScreen();
 });
 
+// A row that renders again gets a new props object.
+test("a row that a new message moves down does not render again", async () => {
+  const { contact } = await createChatWithMessage("Jo", 60_000);
+  await createChatWithMessage("Mira", 30_000);
+  await signIn();
+  const initialProps = (await findInboxRow("Mira, Signal, 1 unread")).props;
+
+  await contact.sendText("New");
+  await findInboxRow("Jo, Signal, 2 unread");
+
+  expect(Object.is((await findInboxRow("Mira")).props, initialProps)).toBe(
+    true
+  );
+});
+
 describe("a row's actions", () => {
   async function chooseAction(title: string, label: string) {
     fireEvent(await findInboxRow(title), "longPress");

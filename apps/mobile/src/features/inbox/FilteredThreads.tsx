@@ -33,6 +33,7 @@ export function FilteredThreads({
         <ThreadList
           testID="inbox"
           data={inbox.threads}
+          onStartReached={inbox.dropLaterPages}
           onEndReached={inbox.loadMoreThreads}
           ListHeaderComponent={linkRows}
           refreshControl={

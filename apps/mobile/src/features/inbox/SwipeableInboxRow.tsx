@@ -3,6 +3,7 @@ import Swipeable, {
   type SwipeableMethods
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { usePlatform } from "../../app/hooks";
+import { arePropsEqual } from "../../components/compare-props";
 import { createThemedStyles } from "../../theme";
 import { InboxRow, type InboxRowProps } from "./InboxRow";
 import { SwipeActions } from "./SwipeActions";
@@ -59,7 +60,7 @@ export const SwipeableInboxRow = memo(function SwipeableInboxRow({
       <InboxRow {...rowProps} />
     </Swipeable>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.screenBackground }

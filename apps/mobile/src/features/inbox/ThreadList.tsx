@@ -16,6 +16,7 @@ type ThreadListProps = Pick<
   FlashListProps<InboxThread>,
   | "testID"
   | "data"
+  | "onStartReached"
   | "onEndReached"
   | "refreshControl"
   | "ListHeaderComponent"
