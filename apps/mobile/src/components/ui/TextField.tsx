@@ -1,10 +1,5 @@
-import {
-  useEffect,
-  useState,
-  type ComponentProps,
-  type ReactNode
-} from "react";
-import { AccessibilityInfo, TextInput, View } from "react-native";
+import { useState, type ComponentProps, type ReactNode } from "react";
+import { TextInput, View } from "react-native";
 import {
   createThemedStyles,
   iconSizes,
@@ -14,6 +9,7 @@ import {
   typography,
   useTheme
 } from "../../theme";
+import { useAnnouncement } from "./announce";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -41,10 +37,7 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
 let isMuted = false;
@@ -16,4 +17,12 @@ export function announceOnIos(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, {
     queue: true
   });
+}
+
+/** Has the screen reader of either platform speak each new `message`. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message && !isMuted)
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }

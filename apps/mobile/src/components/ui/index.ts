@@ -1,4 +1,5 @@
 export * from "./action";
+export * from "./announce";
 export * from "./Avatar";
 export * from "./Banner";
 export * from "./BusyLine";
