@@ -46,6 +46,18 @@ describe("search", () => {
     ).toBeOnTheScreen();
   });
 
+  // A row that renders again gets a new props object.
+  test("does not render its results again for a keystroke", async () => {
+    await startApp();
+    await searchFor("wants");
+    const result = await screen.findByLabelText(/^Jo, Telegram, Mira wants/);
+    const initialProps = result.props;
+
+    fireEvent.changeText(screen.getByLabelText(/^Search messages/), "wants p");
+
+    expect(Object.is(result.props, initialProps)).toBe(true);
+  });
+
   test("from a contact covers that chat, until it is widened", async () => {
     await startApp();
     await openThread("Mira");

@@ -1,8 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
+import type { SearchResult } from "@sheaf/core/search";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePlatform } from "../../app/hooks";
+import { useCurrentTime } from "../../app/hooks";
 import { Separator, Text } from "../../components/ui";
 import type { RootStackParamList } from "../../navigation/routes";
 import { avatarSizes, spacing } from "../../theme";
@@ -44,8 +46,25 @@ export function SearchResultList({
 }: SearchResultListProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const nowTs = usePlatform().clock.getTime();
+  const nowTs = useCurrentTime();
   const { people, results } = search;
+
+  // A new function would render every row again with each keystroke.
+  const renderItem = useCallback<ListRenderItem<SearchResult>>(
+    ({ item }) => (
+      <SearchResultRow
+        result={item}
+        nowTs={nowTs}
+        onPress={() =>
+          onOpenThread({
+            threadId: item.message.roomId,
+            eventId: item.message.eventId
+          })
+        }
+      />
+    ),
+    [nowTs, onOpenThread]
+  );
 
   const header = people.length > 0 && (
     <View>
@@ -68,18 +87,7 @@ export function SearchResultList({
     <FlashList
       testID="search-results"
       data={results}
-      renderItem={({ item }) => (
-        <SearchResultRow
-          result={item}
-          nowTs={nowTs}
-          onPress={() =>
-            onOpenThread({
-              threadId: item.message.roomId,
-              eventId: item.message.eventId
-            })
-          }
-        />
-      )}
+      renderItem={renderItem}
       keyExtractor={({ message }) => message.key}
       ListHeaderComponent={header || null}
       ItemSeparatorComponent={ResultSeparator}

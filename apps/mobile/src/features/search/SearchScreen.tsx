@@ -1,6 +1,6 @@
 import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { SearchFilter } from "@sheaf/core/search";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -41,12 +41,15 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
   const search = useSearch({ ...filter, text });
   const retryAction = { label: t("common.retry"), onPress: search.retrySearch };
 
-  function openThread(params: RootStackParamList["Thread"]) {
-    Keyboard.dismiss();
-    // A second screen of the same thread would have a second copy of its draft.
-    if (route.params) navigation.dispatch(closeThreadScreens);
-    navigation.navigate("Thread", params);
-  }
+  const openThread = useCallback(
+    (params: RootStackParamList["Thread"]) => {
+      Keyboard.dismiss();
+      // A second screen of the same thread would have a second copy of its draft.
+      if (route.params) navigation.dispatch(closeThreadScreens);
+      navigation.navigate("Thread", params);
+    },
+    [navigation, route.params]
+  );
 
   function renderContent() {
     const { shownQuery, people, results } = search;
