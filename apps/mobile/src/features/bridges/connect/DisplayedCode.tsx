@@ -3,7 +3,7 @@ import type { Network } from "@sheaf/core/bridges";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import QRCode from "react-qr-code";
 import { useIsServerReachable, useObservable } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { Banner, Button, BusyLine, Icon, Text } from "../../../components/ui";
@@ -60,7 +60,7 @@ export function DisplayedCode({ attempt, step, network }: DisplayedCodeProps) {
           aria-label={t("connect.qrCode")}
           style={[styles.frame, styles.qrCode]}
         >
-          <QRCode value={value} size={CODE_SIZE} ecl="L" />
+          <QRCode value={value} size={CODE_SIZE} level="L" />
         </View>
       ) : (
         <View style={styles.codeColumn}>
