@@ -20,7 +20,7 @@ export function EnterRecoveryKeyScreen({
   const hasPassphrase = useRecoveryOptions().data?.hasPassphrase;
   const [input, setInput] = useState("");
   const recoverMutation = useMutation({
-    mutationFn: () => recovery.recoverWithKey(input)
+    mutationFn: (text: string) => recovery.recoverWithKey(text)
   });
   const pasteMutation = useMutation({
     mutationFn: () => clipboard.readText(),
@@ -36,7 +36,7 @@ export function EnterRecoveryKeyScreen({
 
   function submitInput() {
     if (!canSubmit) return;
-    recoverMutation.mutate(undefined, {
+    recoverMutation.mutate(input, {
       onSuccess() {
         triggerHaptic("success");
         navigation.goBack();
