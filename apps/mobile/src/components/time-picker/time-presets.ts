@@ -4,6 +4,8 @@ import type { IconName } from "../ui";
 
 const MORNING_HOUR = 9;
 const EVENING_HOUR = 18;
+/** A default time must still be valid once the user has typed the message. */
+const MIN_DEFAULT_LEAD_MINUTES = 5;
 
 export interface TimePreset {
   label: string;
@@ -33,6 +35,10 @@ export function listDefaultPresets(nowTs: number): TimePreset[] {
   ];
 }
 
+/** The first full hour that is more than `MIN_DEFAULT_LEAD_MINUTES` after `nowTs`. */
 export function getNextHourTs(nowTs: number): number {
-  return moment(nowTs).add(1, "hour").startOf("hour").valueOf();
+  return moment(nowTs)
+    .add({ hours: 1, minutes: MIN_DEFAULT_LEAD_MINUTES })
+    .startOf("hour")
+    .valueOf();
 }
