@@ -1,5 +1,12 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState
+} from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import type { TimelineItem } from "./timeline-items";
 
@@ -27,6 +34,9 @@ export function useTimelineScroll(
     [items, hasNewerMessages]
   );
   const [position, setPosition] = useState<ScrollPosition>("unknown");
+
+  // An empty timeline unmounts its list.
+  if (items.length === 0 && position !== "unknown") setPosition("unknown");
 
   function trackOffset(offset: number) {
     if (offset < ANCHOR_HEIGHT) setPosition("atLatest");
@@ -57,11 +67,20 @@ export function useTimelineScroll(
     if (markerKey !== undefined) followUnreadMarker();
   }, [markerKey]);
 
+  // FlashList calls `onLoad` a frame late, when `items` may have changed or the user may have scrolled.
+  const positionListRef = useRef(scrollToUnreadMarker);
+  useLayoutEffect(() => {
+    positionListRef.current = () => {
+      if (markerKey !== undefined || position === "unknown")
+        scrollToUnreadMarker();
+    };
+  });
+
   return {
     listRef,
     listItems,
     position,
-    scrollToUnreadMarker,
+    scrollToUnreadMarker: () => positionListRef.current(),
     scrollToLatest() {
       trackOffset(0);
       // Not animated, because a message that arrives meanwhile would stop the animation short.
