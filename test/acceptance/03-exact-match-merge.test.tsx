@@ -9,16 +9,18 @@ import {
 
 const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 
+/** Noon in the local zone, so that no date separator falls between the messages. */
+const START_TS = new Date(2026, 0, 15, 12).getTime();
+
 let deployment: Deployment;
 
 beforeEach(async () => {
   deployment = await startDeployment();
   const whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   const signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
-  const startTs = Date.now() - 3000;
-  await whatsappChat.contact.sendText("First", { timestamp: startTs });
-  await signalChat.contact.sendText("Second", { timestamp: startTs + 1000 });
-  await whatsappChat.contact.sendText("Third", { timestamp: startTs + 2000 });
+  await whatsappChat.contact.sendText("First", { timestamp: START_TS });
+  await signalChat.contact.sendText("Second", { timestamp: START_TS + 1000 });
+  await whatsappChat.contact.sendText("Third", { timestamp: START_TS + 2000 });
   await renderSignedInApp(deployment.homeserver, deployment.account);
 });
 

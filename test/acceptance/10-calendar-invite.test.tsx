@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import moment from "moment";
 import {
   startDeployment,
@@ -12,6 +12,7 @@ import {
 } from "../bridges/card-messages";
 import { pressButton, renderSignedInApp } from "../screens/support";
 import { openThread } from "../screens/support/chat";
+import { pickTime } from "../screens/support/schedule";
 
 const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 const INVITE_START = moment().add(5, "days").hour(19).startOf("hour");
@@ -23,13 +24,13 @@ const PROPOSED_START = moment()
 
 let deployment: Deployment;
 let signalChat: DirectPortal;
-let whatsAppChat: DirectPortal;
+let whatsappChat: DirectPortal;
 let inviteEventId: string;
 
 beforeEach(async () => {
   deployment = await startDeployment({ phoneNumbersInProfiles: true });
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
-  whatsAppChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
+  whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   const text = createCalendarText("REQUEST", [
     "UID:dinner",
     "SUMMARY:Dinner",
@@ -42,7 +43,7 @@ beforeEach(async () => {
     { timestamp: Date.now() - 1000 }
   );
   // The thread's reply network is therefore not the invite's.
-  await whatsAppChat.contact.sendText("Did you get it?");
+  await whatsappChat.contact.sendText("Did you get it?");
   await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira, WhatsApp and Signal");
 });
@@ -51,9 +52,7 @@ afterEach(() => deployment.close());
 
 async function proposeTime(ts: number) {
   await pressButton("Propose new time");
-  await pressButton("Pick a time");
-  fireEvent(await screen.findByTestId("date-time-picker"), "change", ts);
-  await pressButton("Propose this time");
+  await pickTime(ts, "Propose this time");
 }
 
 test("proposing a new time sends a reply with that time, and the response becomes proposed", async () => {
@@ -68,7 +67,7 @@ test("proposing a new time sends a reply with that time, and the response become
     ),
     "m.relates_to": { "m.in_reply_to": { event_id: inviteEventId } }
   });
-  expect(await whatsAppChat.getUserMessages()).toEqual([]);
+  expect(await whatsappChat.getUserMessages()).toEqual([]);
 });
 
 test("a time less than a minute ahead is rejected", async () => {

@@ -123,14 +123,15 @@ export class FakeBridge {
     return { ...portal, getMember: createMemberLookup(membersByName) };
   }
 
-  /** The first call creates the room and starts the bot. */
+  /** The first call starts the bot and creates the room. */
   async getManagementRoom(
     options: InviteOptions = {}
   ): Promise<ManagementRoom> {
+    // A signed-in app sends a command as soon as the room exists.
+    await this.startBot();
     this.managementRoom ??= createManagementRoom(this.context, options);
     const room = await this.managementRoom;
     this.commands.managementRoomId = room.roomId;
-    await this.startBot();
     return room;
   }
 

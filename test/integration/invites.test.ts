@@ -54,12 +54,6 @@ function getOverview({ session }: TestDevice) {
   return session.invites.getOverview();
 }
 
-function waitForJoinRequests({ homeserver }: Deployment, requestCount: number) {
-  return waitUntil(() =>
-    expect(homeserver.findRequests(JOIN_ROUTE)).toHaveLength(requestCount)
-  );
-}
-
 test("200 portals are joined through rate limits and a restart, and a stranger's invite is not", async () => {
   const deployment = await startTestDeployment();
   const roomIds = await invitePortals(deployment, 200);
@@ -104,7 +98,7 @@ describe("while a rate limit holds the queue", () => {
       errorResponses.rateLimited(30_000)
     );
     const device = await signInDevice(deployment);
-    await waitForJoinRequests(deployment, 2);
+    await device.waitForLogEvent("invites.join.failed");
     await device.syncNow();
     return { deployment, device };
   }

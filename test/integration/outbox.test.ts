@@ -135,11 +135,7 @@ test("no attempt is made before retry_after_ms has passed", async () => {
     errorResponses.rateLimited(HOUR_MS)
   );
   await device.sendReply(chat.roomId, "First");
-  await waitUntil(() =>
-    expect(device.platform.logEntries).toContainEqual(
-      expect.objectContaining({ event: "outbox.attemptFailed" })
-    )
-  );
+  await device.waitForLogEvent("outbox.attemptFailed");
 
   device.platform.clock.advanceTime(HOUR_MS / 2);
   await device.sendReply(chat.roomId, "Second");

@@ -9,6 +9,7 @@ import { errorResponses } from "../homeserver";
 import { MIRA, startTestDeployment } from "../support";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
 import {
+  findInboxRow,
   findOwnMessage,
   findReplyChip,
   openThread,
@@ -100,6 +101,8 @@ describe("Bridges", () => {
     await deployment.bridges.signal.createDirectChat(MIRA);
     await deployment.bridges.signal.startBot();
     const platform = await signIn();
+    // Before the first sync, the row would start a login.
+    await findInboxRow("Mira");
     await openTab("Bridges");
     await pressButton("Signal");
     return platform;

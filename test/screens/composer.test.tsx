@@ -102,12 +102,14 @@ describe("a draft", () => {
   });
 
   test("is saved when the app enters the background", async () => {
-    // A phone suspends timers in the background, so the debounce must not be what saves it.
-    const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
+    await pressButton("Back");
+    const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
+    await openThread("Mira");
     fireEvent.changeText(screen.getByLabelText("Message"), "Last words");
-    for (const { value: timer } of setTimeoutSpy.mock.results)
-      clearTimeout(timer);
-    setTimeoutSpy.mockRestore();
+    // A phone suspends timers in the background, so the periodic save must not run.
+    for (const { value: timer } of setIntervalSpy.mock.results)
+      clearInterval(timer);
+    setIntervalSpy.mockRestore();
 
     setAppState("background");
 

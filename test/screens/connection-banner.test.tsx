@@ -12,11 +12,12 @@ import {
 const UNREACHABLE_MESSAGE = "Can't reach your server";
 const HOUR_MS = 3_600_000;
 
-/** Every sync gets `response`, and no backoff ends by itself. */
+/** Every sync gets `response`, the time is constant, and no backoff ends by itself. */
 async function renderWithFailingSync(response: InjectedResponse) {
   const server = await startEmptyHomeserver();
   server.faults.respond({ path: "/sync", times: Infinity }, response);
   const platform = createTestAppPlatform();
+  jest.spyOn(platform.clock, "getTime").mockReturnValue(Date.now());
   const { waitFor: waitForDuration } = platform.clock;
   platform.clock.waitFor = (durationMs, signal) =>
     waitForDuration(durationMs > 0 ? HOUR_MS : 0, signal);
@@ -34,7 +35,7 @@ test("a 429 shows the remaining delay", async () => {
   await renderWithFailingSync(errorResponses.rateLimited(59_000));
 
   expect(
-    await screen.findByText(/^Server is busy\. Retrying in [45]\d s$/)
+    await screen.findByText("Server is busy. Retrying in 59 s")
   ).toBeOnTheScreen();
 });
 

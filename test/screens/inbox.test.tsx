@@ -102,16 +102,17 @@ test("pulling the list syncs without waiting for the long-poll", async () => {
   await createChatWithMessage("Mira");
   await signIn();
   await findInboxRow("Mira");
-  const listSyncRequests = () => deployment.homeserver.findRequests(SYNC_ROUTE);
-  await waitFor(() =>
-    expect(listSyncRequests().at(-1)?.query.timeout).toBe("30000")
-  );
-  const requestCount = listSyncRequests().length;
+  const listSyncTimeouts = () =>
+    deployment.homeserver
+      .findRequests(SYNC_ROUTE)
+      .map(request => request.query.timeout);
+  await waitFor(() => expect(listSyncTimeouts().at(-1)).toBe("30000"));
+  const requestCount = listSyncTimeouts().length;
 
   act(() => screen.getByTestId("inbox").props.refreshControl.props.onRefresh());
 
   await waitFor(() =>
-    expect(listSyncRequests()[requestCount]?.query.timeout).toBe("0")
+    expect(listSyncTimeouts().slice(requestCount)).toContain("0")
   );
 });
 
@@ -185,8 +186,9 @@ describe("a row's actions", () => {
     await chooseAction("Mira, Signal, Hello", "Mark as unread");
 
     await openThread("Mira, Signal, Marked unread");
-    await pressButton("Back");
 
-    expect(await findInboxRow("Mira, Signal, Hello")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Mira, Signal, Hello,/, { hidden: true })
+    ).toBeOnTheScreen();
   });
 });

@@ -51,7 +51,7 @@ test("a banner opens its thread without the text typed in another", async () => 
   await signIn();
   await openThread("Jonas");
   await fillField("Message", "For Jonas only");
-  await receiveText("Lunch?");
+  await miraChat.contact.sendText("Lunch?");
 
   fireEvent.press(
     await screen.findByLabelText("New message from Mira on Signal: Lunch?")
@@ -60,6 +60,7 @@ test("a banner opens its thread without the text typed in another", async () => 
   expect(
     await screen.findByPlaceholderText("Message on Signal")
   ).toHaveDisplayValue("");
+  await runPushTask();
   expect(platform.localNotifications.alerts).toEqual([]);
 });
 

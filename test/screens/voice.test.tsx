@@ -163,7 +163,7 @@ test("a screen reader seeks in steps of five seconds", async () => {
 
 test("leaving the thread stops playback", async () => {
   await playReceivedMessage();
-  await screen.findByRole("button", { name: "Pause voice message" });
+  await waitFor(() => expect(platform.audioPlayer.isPlaying).toBe(true));
 
   await pressButton("Back");
 

@@ -133,6 +133,14 @@ export class TestDevice {
     );
   }
 
+  waitForLogEvent(event: string): Promise<void> {
+    return waitUntil(() =>
+      expect(this.platform.logEntries.map(entry => entry.event)).toContain(
+        event
+      )
+    );
+  }
+
   /** Like `waitUntil`, but advances the clock past each retry delay. */
   waitThroughBackoff<Result>(
     check: () => Result | Promise<Result>

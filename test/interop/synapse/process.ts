@@ -21,11 +21,16 @@ export async function assertSynapseInstalled(): Promise<void> {
   }
 }
 
+const reservedPorts = new Set<number>();
+
+/** Never returns a port twice, because its server may not be listening yet. */
 export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
   const { port } = server.address() as AddressInfo;
   await once(server.close(), "close");
+  if (reservedPorts.has(port)) return findFreePort();
+  reservedPorts.add(port);
   return port;
 }
 
