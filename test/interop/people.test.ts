@@ -48,17 +48,19 @@ async function connectNetwork(device: TestDevice, network: BridgedNetwork) {
   return remoteAccount;
 }
 
-/** Returns the room IDs of Mira's WhatsApp and Telegram chats. */
+/** Returns the room ID. */
+async function createChat(device: TestDevice, network: BridgedNetwork) {
+  const remoteAccount = await connectNetwork(device, network);
+  const { roomId } = await remoteAccount.createDirectChat(MIRA);
+  await waitForNetworks(device, roomId, [network]);
+  return roomId;
+}
+
 async function createChats(device: TestDevice) {
-  const roomIds: string[] = [];
-  for (const network of ["whatsapp", "telegram"] as const) {
-    const { roomId } = await (
-      await connectNetwork(device, network)
-    ).createDirectChat(MIRA);
-    await waitForNetworks(device, roomId, [network]);
-    roomIds.push(roomId);
-  }
-  return roomIds;
+  return {
+    whatsappRoomId: await createChat(device, "whatsapp"),
+    telegramRoomId: await createChat(device, "telegram")
+  };
 }
 
 function waitForNetworks(
@@ -75,7 +77,7 @@ function waitForNetworks(
 
 test("a second device shows the first one's merge and pin, and later its unmerge", async () => {
   const { device, target } = await signInNewUser();
-  const [whatsappRoomId, telegramRoomId] = await createChats(device);
+  const { whatsappRoomId, telegramRoomId } = await createChats(device);
   await device.session.contacts.mergeThreads(whatsappRoomId, telegramRoomId);
   await device.session.threads.pinNetwork(whatsappRoomId, "whatsapp");
 
@@ -93,7 +95,7 @@ test("a second device shows the first one's merge and pin, and later its unmerge
 
 test("a number from a ghost's profile merges with one from the provisioning contact list", async () => {
   const { device } = await signInNewUser();
-  const [whatsappRoomId] = await createChats(device);
+  const { whatsappRoomId } = await createChats(device);
   const { botUserId, provisioningUrl } = servers.bridges.whatsapp;
 
   await device.session.contacts.setContactListUrl(botUserId, provisioningUrl);
@@ -103,7 +105,7 @@ test("a number from a ghost's profile merges with one from the provisioning cont
 
 test("a requested lookup finds the chat behind a LID", async () => {
   const { device } = await signInNewUser();
-  const [whatsappRoomId] = await createChats(device);
+  const { whatsappRoomId } = await createChats(device);
 
   await device.session.contacts.lookUpPhoneNumber(
     servers.bridges.whatsapp.botUserId,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { RoomMember } from "../../bridges";
+import { signIn } from "../../contract/test-client";
 import {
-  ApiClient,
-  clientPath,
   startFaultProxy,
   type Account,
   type FaultProxy
@@ -27,22 +27,12 @@ type TestedNetwork = "whatsapp" | "telegram";
 /** Leaves, from another client, the first room to which the app has sent an event. */
 async function leaveFirstRoom(
   { baseUrl, findRequests }: FaultProxy,
-  { username, password }: Account
+  account: Account
 ) {
   const [, roomId = ""] =
     /rooms\/([^/]+)/.exec(findRequests({ path: "/send/" })[0]?.path ?? "") ??
     [];
-  const login = await new ApiClient({ baseUrl }).post<{ access_token: string }>(
-    clientPath`/login`,
-    {
-      type: "m.login.password",
-      identifier: { type: "m.id.user", user: username },
-      password
-    }
-  );
-  await new ApiClient({ baseUrl, accessToken: login.access_token }).post(
-    clientPath`/rooms/${roomId}/leave`
-  );
+  await new RoomMember(await signIn(baseUrl, account), roomId).leave();
 }
 
 describe.each(["default", "recommended"] as const)(

@@ -1,31 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { ApiClient, clientPath } from "../../homeserver/api-client";
-import type {
-  ClientEvent,
-  JsonObject,
-  TestHomeserver
-} from "../../homeserver/types";
+import { RoomMember } from "../../bridges";
+import { signIn } from "../../contract/test-client";
+import { clientPath } from "../../homeserver/api-client";
+import type { ClientEvent, TestHomeserver } from "../../homeserver/types";
 import { waitUntil } from "../../support/wait-until";
 import type { MautrixBridge } from "./mautrix-bridge";
 
 async function signInNewUser(homeserver: TestHomeserver) {
-  const password = randomUUID();
-  const userId = await homeserver.registerUser({
+  const account = {
     username: `user-${randomUUID().slice(0, 8)}`,
-    password
-  });
-  const { baseUrl } = homeserver;
-  const session = await new ApiClient({ baseUrl }).post<{
-    access_token: string;
-  }>(clientPath`/login`, {
-    type: "m.login.password",
-    identifier: { type: "m.id.user", user: userId },
-    password
-  });
-  return {
-    userId,
-    api: new ApiClient({ baseUrl, accessToken: session.access_token })
+    password: randomUUID()
   };
+  await homeserver.registerUser(account);
+  return signIn(homeserver.baseUrl, account);
 }
 
 /** A new plain HTTP Matrix user with a management room and a remote account, not yet logged in. */
@@ -33,31 +20,17 @@ export async function createBridgeUser(
   homeserver: TestHomeserver,
   bridge: MautrixBridge
 ) {
-  const { userId, api } = await signInNewUser(homeserver);
+  const client = await signInNewUser(homeserver);
+  const { userId, api } = client;
   const account = await bridge.createAccount(userId);
-  const { room_id: managementRoomId } = await api.post<{ room_id: string }>(
-    clientPath`/createRoom`,
-    {
-      preset: "private_chat",
-      is_direct: true,
-      invite: [bridge.botUserId]
-    }
-  );
-
-  async function sendEvent(
-    roomId: string,
-    type: string,
-    content: JsonObject
-  ): Promise<string> {
-    const response = await api.put<{ event_id: string }>(
-      clientPath`/rooms/${roomId}/send/${type}/${randomUUID()}`,
-      content
-    );
-    return response.event_id;
-  }
+  const { roomId: managementRoomId } = await client.createRoom({
+    preset: "private_chat",
+    is_direct: true,
+    invite: [bridge.botUserId]
+  });
 
   function sendText(roomId: string, body: string): Promise<string> {
-    return sendEvent(roomId, "m.room.message", { msgtype: "m.text", body });
+    return new RoomMember(client, roomId).sendText(body);
   }
 
   /** Returns the latest event that matches. */
@@ -108,7 +81,6 @@ export async function createBridgeUser(
     joinRoom,
     logInWithQr,
     sendCommand,
-    sendEvent,
     sendText,
     waitForEvent,
     waitForReply

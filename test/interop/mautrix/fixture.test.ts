@@ -129,7 +129,6 @@ describe("the default configuration", () => {
     const eventId = await user.sendText(chat.roomId, "Friday works");
 
     expect(await waitForDelivery(user, eventId)).toMatchObject({
-      type: "message",
       chatId: chat.description.id,
       content: { body: "Friday works" }
     });

@@ -22,36 +22,11 @@ export interface ChatDescription {
 
 /** A Matrix event that reached the remote network. */
 export interface DeliveredEvent {
-  type:
-    | "message"
-    | "edit"
-    | "reaction"
-    | "reactionRemoval"
-    | "deletion"
-    | "poll"
-    | "vote";
   /** The remote message ID, which equals the Matrix event ID. */
   id: string;
   chatId: string;
-  /** The remote ID of the message that the event replies to or acts on. */
-  targetId?: string;
   /** The Matrix content, after decryption. */
   content: JsonObject;
-}
-
-interface RemoteEventOptions {
-  /** Defaults to the first member. `account.self` sends from the network's own app. */
-  sender?: RemoteUser;
-  timestampMs?: number;
-}
-
-/** Plain text, or the content of an `m.room.message`. */
-type MessageContent = string | JsonObject;
-
-function toMatrixContent(content: MessageContent): JsonObject {
-  return typeof content === "string"
-    ? { msgtype: "m.text", body: content }
-    : content;
 }
 
 /** A chat on the remote network. Each action resolves once the bridge has handled it. */
@@ -81,59 +56,17 @@ export class RemoteChat {
     return new RemoteChat(controlApi, chat, roomId);
   }
 
-  /** Returns the remote message ID. */
+  /** With `account.self` as `sender`, the message comes from the network's own app. */
   async sendMessage(
-    content: MessageContent,
-    { replyToId, ...options }: RemoteEventOptions & { replyToId?: string } = {}
-  ): Promise<string> {
-    const id = randomUUID();
-    await this.postEvent(
-      {
-        type: "message",
-        id,
-        targetId: replyToId,
-        content: toMatrixContent(content)
-      },
-      options
-    );
-    return id;
-  }
-
-  editMessage(
-    targetId: string,
-    content: MessageContent,
-    options?: RemoteEventOptions
-  ): Promise<void> {
-    return this.postEvent(
-      { type: "edit", targetId, content: toMatrixContent(content) },
-      options
-    );
-  }
-
-  sendReaction(
-    targetId: string,
-    emoji: string,
-    options?: RemoteEventOptions
-  ): Promise<void> {
-    return this.postEvent({ type: "reaction", targetId, emoji }, options);
-  }
-
-  deleteMessage(targetId: string, options?: RemoteEventOptions): Promise<void> {
-    return this.postEvent({ type: "deletion", targetId }, options);
-  }
-
-  private async postEvent(
-    event: JsonObject,
-    {
-      sender = this.description.members[0],
-      timestampMs
-    }: RemoteEventOptions = {}
+    body: string,
+    { sender = this.description.members[0] } = {}
   ): Promise<void> {
     await this.controlApi.post("/remote-events", {
-      ...event,
+      type: "message",
+      id: randomUUID(),
       chat: this.description,
       senderId: sender?.remoteId,
-      timestampMs
+      content: { msgtype: "m.text", body }
     });
   }
 }

@@ -1,12 +1,7 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import {
-  findFreePort,
-  startSynapse,
-  type Synapse,
-  type SynapseOptions
-} from "../synapse";
+import { findFreePort, startSynapse, type Synapse } from "../synapse";
 import { buildBridge } from "./build-bridge";
 import { writeBridgeFiles, type BridgeConfiguration } from "./config";
 import { MautrixBridge } from "./mautrix-bridge";
@@ -24,8 +19,7 @@ export interface BridgedSynapse<Network extends EmulatedNetwork> {
 
 /** Starts Synapse and one real mautrix bridge for each key of `configurations`. */
 export async function startBridgedSynapse<Network extends EmulatedNetwork>(
-  configurations: Record<Network, BridgeConfiguration>,
-  { configOverrides }: Pick<SynapseOptions, "configOverrides"> = {}
+  configurations: Record<Network, BridgeConfiguration>
 ): Promise<BridgedSynapse<Network>> {
   await buildBridge();
 
@@ -56,11 +50,7 @@ export async function startBridgedSynapse<Network extends EmulatedNetwork>(
       appserviceConfigFiles.push(...(await writeBridgeFiles(settings)));
       bridges[network] = new MautrixBridge(settings);
     }
-    synapse = await startSynapse({
-      port: synapsePort,
-      appserviceConfigFiles,
-      configOverrides
-    });
+    synapse = await startSynapse({ port: synapsePort, appserviceConfigFiles });
     for (const network of networks) await bridges[network].start();
     return { synapse, bridges, close: closeServers };
   } catch (error) {

@@ -3,6 +3,5 @@ export { spawnServer, type ServerProcess } from "./server-process";
 export {
   startSynapse,
   SYNAPSE_SERVER_NAME,
-  type Synapse,
-  type SynapseOptions
+  type Synapse
 } from "./start-synapse";

@@ -49,9 +49,9 @@ export async function spawnServer({
     await exited;
   }
 
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  const deadlineTs = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isResponding(readinessUrl))) {
-    if (child.exitCode !== null || Date.now() > deadline) {
+    if (child.exitCode !== null || Date.now() > deadlineTs) {
       await stopServer();
       const logTail = readFileSync(logPath, "utf8").slice(-LOG_TAIL_LENGTH);
       throw new Error(`${name} did not answer at ${readinessUrl}:\n${logTail}`);

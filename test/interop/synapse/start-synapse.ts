@@ -13,16 +13,12 @@ import { assertSynapseInstalled, findFreePort, spawnSynapse } from "./process";
 
 export const SYNAPSE_SERVER_NAME = "localhost";
 
-export interface SynapseOptions {
-  /** Defaults to `SYNAPSE_SERVER_NAME`. */
-  serverName?: string;
+interface SynapseOptions {
   /** Defaults to an ephemeral port. */
   port?: number;
   appservices?: AppserviceRegistration[];
   /** Absolute paths of registration files that real bridges generated. */
   appserviceConfigFiles?: string[];
-  /** Replaces top-level keys of homeserver.yaml; `undefined` restores Synapse's default. */
-  configOverrides?: JsonObject;
 }
 
 export interface Synapse extends TestHomeserver {
@@ -69,11 +65,7 @@ async function registerUser(
 export async function startSynapse(
   options: SynapseOptions = {}
 ): Promise<Synapse> {
-  const {
-    serverName = SYNAPSE_SERVER_NAME,
-    appservices = [],
-    appserviceConfigFiles = []
-  } = options;
+  const { appservices = [], appserviceConfigFiles = [] } = options;
   await assertSynapseInstalled();
 
   const port = options.port ?? (await findFreePort());
@@ -89,20 +81,21 @@ export async function startSynapse(
       )
     )
   );
-  const configPath = await writeConfigFile(dataDirectory, "homeserver", {
-    ...buildSynapseConfig({
-      serverName,
+  const configPath = await writeConfigFile(
+    dataDirectory,
+    "homeserver",
+    buildSynapseConfig({
+      serverName: SYNAPSE_SERVER_NAME,
       port,
       dataDirectory,
       appserviceConfigFiles: [...generatedFiles, ...appserviceConfigFiles]
-    }),
-    ...options.configOverrides
-  });
+    })
+  );
 
   const closeController = new AbortController();
   let synapseProcess = await spawnSynapse({ configPath, logPath, baseUrl });
   return {
-    serverName,
+    serverName: SYNAPSE_SERVER_NAME,
     baseUrl,
     internalUrl: baseUrl,
     logPath,

@@ -26,11 +26,9 @@ type contact struct {
 
 // deliveredEvent is a Matrix event that reached the remote network.
 type deliveredEvent struct {
-	Type     string              `json:"type"`
-	ID       networkid.MessageID `json:"id"`
-	ChatID   networkid.PortalID  `json:"chatId"`
-	TargetID networkid.MessageID `json:"targetId,omitempty"`
-	Content  map[string]any      `json:"content"`
+	ID      networkid.MessageID `json:"id"`
+	ChatID  networkid.PortalID  `json:"chatId"`
+	Content map[string]any      `json:"content"`
 }
 
 type deliveryFailure struct {

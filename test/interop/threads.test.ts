@@ -1,8 +1,14 @@
-import { createDeployment } from "../bridges";
+import {
+  createDeployment,
+  type Deployment,
+  type DirectPortal
+} from "../bridges";
 import { MIRA, sendNumberedTexts, signInDevice, waitUntil } from "../support";
-import { startSynapse } from "./synapse";
+import { startSynapse, type Synapse } from "./synapse";
 
-let deployment, signalChat, whatsappChat;
+let deployment: Deployment<Synapse>;
+let signalChat: DirectPortal;
+let whatsappChat: DirectPortal;
 
 beforeAll(async () => {
   deployment = await createDeployment(appservices =>
@@ -100,3 +106,22 @@ test("an unnamed portal is titled after a contact that lazy loading would omit",
     title: "Noor"
   });
 });
+
+test.each(["pinned", "muted", "archived", "markedUnread"] as const)(
+  "setting and clearing %s reaches another device",
+  async flag => {
+    const { roomId } = await deployment.bridges.telegram.createDirectChat({
+      name: `Contact ${flag}`
+    });
+    const device = await signInDevice(deployment);
+    const otherDevice = await signInDevice(deployment);
+
+    for (const isSet of [true, false]) {
+      await device.session.threads.setThreadFlag(roomId, flag, isSet);
+
+      await waitUntil(async () =>
+        expect((await otherDevice.getThread(roomId)).flags[flag]).toBe(isSet)
+      );
+    }
+  }
+);
