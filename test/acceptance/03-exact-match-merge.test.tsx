@@ -1,13 +1,12 @@
 import { screen, within } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import { renderSignedInApp } from "../screens/support";
 import {
   findInboxRow,
   getListIndex,
   openThread
 } from "../screens/support/chat";
-
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
+import { MIRA, startTestDeployment } from "../support";
 
 /** Noon in the local zone, so that no date separator falls between the messages. */
 const START_TS = new Date(2026, 0, 15, 12).getTime();
@@ -15,7 +14,7 @@ const START_TS = new Date(2026, 0, 15, 12).getTime();
 let deployment: Deployment;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   const signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   await whatsappChat.contact.sendText("First", { timestamp: START_TS });
@@ -23,8 +22,6 @@ beforeEach(async () => {
   await whatsappChat.contact.sendText("Third", { timestamp: START_TS + 2000 });
   await renderSignedInApp(deployment.homeserver, deployment.account);
 });
-
-afterEach(() => deployment.close());
 
 test("two identities with the same phone number are one thread with two badges", async () => {
   const row = within(await findInboxRow("Mira, WhatsApp and Signal"));

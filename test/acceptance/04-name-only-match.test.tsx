@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import { pressButton, renderSignedInApp } from "../screens/support";
 import { findInboxRow } from "../screens/support/chat";
+import { startTestDeployment } from "../support";
 
 let deployment: Deployment;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const { telegram, whatsapp } = deployment.bridges;
   for (const [index, bridge] of [telegram, whatsapp].entries()) {
     const chat = await bridge.createDirectChat({ name: "Ana K." });
@@ -14,8 +15,6 @@ beforeEach(async () => {
   }
   await renderSignedInApp(deployment.homeserver, deployment.account);
 });
-
-afterEach(() => deployment.close());
 
 test("two identities named Ana K. are suggested, and merged only once the user accepts", async () => {
   expect(await screen.findByText("1 possible match")).toBeOnTheScreen();
@@ -38,5 +37,6 @@ test("Keep separate removes the suggestion and leaves two threads", async () => 
   await pressButton("Back");
 
   expect(await findInboxRow("Ana K., Telegram")).toBeOnTheScreen();
+  expect(await findInboxRow("Ana K., WhatsApp")).toBeOnTheScreen();
   expect(screen.queryByText("1 possible match")).toBeNull();
 });

@@ -1,9 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import {
   pressButton,
   renderSignedInApp,
@@ -17,8 +13,7 @@ import {
   openThread,
   sendMessage
 } from "../screens/support/chat";
-
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
+import { MIRA, startTestDeployment } from "../support";
 
 let deployment: Deployment;
 let platform: TestAppPlatform;
@@ -27,7 +22,7 @@ let telegramChat: DirectPortal;
 
 beforeEach(async () => {
   // Telegram's IDs are not phone numbers, so its chats merge through the ghost's profile.
-  deployment = await startDeployment({ phoneNumbersInProfiles: true });
+  deployment = await startTestDeployment({ phoneNumbersInProfiles: true });
   telegramChat = await deployment.bridges.telegram.createDirectChat(MIRA);
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   await telegramChat.contact.sendText("Earlier", {
@@ -37,8 +32,6 @@ beforeEach(async () => {
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira, Signal and Telegram");
 });
-
-afterEach(() => deployment.close());
 
 async function getSentTexts() {
   return {

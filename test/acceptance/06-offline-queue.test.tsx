@@ -1,9 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import {
   closeApp,
   renderApp,
@@ -13,9 +9,9 @@ import {
 import {
   findOwnMessage,
   openThread,
-  SEND_ROUTE,
   sendMessage
 } from "../screens/support/chat";
+import { SEND_ROUTE, startTestDeployment } from "../support";
 
 let deployment: Deployment;
 let platform: TestAppPlatform;
@@ -27,7 +23,7 @@ function setAirplaneMode(isEnabled: boolean) {
 }
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   chat = await deployment.bridges.signal.createDirectChat({ name: "Mira" });
   await chat.contact.sendText("Have a good flight");
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
@@ -35,8 +31,6 @@ beforeEach(async () => {
   setAirplaneMode(true);
   await sendMessage("Boarding now");
 });
-
-afterEach(() => deployment.close());
 
 test("a message sent in airplane mode is queued", async () => {
   expect(await screen.findByText("Queued")).toBeOnTheScreen();

@@ -1,13 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import type { AdjustableClock } from "../fakes/adjustable-clock";
 import { renderSignedInApp } from "../screens/support";
 import { findOwnMessage, openThread } from "../screens/support/chat";
 import { scheduleMessage } from "../screens/support/schedule";
+import { startTestDeployment } from "../support";
 
 const MINUTE_MS = 60_000;
 
@@ -16,7 +13,7 @@ let chat: DirectPortal;
 let clock: AdjustableClock;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   chat = await deployment.bridges.signal.createDirectChat({ name: "Mira" });
   await chat.contact.sendText("The exam starts soon");
   ({ clock } = await renderSignedInApp(
@@ -25,8 +22,6 @@ beforeEach(async () => {
   ));
   await openThread("Mira");
 });
-
-afterEach(() => deployment.close());
 
 test("a message 30 seconds ahead is rejected", async () => {
   await scheduleMessage("Good luck", clock.getTime() + 30_000);

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import { sendVoiceMessage } from "../bridges/voice-messages";
 import { SPEECH_OGG } from "../fakes/fake-audio";
 import {
@@ -8,13 +8,14 @@ import {
   type TestAppPlatform
 } from "../screens/support";
 import { openThread } from "../screens/support/chat";
+import { startTestDeployment } from "../support";
 
 let deployment: Deployment;
 let platform: TestAppPlatform;
 
 // The message arrives, and the network is gone before the model runs, which it does only in the foreground.
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const chat = await deployment.bridges.whatsapp.createDirectChat({
     name: "Mira"
   });
@@ -29,8 +30,6 @@ beforeEach(async () => {
   deployment.homeserver.faults.setReachable(false);
   platform.connectivity.setValue(false);
 });
-
-afterEach(() => deployment.close());
 
 test("the transcript appears with networking off", async () => {
   platform.isForeground.setValue(true);

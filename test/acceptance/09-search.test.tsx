@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import {
   createTestAppPlatform,
   fillField,
@@ -9,6 +9,7 @@ import {
 import { getListIndex } from "../screens/support/chat";
 import { readEvaluationSet } from "../search/evaluation-set";
 import { nodeEmbedder } from "../search/node-embedder";
+import { startTestDeployment } from "../support";
 
 const TARGET_TEXT = "let's eat Friday";
 const OTHER_MESSAGE_COUNT = 200;
@@ -17,7 +18,7 @@ const INDEXING_TIMEOUT_MS = 150_000;
 let deployment: Deployment;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const { contact } = await deployment.bridges.signal.createDirectChat({
     name: "Mira"
   });
@@ -27,8 +28,6 @@ beforeEach(async () => {
     .slice(0, OTHER_MESSAGE_COUNT);
   for (const text of [TARGET_TEXT, ...otherTexts]) await contact.sendText(text);
 });
-
-afterEach(() => deployment.close());
 
 test(
   `after indexing with the real model, "dinner plans" ranks "${TARGET_TEXT}" first`,

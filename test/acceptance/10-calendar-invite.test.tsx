@@ -1,10 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import moment from "moment";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import {
   createCalendarText,
   formatCalendarTime,
@@ -13,8 +9,8 @@ import {
 import { pressButton, renderSignedInApp } from "../screens/support";
 import { openThread } from "../screens/support/chat";
 import { pickTime } from "../screens/support/schedule";
+import { MIRA, startTestDeployment } from "../support";
 
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 const INVITE_START = moment().add(5, "days").hour(19).startOf("hour");
 const PROPOSED_START = moment()
   .add(6, "days")
@@ -28,7 +24,7 @@ let whatsappChat: DirectPortal;
 let inviteEventId: string;
 
 beforeEach(async () => {
-  deployment = await startDeployment({ phoneNumbersInProfiles: true });
+  deployment = await startTestDeployment({ phoneNumbersInProfiles: true });
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   const text = createCalendarText("REQUEST", [
@@ -47,8 +43,6 @@ beforeEach(async () => {
   await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira, WhatsApp and Signal");
 });
-
-afterEach(() => deployment.close());
 
 async function proposeTime(ts: number) {
   await pressButton("Propose new time");

@@ -1,19 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
 import { renderSignedInApp } from "../screens/support";
 import { openThread } from "../screens/support/chat";
+import { startTestDeployment } from "../support";
 import { recordRequestUrls } from "../support/request-recorder";
 
-let deployment: Deployment;
-
-beforeEach(async () => {
-  deployment = await startDeployment();
-});
-
-afterEach(() => deployment.close());
-
 test("on a default install a thread shows no suggestions, and only the homeserver is contacted", async () => {
-  const { homeserver, account, bridges } = deployment;
+  const { homeserver, account, bridges } = await startTestDeployment();
   const { contact } = await bridges.signal.createDirectChat({ name: "Mira" });
   await contact.sendText("Lunch tomorrow?");
   const urls = recordRequestUrls();

@@ -37,7 +37,7 @@ async function startConnecting(bridgeName: "whatsapp" | "telegram") {
 }
 
 describe("Connect network", () => {
-  async function reachCodeField() {
+  async function openCodeStep() {
     const platform = await startConnecting("telegram");
     await fillField("Phone number", OWN_PHONE_NUMBER);
     await pressButton("Continue");
@@ -65,8 +65,8 @@ describe("Connect network", () => {
     expect(screen.queryByLabelText("QR code")).toBeNull();
   });
 
-  test("takes a scanned code, then masks the password and warns about it", async () => {
-    await reachCodeField();
+  test("accepts a scanned code", async () => {
+    await openCodeStep();
 
     await pressButton("Scan a code");
     fireEvent(
@@ -74,6 +74,15 @@ describe("Connect network", () => {
       "codeScanned",
       LOGIN_INPUTS.code
     );
+    await pressButton("Continue");
+
+    expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+  });
+
+  test("asks for a password in a masked field, with a warning", async () => {
+    await openCodeStep();
+
+    await fillField("Code", LOGIN_INPUTS.code);
     await pressButton("Continue");
 
     expect(await screen.findByLabelText("Password")).toHaveProp(
@@ -84,7 +93,7 @@ describe("Connect network", () => {
   });
 
   test("leads to the settings when the camera is refused", async () => {
-    const platform = await reachCodeField();
+    const platform = await openCodeStep();
     platform.refusedPermissions.add("camera");
 
     await pressButton("Scan a code");

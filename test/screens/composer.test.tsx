@@ -1,9 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
+import { MIRA, startTestDeployment } from "../support";
 import {
   fillField,
   pressButton,
@@ -18,14 +15,12 @@ import {
   sendMessage
 } from "./support/chat";
 
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
-
 let deployment: Deployment;
 let signalChat: DirectPortal;
 let whatsappChat: DirectPortal;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   await signalChat.contact.sendText("Hello");
@@ -35,8 +30,6 @@ beforeEach(async () => {
     hidden: true
   });
 });
-
-afterEach(() => deployment.close());
 
 /** The inbox stays mounted under the thread, and shows a draft once it is stored. */
 function findStoredDraft(text: string) {

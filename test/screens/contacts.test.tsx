@@ -1,28 +1,25 @@
 import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
 import {
-  act,
   fireEvent,
   screen,
   waitFor,
   within
 } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import { registerContactCommands } from "../bridges/bot/contact-commands";
+import { MIRA, startTestDeployment } from "../support";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
 import { findInboxRow, findReplyChip, openThread } from "./support/chat";
 
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 const BEN = { name: "Ben", phoneNumber: "+4915550000002" };
 
 let deployment: Deployment;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const chat = await deployment.bridges.signal.createDirectChat(MIRA);
   await chat.contact.sendText("Hello");
 });
-
-afterEach(() => deployment.close());
 
 function signIn() {
   return renderSignedInApp(deployment.homeserver, deployment.account);
@@ -41,70 +38,74 @@ async function toggleAddressBook() {
   );
 }
 
-test("the open composer gains a merged chat's draft, and loses it on an unmerge", async () => {
-  await deployment.bridges.telegram.createDirectChat({ name: "Ben" });
-  await signIn();
-  await openThread("Ben, Telegram");
-  await fillField("Message", "Only for Ben");
-  await pressButton("Back");
-  await openThread("Mira, Signal");
-
-  await pressButton("Details of Mira");
-  await pressButton("Merge with…");
-  await pressButton("Ben, Telegram");
-  await confirmSheet("Merge");
-  await screen.findByText("On 2 networks");
-  await pressButton("Message");
-  expect(await screen.findByDisplayValue("Only for Ben")).toBeOnTheScreen();
-
-  await pressButton("Details of Mira");
-  const [, telegramButton] = await screen.findAllByRole("button", {
-    name: "Unmerge"
-  });
-  fireEvent.press(telegramButton);
+/** Unmerges the identity at `index` in the open contact, which sorts them by network. */
+async function unmergeIdentity(index: number) {
+  const buttons = await screen.findAllByRole("button", { name: "Unmerge" });
+  fireEvent.press(buttons[index]!);
   await confirmSheet("Unmerge");
-  await screen.findByText("On Signal");
-  await pressButton("Message");
-  await waitFor(() =>
-    expect(screen.getByPlaceholderText("Message on Signal")).toHaveDisplayValue(
-      ""
-    )
-  );
+}
+
+describe("the open composer", () => {
+  beforeEach(async () => {
+    await deployment.bridges.telegram.createDirectChat({ name: "Ben" });
+    await signIn();
+    await openThread("Ben, Telegram");
+    await fillField("Message", "Only for Ben");
+    await pressButton("Back");
+    await openThread("Mira, Signal");
+    await pressButton("Details of Mira");
+    await pressButton("Merge with…");
+    await pressButton("Ben, Telegram");
+    await confirmSheet("Merge");
+    await screen.findByText("On 2 networks");
+  });
+
+  test("gains the draft of a merged chat", async () => {
+    await pressButton("Message");
+
+    expect(await screen.findByDisplayValue("Only for Ben")).toBeOnTheScreen();
+  });
+
+  test("loses the draft of an unmerged chat", async () => {
+    await screen.findByDisplayValue("Only for Ben", { hidden: true });
+
+    await unmergeIdentity(1);
+    await screen.findByText("On Signal");
+    await pressButton("Message");
+
+    await waitFor(() =>
+      expect(
+        screen.getByPlaceholderText("Message on Signal")
+      ).toHaveDisplayValue("")
+    );
+  });
 });
 
 test("an unmerged chat's messages leave the open thread, even if it had that chat's ID", async () => {
-  const chats = await Promise.all(
-    (["signal", "whatsapp"] as const).map(async network => {
-      const chat = await deployment.bridges[network].createDirectChat(BEN);
-      await chat.contact.sendText(chat.roomId);
-      return chat;
-    })
-  );
-  const roomIds = chats.map(chat => chat.roomId);
+  const roomIds: string[] = [];
+  for (const network of ["signal", "whatsapp"] as const) {
+    const chat = await deployment.bridges[network].createDirectChat(BEN);
+    await chat.contact.sendText(chat.roomId);
+    roomIds.push(chat.roomId);
+  }
   // A thread's ID is its smallest room ID.
-  const [unmergedRoomId, openedRoomId] = [...roomIds].sort();
-  const { localNotifications } = await signIn();
+  const [unmergedRoomId = "", openedRoomId = ""] = roomIds.toSorted();
+  const { incomingUrls } = await signIn();
   await findInboxRow("Ben");
-  await act(() =>
-    localNotifications.tapNotification({
-      id: "alert",
-      url: buildRoomUrl(openedRoomId)
-    })
+  incomingUrls.emit(buildRoomUrl(openedRoomId));
+  await within(await screen.findByTestId("timeline")).findByText(
+    unmergedRoomId
   );
 
   await pressButton("Details of Ben");
-  const buttons = await screen.findAllByRole("button", { name: "Unmerge" });
-  fireEvent.press(buttons[roomIds.indexOf(unmergedRoomId)]);
-  await confirmSheet("Unmerge");
+  await unmergeIdentity(roomIds.indexOf(unmergedRoomId));
   await screen.findByText(/^On (Signal|WhatsApp)$/);
   await pressButton("Message");
 
   await waitFor(() =>
     expect(screen.getByTestId("timeline")).not.toHaveTextContent(
       unmergedRoomId,
-      {
-        exact: false
-      }
+      { exact: false }
     )
   );
 });
@@ -121,24 +122,33 @@ test("a nickname becomes the chat's name", async () => {
   expect(await screen.findByRole("heading", { name: "Sis" })).toBeOnTheScreen();
 });
 
-test("a new group lists its members and can be left", async () => {
-  await deployment.createMatrixUser({ username: "ben", displayName: "Ben" });
-  await signIn();
-  await pressButton("New chat");
-  await pressButton("New Matrix group");
-  await fillField("Group name", "Book club");
-  await fillField("Invite by Matrix ID", "Ben");
-  await pressButton("Add");
-  await screen.findByText("@ben:example.org");
-  await pressButton("Create group");
+describe("a new group", () => {
+  beforeEach(async () => {
+    await deployment.createMatrixUser({ username: "ben", displayName: "Ben" });
+    await signIn();
+    await pressButton("New chat");
+    await pressButton("New Matrix group");
+    await fillField("Group name", "Book club");
+    await fillField("Invite by Matrix ID", "Ben");
+    await pressButton("Add");
+    await screen.findByText("@ben:example.org");
+    await pressButton("Create group");
+    await pressButton("Details of Book club");
+  });
 
-  await pressButton("Details of Book club");
-  expect(await screen.findByText("2 members")).toBeOnTheScreen();
-  await pressButton("Leave group");
-  await confirmSheet("Leave");
+  test("lists its members", async () => {
+    expect(await screen.findByText("2 members")).toBeOnTheScreen();
+  });
 
-  await findInboxRow("Mira, Signal");
-  await waitFor(() => expect(screen.queryByLabelText(/^Book club/)).toBeNull());
+  test("can be left", async () => {
+    await pressButton("Leave group");
+    await confirmSheet("Leave");
+
+    await findInboxRow("Mira, Signal");
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Book club/)).toBeNull()
+    );
+  });
 });
 
 test("New chat opens an existing chat on the chosen network", async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { startDeployment, type Deployment } from "../bridges";
+import type { Deployment } from "../bridges";
 import { errorResponses } from "../homeserver";
+import { startTestDeployment, SYNC_ROUTE } from "../support";
 import { pressButton, renderSignedInApp } from "./support";
 import {
   findInboxRow,
@@ -11,15 +12,12 @@ import {
 } from "./support/chat";
 
 const EMPTY_TITLE = "No chats yet — connect a network.";
-const SYNC_ROUTE = { path: "/sync" };
 
 let deployment: Deployment;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
 });
-
-afterEach(() => deployment.close());
 
 function signIn() {
   return renderSignedInApp(deployment.homeserver, deployment.account);

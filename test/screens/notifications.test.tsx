@@ -4,7 +4,8 @@ import {
 } from "@sheaf/mobile/src/navigation/deep-links";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { WAKE_MESSAGE } from "../../dev/FakePushChannel";
-import { startDeployment, type Deployment, type DirectChat } from "../bridges";
+import type { Deployment, DirectChat } from "../bridges";
+import { startTestDeployment } from "../support";
 import {
   closeApp,
   createTestAppPlatform,
@@ -25,13 +26,11 @@ let miraChat: DirectChat;
 let platform: TestAppPlatform;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   miraChat = await deployment.bridges.signal.createDirectChat({ name: "Mira" });
   await deployment.bridges.telegram.createDirectChat({ name: "Jonas" });
   platform = createTestAppPlatform();
 });
-
-afterEach(() => deployment.close());
 
 function runPushTask() {
   return platform.pushChannels.sync.playScript(WAKE_MESSAGE);
@@ -82,7 +81,7 @@ test("the open thread notifies in the background, and a reply appears in it once
   const { localNotifications } = platform;
 
   await localNotifications.pressAction(
-    localNotifications.shown[0],
+    localNotifications.shown[0]!,
     "Reply on Signal",
     "Yes"
   );
@@ -100,7 +99,7 @@ test("tapping a notification opens its thread from a cold start", async () => {
   const { localNotifications } = platform;
 
   renderApp(platform);
-  await localNotifications.tapNotification(localNotifications.shown[0]);
+  await localNotifications.tapNotification(localNotifications.shown[0]!);
 
   expect(
     await screen.findByPlaceholderText("Message on Signal")

@@ -1,10 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
-import { MIRA } from "../support";
+import type { Deployment, DirectPortal } from "../bridges";
+import { MIRA, startTestDeployment } from "../support";
 import {
   fillField,
   openTab,
@@ -27,15 +23,13 @@ let platform: TestAppPlatform;
 let signalChat: DirectPortal, whatsappChat: DirectPortal;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   await signalChat.contact.sendText("Bring the keys");
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira");
 });
-
-afterEach(() => deployment.close());
 
 async function scheduleInOneHour() {
   await scheduleMessage("Good luck", platform.clock.getTime() + HOUR_MS);

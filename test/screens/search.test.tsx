@@ -1,14 +1,18 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { startDeployment, type Deployment, type RoomMember } from "../bridges";
+import type { Deployment, RoomMember } from "../bridges";
 import { startFakeAiServer, type FakeAiServer } from "../fakes/fake-ai-server";
-import { registerCleanup, sendNumberedTexts } from "../support";
+import {
+  registerCleanup,
+  SEND_ROUTE,
+  sendNumberedTexts,
+  startTestDeployment
+} from "../support";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
 import {
   chooseSheetOption,
   findInboxRow,
   findOwnMessage,
   openThread,
-  SEND_ROUTE,
   sendMessage
 } from "./support/chat";
 
@@ -16,7 +20,7 @@ let deployment: Deployment;
 let mira: RoomMember;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   const { signal, telegram } = deployment.bridges;
   mira = (await signal.createDirectChat({ name: "Mira" })).contact;
   await mira.sendText("Pizza on Friday?");
@@ -24,21 +28,19 @@ beforeEach(async () => {
   await contact.sendText("Mira wants pizza");
 });
 
-afterEach(() => deployment.close());
-
-const startApp = () =>
+const signIn = () =>
   renderSignedInApp(deployment.homeserver, deployment.account);
 
-async function searchFor(text: string) {
+async function enterSearchText(text: string) {
   await pressButton("Search");
   await fillField(/^Search (messages|this chat)/, text);
 }
 
 describe("search", () => {
   test("lists matching people and messages", async () => {
-    await startApp();
+    await signIn();
 
-    await searchFor("mira");
+    await enterSearchText("mira");
 
     expect(await screen.findByLabelText("Mira, Signal")).toBeOnTheScreen();
     expect(
@@ -59,11 +61,11 @@ describe("search", () => {
   });
 
   test("from a contact covers that chat, until it is widened", async () => {
-    await startApp();
+    await signIn();
     await openThread("Mira");
     await pressButton("Details of Mira");
 
-    await searchFor("wants");
+    await enterSearchText("wants");
     await screen.findByText("No results for “wants”");
     await pressButton("Search everywhere");
 
@@ -73,11 +75,11 @@ describe("search", () => {
   });
 
   test("finds by meaning after the phone was idle and charging", async () => {
-    const platform = await startApp();
+    const platform = await signIn();
     await findInboxRow("Mira");
 
     await platform.runIdleTasks();
-    await searchFor("dinner");
+    await enterSearchText("dinner");
 
     expect(
       await screen.findByLabelText(/Pizza on Friday\?, Similar meaning/)
@@ -85,10 +87,10 @@ describe("search", () => {
   });
 
   test("says so when the model fails, and shows the keyword matches", async () => {
-    const { embedder } = await startApp();
+    const { embedder } = await signIn();
     embedder.embedText = () => Promise.reject(new Error("out of memory"));
 
-    await searchFor("friday");
+    await enterSearchText("friday");
 
     expect(
       await screen.findByText("Showing keyword matches only")
@@ -100,8 +102,8 @@ describe("search", () => {
 
   test("opens a thread at an old message, and a reply returns to its end", async () => {
     await sendNumberedTexts(mira, 60);
-    await startApp();
-    await searchFor("friday");
+    await signIn();
+    await enterSearchText("friday");
 
     await pressButton(/^Mira, Signal, Pizza on Friday/);
 
@@ -119,7 +121,7 @@ describe("AI suggestions", () => {
 
   beforeEach(async () => {
     aiServer = await startFakeAiServer();
-    await startApp();
+    await signIn();
     await openTab("Settings");
     await pressButton(/AI suggestions/);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { startTestDeployment } from "../support";
 import {
   acceptVerification,
@@ -21,7 +21,7 @@ async function renderSecondDevice() {
   return { ...deployment, ...backedUpAccount };
 }
 
-async function checkBox(name: string) {
+async function toggleCheckbox(name: string) {
   fireEvent.press(await screen.findByRole("checkbox", { name }));
 }
 
@@ -33,7 +33,7 @@ test("a new account is verified once its recovery key is saved", async () => {
   await pressButton("Copy");
   expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
 
-  await checkBox("I've saved it");
+  await toggleCheckbox("I've saved it");
   await pressButton("Done");
 
   expect(await screen.findByText("Device verified")).toBeOnTheScreen();
@@ -43,13 +43,14 @@ test("a new account is verified once its recovery key is saved", async () => {
 test("matching emoji verify the device", async () => {
   const { firstDevice } = await renderSecondDevice();
   await pressButton("Verify");
-  const otherSymbols = acceptVerification(firstDevice);
   await pressButton("Compare emoji");
+  const otherSymbols = await acceptVerification(firstDevice);
   const shownEmoji = await screen.findAllByTestId("verification-emoji");
-  const shownSymbols = shownEmoji.map(element => element.props.children);
-  await waitFor(async () => expect(await otherSymbols).toEqual(shownSymbols));
+  expect(shownEmoji.map(element => element.props.children)).toEqual(
+    otherSymbols
+  );
 
-  void firstDevice.session.security.verification.confirmMatch();
+  await firstDevice.session.security.verification.confirmMatch();
   await pressButton("They match");
 
   expect(await screen.findByText("Device verified")).toBeOnTheScreen();
@@ -79,7 +80,7 @@ test("a reset needs an acknowledgement and the password", async () => {
     await screen.findByRole("button", { name: "Reset identity" })
   ).toBeDisabled();
 
-  await checkBox("I understand this can't be undone");
+  await toggleCheckbox("I understand this can't be undone");
   await pressButton("Reset identity");
   await fillField("Account password", account.password);
   await pressButton("Reset identity");

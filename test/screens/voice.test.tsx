@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import { sendVoiceMessage } from "../bridges/voice-messages";
 import { SPEECH_OGG } from "../fakes/fake-audio";
+import { MIRA, startTestDeployment } from "../support";
 import {
   closeApp,
   renderApp,
@@ -15,8 +12,6 @@ import {
   type TestAppPlatform
 } from "./support";
 import { findInboxRow, findOwnMessage, openThread } from "./support/chat";
-
-const MIRA = { name: "Mira", phoneNumber: "+4915550000001" };
 
 let deployment: Deployment;
 let platform: TestAppPlatform;
@@ -28,7 +23,7 @@ async function waitForMicrophone(isCapturing: boolean) {
   );
 }
 
-async function speakForThreeSeconds() {
+async function recordThreeSeconds() {
   await waitForMicrophone(true);
   platform.audioRecorder.reportProgress(3000);
   await screen.findByText("0:03");
@@ -36,7 +31,7 @@ async function speakForThreeSeconds() {
 
 async function recordHandsFree() {
   await pressButton("Record a voice message");
-  await speakForThreeSeconds();
+  await recordThreeSeconds();
 }
 
 async function holdMicrophone() {
@@ -45,7 +40,7 @@ async function holdMicrophone() {
     gesture.begin();
     gesture.activate();
   });
-  await speakForThreeSeconds();
+  await recordThreeSeconds();
   return gesture;
 }
 
@@ -58,14 +53,12 @@ async function playReceivedMessage() {
 }
 
 beforeEach(async () => {
-  deployment = await startDeployment({ phoneNumbersInProfiles: true });
+  deployment = await startTestDeployment({ phoneNumbersInProfiles: true });
   chat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   await chat.contact.sendText("Tell me everything");
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira");
 });
-
-afterEach(() => deployment.close());
 
 test("a hands-free recording is sent with its button", async () => {
   await recordHandsFree();

@@ -1,4 +1,5 @@
 export * from "./cleanup";
+export * from "./routes";
 export * from "./test-deployment";
 export * from "./test-device";
 export * from "./wait-until";
