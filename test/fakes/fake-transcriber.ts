@@ -3,7 +3,7 @@ import type { MemoryMediaStore } from "./memory-media-store";
 
 export const FAKE_TRANSCRIPT = "see you at the station";
 
-/** Hears `FAKE_TRANSCRIPT` in every file that is on the device. */
+/** Returns `FAKE_TRANSCRIPT` for every file that is on the device. */
 export class FakeTranscriber implements Transcriber {
   /** Undefined while no model is loaded. */
   loadedModelId: string | null | undefined;

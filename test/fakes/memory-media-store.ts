@@ -14,8 +14,8 @@ const getUri = ({ directory, name }: MediaPath) =>
 
 export function createMemoryMediaStore(): MemoryMediaStore {
   const files = new Map<string, Buffer>();
-  const useNumbers = new Map<string, number>();
-  let lastNumber = 0;
+  const lastAccessByUri = new Map<string, number>();
+  let sequenceNumber = 0;
 
   function getContent(uri: string) {
     const content = files.get(uri);
@@ -25,7 +25,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
 
   function setContent(uri: string, content: Buffer) {
     files.set(uri, content);
-    useNumbers.set(uri, ++lastNumber);
+    lastAccessByUri.set(uri, ++sequenceNumber);
     return uri;
   }
 
@@ -39,7 +39,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
     files,
     getContent,
     addTemporaryFile: content =>
-      setContent(`file:///temporary/${++lastNumber}`, content),
+      setContent(`file:///temporary/${++sequenceNumber}`, content),
 
     async findFile(path) {
       const content = files.get(getUri(path));
@@ -50,7 +50,7 @@ export function createMemoryMediaStore(): MemoryMediaStore {
       listUris(directory).map(uri => ({
         name: uri.slice(getDirectoryUri(directory).length),
         sizeBytes: getContent(uri).length,
-        lastUsedTs: useNumbers.get(uri) ?? 0
+        lastUsedTs: lastAccessByUri.get(uri) ?? 0
       })),
 
     async readBytes(path, offset, byteCount) {

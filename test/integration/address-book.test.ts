@@ -1,3 +1,4 @@
+import type { DirectPortal } from "../bridges";
 import {
   MIRA,
   signInDevice,
@@ -12,10 +13,11 @@ const SISTER = {
   photoUri: "content://contacts/1/photo"
 };
 
-let deployment, device: TestDevice, chat;
+let device: TestDevice;
+let chat: DirectPortal;
 
 beforeEach(async () => {
-  deployment = await startTestDeployment();
+  const deployment = await startTestDeployment();
   chat = await deployment.bridges.signal.createDirectChat(MIRA);
   await deployment.bridges.whatsapp.createDirectChat({
     name: "Studio",

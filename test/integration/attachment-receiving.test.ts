@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { CHUNK_BYTES } from "@sheaf/core/media";
+import { buildEdit } from "../bridges/relations";
 import { errorResponses, type JsonObject } from "../homeserver";
 import { MIRA, signInDevice, startTestDeployment, waitUntil } from "../support";
 import {
@@ -127,6 +128,31 @@ describe("a download", () => {
   });
 });
 
+describe("an avatar", () => {
+  test("is downloaded once, through authenticated media", async () => {
+    const { homeserver, media, url } = await startScenario();
+
+    await media.loadAvatar(url);
+    await media.loadAvatar(url);
+
+    expect(
+      homeserver.findRequests({ path: "/_matrix/client/v1/media/thumbnail/" })
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    "mxc://../config",
+    "mxc://example.org/../secret",
+    "https://example.org/a.png"
+  ])("with the URL %s is refused", async mxcUrl => {
+    const { media } = await startScenario();
+
+    await expect(media.loadAvatar(mxcUrl)).rejects.toThrow(
+      "not a valid mxc:// URL"
+    );
+  });
+});
+
 describe("an encrypted file", () => {
   test("is decrypted one chunk at a time", async () => {
     const { user, device, receiveAttachment } = await startScenario();
@@ -206,13 +232,11 @@ describe("local copies", () => {
 
   test("are deleted when an edit replaces the attachment", async () => {
     const { chat, files, eventId } = await startWithLocalCopies();
-    const newContent = { msgtype: "m.text", body: "Wrong photo" };
 
-    await chat.contact.sendEvent("m.room.message", {
-      ...newContent,
-      "m.new_content": newContent,
-      "m.relates_to": { rel_type: "m.replace", event_id: eventId }
-    });
+    await chat.contact.sendEvent(
+      "m.room.message",
+      buildEdit(eventId, "Wrong photo")
+    );
 
     await waitUntil(() => expect(files.size).toBe(0));
   });

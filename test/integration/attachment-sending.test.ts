@@ -2,7 +2,13 @@ import { createDecipheriv, randomBytes } from "node:crypto";
 import { CHUNK_BYTES } from "@sheaf/core/media";
 import { z } from "zod";
 import { errorResponses } from "../homeserver";
-import { MIRA, signInDevice, startTestDeployment, waitUntil } from "../support";
+import {
+  MIRA,
+  SEND_ROUTE,
+  signInDevice,
+  startTestDeployment,
+  waitUntil
+} from "../support";
 import {
   createPickedFile,
   DOWNLOAD_ROUTE,
@@ -100,10 +106,7 @@ describe("in an unencrypted room", () => {
 
   test("a failed PUT does not upload the file again", async () => {
     const { homeserver, chat, roomId, device } = await startScenario();
-    homeserver.faults.respond(
-      { method: "PUT", path: "/send/" },
-      errorResponses.internalError
-    );
+    homeserver.faults.respond(SEND_ROUTE, errorResponses.internalError);
 
     await sendFile(device, roomId, "notes.txt", "text");
 

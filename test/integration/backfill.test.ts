@@ -1,10 +1,15 @@
+import type { FakeBridge, RemoteContact } from "../bridges";
 import { MIRA, signInDevice, startTestDeployment } from "../support";
 
 const ROOM_COUNT = 40;
 const MESSAGES_PER_ROOM = 50;
 const MONTH_AGO_TS = Date.now() - 30 * 24 * 60 * 60 * 1000;
 
-async function createBackfilledChat(bridge, contact, firstTs) {
+async function createBackfilledChat(
+  bridge: FakeBridge,
+  contact: RemoteContact,
+  firstTs: number
+) {
   const chat = await bridge.createDirectChat(contact);
   for (let index = 0; index < MESSAGES_PER_ROOM; index++) {
     await chat.contact.sendText(`Old ${index}`, { timestamp: firstTs + index });

@@ -41,13 +41,13 @@ async function signInWithClaimedPortal(bridgebot: string) {
 
 /** Lists one bridge in the well-known file, behind the homeserver's own address. */
 function serveWellKnownFile({ homeserver: { faults, baseUrl } }: Deployment) {
-  const respond = (path: string, body: Record<string, unknown>) =>
+  const serveJson = (path: string, body: Record<string, unknown>) =>
     faults.respond({ path, times: Infinity }, { status: 200, body });
-  respond("/.well-known/matrix/mautrix", {
+  serveJson("/.well-known/matrix/mautrix", {
     "fi.mau.bridges": [`${baseUrl}/bridges/wa/`]
   });
-  respond("/openid/request_token", { access_token: "open-id-token" });
-  respond("/bridges/wa/_matrix/provision/v3/whoami", {
+  serveJson("/openid/request_token", { access_token: "open-id-token" });
+  serveJson("/bridges/wa/_matrix/provision/v3/whoami", {
     bridge_bot: RENAMED_BOT_ID,
     command_prefix: "!w",
     network: { network_id: "whatsapp", displayname: "WhatsApp" }

@@ -31,7 +31,7 @@ async function signInDisconnected() {
   return setup;
 }
 
-async function signInWithSilentBot() {
+async function signInWithStoppedBot() {
   const setup = await signInConnected();
   const resumeBot = setup.bridge.commands.pauseBot();
   const refresh = setup.device.session.bridges.refreshStatus(BOT_ID, 0);
@@ -140,14 +140,14 @@ describe("an error notice", () => {
 
 describe("a bot that has stopped", () => {
   test("makes the bridge an error and blocks replies", async () => {
-    const { device, getRouteStatus } = await signInWithSilentBot();
+    const { device, getRouteStatus } = await signInWithStoppedBot();
 
     expect(await findBridge(device, BOT_ID)).toMatchObject({ state: "error" });
     expect(await getRouteStatus()).toBe("blocked");
   });
 
   test("is connected again when its answer arrives late", async () => {
-    const { device, resumeBot } = await signInWithSilentBot();
+    const { device, resumeBot } = await signInWithStoppedBot();
 
     resumeBot();
 
@@ -155,7 +155,7 @@ describe("a bot that has stopped", () => {
   });
 
   test("is connected again when one of its ghosts writes", async () => {
-    const { chat, device } = await signInWithSilentBot();
+    const { chat, device } = await signInWithStoppedBot();
 
     await chat.contact.sendText("Hello");
 
@@ -163,7 +163,7 @@ describe("a bot that has stopped", () => {
   });
 });
 
-test("a query that times out offline does not blame the bridge", async () => {
+test("a query that times out offline leaves the bridge connected", async () => {
   const { bridge, managementRoom, device } = await signInConnected();
   bridge.commands.pauseBot();
   const handleError = jest.fn();

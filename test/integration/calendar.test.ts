@@ -5,9 +5,11 @@ import {
   createWhatsAppEventContent,
   sendCalendarFile
 } from "../bridges/card-messages";
+import { declareFeatures } from "../bridges/relations";
 import { errorResponses } from "../homeserver";
 import {
   MIRA,
+  SEND_ROUTE,
   signInDevice,
   startTestDeployment,
   type TestDevice
@@ -102,10 +104,7 @@ describe("answering", () => {
   });
 
   test("sends plain text where the network takes neither replies nor files", async () => {
-    await chat.creator.sendState("com.beeper.room_features", {
-      reply: 0,
-      file: {}
-    });
+    await declareFeatures(chat.creator, { reply: 0, file: {} });
 
     await sendAnswer(await sendFile(mira, "REQUEST", CHOIR));
 
@@ -154,7 +153,7 @@ describe("answering", () => {
       createWhatsAppEventContent(PICNIC)
     );
     deployment.homeserver.faults.respond(
-      { method: "PUT", path: "/send/", times: Infinity },
+      { ...SEND_ROUTE, times: Infinity },
       errorResponses.internalError
     );
 

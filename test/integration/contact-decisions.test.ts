@@ -1,3 +1,4 @@
+import type { Deployment, DirectPortal } from "../bridges";
 import { errorResponses } from "../homeserver";
 import {
   MIRA,
@@ -12,16 +13,18 @@ const UPLOAD_ROUTE = {
   path: "/account_data/app.sheaf.contact"
 } as const;
 
-let deployment, device: TestDevice, signalChat, whatsappChat, telegramChat;
+let deployment: Deployment;
+let device: TestDevice;
+let signalChat: DirectPortal;
+let whatsappChat: DirectPortal;
+let telegramChat: DirectPortal;
 
 // Signal and WhatsApp merge by number. Telegram hides it.
 beforeEach(async () => {
   deployment = await startTestDeployment();
-  [signalChat, whatsappChat, telegramChat] = await Promise.all(
-    ["signal", "whatsapp", "telegram"].map(name =>
-      deployment.bridges[name].createDirectChat(MIRA)
-    )
-  );
+  signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
+  whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
+  telegramChat = await deployment.bridges.telegram.createDirectChat(MIRA);
   device = await signInDevice(deployment);
 });
 

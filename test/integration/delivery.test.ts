@@ -1,4 +1,10 @@
-import { MIRA, signInDevice, startTestDeployment, waitUntil } from "../support";
+import {
+  MIRA,
+  SEND_ROUTE,
+  signInDevice,
+  startTestDeployment,
+  waitUntil
+} from "../support";
 
 const NOTICE_PREFIX = "\u26a0\ufe0f Your message was not bridged: ";
 const MISSING_KEYS = "the bridge hasn't received the decryption keys";
@@ -50,7 +56,7 @@ test("Retry sends one copy under a new txnId, however often it is pressed", asyn
     expect(await getSendStates()).toEqual(["undelivered", "sent"])
   );
   const paths = deployment.homeserver
-    .findRequests({ path: "/send/" })
+    .findRequests(SEND_ROUTE)
     .map(request => request.path);
   expect(new Set(paths).size).toBe(2);
   expect(await chat.getUserTexts()).toEqual(["Friday works", "Friday works"]);

@@ -6,7 +6,7 @@ import { serveTlsHosts } from "../support/tls-hosts";
 const WELL_KNOWN_URL = "https://example.org/.well-known/matrix/client";
 
 function createHomeserverRoutes(
-  baseUrl,
+  baseUrl: string,
   { versions = ["v1.11"], flows = [{ type: "m.login.password" }] } = {}
 ) {
   return {
@@ -15,12 +15,14 @@ function createHomeserverRoutes(
   };
 }
 
-const createWellKnownRoute = baseUrl => ({
+const createWellKnownRoute = (baseUrl: string) => ({
   [WELL_KNOWN_URL]: { "m.homeserver": { base_url: baseUrl } }
 });
 
-const discoverServer = (address, options?) =>
-  new TestDevice().manager.discoverHomeserver(address, options);
+const discoverServer = (
+  address: string,
+  options?: { allowPlainHttp: boolean }
+) => new TestDevice().manager.discoverHomeserver(address, options);
 
 test.each([
   "example.org",

@@ -6,6 +6,7 @@ import {
 import { errorResponses } from "../homeserver";
 import {
   MIRA,
+  SEND_ROUTE,
   startTestDeployment,
   waitUntil,
   type TestDevice
@@ -16,8 +17,6 @@ import {
   signInWithKeys,
   waitForTexts
 } from "../support/encryption";
-
-const SEND_ROUTE = { method: "PUT", path: "/send/" } as const;
 
 async function startPortalScenario() {
   const deployment = await startTestDeployment();

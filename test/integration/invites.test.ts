@@ -88,8 +88,8 @@ test("200 portals are joined through rate limits and a restart, and a stranger's
   });
 }, 120_000);
 
-describe("while a rate limit holds the queue", () => {
-  async function holdQueue() {
+describe("while a rate limit pauses the queue", () => {
+  async function startRateLimitedQueue() {
     const deployment = await startTestDeployment();
     await invitePortals(deployment, 4);
     deployment.homeserver.faults.holdResponse(JOIN_ROUTE).release();
@@ -104,7 +104,7 @@ describe("while a rate limit holds the queue", () => {
   }
 
   test("the overview counts joined and waiting chats", async () => {
-    const { device } = await holdQueue();
+    const { device } = await startRateLimitedQueue();
 
     const { joinedChatCount, queuedChats } = await getOverview(device);
 
@@ -112,7 +112,7 @@ describe("while a rate limit holds the queue", () => {
   });
 
   test("the chat that the user taps is joined next", async () => {
-    const { deployment, device } = await holdQueue();
+    const { deployment, device } = await startRateLimitedQueue();
     const roomId = (await getOverview(device)).queuedChats.at(-1)?.roomId ?? "";
 
     const join = device.session.invites.joinRoom(roomId);
@@ -126,7 +126,7 @@ describe("while a rate limit holds the queue", () => {
   });
 });
 
-test("a portal that keeps failing does not hold up the others", async () => {
+test("a portal that keeps failing does not block the others", async () => {
   const deployment = await startTestDeployment();
   const [brokenRoomId] = (await invitePortals(deployment, 3)).sort();
   deployment.homeserver.faults.respond(

@@ -1,14 +1,14 @@
-import { RoomMember } from "../bridges/room-member";
+import { RoomMember, type MatrixUser } from "../bridges";
 import { signInDevice, startTestDeployment } from "../support";
 
 /** The user has started one direct chat with Mira and one with Eve, who then invited Mira and left. */
-async function createHandedOverChat() {
+async function createChatWithReplacedContact() {
   const deployment = await startTestDeployment();
   const { user } = deployment;
   const mira = await deployment.createMatrixUser({ username: "mira" });
   const eve = await deployment.createMatrixUser({ username: "eve" });
 
-  async function startDirectChat(contact) {
+  async function startDirectChat(contact: MatrixUser) {
     const roomId = await user.createRoom();
     await user.addDirectRoom(contact.userId, roomId);
     return new RoomMember(user, roomId).addMember(contact);
@@ -28,14 +28,14 @@ async function createHandedOverChat() {
 }
 
 test("a direct chat whose contact was replaced does not join the new member's thread", async () => {
-  const { device, miraRoomId } = await createHandedOverChat();
+  const { device, miraRoomId } = await createChatWithReplacedContact();
 
   expect((await device.getThread(miraRoomId)).rooms).toHaveLength(1);
 });
 
-test("it joins that thread once m.direct lists it under the new member", async () => {
+test("a direct chat joins the new member's thread once m.direct lists it under that member", async () => {
   const { device, user, mira, miraRoomId, eveRoomId } =
-    await createHandedOverChat();
+    await createChatWithReplacedContact();
 
   await user.addDirectRoom(mira.userId, eveRoomId);
   await device.syncNow();

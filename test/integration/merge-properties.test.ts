@@ -40,8 +40,11 @@ const stepsArbitrary = fc.array(fc.oneof(arrivalArbitrary, decisionArbitrary), {
   maxLength: 18
 });
 
+type ValueOf<Arbitrary> =
+  Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
 /** What the user has decided, kept independently of the code under test. */
-class Model {
+class DecisionModel {
   readonly portals: SyntheticPortal[] = [];
   /** The pairs that the user has merged, or has left together in an unmerge. */
   readonly confirmedPairs = new Set<string>();
@@ -122,20 +125,18 @@ function readThreads({ store }: SyntheticAccount): Promise<RoomIds[]> {
 
 async function applyDecision(
   account: SyntheticAccount,
-  model: Model,
-  { action, firstIndex, secondIndex }
+  model: DecisionModel,
+  { action, firstIndex, secondIndex }: ValueOf<typeof decisionArbitrary>
 ) {
   const roomIds = model.portals
     .filter(portal => !portal.isGroup)
     .map(portal => portal.roomId);
   if (roomIds.length === 0) return;
   const threads = await readThreads(account);
-  const [firstId, secondId] = [firstIndex, secondIndex].map(
-    index => roomIds[index % roomIds.length]
-  );
-  const [first, second] = [firstId, secondId].map(roomId =>
-    threads.find(thread => thread.includes(roomId))
-  );
+  const firstId = roomIds[firstIndex % roomIds.length]!;
+  const secondId = roomIds[secondIndex % roomIds.length]!;
+  const first = threads.find(thread => thread.includes(firstId))!;
+  const second = threads.find(thread => thread.includes(secondId))!;
 
   if (action === "unmerge" && first.length > 1) {
     const remainingRoomIds = first.filter(roomId => roomId !== firstId);
@@ -154,7 +155,10 @@ async function applyDecision(
   }
 }
 
-async function assertInvariants(account: SyntheticAccount, model: Model) {
+async function assertInvariants(
+  account: SyntheticAccount,
+  model: DecisionModel
+) {
   const threads = await readThreads(account);
   expect(threads.flat().sort()).toEqual(
     model.portals.map(portal => portal.roomId).sort()
@@ -174,14 +178,17 @@ async function assertInvariants(account: SyntheticAccount, model: Model) {
 async function assertEachMessageAppearsOnce(account: SyntheticAccount) {
   const timeline = createTimelineService(account.store);
   for (const thread of await readThreads(account)) {
-    const { messages } = await timeline.getTimelinePage(thread[0], null);
+    const { messages } = await timeline.getTimelinePage(thread[0]!, null);
     expect(messages.map(message => message.body).sort()).toEqual(thread);
   }
 }
 
-async function runSteps(steps, afterStep?: typeof assertInvariants) {
+async function runSteps(
+  steps: ValueOf<typeof stepsArbitrary>,
+  afterStep?: typeof assertInvariants
+) {
   const account = await createSyntheticAccount(openNodeDatabase(":memory:"));
-  const model = new Model();
+  const model = new DecisionModel();
   for (const [index, step] of steps.entries()) {
     if (step.action === "arrive") {
       const portal = { ...step, roomId: `!${step.sortKey}-${index}` };

@@ -1,14 +1,21 @@
-import { createMatrixDirectChat } from "../bridges";
-import { MIRA, signInDevice, startTestDeployment, waitUntil } from "../support";
+import { createMatrixDirectChat, type Deployment } from "../bridges";
+import {
+  MIRA,
+  signInDevice,
+  startTestDeployment,
+  waitUntil,
+  type TestDevice
+} from "../support";
 
-async function getNetworksByThread(device) {
+async function getNetworksByThread(device: TestDevice) {
   return (await device.getInbox())
     .map(thread => [...thread.networks].sort().join("+"))
     .sort();
 }
 
 describe("with the bridges' default settings", () => {
-  let deployment, bridges;
+  let deployment: Deployment;
+  let bridges: Deployment["bridges"];
 
   beforeEach(async () => {
     deployment = await startTestDeployment();
@@ -47,7 +54,7 @@ describe("with the bridges' default settings", () => {
   test.each([
     ["whatsapp", { name: MIRA.phoneNumber, remoteId: "lid-4915550000001" }],
     ["telegram", { name: MIRA.phoneNumber, remoteId: "4915550000001" }]
-  ])(
+  ] as const)(
     "a %s ID or name that looks like the number is not merged",
     async (network, contact) => {
       await bridges.signal.createDirectChat(MIRA);
@@ -76,7 +83,7 @@ describe("with the bridges' default settings", () => {
     const portal = await bridges.whatsapp.createDirectChat(MIRA);
     const { content } = (await portal.getEvents()).find(
       event => event.type === "m.bridge"
-    );
+    )!;
     const stranger = await deployment.createMatrixUser({
       username: "stranger"
     });
@@ -127,7 +134,7 @@ describe("with the bridges' default settings", () => {
     expect(await getNetworksByThread(device)).toEqual(["signal+whatsapp"]);
   });
 
-  test.each(["signal", "whatsapp"])(
+  test.each(["signal", "whatsapp"] as const)(
     "leaving the %s room keeps the rest of the thread",
     async network => {
       const chats = {

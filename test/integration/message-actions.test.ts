@@ -4,13 +4,12 @@ import { buildReply, declareFeatures } from "../bridges/relations";
 import { errorResponses, type JsonObject } from "../homeserver";
 import {
   MIRA,
+  SEND_ROUTE,
   signInDevice,
   startTestDeployment,
   waitUntil,
   type TestDevice
 } from "../support";
-
-const SEND_ROUTE = { method: "PUT", path: "/send/" } as const;
 
 let deployment: Deployment;
 let chat: DirectPortal;

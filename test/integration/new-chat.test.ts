@@ -33,7 +33,7 @@ describe("by phone number", () => {
 
     expect(await device.getThread(roomId)).toMatchObject({
       networks: ["telegram", "signal"],
-      replyRoute: { roomId: portals[0].roomId }
+      replyRoute: { roomId: portals[0]?.roomId }
     });
   });
 

@@ -1,10 +1,22 @@
-import { errorResponses } from "../homeserver";
-import { MIRA, signInDevice, startTestDeployment, waitUntil } from "../support";
+import type { Message } from "@sheaf/core/messages";
+import type { Deployment, DirectPortal } from "../bridges";
+import { errorResponses, type FakeHomeserver } from "../homeserver";
+import {
+  MIRA,
+  SEND_ROUTE,
+  signInDevice,
+  startTestDeployment,
+  SYNC_ROUTE,
+  waitUntil,
+  type TestDevice
+} from "../support";
 
-const SEND_ROUTE = { method: "PUT", path: "/send/" };
 const HOUR_MS = 60 * 60 * 1000;
 
-let homeserver, bridges, chat, device;
+let homeserver: FakeHomeserver;
+let bridges: Deployment["bridges"];
+let chat: DirectPortal;
+let device: TestDevice;
 
 beforeEach(async () => {
   const deployment = await startTestDeployment();
@@ -23,17 +35,19 @@ async function getSendStates() {
   );
 }
 
-function waitForSendStates(...expectedStates) {
+function waitForSendStates(...expectedStates: Message["sendState"][]) {
   return device.waitThroughBackoff(async () =>
     expect(await getSendStates()).toEqual(expectedStates)
   );
 }
 
+/** Returns its `txnId`. */
 async function createFailedMessage() {
   homeserver.faults.respond(getSendRoute(3), errorResponses.internalError);
   await device.sendReply(chat.roomId, "Unlucky");
   await waitForSendStates("failed");
-  return (await device.getMessages(chat.roomId))[0];
+  const [message] = await device.getMessages(chat.roomId);
+  return String(message?.txnId);
 }
 
 test("messages queued offline are sent in order after a restart", async () => {
@@ -50,7 +64,7 @@ test("messages queued offline are sent in order after a restart", async () => {
 
 test("a message stays queued without an attempt while sync fails", async () => {
   homeserver.faults.respond(
-    { path: "/sync", times: Infinity },
+    { ...SYNC_ROUTE, times: Infinity },
     errorResponses.badGateway
   );
   await device.syncNow();
@@ -75,7 +89,7 @@ test("a message whose echo arrived is sent once, although its response is lost",
 });
 
 test("a message fails after three attempts under one txnId", async () => {
-  const { txnId } = await createFailedMessage();
+  const txnId = await createFailedMessage();
 
   expect(getSendPaths().map(path => path.split("/").at(-1))).toEqual([
     txnId,
@@ -85,7 +99,7 @@ test("a message fails after three attempts under one txnId", async () => {
 });
 
 test("Retry sends a failed message under its txnId", async () => {
-  const { txnId } = await createFailedMessage();
+  const txnId = await createFailedMessage();
 
   await device.session.outbox.retryMessage(txnId);
 
@@ -103,7 +117,7 @@ test("a failed message does not block a later one", async () => {
 });
 
 test("a failed message can be discarded", async () => {
-  const { txnId } = await createFailedMessage();
+  const txnId = await createFailedMessage();
 
   await device.session.outbox.discardMessage(txnId);
 

@@ -1,13 +1,20 @@
-import { MIRA, signInDevice, startTestDeployment } from "../support";
+import type { Deployment } from "../bridges";
+import {
+  MIRA,
+  signInDevice,
+  startTestDeployment,
+  type TestDevice
+} from "../support";
 
-let deployment, bridges;
+let deployment: Deployment;
+let bridges: Deployment["bridges"];
 
 beforeEach(async () => {
   deployment = await startTestDeployment();
   bridges = deployment.bridges;
 });
 
-async function getDirections(device, roomId) {
+async function getDirections(device: TestDevice, roomId: string) {
   const messages = await device.getMessages(roomId);
   return messages
     .filter(message => message.kind === "text")
@@ -24,7 +31,7 @@ describe.each([false, true])("with ownGhostJoinsLate %s", ownGhostJoinsLate => {
     ["mattermost", MIRA],
     ["sms", MIRA],
     ["discord", MIRA]
-  ])(
+  ] as const)(
     "on %s, what the user writes to %j in that network's app is outbound",
     async (network, contact) => {
       const chat = await bridges[network].createDirectChat(contact, {
@@ -40,7 +47,7 @@ describe.each([false, true])("with ownGhostJoinsLate %s", ownGhostJoinsLate => {
   );
 });
 
-test.each(["whatsapp", "signal", "telegram", "gmessages"])(
+test.each(["whatsapp", "signal", "telegram", "gmessages"] as const)(
   "in a %s group, the user's own ghost is outbound",
   async network => {
     const group = await bridges[network].createGroupChat({

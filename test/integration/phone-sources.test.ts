@@ -1,7 +1,7 @@
 import { WrongBridgeError } from "@sheaf/core/contacts";
-import type { Deployment } from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import { registerContactCommands } from "../bridges/bot/contact-commands";
-import { errorResponses } from "../homeserver";
+import { errorResponses, type JsonObject } from "../homeserver";
 import {
   MIRA,
   signInDevice,
@@ -45,13 +45,13 @@ test("a second Google Messages login adds its room to the thread and takes the r
 });
 
 describe("with a number that only Signal shows", () => {
-  let deployment: Deployment,
-    device: TestDevice,
-    signalChat,
-    botUserId: string,
-    url: string;
+  let deployment: Deployment;
+  let device: TestDevice;
+  let signalChat: DirectPortal;
+  let botUserId: string;
+  let url: string;
 
-  function serveProvisioning(path: string, body: object) {
+  function serveProvisioning(path: string, body: JsonObject) {
     deployment.homeserver.faults.respond(
       { path, times: Infinity },
       { status: 200, body }

@@ -8,6 +8,7 @@ import {
   sendUndecryptableVote,
   sendVote
 } from "../bridges/card-messages";
+import { declareFeatures } from "../bridges/relations";
 import { errorResponses } from "../homeserver";
 import {
   MIRA,
@@ -184,7 +185,7 @@ test("a new poll is sent under the unstable event type, with a text fallback", a
 });
 
 test("a room whose network rejects polls refuses a new one", async () => {
-  await chat.creator.sendState("com.beeper.room_features", { poll: -2 });
+  await declareFeatures(chat.creator, { poll: -2 });
   await device.syncNow();
 
   await expect(

@@ -34,7 +34,7 @@ test("the echo of a merge does not undo a later unmerge", async () => {
 
   await device.syncRooms(staleEcho);
 
-  expect((await getThread(device)).networks).toEqual(["signal"]);
+  expect((await getThread(device))?.networks).toEqual(["signal"]);
 });
 
 test("a separation wins over another device's later merge", async () => {
@@ -44,7 +44,7 @@ test("a separation wins over another device's later merge", async () => {
 
   await otherDevice.syncRooms(await device.exportAccountData());
 
-  expect((await getThread(otherDevice)).networks).toEqual(["signal"]);
+  expect((await getThread(otherDevice))?.networks).toEqual(["signal"]);
 });
 
 test("another device's nickname does not overwrite a merge that it had not seen", async () => {

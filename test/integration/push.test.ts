@@ -184,8 +184,8 @@ test.each([
         errorResponses.internalError
       )
   ]
-])("the self-test names a failing %s step", async (step, breakStep) => {
-  breakStep();
+])("the self-test names a failing %s step", async (step, injectFailure) => {
+  injectFailure();
   await phone.selectPushMode("unifiedpush");
 
   expect((await phone.session.push.runSelfTest()).failedStep).toBe(step);

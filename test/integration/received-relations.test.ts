@@ -48,7 +48,10 @@ function markDecrypted(event: SyntheticEvent): SyntheticEvent {
 
 let rooms: Awaited<ReturnType<typeof createSyntheticRooms>>;
 
-async function getResult(events: SyntheticEvent[], eventId = "$original") {
+async function storeAndGetMessage(
+  events: SyntheticEvent[],
+  eventId = "$original"
+) {
   rooms = await createSyntheticRooms();
   await rooms.storeEvents(events);
   return rooms.timeline.getMessage(eventId);
@@ -72,7 +75,9 @@ test("the latest edit that is not redacted wins in any arrival order", () => {
   ];
 
   return assertInAnyOrder(events, async shuffledEvents =>
-    expect(await getResult(shuffledEvents)).toMatchObject({ body: "Second" })
+    expect(await storeAndGetMessage(shuffledEvents)).toMatchObject({
+      body: "Second"
+    })
   );
 });
 
@@ -85,7 +90,9 @@ test("a deletion erases every version and reaction in any arrival order", () => 
   ];
 
   return assertInAnyOrder(events, async shuffledEvents => {
-    expect(await getResult(shuffledEvents)).toMatchObject({ kind: "deleted" });
+    expect(await storeAndGetMessage(shuffledEvents)).toMatchObject({
+      kind: "deleted"
+    });
     const rows = await rooms.store.read(reader =>
       reader.selectRows("SELECT * FROM events")
     );
@@ -109,9 +116,9 @@ test.each([
     { roomId: "!b" }
   ]
 ])("%s is ignored", async (_description, event, overrides) => {
-  expect(await getResult([original, { ...event, ...overrides }])).toMatchObject(
-    { body: "Gate code 4821", editCount: 0 }
-  );
+  expect(
+    await storeAndGetMessage([original, { ...event, ...overrides }])
+  ).toMatchObject({ body: "Gate code 4821", editCount: 0 });
 });
 
 test("a moderator's redaction deletes the message", async () => {
@@ -139,7 +146,7 @@ test("the bot's redaction of an expired message marks it as disappeared", async 
     content: { redacts: "$original", reason: "Message disappeared" }
   };
 
-  expect(await getResult([original, redaction])).toMatchObject({
+  expect(await storeAndGetMessage([original, redaction])).toMatchObject({
     body: "",
     details: { cause: "disappeared" }
   });
@@ -148,12 +155,12 @@ test("the bot's redaction of an expired message marks it as disappeared", async 
 test("a plaintext edit of an encrypted message is ignored", async () => {
   const events = [markDecrypted(original), createEdit("Forged")];
 
-  expect((await getResult(events))?.body).toBe("Gate code 4821");
+  expect((await storeAndGetMessage(events))?.body).toBe("Gate code 4821");
 });
 
 test("an edit whose key turns out to be another user's carries a warning", async () => {
   const forgedEdit = { ...createEdit("Forged"), senderKey: "otherKey" };
-  await getResult([markDecrypted(original), forgedEdit]);
+  await storeAndGetMessage([markDecrypted(original), forgedEdit]);
 
   await rooms.store.write(transaction =>
     insertRows(transaction, "sender_keys", [
@@ -173,7 +180,7 @@ test("an edit applies once its original is decrypted", async () => {
     markDecrypted(original)
   ];
 
-  expect((await getResult(events))?.body).toBe("Edited");
+  expect((await storeAndGetMessage(events))?.body).toBe("Edited");
 });
 
 test("a late key does not restore a deleted message", async () => {
@@ -183,7 +190,10 @@ test("a late key does not restore a deleted message", async () => {
     markDecrypted(original)
   ];
 
-  expect(await getResult(events)).toMatchObject({ kind: "deleted", body: "" });
+  expect(await storeAndGetMessage(events)).toMatchObject({
+    kind: "deleted",
+    body: ""
+  });
 });
 
 test("reactions count once per person, with or without a variation selector", async () => {
@@ -194,7 +204,7 @@ test("reactions count once per person, with or without a variation selector", as
     original
   ];
 
-  expect((await getResult(events))?.reactions).toEqual([
+  expect((await storeAndGetMessage(events))?.reactions).toEqual([
     { key: "👍", count: 2, isOwn: true, senderNames: [CONTACT_ID] }
   ]);
 });
@@ -203,7 +213,7 @@ describe("a quote", () => {
   const reply = { event_id: "$reply", content: buildReply("$original", "OK") };
 
   test("shows its original when that arrives later", async () => {
-    const message = await getResult([reply, original], "$reply");
+    const message = await storeAndGetMessage([reply, original], "$reply");
 
     expect(message?.replyTo?.message?.body).toBe("Gate code 4821");
   });
@@ -211,15 +221,19 @@ describe("a quote", () => {
   test("loses its text when the original is deleted", async () => {
     const events = [original, reply, createRedaction("$original")];
 
-    expect((await getResult(events, "$reply"))?.replyTo).toMatchObject({
-      message: { kind: "deleted", body: "" }
-    });
+    expect((await storeAndGetMessage(events, "$reply"))?.replyTo).toMatchObject(
+      {
+        message: { kind: "deleted", body: "" }
+      }
+    );
   });
 
   test("does not reveal a message of another room", async () => {
     const events = [{ ...original, roomId: "!b" }, reply];
 
-    expect((await getResult(events, "$reply"))?.replyTo?.message).toBeNull();
+    expect(
+      (await storeAndGetMessage(events, "$reply"))?.replyTo?.message
+    ).toBeNull();
   });
 });
 

@@ -34,11 +34,11 @@ async function enableSuggestions(apiKey = "") {
   device.session.replySuggestions.setEnabled(true);
 }
 
-/** Turns the seconds of the AI server's timeouts into milliseconds. */
-function shortenRequestTimeouts() {
+/** Multiplies the timeouts of requests to the AI server. A `factor` of 0 disables them. */
+function scaleRequestTimeouts(factor: number) {
   const interceptorId = axios.interceptors.request.use(config =>
     config.timeout && config.url?.startsWith(server.endpoint)
-      ? { ...config, timeout: config.timeout / 1000 }
+      ? { ...config, timeout: config.timeout * factor }
       : config
   );
   registerCleanup(() => axios.interceptors.request.eject(interceptorId));
@@ -140,14 +140,14 @@ test.each([
 test("an unanswered request times out without suggestions", async () => {
   aiServer.settings.isResponding = false;
   await enableSuggestions();
-  shortenRequestTimeouts();
+  scaleRequestTimeouts(0.001);
 
   expect(await fetchSuggestions()).toEqual([]);
 });
 
 test("the connection test reports a timeout", async () => {
   aiServer.settings.isResponding = false;
-  shortenRequestTimeouts();
+  scaleRequestTimeouts(0.001);
 
   expect(
     await device.session.replySuggestions.testConnection(server)
@@ -157,6 +157,7 @@ test("the connection test reports a timeout", async () => {
 test("an unanswered request can be cancelled", async () => {
   aiServer.settings.isResponding = false;
   await enableSuggestions();
+  scaleRequestTimeouts(0);
   const controller = new AbortController();
   const suggestions = fetchSuggestions("Them: Hi", controller.signal);
   await waitUntil(() => expect(aiServer.requests).toHaveLength(1));

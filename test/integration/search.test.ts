@@ -1,4 +1,5 @@
 import type { Deployment } from "../bridges";
+import { buildEdit } from "../bridges/relations";
 import { openNodeDatabase } from "../fakes/node-databases";
 import { errorResponses } from "../homeserver";
 import {
@@ -175,12 +176,10 @@ test("a message that is edited, then redacted during a sync gap, is found in nei
   const eventId = await contact.sendText("gate code 4821");
   const device = await signInDevice(deployment);
   await device.session.searchIndex.startIndexing();
-  await contact.sendEvent("m.room.message", {
-    msgtype: "m.text",
-    body: "* gate code 9917",
-    "m.new_content": { msgtype: "m.text", body: "gate code 9917" },
-    "m.relates_to": { rel_type: "m.replace", event_id: eventId }
-  });
+  await contact.sendEvent(
+    "m.room.message",
+    buildEdit(eventId, "gate code 9917")
+  );
   await waitForResults(device, "gate", ["gate code 9917"]);
   await device.session.searchIndex.startIndexing();
 

@@ -4,10 +4,9 @@ import {
   MIRA,
   signInDevice,
   startTestDeployment,
+  SYNC_ROUTE,
   TestDevice
 } from "../support";
-
-const SYNC_ROUTE = { path: "/sync" };
 
 async function createSignedInFixture() {
   const deployment = await startTestDeployment();
@@ -21,7 +20,14 @@ async function createSignedInFixture() {
   };
 }
 
-async function expireSession({ homeserver, user, device }, softLogout) {
+async function expireSession(
+  {
+    homeserver,
+    user,
+    device
+  }: Awaited<ReturnType<typeof createSignedInFixture>>,
+  softLogout: boolean
+) {
   homeserver.expireTokens({ userId: user.userId, softLogout });
   device.setConnected(true);
   await device.syncNow();

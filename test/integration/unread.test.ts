@@ -1,12 +1,16 @@
+import type { Deployment, DirectPortal } from "../bridges";
 import {
   MIRA,
   sendNumberedTexts,
   signInDevice,
   startTestDeployment,
-  waitUntil
+  waitUntil,
+  type TestDevice
 } from "../support";
 
-let deployment, signalChat, whatsappChat;
+let deployment: Deployment;
+let signalChat: DirectPortal;
+let whatsappChat: DirectPortal;
 
 beforeEach(async () => {
   deployment = await startTestDeployment();
@@ -14,13 +18,13 @@ beforeEach(async () => {
   whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
 });
 
-const getUnreadCount = async device =>
+const getUnreadCount = async (device: TestDevice) =>
   (await device.getThread(signalChat.roomId)).unread;
 
 function getReceiptEventIds() {
   return deployment.homeserver
     .findRequests({ path: "/receipt/m.read/" })
-    .map(request => decodeURIComponent(request.path.split("/").at(-1)));
+    .map(request => request.path.split("/").at(-1));
 }
 
 test("the unread count sums a person's rooms", async () => {

@@ -37,7 +37,7 @@ export function startLogin(
   return attempt;
 }
 
-/** Waits until the attempt rests at a step with the `expected` properties. */
+/** Waits until the attempt is not submitting and its step has the `expected` properties. */
 export function waitForLoginStep(
   attempt: LoginAttempt,
   expected: Pick<LoginStep, "kind"> & Record<string, unknown>

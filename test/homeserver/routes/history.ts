@@ -94,13 +94,13 @@ export function createHistoryRoutes(store: Store): Router {
     const state = query.filter.lazy_load_members
       ? findSenderMemberEvents(room, events)
       : [];
-    const serialize = (stored: StoredEvent) =>
+    const serializeForRequester = (stored: StoredEvent) =>
       serializeEvent(stored, requester);
     response.json({
-      chunk: events.map(serialize),
+      chunk: events.map(serializeForRequester),
       start: formatToken(start),
       end: end === undefined ? undefined : formatToken(end),
-      state: state.length > 0 ? state.map(serialize) : undefined
+      state: state.length > 0 ? state.map(serializeForRequester) : undefined
     } satisfies MessagesResponse);
   });
 

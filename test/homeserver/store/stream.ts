@@ -17,7 +17,7 @@ export class Stream {
 
   /** Returns the position of a new change. Waiters resume after the caller has stored it. */
   advance(): number {
-    this.waiters.forEach(resume => resume(true));
+    this.waiters.forEach(resumeWaiter => resumeWaiter(true));
     return ++this.position;
   }
 
@@ -25,18 +25,18 @@ export class Stream {
   waitForChange(signal: AbortSignal): Promise<boolean> {
     if (signal.aborted) return Promise.resolve(false);
     return new Promise(resolve => {
-      const handleAbort = () => resume(false);
-      const resume = (hasChanged: boolean) => {
-        this.waiters.delete(resume);
+      const handleAbort = () => resumeWaiter(false);
+      const resumeWaiter = (hasChanged: boolean) => {
+        this.waiters.delete(resumeWaiter);
         signal.removeEventListener("abort", handleAbort);
         resolve(hasChanged);
       };
-      this.waiters.add(resume);
+      this.waiters.add(resumeWaiter);
       signal.addEventListener("abort", handleAbort);
     });
   }
 
   releaseWaiters(): void {
-    this.waiters.forEach(resume => resume(false));
+    this.waiters.forEach(resumeWaiter => resumeWaiter(false));
   }
 }

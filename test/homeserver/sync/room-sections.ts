@@ -21,17 +21,17 @@ function serializeDelta(
   { requester }: SyncContext,
   delta: RoomDelta
 ): LeftRoom {
-  const serialize = (stored: StoredEvent) => ({
+  const serializeForRequester = (stored: StoredEvent) => ({
     ...serializeEvent(stored, requester),
     room_id: undefined
   });
   return {
     timeline: {
-      events: delta.timeline.map(serialize),
+      events: delta.timeline.map(serializeForRequester),
       limited: delta.isLimited,
       prev_batch: formatToken(delta.startPosition)
     },
-    state: { events: delta.state.map(serialize) }
+    state: { events: delta.state.map(serializeForRequester) }
   };
 }
 
