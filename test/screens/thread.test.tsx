@@ -1,7 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import type { Deployment, DirectPortal } from "../bridges";
 import { errorResponses } from "../homeserver";
-import { SEND_ROUTE, startTestDeployment } from "../support";
+import { registerCleanup, SEND_ROUTE, startTestDeployment } from "../support";
 import {
   pressButton,
   renderSignedInApp,
@@ -65,7 +65,18 @@ function listReadEventIds() {
     .map(request => request.path.split("/").at(-1));
 }
 
-test("a thread without messages says so", async () => {
+/** Queues animation frame callbacks until the returned function runs them. */
+  function deferAnimationFrames() {
+    const frameSpy = jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
+    registerCleanup(() => frameSpy.mockRestore());
+    return () => {
+      const callbacks = frameSpy.mock.calls.map(([callback]) => callback);
+      frameSpy.mockRestore();
+      act(() => callbacks.forEach(callback => callback(Date.now())));
+    };
+  }
+
+  test("a thread without messages says so", async () => {
   await signInAndOpenThread();
 
   expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
@@ -107,6 +118,18 @@ test("a burst of new messages is followed to the newest", async () => {
 
   expect(await findBubble("New 15")).toBeOnTheScreen();
 });
+
+test("a scroll before the list's first frame is kept", async () => {
+    await createHistory(20);
+    const runFrames = deferAnimationFrames();
+    await signInAndOpenThread();
+    await findBubble("Message 12");
+    scrollList("timeline", 5 * ROW_HEIGHT);
+
+    runFrames();
+
+    expect(screen.getByRole("button", { name: "Jump to latest" })).toBeOnTheScreen();
+  });
 
 test("a group names the sender once for consecutive messages", async () => {
   const group = await deployment.bridges.signal.createGroupChat({
