@@ -66,17 +66,19 @@ function listReadEventIds() {
 }
 
 /** Queues animation frame callbacks until the returned function runs them. */
-  function deferAnimationFrames() {
-    const frameSpy = jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
-    registerCleanup(() => frameSpy.mockRestore());
-    return () => {
-      const callbacks = frameSpy.mock.calls.map(([callback]) => callback);
-      frameSpy.mockRestore();
-      act(() => callbacks.forEach(callback => callback(Date.now())));
-    };
-  }
+function deferAnimationFrames() {
+  const frameSpy = jest
+    .spyOn(globalThis, "requestAnimationFrame")
+    .mockReturnValue(0);
+  registerCleanup(() => frameSpy.mockRestore());
+  return () => {
+    const callbacks = frameSpy.mock.calls.map(([callback]) => callback);
+    frameSpy.mockRestore();
+    act(() => callbacks.forEach(callback => callback(Date.now())));
+  };
+}
 
-  test("a thread without messages says so", async () => {
+test("a thread without messages says so", async () => {
   await signInAndOpenThread();
 
   expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
@@ -120,16 +122,18 @@ test("a burst of new messages is followed to the newest", async () => {
 });
 
 test("a scroll before the list's first frame is kept", async () => {
-    await createHistory(20);
-    const runFrames = deferAnimationFrames();
-    await signInAndOpenThread();
-    await findBubble("Message 12");
-    scrollList("timeline", 5 * ROW_HEIGHT);
+  await createHistory(20);
+  const runFrames = deferAnimationFrames();
+  await signInAndOpenThread();
+  await findBubble("Message 12");
+  scrollList("timeline", 5 * ROW_HEIGHT);
 
-    runFrames();
+  runFrames();
 
-    expect(screen.getByRole("button", { name: "Jump to latest" })).toBeOnTheScreen();
-  });
+  expect(
+    screen.getByRole("button", { name: "Jump to latest" })
+  ).toBeOnTheScreen();
+});
 
 test("a group names the sender once for consecutive messages", async () => {
   const group = await deployment.bridges.signal.createGroupChat({
