@@ -50,8 +50,8 @@ describe("search", () => {
 
   // A row that renders again gets a new props object.
   test("does not render its results again for a keystroke", async () => {
-    await startApp();
-    await searchFor("wants");
+    await signIn();
+    await enterSearchText("wants");
     const result = await screen.findByLabelText(/^Jo, Telegram, Mira wants/);
     const initialProps = result.props;
 
