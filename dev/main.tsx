@@ -8,6 +8,7 @@ import {
 } from "./inverted-timeline";
 import "./phone.css";
 import { createBrowserPlatform } from "./platform";
+import { reportNoScreenReader } from "./screen-reader";
 import { SecondTabNotice } from "./SecondTabNotice";
 import { suppressClickAfterDrag } from "./suppress-click-after-drag";
 import { acquireTabLock } from "./tab-lock";
@@ -19,6 +20,7 @@ const root = createRoot(container);
 invertTimelineWheel();
 unflipTimelineMeasurement();
 suppressClickAfterDrag();
+reportNoScreenReader();
 await acquireTabLock(() => root.render(<SecondTabNotice />));
 const services = startAppServices(createBrowserPlatform());
 addDemoItemsAfterSignIn(services.sessionManager);

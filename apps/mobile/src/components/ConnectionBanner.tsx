@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useCurrentTime, useSession, useSyncStatus } from "../app/hooks";
-import { spacing, useWindowLayout } from "../theme";
-import { Banner, useIsBesideList } from "./ui";
+import { useWindowLayout } from "../theme";
+import { Banner, BannerSlot, useIsBesideList } from "./ui";
 
 /** Says why messages are not syncing, and renders nothing while they are or while the list beside it does. */
 export function ConnectionBanner({
@@ -59,7 +58,7 @@ export function ConnectionBanner({
 
   if (isBesideList) return null;
   const banner = renderBanner();
-  return banner && <View style={styles.container}>{banner}</View>;
+  return banner && <BannerSlot>{banner}</BannerSlot>;
 }
 
 /** For a list that needs no connection itself, but shows the banner for the detail beside it. */
@@ -80,7 +79,3 @@ function RateLimitBanner({ retryTs }: { retryTs: number }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
-});

@@ -1,19 +1,13 @@
-import { NavigationContext } from "@react-navigation/native";
-import { use, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_TARGET, radii, spacing, useTheme } from "../../theme";
 import type { Action } from "./action";
-import { announceOnIos } from "./announce";
+import { COLOR_PAIRS, STATUS_COLORS } from "./color-pairs";
 import { Icon, type IconName } from "./Icon";
 import { InlineButton } from "./InlineButton";
 import { Text } from "./Text";
+import { useLiveRegion } from "./useLiveRegion";
 
-const TONE_COLORS = {
-  info: { background: "primaryContainer", content: "linkText" },
-  warning: { background: "warningContainer", content: "warning" },
-  error: { background: "errorContainer", content: "error" },
-  neutral: { background: "controlBackground", content: "textSecondary" }
-} as const;
+const TONE_COLORS = { ...STATUS_COLORS, info: COLOR_PAIRS.accent };
 
 export interface BannerProps {
   tone: keyof typeof TONE_COLORS;
@@ -33,17 +27,12 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
-  // Undefined in a sheet and outside the navigators.
-  const navigation = use(NavigationContext);
-
-  useEffect(() => {
-    if (navigation?.isFocused() ?? true) announceOnIos(spokenMessage);
-  }, [navigation, spokenMessage]);
+  const liveRegionProps = useLiveRegion(spokenMessage);
 
   return (
     <View
       role="alert"
-      aria-live="polite"
+      {...liveRegionProps}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} color={content} />

@@ -8,6 +8,7 @@ import {
   spacing,
   useTheme
 } from "../../theme";
+import { COLOR_PAIRS } from "./color-pairs";
 import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
@@ -16,11 +17,11 @@ const HEIGHT = 50;
 const COMPACT_HEIGHT = 38;
 
 const VARIANT_COLORS = {
-  primary: { background: "primary", content: "onPrimary" },
-  secondary: { background: "controlBackground", content: "textPrimary" },
-  destructive: { background: "errorContainer", content: "error" },
-  text: { background: "primaryContainer", content: "linkText" }
-} as const;
+  primary: COLOR_PAIRS.primary,
+  secondary: COLOR_PAIRS.control,
+  destructive: COLOR_PAIRS.error,
+  text: COLOR_PAIRS.accent
+};
 
 interface ButtonProps {
   label: string;

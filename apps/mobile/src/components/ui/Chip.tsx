@@ -9,23 +9,16 @@ import {
   spacing,
   useTheme
 } from "../../theme";
+import { COLOR_PAIRS } from "./color-pairs";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 const HEIGHT = 32;
 
-const TONE_COLORS = {
-  neutral: { background: "controlBackground", content: "textPrimary" },
-  card: { background: "cardBackground", content: "textPrimary" },
-  accent: { background: "primaryContainer", content: "linkText" },
-  warning: { background: "warningContainer", content: "warning" },
-  error: { background: "errorContainer", content: "error" }
-} as const;
-
 interface ChipProps {
   label: string;
   onPress: () => void;
-  tone?: keyof typeof TONE_COLORS;
+  tone?: keyof typeof COLOR_PAIRS;
   selected?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -36,7 +29,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
-  tone = "neutral",
+  tone = "control",
   selected,
   leading,
   trailing,
@@ -44,7 +37,7 @@ export function Chip({
   disabled
 }: ChipProps) {
   const { colors } = useTheme();
-  const { background, content } = TONE_COLORS[selected ? "accent" : tone];
+  const { background, content } = COLOR_PAIRS[selected ? "accent" : tone];
   return (
     <Pressable
       role="button"

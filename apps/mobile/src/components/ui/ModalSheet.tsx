@@ -9,17 +9,20 @@ import {
   useEffect,
   useRef,
   useState,
+  type ComponentRef,
   type PropsWithChildren,
   type ReactNode
 } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
   StyleSheet,
   useWindowDimensions,
-  View
+  View,
+  type Text as NativeText
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
@@ -32,6 +35,7 @@ import {
 import { SheetFrame } from "./SheetFrame";
 import { useHiddenScreens } from "./SheetHost";
 import { Text } from "./Text";
+import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 /** A dialog is a card in the middle of an invisible full-height sheet, so that its content survives a resize. */
 const DIALOG_PROPS = {
@@ -71,6 +75,8 @@ function PresentedSheet({
   const isDialog = useWindowLayout().isSplit;
   const sheetMargin = Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
   const sheetRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<ComponentRef<typeof NativeText>>(null);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   // Undefined for a sheet that belongs to no screen.
   const navigation = use(NavigationContext);
   useHiddenScreens();
@@ -98,6 +104,12 @@ function PresentedSheet({
     return () => subscription.remove();
   }, [onClose]);
 
+  // The sheet is not a native window, so the focus would stay on the hidden screen.
+  function focusTitle(snapIndex: number) {
+    if (isScreenReaderEnabled && snapIndex === 0 && titleRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus");
+  }
+
   function handleDismiss() {
     // Also fires after an unmount, when `onClose` could close the caller's next sheet.
     if (sheetRef.current) onClose();
@@ -106,6 +118,7 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={sheetRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       // By default, VoiceOver treats the whole sheet as one element.
       accessible={false}
@@ -129,10 +142,12 @@ function PresentedSheet({
           ]}
         >
           <Text
+            ref={titleRef}
             role="heading"
             variant="itemTitle"
             weight="700"
             align="center"
+            numberOfLines={3}
             style={styles.title}
           >
             {title}

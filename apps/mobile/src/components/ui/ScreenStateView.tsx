@@ -30,6 +30,7 @@ export function ScreenStateView({
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View style={[styles.circle, isError && styles.errorCircle]}>

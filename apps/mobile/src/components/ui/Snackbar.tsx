@@ -14,9 +14,12 @@ import type { Action } from "./action";
 import { announceOnIos } from "./announce";
 import { InlineButton } from "./InlineButton";
 import { Text } from "./Text";
+import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 const DURATION_MS = 3000;
-const DURATION_WITH_ACTION_MS = 6000;
+const ACTION_DURATION_MS = 6000;
+/** A screen reader first speaks the message, and its user then has to find the action. */
+const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 /** Clears the tab bar and the composer. */
 const BOTTOM_OFFSET = 104;
 
@@ -41,16 +44,19 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [content, setContent] = useState<SnackbarContent | null>(null);
+  const actionDurationMs = useIsScreenReaderEnabled()
+    ? SCREEN_READER_ACTION_DURATION_MS
+    : ACTION_DURATION_MS;
 
   useEffect(() => {
     if (!content) return;
     announceOnIos(content.message);
     const timer = setTimeout(
       () => setContent(null),
-      content.action ? DURATION_WITH_ACTION_MS : DURATION_MS
+      content.action ? actionDurationMs : DURATION_MS
     );
     return () => clearTimeout(timer);
-  }, [content]);
+  }, [content, actionDurationMs]);
 
   function runAction() {
     setContent(null);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { iconSizes, radii, spacing, useTheme } from "../../theme";
 import { Icon, type IconName } from "./Icon";
-import { STATUS_COLORS, type StatusTone } from "./status-colors";
+import { STATUS_COLORS, type StatusTone } from "./color-pairs";
 import { Text } from "./Text";
 
 interface StatusPillProps {

@@ -1,8 +1,5 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle
-} from "react-native";
+import type { ComponentProps } from "react";
+import { Text as NativeText, type TextStyle } from "react-native";
 import {
   typography,
   useTheme,
@@ -10,7 +7,7 @@ import {
   type TextVariant
 } from "../../theme";
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;
   color?: ColorToken;
   weight?: TextStyle["fontWeight"];

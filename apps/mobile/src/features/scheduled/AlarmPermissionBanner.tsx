@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { usePlatform } from "../../app/hooks";
-import { Banner } from "../../components/ui";
+import { Banner, BannerSlot } from "../../components/ui";
 import { useSpecialAccess } from "../notifications/useSpecialAccess";
-import { BannerSlot } from "./BannerSlot";
 
 /** Asks for Android's exact alarm permission, and renders nothing once it is granted. */
 export function AlarmPermissionBanner({

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
+  BannerSlot,
   LargeHeader,
   Screen,
   SegmentedControl,
   StackHeader
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { BannerSlot } from "./BannerSlot";
 import { ReminderList } from "./list/ReminderList";
 import { ScheduledMessageList } from "./list/ScheduledMessageList";
 import type { ScheduleListName } from "./list/ScheduleList";

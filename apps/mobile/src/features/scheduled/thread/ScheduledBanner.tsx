@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Banner } from "../../../components/ui";
+import { Banner, BannerSlot } from "../../../components/ui";
 import { AlarmPermissionBanner } from "../AlarmPermissionBanner";
-import { BannerSlot } from "../BannerSlot";
 import {
   useFailedMessageCount,
   useScheduledMessages
