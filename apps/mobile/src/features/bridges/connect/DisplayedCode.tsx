@@ -3,7 +3,7 @@ import type { Network } from "@sheaf/core/bridges";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-qr-code";
+import { QRCode } from "react-qr-code";
 import { useIsServerReachable, useObservable } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { Banner, Button, BusyLine, Icon, Text } from "../../../components/ui";
