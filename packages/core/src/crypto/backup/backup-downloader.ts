@@ -8,6 +8,7 @@ import {
 import {
   createObservable,
   createTaskQueue,
+  groupByKey,
   splitIntoBatches,
   type Observable
 } from "../../runtime";
@@ -20,7 +21,7 @@ import { importBackedUpKeys, type ReadableBackup } from "./import-keys";
 import { startLookupRetry } from "./lookup-retry";
 
 /** The SDK runs on the JavaScript thread, which is released after this many keys. */
-const KEYS_PER_BATCH = 25;
+const KEYS_PER_BATCH = 16;
 
 export interface RestoreProgress {
   restoredCount: number;
@@ -45,10 +46,10 @@ async function sortByRoomActivity(reader: Reader, keys: BackedUpKey[]) {
   const timestamps = new Map(
     rooms.map(room => [room.roomId, room.lastEventTs])
   );
-  const getActivityTs = (key: BackedUpKey) => timestamps.get(key.roomId) ?? 0;
-  return keys.sort(
-    (first, second) => getActivityTs(second) - getActivityTs(first)
-  );
+  const getActivityTs = (roomId: string) => timestamps.get(roomId) ?? 0;
+  return [...groupByKey(keys, key => key.roomId)]
+    .sort(([first], [second]) => getActivityTs(second) - getActivityTs(first))
+    .flatMap(([, roomKeys]) => roomKeys);
 }
 
 /** Restores each backup once without being asked, and starts again after an interruption. */
@@ -78,13 +79,13 @@ export function startBackupDownloader(
     );
     let restoredCount = 0;
     for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
+      await clock.waitFor(0);
+      // Otherwise each statement of a screen's read would wait for another batch.
+      await store.read(async () => {});
       restoredCount += await importBackedUpKeys(batch, backup, dependencies);
       // The engine does not announce the keys that an interrupted restore has already imported.
       lateDecryption.retrySessions(batch.map(key => key.sessionId));
       restoreProgress.setValue({ restoredCount, totalCount: keys.length });
-      await clock.waitFor(0);
-      // Otherwise each statement of a screen's read would wait for another batch.
-      await store.read(async () => {});
     }
     await updateOwnDevice(store, "restoredBackupVersion", backup.version);
     return restoredCount;
