@@ -63,10 +63,11 @@ async function createMemoryEngine(userId: string, deviceId: string) {
   };
 }
 
-/** Logs `user` in through its appservice and publishes the new device's keys. */
+/** Logs `user` in through its appservice and publishes the new device's keys. `encryption` sets its key rotation. */
 export async function createEncryptionDevice(
   homeserver: TestHomeserver,
-  user: MatrixUser
+  user: MatrixUser,
+  encryption?: JsonObject
 ): Promise<EncryptionDevice> {
   const login = await user.api.post<{
     device_id: string;
@@ -106,7 +107,8 @@ export async function createEncryptionDevice(
     runAfterSync(async () => {
       const { roomId } = sender;
       const policy = getSharingPolicy({
-        members: await fetchRoomMembers(client, roomId)
+        members: await fetchRoomMembers(client, roomId),
+        encryption
       });
       const encryptedContent = await encryptEvent(
         { roomId, type, content },

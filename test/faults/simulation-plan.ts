@@ -51,7 +51,7 @@ interface PlanOptions {
 
 const faultArbitrary = fc.record({
   kind: fc.constantFrom(...FAULT_KINDS),
-  path: fc.constantFrom("/send/", "/sync", "/messages"),
+  path: fc.constantFrom("/send/", "/sync", "/messages", "/sendToDevice/"),
   size: fc.integer({ min: 1, max: 8 })
 });
 

@@ -1,12 +1,14 @@
 import { splitIntoBatches } from "@sheaf/core/runtime";
-import type { DirectChat } from "../bridges";
 import { startTestDeployment, TestDevice } from "../support";
-import { createChats, fetchServerTexts, readDeviceState } from "./chats";
+import { waitForUploadedKeys } from "../support/encryption";
+import { createChats, readDeviceState, type BridgedChat } from "./chats";
 import { createFaultInjector, DiskFullError } from "./fault-injector";
 import type { PlannedMessage, Round } from "./simulation-plan";
 
 /** Below the timeline limit, so that no sync of the fault-free run is limited. */
 const STEPS_PER_SYNC = 15;
+/** A tenth of the default, so that faults also hit the sharing of room keys. */
+const MESSAGES_PER_ROOM_KEY = 10;
 
 /** A text that could not be stored stays in the composer, and the user sends it again. */
 async function sendUntilStored(
@@ -45,7 +47,7 @@ async function drainOutbox(device: TestDevice): Promise<number> {
 /** Each room must hold exactly its planned messages in order, on the homeserver and on the device. */
 async function assertPlannedTimelines(
   rounds: Round[],
-  chats: DirectChat[],
+  chats: BridgedChat[],
   device: TestDevice
 ) {
   for (const [chatIndex, chat] of chats.entries()) {
@@ -54,7 +56,7 @@ async function assertPlannedTimelines(
       .flatMap(step => step.messages)
       .filter(message => message.chatIndex === chatIndex)
       .map(message => message.text);
-    expect(await fetchServerTexts(chat)).toEqual(expectedTexts);
+    expect(await chat.fetchServerTexts()).toEqual(expectedTexts);
     await device.waitThroughBackoff(async () => {
       const storedTexts = (await device.getMessages(chat.roomId))
         .filter(message => message.roomId === chat.roomId)
@@ -66,18 +68,19 @@ async function assertPlannedTimelines(
 
 async function startSimulation() {
   const deployment = await startTestDeployment();
-  const chats = await createChats(deployment);
+  const chats = await createChats(deployment, MESSAGES_PER_ROOM_KEY);
   const device = new TestDevice();
   const { injectFault, clearFaults } = createFaultInjector(deployment, device);
   await device.restartApp();
   await device.signIn(deployment);
+  await waitForUploadedKeys(device, deployment.user);
   await device.syncNow();
 
   function sendMessage({ chatIndex, isOutbound, text }: PlannedMessage) {
-    const { roomId, contact } = chats[chatIndex]!;
+    const { roomId, sendContactText } = chats[chatIndex]!;
     return isOutbound
       ? sendUntilStored(device, roomId, text)
-      : contact.sendText(text);
+      : sendContactText(text);
   }
 
   /** Returns the number of retries by the user. */
