@@ -6,5 +6,6 @@ module.exports = {
   displayName: "faults",
   testMatch: ["<rootDir>/test/faults/long/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/"],
+  maxWorkers: "100%",
   testTimeout: 900_000
 };
