@@ -29,6 +29,11 @@ export class HeadlessPhone extends TestDevice {
   /** Resolves before the session has opened, so the next event meets a cold start. */
   override async restartApp(): Promise<void> {
     await this.stopProcess();
+    this.startNewProcess();
+  }
+
+  /** Does not stop the previous process, which the test has blocked to simulate a kill. */
+  startNewProcess(): void {
     this.services = this.startProcess();
   }
 
