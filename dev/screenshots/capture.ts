@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../../build/screenshots");
 const IDLE_DURATION_MS = 300;
 
 /** Resolves once the DOM has stopped changing, as it does while lists measure and avatars load. */
-async function waitForIdleDom(page: Page) {
+export async function waitForIdleDom(page: Page) {
   await page.evaluate(async idleDurationMs => {
     let lastMutationTime = performance.now();
     const observer = new MutationObserver(records => {

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { test as baseTest } from "../../test/e2e/support";
-import { captureColorSchemes } from "./capture";
+import { captureColorSchemes, waitForIdleDom } from "./capture";
 import { emulateDevice, type DeviceName } from "./devices";
 
 const DEFAULT_DEVICE_NAMES: DeviceName[] = ["phone", "small-phone", "tablet"];
@@ -30,6 +30,7 @@ export const test = baseTest.extend<{ screenshots: Screenshots }>({
           );
         }
         await emulateDevice(page, cdpSession, "phone");
+        await waitForIdleDom(page);
       }
     });
   }

@@ -115,6 +115,12 @@ export async function openSettings(page: Page) {
   await page.getByRole("tab", { name: "Settings" }).click();
 }
 
+/** Clicks the backdrop above a phone's bottom sheet. */
+export async function closeSheet(page: Page) {
+  await page.mouse.click(195, 4);
+  await expect(page.getByTestId("modal-sheet")).toHaveCount(0);
+}
+
 export async function sendMessage(page: Page, text: string) {
   await getField(page, "Message").fill(text);
   await getButton(page, "Send").click();
