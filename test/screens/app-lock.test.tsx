@@ -1,7 +1,12 @@
 import { buildRoomUrl } from "@sheaf/mobile/src/navigation/deep-links";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { WAKE_MESSAGE } from "../../dev/FakePushChannel";
-import { startDeployment, type Deployment, type DirectChat } from "../bridges";
+import {
+  OWN_PHONE_NUMBER,
+  startDeployment,
+  type Deployment,
+  type DirectChat
+} from "../bridges";
 import {
   closeApp,
   fillField,
@@ -103,6 +108,22 @@ test("a message in the thread behind the lock stays unread", async () => {
   expect(
     await screen.findByLabelText("Inbox, 1 unread chat", INCLUDING_HIDDEN)
   ).toBeOnTheScreen();
+});
+
+test("the code scanner closes while locked", async () => {
+  const { telegram } = deployment.bridges;
+  telegram.logins.loginsById.clear();
+  await telegram.startBot();
+  await openTab("Bridges");
+  await pressButton("Telegram");
+  await fillField("Phone number", OWN_PHONE_NUMBER);
+  await pressButton("Continue");
+  await pressButton("Scan a code");
+  await screen.findByTestId("code-scanner");
+
+  await lockApp();
+
+  expect(screen.queryByTestId("code-scanner", INCLUDING_HIDDEN)).toBeNull();
 });
 
 test("a link at a cold start waits until the app is unlocked", async () => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StatusBar, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import type { AppearanceMode } from "./appearance";
+import { ThemedStatusBar } from "./ThemedStatusBar";
 import { darkTheme, lightTheme } from "./themes";
 import { ThemeContext } from "./useTheme";
 
@@ -14,7 +15,7 @@ export function ThemeProvider({ mode, children }: ThemeProviderProps) {
   const isDark = (mode === "system" ? systemScheme : mode) === "dark";
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
-      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
+      <ThemedStatusBar />
       {children}
     </ThemeContext>
   );

@@ -9,19 +9,30 @@ import {
 } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { useAppServices, useObservable } from "../../app/hooks";
-import { muteAnnouncements } from "../../components/ui/announce";
-import { LockScreen } from "./LockScreen";
+import { LaunchScreen } from "../../app/LaunchScreen";
+import { muteAnnouncements } from "../../components/ui";
+import { ThemedStatusBar } from "../../theme/ThemedStatusBar";
+import { UnlockPrompt } from "./UnlockPrompt";
 
 /** Hides `children` while the app is locked. They stay mounted, so no typed text is lost. */
 export function AppLockGate({ children }: PropsWithChildren) {
   const status = useObservable(useAppServices().appLock.status);
   const isHidden = status !== "unlocked";
+  const isLocked = status === "locked";
 
   useEffect(() => {
-    if (status !== "locked") return;
+    if (isLocked) return muteAnnouncements();
+  }, [isLocked]);
+
+  useEffect(() => {
+    if (!isLocked) return;
     Keyboard.dismiss();
-    return muteAnnouncements();
-  }, [status]);
+    // A field with `autoFocus` can mount behind the lock, such as a bridge's next question.
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      Keyboard.dismiss()
+    );
+    return () => subscription.remove();
+  }, [isLocked]);
 
   return (
     <>
@@ -35,7 +46,8 @@ export function AppLockGate({ children }: PropsWithChildren) {
       </View>
       {isHidden && (
         <WindowOverlay>
-          <LockScreen isLocked={status === "locked"} />
+          <ThemedStatusBar />
+          <LaunchScreen>{isLocked && <UnlockPrompt />}</LaunchScreen>
         </WindowOverlay>
       )}
     </>

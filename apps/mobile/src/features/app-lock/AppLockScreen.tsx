@@ -15,6 +15,7 @@ import {
   SwitchRow
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
+import { NotificationTextRow } from "../notifications/NotificationTextRow";
 import { LOCK_DELAYS_MINUTES } from "./app-lock";
 
 export function AppLockScreen({ navigation }: RootScreenProps<"AppLock">) {
@@ -55,6 +56,14 @@ export function AppLockScreen({ navigation }: RootScreenProps<"AppLock">) {
             icon="alert-circle-outline"
             message={t("appLock.failed")}
           />
+        )}
+        {isEnabled && (
+          <SettingsGroup
+            label={t("notifications.title")}
+            footer={t("appLock.notificationNote")}
+          >
+            <NotificationTextRow />
+          </SettingsGroup>
         )}
       </PageContent>
     </Screen>

@@ -6,12 +6,12 @@ import {
   PageContent,
   Screen,
   SettingsGroup,
-  StackHeader,
-  SwitchRow
+  StackHeader
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { CompactRow } from "../contacts/CompactRow";
 import { BatteryBanner } from "./BatteryBanner";
+import { NotificationTextRow } from "./NotificationTextRow";
 import { PermissionBanner } from "./PermissionBanner";
 import { PushModeGroups } from "./PushModeGroups";
 import { SelfTest } from "./SelfTest";
@@ -23,7 +23,7 @@ export function NotificationSettingsScreen({
   const { t } = useTranslation();
   const { pushChannels, batteryExemption } = usePlatform();
   const { preferences } = useSession();
-  const { showsNotificationText, pushMode } = useObservable(preferences);
+  const { pushMode } = useObservable(preferences);
   const isPermissionMissing = useFailedPushStep() === "permission";
 
   useEffect(
@@ -48,15 +48,7 @@ export function NotificationSettingsScreen({
           <BackgroundRefreshGroup />
         )}
         <SettingsGroup label={t("notifications.privacy")}>
-          <SwitchRow
-            leading={<IconTile icon="eye-outline" tint="purple" />}
-            title={t("notifications.showText.title")}
-            description={t("notifications.showText.description")}
-            value={showsNotificationText}
-            onValueChange={value =>
-              preferences.updatePreferences({ showsNotificationText: value })
-            }
-          />
+          <NotificationTextRow />
         </SettingsGroup>
         <SelfTest key={pushMode} />
       </PageContent>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePlatform } from "../../../app/hooks";
+import { useIsUnlocked, usePlatform } from "../../../app/hooks";
 import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
 import { IconButton, Text, useSnackbar } from "../../../components/ui";
 import type { CodeScannerProps } from "../../../platform/code-scanner/types";
@@ -22,6 +22,8 @@ export function ScanButton({
 }: Pick<CodeScannerProps, "onCodeScanned">) {
   const { t } = useTranslation();
   const platform = usePlatform();
+  // On Android a modal that opens after the lock screen is drawn above it.
+  const isUnlocked = useIsUnlocked();
   const showSnackbar = useSnackbar();
   const [overlay, setOverlay] = useState<"scanner" | "refusal" | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -53,7 +55,7 @@ export function ScanButton({
         label={t("connect.scanner.open")}
         onPress={() => permissionMutation.mutate()}
       />
-      {overlay === "scanner" && (
+      {overlay === "scanner" && isUnlocked && (
         <ScannerModal
           onCodeScanned={handleCode}
           onError={handleError}

@@ -4,8 +4,10 @@ export const appLock = {
   off: "Off",
   switch: "Lock Sheaf",
   switchDescription: "Unlock with your face, fingerprint or passcode",
-  note: "Also hides your chats in the app switcher, widgets and watch app. Notifications still appear and can be answered, and scheduled messages are still sent.",
-  delayTitle: "Lock",
+  note: "Also hides your chats in the app switcher, widgets and watch app. Scheduled messages are still sent.",
+  notificationNote:
+    "Notifications appear, and can be answered, while Sheaf is locked.",
+  delayTitle: "Auto-lock",
   delaySheetTitle: "Lock when you leave Sheaf",
   delay_zero: "Immediately",
   delay_one: "After {{count}} minute",

@@ -1,28 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppServices, useObservable } from "../../app/hooks";
-import { Button, Logo, Text } from "../../components/ui";
-import { createThemedStyles, spacing } from "../../theme";
+import { Button, Text } from "../../components/ui";
+import { spacing } from "../../theme";
 
-const LOGO_SIZE = 96;
-
-/** The logo is centred as on the launch screen, and does not move when the prompt appears. */
-export function LockScreen({ isLocked }: { isLocked: boolean }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.screen}>
-      <View style={styles.half} />
-      <Logo size={LOGO_SIZE} />
-      <View style={styles.half}>{isLocked && <UnlockPrompt />}</View>
-    </View>
-  );
-}
-
-function UnlockPrompt() {
+/** Opens the system's prompt when it mounts, and again on Unlock. */
+export function UnlockPrompt() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { appLock, platform, sessionManager } = useAppServices();
   const isLoading = useObservable(sessionManager.state).status === "loading";
@@ -34,6 +20,8 @@ function UnlockPrompt() {
       (error: unknown) => {
         platform.logger.warn("appLock.unlockFailed", error);
         setHasFailed(true);
+        // `useAnnouncement` is muted while the app is locked.
+        AccessibilityInfo.announceForAccessibility(t("appLock.failed"));
       }
     );
   }
@@ -68,13 +56,7 @@ function UnlockPrompt() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  screen: {
-    flex: 1,
-    alignItems: "center",
-    backgroundColor: colors.screenBackground
-  },
-  half: { flex: 1, alignSelf: "stretch" },
+const styles = StyleSheet.create({
   prompt: { alignItems: "center", gap: spacing.xxl, padding: spacing.xxl },
   button: { minWidth: 200 }
-}));
+});
