@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { PROMPTED_DEVICE_KEY } from "@sheaf/mobile/src/features/security/useVerificationPrompt";
+import { screen, waitFor } from "@testing-library/react-native";
 import {
   ACCOUNT,
   closeApp,
@@ -39,6 +40,27 @@ describe("after a restart", () => {
 
     expect(await screen.findByRole("tab", { name: "Inbox" })).toBeSelected();
   });
+});
+
+test("the log can be shared after a rendering error", async () => {
+  const platform = await renderSignedInApp(
+    await startEmptyHomeserver(),
+    ACCOUNT
+  );
+  await closeApp(platform);
+  // React reports every caught error on the console.
+  const consoleSpy = jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(platform.settingsStore, "getString").mockImplementation(key => {
+    if (key === PROMPTED_DEVICE_KEY) throw new Error(`Cannot read "${key}"`);
+    return platform.settings.get(key);
+  });
+  renderApp(platform);
+  await screen.findByText("Something went wrong");
+  consoleSpy.mockRestore();
+
+  await pressButton("Share log");
+
+  await waitFor(() => expect(platform.sharing.shareFile).toHaveBeenCalled());
 });
 
 describe("after a 401", () => {

@@ -11,6 +11,7 @@ import { i18n } from "../i18n";
 import { ThemeProvider } from "../theme/ThemeProvider";
 import type { AppServices } from "./app-services";
 import { AppServicesContext } from "./contexts";
+import { CrashScreen } from "./CrashScreen";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { useObservable } from "./hooks";
 import { SessionRouter } from "./SessionRouter";
@@ -42,11 +43,14 @@ export function App({ services }: { services: AppServices }) {
           <AppServicesContext value={services}>
             <I18nextProvider i18n={i18n}>
               <ThemeProvider mode={appearanceMode}>
-                <ErrorBoundary logger={platform.logger}>
-                  <AppLockGate>
+                <AppLockGate>
+                  <ErrorBoundary
+                    logger={platform.logger}
+                    Fallback={CrashScreen}
+                  >
                     <SessionRouter />
-                  </AppLockGate>
-                </ErrorBoundary>
+                  </ErrorBoundary>
+                </AppLockGate>
               </ThemeProvider>
             </I18nextProvider>
           </AppServicesContext>

@@ -7,6 +7,10 @@ import { ErrorBoundary } from "./ErrorBoundary";
 // React reports every caught error on the console.
 jest.spyOn(console, "error").mockImplementation(() => {});
 
+function Fallback({ onRetry }: { onRetry: () => void }) {
+  return <Text onPress={onRetry}>Try again</Text>;
+}
+
 function renderFailingScreen() {
   const logEntries: LogEntry[] = [];
   const logger = createLogger(entry => logEntries.push(entry), systemClock);
@@ -14,17 +18,17 @@ function renderFailingScreen() {
     throw new TypeError("Cannot render 'gate code 4821'");
   });
   render(
-    <ErrorBoundary logger={logger}>
+    <ErrorBoundary logger={logger} Fallback={Fallback}>
       <FailingScreen />
     </ErrorBoundary>
   );
   return { logEntries, FailingScreen };
 }
 
-test("a rendering error shows an explanation", () => {
+test("a rendering error shows the fallback", () => {
   renderFailingScreen();
 
-  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  expect(screen.getByText("Try again")).toBeOnTheScreen();
 });
 
 test("a rendering error is logged without its message", () => {
@@ -44,7 +48,7 @@ test("Try again renders the screen again", () => {
   const { FailingScreen } = renderFailingScreen();
   FailingScreen.mockReturnValue(<Text>Inbox</Text>);
 
-  fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+  fireEvent.press(screen.getByText("Try again"));
 
   expect(screen.getByText("Inbox")).toBeOnTheScreen();
 });

@@ -1,14 +1,13 @@
 import type { Logger } from "@sheaf/core/runtime";
-import { Component, type ReactNode } from "react";
-import { Screen, ScreenStateView } from "../components/ui";
-import { i18n } from "../i18n";
+import { Component, type ComponentType, type ReactNode } from "react";
 
 interface ErrorBoundaryProps {
   logger: Logger;
+  Fallback: ComponentType<{ onRetry: () => void }>;
   children: ReactNode;
 }
 
-/** Logs a rendering error on the device, and offers to mount `children` again. */
+/** Logs a rendering error on the device, and shows `Fallback` until it calls `onRetry`. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { hasFailed: false };
 
@@ -21,20 +20,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   }
 
   override render() {
-    if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Screen>
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
-          title={i18n.t("app.crash.title")}
-          description={i18n.t("app.crash.description")}
-          action={{
-            label: i18n.t("app.crash.action"),
-            onPress: () => this.setState({ hasFailed: false })
-          }}
-        />
-      </Screen>
-    );
+    const { Fallback, children } = this.props;
+    if (!this.state.hasFailed) return children;
+    return <Fallback onRetry={() => this.setState({ hasFailed: false })} />;
   }
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useAppServices, useForegroundEffect } from "../../app/hooks";
 import { Screen, ScreenStateView } from "../../components/ui";
+import { ShareLogButton } from "../diagnostics/ShareLogButton";
 import { SignOutButton } from "./SignOutButton";
 
 /** Shown when the keystore or the database cannot be opened. */
@@ -21,6 +22,7 @@ export function SessionUnavailableScreen() {
         description={t("auth.unavailable.description")}
         action={{ label: t("common.retry"), onPress: restoreSession }}
       >
+        <ShareLogButton variant="text" />
         <SignOutButton label={t("auth.unavailable.signOut")} variant="text" />
       </ScreenStateView>
     </Screen>

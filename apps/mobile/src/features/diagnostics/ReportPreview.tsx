@@ -1,25 +1,18 @@
 import type { LogLevel } from "@sheaf/core/runtime";
 import { FlashList } from "@shopify/flash-list";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePlatform } from "../../app/hooks";
-import {
-  Banner,
-  Button,
-  Separator,
-  Text,
-  useSnackbar
-} from "../../components/ui";
+import { Banner, Separator, Text } from "../../components/ui";
 import {
   MAX_CONTENT_WIDTH,
   MONOSPACE_FONT,
   spacing,
   type ColorToken
 } from "../../theme";
-import { shareReport, type DiagnosticReport } from "./diagnostic-report";
+import type { DiagnosticReport } from "./diagnostic-report";
 import type { ReportEntry } from "./report-entry";
+import { ShareLogButton } from "./ShareLogButton";
 
 const LEVEL_COLORS: Record<LogLevel, ColorToken> = {
   info: "textSecondary",
@@ -30,14 +23,7 @@ const LEVEL_COLORS: Record<LogLevel, ColorToken> = {
 /** Shows all of `report`, and shares exactly that. */
 export function ReportPreview({ report }: { report: DiagnosticReport }) {
   const { t } = useTranslation();
-  const platform = usePlatform();
   const insets = useSafeAreaInsets();
-  const showSnackbar = useSnackbar();
-  const shareMutation = useMutation({
-    mutationFn: () => shareReport(platform, report),
-    onError: () => showSnackbar({ message: t("diagnostics.shareFailed") })
-  });
-
   return (
     <>
       <FlashList
@@ -56,12 +42,7 @@ export function ReportPreview({ report }: { report: DiagnosticReport }) {
       />
       <Separator />
       <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-        <Button
-          icon="share-outline"
-          label={t("diagnostics.share")}
-          busy={shareMutation.isPending}
-          onPress={() => shareMutation.mutate()}
-        />
+        <ShareLogButton variant="primary" report={report} />
       </View>
     </>
   );
