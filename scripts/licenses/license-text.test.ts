@@ -15,6 +15,10 @@ test("gives equal terms for different line breaks", () => {
   );
 });
 
+test("removes the line under a heading", () => {
+  expect(splitLicenseText("Terms\n=====\n\nOne.").terms).toBe("Terms\n\nOne.");
+});
+
 test("names the author in place of a standard text's placeholder", () => {
   expect(getStandardLicenseText("MIT", "Ana")).toEqual({
     notice: "Copyright Ana",

@@ -5,6 +5,8 @@ const TERMS_PATTERN =
   /Permission is hereby granted|Permission to use, copy|Redistribution and use/;
 /** A later match belongs to a second license in the same file. */
 const MAX_NOTICE_LENGTH = 1000;
+/** A line that underlines a heading. */
+const UNDERLINE_PATTERN = /^[ \t]*[-=]{4,}[ \t]*$/gm;
 const PUBLIC_DOMAIN_IDS = ["blessing", "CC0-1.0"];
 
 export interface LicenseText {
@@ -17,6 +19,7 @@ export interface LicenseText {
 /** Joins the lines of each paragraph, so that the text wraps at any width. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(UNDERLINE_PATTERN, "")
     .trim()
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.trim().replace(/\s+/g, " "))

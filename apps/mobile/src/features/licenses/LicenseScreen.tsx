@@ -41,13 +41,20 @@ export function LicenseScreen({
           {component.notice !== "" && (
             <Text selectable>{component.notice}</Text>
           )}
-          <Text selectable color="textSecondary">
-            {data.termsById[component.termsId]}
-          </Text>
+          <LicenseTerms terms={data.termsById[component.termsId] ?? ""} />
         </PageContent>
       )}
     </Screen>
   );
+}
+
+/** One `Text` per paragraph, because iOS draws each into one bitmap of limited height. */
+function LicenseTerms({ terms }: { terms: string }) {
+  return terms.split("\n\n").map((paragraph, index) => (
+    <Text key={index} selectable color="textSecondary">
+      {paragraph}
+    </Text>
+  ));
 }
 
 const styles = StyleSheet.create({ summary: { gap: spacing.xs } });
