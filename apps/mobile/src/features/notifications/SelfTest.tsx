@@ -8,6 +8,7 @@ import {
   Icon,
   SettingsGroup,
   Text,
+  useAnnouncement,
   useSnackbar
 } from "../../components/ui";
 import { iconSizes, MIN_TOUCH_TARGET, spacing } from "../../theme";
@@ -54,6 +55,9 @@ function SelfTestSteps({ result }: { result: SelfTestResult }) {
     passedSteps.includes("gateway")
       ? "notifications.test.passedWithGateway"
       : "notifications.test.passed"
+  );
+  useAnnouncement(
+    failedStep ? t(`notifications.test.steps.${failedStep}.advice`) : passedText
   );
   return (
     <SettingsGroup

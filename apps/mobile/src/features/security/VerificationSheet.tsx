@@ -8,6 +8,7 @@ import {
   Button,
   ModalSheet,
   Text,
+  useAnnouncement,
   useSnackbar
 } from "../../components/ui";
 import { spacing } from "../../theme";
@@ -46,6 +47,11 @@ export function VerificationSheet() {
 function VerificationStep({ state }: { state: VerificationState }) {
   const { t } = useTranslation();
   const { verification } = useSession().security;
+  useAnnouncement(
+    state.phase === "comparing"
+      ? t("security.comparison.instruction")
+      : undefined
+  );
   const renderCloseButton = (label: string) => (
     <Button
       label={label}
@@ -140,8 +146,9 @@ interface StepSummaryProps extends Omit<
 }
 
 function StepSummary({ title, description, ...iconProps }: StepSummaryProps) {
+  useAnnouncement(`${title}. ${description}`);
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View style={styles.summary}>
       <StatusIcon {...iconProps} shape="circle" />
       <Text variant="title" align="center">
         {title}

@@ -3,7 +3,7 @@ import type { LoginAttempt, LoginStep } from "@sheaf/core/bridge-management";
 import type { Network } from "@sheaf/core/bridges";
 import { useTranslation } from "react-i18next";
 import { getNetworkName } from "../../../components/network";
-import { ScreenStateView } from "../../../components/ui";
+import { ScreenStateView, useAnnouncement } from "../../../components/ui";
 import { i18n } from "../../../i18n";
 import { formatBotText } from "./bot-text";
 import { FlowAlternatives } from "./FlowChoice";
@@ -14,7 +14,14 @@ interface LoginOutcomeProps {
   network: Network;
 }
 
-function describeFailure(step: LoginStep) {
+function describeOutcome(step: LoginStep, network: Network) {
+  if (step.kind === "connected" || step.kind === "expired")
+    return {
+      title: i18n.t(`connect.${step.kind}.title`),
+      description: i18n.t(`connect.${step.kind}.description`, {
+        network: getNetworkName(network)
+      })
+    };
   if (step.kind === "failed")
     return {
       title: i18n.t("connect.failedTitle"),
@@ -38,15 +45,14 @@ export function LoginOutcome({ attempt, step, network }: LoginOutcomeProps) {
   const restartLogin = () => attempt.startLogin();
   const openInbox = () =>
     navigation.dispatch(StackActions.popTo("Tabs", { screen: "Inbox" }));
+  const outcome = describeOutcome(step, network);
+  useAnnouncement(outcome.title);
 
   if (step.kind === "connected") {
     return (
       <ScreenStateView
         icon="checkmark"
-        title={t("connect.connected.title")}
-        description={t("connect.connected.description", {
-          network: getNetworkName(network)
-        })}
+        {...outcome}
         action={{ label: t("connect.connected.action"), onPress: openInbox }}
       />
     );
@@ -55,8 +61,7 @@ export function LoginOutcome({ attempt, step, network }: LoginOutcomeProps) {
     return (
       <ScreenStateView
         icon="time-outline"
-        title={t("connect.expired.title")}
-        description={t("connect.expired.description")}
+        {...outcome}
         action={{ label: t("connect.expired.action"), onPress: restartLogin }}
       >
         <FlowAlternatives attempt={attempt} network={network} />
@@ -67,7 +72,7 @@ export function LoginOutcome({ attempt, step, network }: LoginOutcomeProps) {
     <ScreenStateView
       tone="error"
       icon="alert-circle-outline"
-      {...describeFailure(step)}
+      {...outcome}
       action={{ label: t("connect.tryAgain"), onPress: restartLogin }}
     >
       {step.kind === "failed" && (
