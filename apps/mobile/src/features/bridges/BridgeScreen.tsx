@@ -11,6 +11,7 @@ import {
   ConfirmationSheet,
   PageContent,
   Screen,
+  ScreenStateView,
   SettingsGroup,
   StackHeader
 } from "../../components/ui";
@@ -21,7 +22,9 @@ import { SetupCheck } from "./SetupCheck";
 import { useBridges, useTrustMutation } from "./useBridges";
 
 export function BridgeScreen({ route, navigation }: RootScreenProps<"Bridge">) {
-  const bridge = useBridges().data?.find(
+  const { t } = useTranslation();
+  const { data: bridges, isFetching } = useBridges();
+  const bridge = bridges?.find(
     ({ botUserId }) => botUserId === route.params.botUserId
   );
   return (
@@ -32,6 +35,12 @@ export function BridgeScreen({ route, navigation }: RootScreenProps<"Bridge">) {
       />
       <ConnectionBanner />
       {bridge && <BridgeDetails bridge={bridge} />}
+      {!bridge && !isFetching && (
+        <ScreenStateView
+          icon="git-network-outline"
+          title={t("bridges.detail.missing")}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,6 +19,17 @@ export function DeviceNameForm({ device }: { device: AccountDevice }) {
     mutationFn: () => devices.renameDevice(device.deviceId, name),
     onSuccess: () => showSnackbar({ message: t("security.device.renamed") })
   });
+  const isChanged = name.trim() !== device.name;
+  const canSave = isReachable && isChanged && name.trim() !== "";
+
+  function changeName(text: string) {
+    setName(text);
+    renameMutation.reset();
+  }
+
+  function saveName() {
+    if (canSave) renameMutation.mutate();
+  }
 
   return (
     <>
@@ -30,14 +41,15 @@ export function DeviceNameForm({ device }: { device: AccountDevice }) {
         maxLength={MAX_NAME_LENGTH}
         readOnly={!isReachable || renameMutation.isPending}
         enterKeyHint="done"
-        onChangeText={setName}
+        onChangeText={changeName}
+        onSubmitEditing={saveName}
       />
-      {name.trim() !== device.name && (
+      {isChanged && (
         <Button
           label={t("security.device.saveName")}
           busy={renameMutation.isPending}
-          disabled={!isReachable || name.trim() === ""}
-          onPress={() => renameMutation.mutate()}
+          disabled={!canSave}
+          onPress={saveName}
         />
       )}
     </>

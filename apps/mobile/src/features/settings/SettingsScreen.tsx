@@ -1,16 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { usePlatform, useSession } from "../../app/hooks";
 import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   IconTile,
   LargeHeader,
+  PageContent,
   Screen,
   SettingsGroup,
   SettingsRow,
   Text
 } from "../../components/ui";
-import { MAX_CONTENT_WIDTH, spacing } from "../../theme";
 import { SignOutButton } from "../auth/SignOutButton";
 import { ContactSettingsRow } from "../contacts/settings/ContactSettingsRow";
 import { StorageRow } from "../media/StorageRow";
@@ -32,7 +31,7 @@ export function SettingsScreen() {
     <Screen>
       <LargeHeader title={t("settings.title")} />
       <ListPaneConnectionBanner />
-      <ScrollView contentContainerStyle={styles.content}>
+      <PageContent>
         <ProfileSummary />
         <SettingsGroup label={t("settings.preferences")}>
           <NotificationSettingsRow />
@@ -65,17 +64,7 @@ export function SettingsScreen() {
         <Text variant="caption" color="textTertiary" align="center">
           {t("settings.version", { version: appVersion })}
         </Text>
-      </ScrollView>
+      </PageContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.lg,
-    alignSelf: "center",
-    gap: spacing.xl,
-    padding: spacing.lg
-  }
-});

@@ -69,6 +69,7 @@ export const bridges = {
   },
   detail: {
     accounts: "Accounts",
+    missing: "This bridge is no longer available",
     notResponding: "The bridge isn't answering. Check that it's running.",
     connect: "Connect",
     addAccount: "Add another account",
