@@ -15,7 +15,7 @@ import { OnboardingHero } from "./OnboardingHero";
 /** Keeps the error and the button below the focused field above the keyboard. */
 const KEYBOARD_OFFSET = 128;
 /** In a shorter window the card overlaps the artwork, to keep its buttons in view. */
-const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_HEIGHT = 800;
 
 interface OnboardingLayoutProps {
   title: string;

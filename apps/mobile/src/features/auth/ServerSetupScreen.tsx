@@ -68,11 +68,6 @@ export function ServerSetupScreen({
             <DetailsDisclosure details={discovery.error.message} />
           </View>
         )}
-        {discovery.isPending && (
-          <Text variant="footnote" color="textSecondary">
-            {t("auth.serverSetup.searching")}
-          </Text>
-        )}
       </View>
       <Button
         label={t(failure ? "common.retry" : "auth.serverSetup.continue")}
@@ -80,6 +75,11 @@ export function ServerSetupScreen({
         disabled={isBlank}
         onPress={submitAddress}
       />
+      {discovery.isPending && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {t("auth.serverSetup.searching")}
+        </Text>
+      )}
       <ConfirmationSheet
         visible={needsConfirmation}
         title={t("auth.plainHttp.title")}
@@ -108,8 +108,6 @@ function PrivacyNote() {
 const styles = StyleSheet.create({
   field: { gap: spacing.xsPlus },
   privacyNote: {
-    maxWidth: 240,
-    alignSelf: "center",
     alignItems: "center",
     gap: spacing.xsPlus,
     marginTop: spacing.sm

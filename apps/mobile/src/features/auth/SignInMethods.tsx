@@ -33,7 +33,8 @@ export function SignInMethods({
     <>
       {!isOnline && (
         <Banner
-          tone="neutral"
+          // A neutral banner would look like one of the fields.
+          tone="warning"
           icon="cloud-offline-outline"
           message={t("connection.offline")}
         />

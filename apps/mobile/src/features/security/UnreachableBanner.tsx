@@ -9,7 +9,7 @@ export function UnreachableBanner() {
   if (phase !== "offline" && phase !== "unreachable") return null;
   return (
     <Banner
-      tone="neutral"
+      tone="warning"
       icon="cloud-offline-outline"
       message={t(`connection.${phase}`)}
     />
