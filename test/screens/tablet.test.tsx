@@ -160,6 +160,16 @@ test("a message that arrives in the detail pane is read", async () => {
   expect(await findInboxRow("Mira, Signal, Still there")).toBeOnTheScreen();
 });
 
+test("marking the open thread unread closes it", async () => {
+  await selectThread("Mira");
+  fireEvent(await findInboxRow("Mira, Signal, Hello"), "longPress");
+
+  await pressButton("Mark as unread");
+
+  await findInboxRow("Mira, Signal, Marked unread");
+  expect(screen.getByText("Select a chat")).toBeOnTheScreen();
+});
+
 test("the offline banner is shown once, over the list", async () => {
   await selectThread("Mira");
 

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { useCurrentTime, usePlatform } from "../../app/hooks";
+import { useClearSelection } from "../../navigation/split/selection";
 import { InboxRowSeparator } from "./InboxRow";
 import { SwipeableInboxRow } from "./SwipeableInboxRow";
 import { ThreadActionSheet } from "./ThreadActionSheet";
@@ -30,6 +31,7 @@ export function ThreadList(listProps: ThreadListProps) {
   const nowTs = useCurrentTime();
   const runAction = useThreadActions();
   const selectedThreadId = useSelectedThreadId();
+  const clearSelection = useClearSelection();
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
   const [sheetThread, setSheetThread] = useState<InboxThread | null>(null);
 
@@ -55,9 +57,15 @@ export function ThreadList(listProps: ThreadListProps) {
     (request: ThreadActionRequest) => {
       setSwipedThreadId(null);
       setSheetThread(null);
+      // An open thread would be marked read again at once.
+      if (
+        request.action === "markUnread" &&
+        request.thread.id === selectedThreadId
+      )
+        clearSelection();
       runAction(request);
     },
-    [runAction]
+    [runAction, selectedThreadId, clearSelection]
   );
 
   return (

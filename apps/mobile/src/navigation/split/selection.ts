@@ -1,5 +1,10 @@
-import type { Route, RouteProp } from "@react-navigation/native";
-import { createContext, use } from "react";
+import {
+  StackActions,
+  useNavigation,
+  type Route,
+  type RouteProp
+} from "@react-navigation/native";
+import { createContext, use, useCallback } from "react";
 import type { RootStackParamList } from "../routes";
 
 /** The routes of the detail pane. Null unless that pane is beside the list. */
@@ -19,4 +24,13 @@ export function useSelectedRoute<Name extends keyof RootStackParamList>(
 
 export function useIsRouteSelected(name: keyof RootStackParamList): boolean {
   return useSelectedRoute(name) !== undefined;
+}
+
+/** Returns a function that closes the detail beside the list. */
+export function useClearSelection(): () => void {
+  const navigation = useNavigation();
+  const routeCount = use(DetailRoutesContext)?.length ?? 0;
+  return useCallback(() => {
+    if (routeCount > 0) navigation.dispatch(StackActions.pop(routeCount));
+  }, [navigation, routeCount]);
 }
