@@ -57,7 +57,7 @@ textarea {
   visibility: hidden;
 }
 
-/* A phone's focus and screen reader skip a covered pane, and so must the browser's. */
+/* Keeps the Tab key and Playwright's visibility checks out of a covered pane. */
 [data-testid$="-pane"][aria-hidden="true"] {
   visibility: hidden;
 }

@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 import {
+  expect,
   getButton,
   getField,
   getInboxRow,
+  getMessage,
   getVisibleText,
   openBridges,
   openSettings,
@@ -46,6 +48,31 @@ test("inbox panes and dialogs", async ({ page, demo, screenshots }) => {
   await page.context().setOffline(true);
   await waitForText(page, "offline");
   await screenshots.captureState("offline", TABLETS);
+});
+
+test("hardware keyboard and a scrolling dialog", async ({
+  page,
+  demo,
+  screenshots
+}) => {
+  test.slow();
+  await signIn(page, demo);
+  await openThread(page, "Ribeiro family");
+  const input = getField(page, "Message");
+  await input.fill("Cake");
+  await input.press("Shift+Enter");
+  await input.pressSequentially("Candles");
+  await expect(input).toHaveValue("Cake\nCandles");
+  await input.press("Enter");
+  await expect(getMessage(page, "Candles")).toBeVisible();
+  await expect(input).toBeEmpty();
+
+  await getMessage(page, "I am not taking questions").hover();
+  await page.mouse.down();
+  await expect(page.getByTestId("modal-sheet")).toBeVisible();
+  await page.mouse.up();
+  await getButton(page, "More reactions").click();
+  await screenshots.captureState("emoji-picker", TABLETS);
 });
 
 test("other tabs", async ({ page, demo, screenshots }) => {
