@@ -39,7 +39,8 @@ import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
 /** A dialog is a card in the middle of an invisible full-height sheet, so that its content survives a resize. */
 const DIALOG_PROPS = {
-  snapPoints: ["100%"],
+  // After a resize, the library ignores a target position of 0, which 100% would give.
+  snapPoints: ["99%"],
   enableDynamicSizing: false,
   enablePanDownToClose: false,
   enableOverDrag: false,
