@@ -18,10 +18,10 @@ const DEFERRED_PACKAGES = [
   "react-native-fast-tflite",
   "react-native-maps",
   "react-native-nitro-sound",
+  "react-native-qrcode-svg",
   "react-native-video",
   "react-native-vision-camera",
   "react-native-zoom-toolkit",
-  "react-qr-code",
   "unicode-emoji-json",
   "windows-iana"
 ];

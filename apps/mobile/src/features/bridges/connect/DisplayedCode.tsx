@@ -3,7 +3,6 @@ import type { Network } from "@sheaf/core/bridges";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { QRCode } from "react-qr-code";
 import { useIsServerReachable, useObservable } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { Banner, Button, BusyLine, Icon, Text } from "../../../components/ui";
@@ -19,6 +18,7 @@ import { CopyButton } from "../CopyButton";
 import { formatBotText } from "./bot-text";
 import { isPairingCodeFlow } from "./FlowChoice";
 import { LoginGuide } from "./LoginGuide";
+import { QrCode } from "./QrCode";
 
 export const CODE_SIZE = 240;
 const FRAME_SIZE = CODE_SIZE + 2 * spacing.xxl;
@@ -60,7 +60,7 @@ export function DisplayedCode({ attempt, step, network }: DisplayedCodeProps) {
           aria-label={t("connect.qrCode")}
           style={[styles.frame, styles.qrCode]}
         >
-          <QRCode value={value} size={CODE_SIZE} level="L" />
+          <QrCode value={value} size={CODE_SIZE} />
         </View>
       ) : (
         <View style={styles.codeColumn}>
