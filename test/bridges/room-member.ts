@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import {
   clientPath,
   type ApiClient,
@@ -16,6 +17,11 @@ type Actor = Pick<MatrixUser, "userId" | "api">;
 export interface SendOptions {
   /** The event's `origin_server_ts`. Defaults to now. */
   timestamp?: number;
+}
+
+async function waitForNextMillisecond(): Promise<void> {
+  const startTs = Date.now();
+  while (Date.now() === startTs) await sleep(1);
 }
 
 /** One user acting in one room. Each method that sends an event returns the event's ID. */
@@ -169,6 +175,8 @@ export class RoomMember {
     const response = await this.api.put<{ event_id: string }>(path, content, {
       ts: timestamp
     });
+    // Events with equal timestamps have no order across rooms.
+    if (timestamp === undefined) await waitForNextMillisecond();
     return response.event_id;
   }
 }
