@@ -1,9 +1,8 @@
-import type { ReplyRequest } from "@sheaf/core/companion";
 import type { Deployment, DirectPortal } from "../bridges";
 import requestFixture from "../companion/reply-request.json";
 import resultFixture from "../companion/reply-result.json";
 import { errorResponses } from "../homeserver";
-import { MIRA, startTestDeployment } from "../support";
+import { MIRA, SEND_ROUTE, startTestDeployment } from "../support";
 import {
   signInHeadlessPhone,
   type HeadlessPhone
@@ -21,7 +20,7 @@ beforeEach(async () => {
   phone = await signInHeadlessPhone(deployment);
 });
 
-function sendReply(changes: Partial<ReplyRequest> = {}) {
+function sendReply(changes: Partial<typeof requestFixture> = {}) {
   return phone.platform.watch.sendReply({
     ...requestFixture,
     roomId: signalChat.roomId,
@@ -93,7 +92,7 @@ test("a reply is queued while the phone is offline, and sent when it reconnects"
 
 test("repeating a request retries its failed delivery", async () => {
   deployment.homeserver.faults.respond(
-    { method: "PUT", path: "/send/", times: 3 },
+    { ...SEND_ROUTE, times: 3 },
     errorResponses.internalError
   );
   const failedResult = sendReply();
@@ -139,7 +138,7 @@ test("text that the bridge would run as a command is added to the draft", async 
   expect(await whatsappChat.getUserTexts()).toEqual([]);
 });
 
-test.each<Partial<ReplyRequest>>([
+test.each([
   { version: 2 },
   { requestId: "" },
   { roomId: "!unknown:example.org" },

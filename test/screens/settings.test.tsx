@@ -155,7 +155,7 @@ describe("Diagnostic log", () => {
     await pressButton("Share log");
 
     await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
-    const [{ uri }] = jest.mocked(sharing.shareFile).mock.calls[0];
+    const [{ uri }] = jest.mocked(sharing.shareFile).mock.calls[0]!;
     expect(mediaStore.files.get(uri)?.toString()).toMatch(
       /^Sheaf 1\.2\.3, Android 15, Test phone\n.*Z warn test\.failed TypeError count=2/s
     );
