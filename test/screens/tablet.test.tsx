@@ -1,10 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BackHandler, Dimensions } from "react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
+import { startTestDeployment } from "../support";
 import {
   fillField,
   openTab,
@@ -47,7 +44,7 @@ async function selectThread(name: "Mira" | "Jonas") {
 }
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   miraChat = await deployment.bridges.signal.createDirectChat({
     name: "Mira",
     phoneNumber: "+4915550000001"
@@ -61,8 +58,6 @@ beforeEach(async () => {
   resizeWindow(LANDSCAPE);
   platform = await renderSignedInApp(deployment.homeserver, deployment.account);
 });
-
-afterEach(() => deployment.close());
 
 test("the empty detail asks for a chat", () => {
   expect(getPane("detail").getByText("Select a chat")).toBeOnTheScreen();
@@ -144,6 +139,7 @@ test("a quote does not pass to the next thread", async () => {
 test("a recording must be discarded before another thread opens", async () => {
   await selectThread("Mira");
   await pressButton("Record a voice message");
+  await screen.findByRole("button", { name: "Send voice message" });
 
   fireEvent.press(await findInboxRow("Jonas"));
   await pressButton("Discard");
