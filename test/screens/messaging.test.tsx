@@ -1,13 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import fc from "fast-check";
 import { Linking } from "react-native";
-import {
-  startDeployment,
-  type Deployment,
-  type DirectPortal
-} from "../bridges";
+import type { Deployment, DirectPortal } from "../bridges";
 import { buildReply, declareFeatures } from "../bridges/relations";
-import { MIRA, sendNumberedTexts } from "../support/test-deployment";
+import { MIRA, sendNumberedTexts, startTestDeployment } from "../support";
 import { createMalformedEventArbitrary } from "../support/malformed-events";
 import { fillField, openTab, pressButton, renderSignedInApp } from "./support";
 import {
@@ -21,11 +17,9 @@ let deployment: Deployment;
 let chat: DirectPortal;
 
 beforeEach(async () => {
-  deployment = await startDeployment();
+  deployment = await startTestDeployment();
   chat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
 });
-
-afterEach(() => deployment.close());
 
 const signIn = () =>
   renderSignedInApp(deployment.homeserver, deployment.account);
@@ -39,12 +33,12 @@ async function signInAndOpenThread(title = "Mira") {
 const findBubble = (text: string) =>
   screen.findByLabelText(new RegExp(`^(You|Mira), ${text},`));
 
-async function holdMessage(text: string) {
+async function longPressMessage(text: string) {
   fireEvent(await findBubble(text), "longPress");
 }
 
 async function chooseAction(text: string, action: string) {
-  await holdMessage(text);
+  await longPressMessage(text);
   await pressButton(action);
 }
 
@@ -145,7 +139,7 @@ test("the action sheet says why editing is unavailable", async () => {
   await chat.user.sendText("Friday", { timestamp: Date.now() - 901_000 });
   await signInAndOpenThread();
 
-  await holdMessage("Friday");
+  await longPressMessage("Friday");
 
   expect(
     await screen.findByText("WhatsApp only allows editing within 15 minutes")

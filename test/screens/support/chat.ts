@@ -4,8 +4,6 @@ import type { TestAppPlatform } from "./app-platform";
 import { closeApp, renderApp } from "./render-app";
 import { fillField, pressButton } from "./user-actions";
 
-export const SEND_ROUTE = { method: "PUT", path: "/send/" } as const;
-
 /** A row's label is its title, networks, unread count, preview and time, separated by commas. */
 export function findInboxRow(labelPrefix: string) {
   return screen.findByRole("button", { name: new RegExp(`^${labelPrefix},`) });
