@@ -6,7 +6,7 @@ import { formatNetworkNames, NetworkBadges } from "../../components/network";
 import { Icon, PressableRow, Separator, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { avatarSizes, iconSizes, spacing } from "../../theme";
-import { ThreadAvatar } from "../contacts/ThreadAvatar";
+import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { SendStateIcon } from "../thread/SendStateIcon";
 import { getThreadTitle } from "../thread/thread-title";
 import { buildRowPreview, type RowPreview } from "./row-preview";

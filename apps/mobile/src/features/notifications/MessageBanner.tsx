@@ -12,7 +12,7 @@ import {
   shadows,
   spacing
 } from "../../theme";
-import { ThreadAvatar } from "../contacts/ThreadAvatar";
+import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getThreadTitle } from "../thread/thread-title";
 import { getMessageText } from "./notification-content";
 

@@ -9,7 +9,7 @@ import {
   StackHeader
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { CompactRow } from "../contacts/CompactRow";
+import { CompactRow } from "../../components/CompactRow";
 import { BatteryBanner } from "./BatteryBanner";
 import { NotificationTextRow } from "./NotificationTextRow";
 import { PermissionBanner } from "./PermissionBanner";

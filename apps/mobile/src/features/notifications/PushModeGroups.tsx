@@ -13,7 +13,7 @@ import {
   Spinner,
   useSnackbar
 } from "../../components/ui";
-import { CompactRow } from "../contacts/CompactRow";
+import { CompactRow } from "../../components/CompactRow";
 
 interface PushChoice {
   pushMode: PushMode;

@@ -19,7 +19,7 @@ import {
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { spacing } from "../../theme";
-import { DiscardGuard } from "../contacts/DiscardGuard";
+import { DiscardGuard } from "../../components/DiscardGuard";
 import { ServerFields } from "./ServerFields";
 import { useServerForm } from "./useServerForm";
 

@@ -11,7 +11,7 @@ import {
   iconSizes,
   spacing
 } from "../../theme";
-import { ThreadAvatar } from "../contacts/ThreadAvatar";
+import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getSenderName, summarizeMessage } from "../thread/message-summary";
 import { getThreadTitle } from "../thread/thread-title";
 

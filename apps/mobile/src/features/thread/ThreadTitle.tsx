@@ -10,7 +10,7 @@ import {
   pressedStyle,
   spacing
 } from "../../theme";
-import { ThreadAvatar } from "../contacts/ThreadAvatar";
+import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getThreadTitle } from "./thread-title";
 import { useTypingLabel } from "./useTypingLabel";
 

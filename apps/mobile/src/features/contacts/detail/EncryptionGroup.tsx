@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { getNetworkName, NetworkTile } from "../../../components/network";
 import { SettingsGroup } from "../../../components/ui";
 import { EncryptionLabel } from "../../security/EncryptionLabel";
-import { CompactRow } from "../CompactRow";
+import { CompactRow } from "../../../components/CompactRow";
 
 export function EncryptionGroup({
   identities

@@ -10,7 +10,7 @@ import {
   SettingsGroup
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { CompactRow } from "../CompactRow";
+import { CompactRow } from "../../../components/CompactRow";
 import { IconCircle } from "../IconCircle";
 import { useDecisions } from "../useDecisions";
 

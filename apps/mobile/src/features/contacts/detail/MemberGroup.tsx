@@ -10,7 +10,7 @@ import {
   Text
 } from "../../../components/ui";
 import { avatarSizes } from "../../../theme";
-import { CompactRow } from "../CompactRow";
+import { CompactRow } from "../../../components/CompactRow";
 import { IconCircle } from "../IconCircle";
 
 const INITIAL_ROW_COUNT = 10;

@@ -4,7 +4,7 @@ import { Text, type Action, type IconName } from "../../../components/ui";
 import { avatarSizes, pressedStyle, spacing } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
 import { IconCircle } from "../IconCircle";
-import { ThreadAvatar } from "../ThreadAvatar";
+import { ThreadAvatar } from "../../../components/ThreadAvatar";
 
 /** Fits five actions on a small phone. With larger text, they wrap. */
 const MIN_ACTION_WIDTH = 64;

@@ -6,7 +6,7 @@ import { useSession } from "../../../app/hooks";
 import { getNetworkName, NetworkTile } from "../../../components/network";
 import { SettingsGroup, useSnackbar } from "../../../components/ui";
 import { listReplyOptions } from "../../composer/reply-options";
-import { CompactRow } from "../CompactRow";
+import { CompactRow } from "../../../components/CompactRow";
 import { IconCircle } from "../IconCircle";
 
 export function ReplyNetworkGroup({ thread }: { thread: ThreadSummary }) {

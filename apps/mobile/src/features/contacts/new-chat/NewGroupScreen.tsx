@@ -17,8 +17,8 @@ import {
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { avatarSizes } from "../../../theme";
-import { CompactRow } from "../CompactRow";
-import { DiscardGuard } from "../DiscardGuard";
+import { CompactRow } from "../../../components/CompactRow";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import { describeNewChatError } from "./new-chat-errors";
 import { useInvitees } from "./useInvitees";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { avatarSizes } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
 import { formatThreadHandles } from "../describe-thread";
-import { ThreadAvatar } from "../ThreadAvatar";
+import { ThreadAvatar } from "../../../components/ThreadAvatar";
 import { PickerFilters } from "./PickerFilters";
 import { PickerList, type PickerItem } from "./PickerList";
 import { useChatSearch } from "./useChatSearch";

@@ -6,7 +6,10 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
 import { spacing } from "../../../theme";
-import { CompactRow, type CompactRowProps } from "../CompactRow";
+import {
+  CompactRow,
+  type CompactRowProps
+} from "../../../components/CompactRow";
 
 export type PickerItem =
   { key: string; row: CompactRowProps } | { key: string; heading: string };

@@ -14,9 +14,9 @@ import {
   spacing
 } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
-import { CompactRow } from "../CompactRow";
+import { CompactRow } from "../../../components/CompactRow";
 import { formatThreadHandles } from "../describe-thread";
-import { ThreadAvatar } from "../ThreadAvatar";
+import { ThreadAvatar } from "../../../components/ThreadAvatar";
 import { useDecisions } from "../useDecisions";
 
 const REASON_ICONS: Record<MatchReason, IconName> = {

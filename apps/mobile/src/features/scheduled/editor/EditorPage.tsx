@@ -6,7 +6,7 @@ import {
   Screen,
   StackHeader
 } from "../../../components/ui";
-import { DiscardGuard } from "../../contacts/DiscardGuard";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import { describeScheduleError } from "../useScheduleFeedback";
 import { ScheduleFields } from "./ScheduleFields";
 import type { ScheduleForm } from "./useScheduleForm";

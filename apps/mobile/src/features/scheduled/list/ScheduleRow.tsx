@@ -6,7 +6,7 @@ import { Avatar, PressableRow, Text } from "../../../components/ui";
 import { formatMessageTime, formatRowTime } from "../../../i18n";
 import { formatDateTime } from "../../../i18n/date-formats";
 import { avatarSizes, spacing } from "../../../theme";
-import { ThreadAvatar } from "../../contacts/ThreadAvatar";
+import { ThreadAvatar } from "../../../components/ThreadAvatar";
 import { getChatTitle } from "../schedule-labels";
 
 export const ROW_TEXT_INSET = spacing.lg + avatarSizes.compact + spacing.md;

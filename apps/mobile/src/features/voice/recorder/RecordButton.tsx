@@ -15,7 +15,7 @@ import {
   radii,
   shadows
 } from "../../../theme";
-import { DiscardGuard } from "../../contacts/DiscardGuard";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import type { RecorderControls } from "./useVoiceRecorder";
 
 const HOLD_DELAY_MS = 200;

@@ -1,9 +1,9 @@
 import type { Network } from "@sheaf/core/bridges";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatNetworkNames, NetworkBadges } from "../../components/network";
-import { Icon, PressableRow, Text } from "../../components/ui";
-import { disabledStyle, iconSizes, spacing } from "../../theme";
+import { formatNetworkNames, NetworkBadges } from "./network";
+import { Icon, PressableRow, Text } from "./ui";
+import { disabledStyle, iconSizes, spacing } from "../theme";
 
 export interface CompactRowProps {
   leading: ReactNode;

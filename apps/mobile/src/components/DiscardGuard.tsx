@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmationSheet } from "../../components/ui";
+import { ConfirmationSheet } from "./ui";
 
 interface DiscardGuardProps {
   hasInput: boolean;

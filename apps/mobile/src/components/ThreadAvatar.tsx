@@ -1,5 +1,5 @@
 import type { InboxThread } from "@sheaf/core/threads";
-import { Avatar } from "../../components/ui";
+import { Avatar } from "./ui";
 
 interface ThreadAvatarProps {
   thread: Pick<InboxThread, "id" | "kind" | "title" | "avatarUrl" | "photoUri">;
