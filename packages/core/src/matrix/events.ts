@@ -14,10 +14,11 @@ const MAX_CONTENT_DEPTH = 64;
 
 function isWithinDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== "object" || value === null) return true;
-  return (
-    maxDepth > 0 &&
-    Object.values(value).every(child => isWithinDepth(child, maxDepth - 1))
-  );
+  if (maxDepth === 0) return false;
+  for (const child of Object.values(value)) {
+    if (!isWithinDepth(child, maxDepth - 1)) return false;
+  }
+  return true;
 }
 
 const contentSchema = z.custom<JsonObject>(

@@ -54,6 +54,9 @@ const syncedRoomSchema = z.object({
     .catch(undefined)
 });
 
+/** A large sync validates tens of thousands of events. */
+const compiledRoomSchema = z.compile(syncedRoomSchema);
+
 const roomMapSchema = jsonObjectSchema.default({});
 const userIdListSchema = createLenientArraySchema(z.string()).default([]);
 
@@ -98,7 +101,7 @@ export function parseSyncedRoom(
   return {
     roomId,
     membership,
-    ...syncedRoomSchema.parse(isJsonObject(data) ? data : {})
+    ...compiledRoomSchema.parse(isJsonObject(data) ? data : {})
   };
 }
 

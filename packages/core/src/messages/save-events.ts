@@ -8,7 +8,6 @@ import { splitIntoBatches } from "../runtime";
 import {
   insertRows,
   JSON_LIST,
-  ROWS_PER_STATEMENT,
   selectValues,
   type Reader,
   type Transaction
@@ -23,6 +22,9 @@ import {
 import { getRedactionCause, REDACTION_EVENT_TYPE } from "./redactions";
 import { refreshMessages } from "./refresh-messages";
 import type { TimelineEvent } from "./types";
+
+/** Each statement's rows are built while SQLite stores those of the previous one. */
+const EVENTS_PER_STATEMENT = 700;
 
 function getDisplayedContent(event: RoomEvent): MessageContent {
   if (isStateEvent(event)) return createEmptyContent(null);
@@ -58,7 +60,7 @@ function createEventRow({ roomId, position, ts, event }: TimelineEvent) {
     ts,
     sender: event.sender,
     type: event.type,
-    content: JSON.stringify(event.content),
+    content: event.content,
     txnId: readString(event.unsigned, "transaction_id"),
     relationType: relation.type,
     relatedEventId: relation.eventId,
@@ -100,8 +102,7 @@ export async function saveEvents(
   events: readonly TimelineEvent[]
 ): Promise<void> {
   const affectedEventIds: string[] = [];
-  // Each statement's rows are built while SQLite stores those of the previous one.
-  for (const batch of splitIntoBatches(events, ROWS_PER_STATEMENT)) {
+  for (const batch of splitIntoBatches(events, EVENTS_PER_STATEMENT)) {
     const rows = batch.map(createEventRow);
     await insertRows(transaction, "events", rows, REPLACE_CIPHERTEXT_SQL);
     for (const { eventId, relatedEventId } of rows) {

@@ -1,6 +1,5 @@
 export * from "./account-data";
 export { saveFetchedMembers, saveHistoricMembers } from "./members";
-export * from "./reclassify-rooms";
-export { readRoomSnapshots } from "./room-snapshot";
+export { reclassifyRooms, type Reclassification } from "./reclassify-rooms";
 export * from "./save-rooms";
 export * from "./types";

@@ -15,9 +15,10 @@ import {
 } from "../storage";
 import { readDirectPeerIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
+import { readRoomSnapshots } from "./room-snapshot";
 import type { AccountContext, ClassifiedRoom, RoomSnapshot } from "./types";
 
-interface Reclassification {
+export interface Reclassification {
   rooms: ClassifiedRoom[];
   /** The rooms in which a member became, or ceased to be, one of the user's own ghosts. */
   ownGhostRoomIds: string[];
@@ -56,19 +57,25 @@ function claimsToBePortal({ stateEvents }: RoomSnapshot): boolean {
   return stateEvents.some(event => PORTAL_EVENT_TYPES.includes(event.type));
 }
 
-/** Classifies rooms from their state, and stores the result. */
-export async function reclassifyRooms(
-  transaction: Transaction,
-  snapshots: readonly RoomSnapshot[]
-): Promise<Reclassification> {
-  const account: AccountContext = {
-    userId: await readOwnUserId(transaction),
-    trustedBotIds: await readTrustedBotIds(transaction),
-    logins: await transaction.selectRows(
+export async function readAccountContext(
+  reader: Reader
+): Promise<AccountContext> {
+  return {
+    userId: await readOwnUserId(reader),
+    trustedBotIds: await readTrustedBotIds(reader),
+    logins: await reader.selectRows(
       "SELECT botUserId, loginId FROM bridge_logins"
     ),
-    directPeerIds: await readDirectPeerIds(transaction)
+    directPeerIds: await readDirectPeerIds(reader)
   };
+}
+
+/** Classifies rooms, and stores the result. */
+export async function classifySnapshots(
+  transaction: Transaction,
+  account: AccountContext,
+  snapshots: readonly RoomSnapshot[]
+): Promise<Reclassification> {
   const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));
 
   await upsertRows(
@@ -93,4 +100,16 @@ export async function reclassifyRooms(
     [JSON.stringify(changedGhostIds)]
   );
   return { rooms, ownGhostRoomIds };
+}
+
+/** Like `classifySnapshots`, from the rooms' stored state. */
+export async function reclassifyRooms(
+  transaction: Transaction,
+  roomIds: readonly string[]
+): Promise<Reclassification> {
+  return classifySnapshots(
+    transaction,
+    await readAccountContext(transaction),
+    await readRoomSnapshots(transaction, roomIds)
+  );
 }

@@ -5,7 +5,7 @@ import {
   readStringList,
   type StateEvent
 } from "../matrix";
-import { groupByKey } from "../runtime";
+import { groupByKey, removeDuplicates } from "../runtime";
 import { JSON_LIST, type Reader } from "../storage";
 import type { Member, RoomSnapshot } from "./types";
 
@@ -19,6 +19,7 @@ const SNAPSHOT_STATE_TYPES = [
   "io.element.functional_members"
 ] as const;
 
+const SNAPSHOT_EVENT_TYPES = [...SNAPSHOT_STATE_TYPES, ...PORTAL_EVENT_TYPES];
 const SNAPSHOT_MEMBERSHIPS = ["join", "invite", "unknown"];
 
 const MAX_NAMES_IN_TITLE = 4;
@@ -44,10 +45,7 @@ export async function readRoomSnapshots(
   const stateRows = await reader.selectRows<StateRow>(
     `SELECT roomId, type, stateKey AS state_key, sender, ts AS origin_server_ts, content
      FROM room_state WHERE roomId IN ${JSON_LIST} AND type IN ${JSON_LIST}`,
-    [
-      roomIdList,
-      JSON.stringify([...SNAPSHOT_STATE_TYPES, ...PORTAL_EVENT_TYPES])
-    ]
+    [roomIdList, JSON.stringify(SNAPSHOT_EVENT_TYPES)]
   );
   const members = await reader.selectRows<Member & { roomId: string }>(
     `SELECT roomId, userId, membership, displayName, avatarUrl FROM members
@@ -67,28 +65,16 @@ export async function readRoomSnapshots(
   }));
 }
 
-/** The last item with each key, in the order of the keys, as a table would return them. */
-function listLatestByKey<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string
-): Item[] {
-  const itemsByKey = new Map(items.map(item => [getKey(item), item]));
-  return [...itemsByKey.keys()]
-    .sort()
-    .flatMap(key => itemsByKey.get(key) ?? []);
-}
-
 /** Stands in for `readRoomSnapshots` if `room` lists every state change since the room was first stored. */
 export function createRoomSnapshot(room: RoomSnapshot): RoomSnapshot {
-  return {
-    ...room,
-    stateEvents: listLatestByKey(room.stateEvents, event =>
-      JSON.stringify([event.type, event.state_key])
-    ),
-    members: listLatestByKey(room.members, member => member.userId).filter(
-      member => SNAPSHOT_MEMBERSHIPS.includes(member.membership)
-    )
-  };
+  const stateEvents = removeDuplicates(
+    room.stateEvents.filter(event => SNAPSHOT_EVENT_TYPES.includes(event.type)),
+    event => `${event.type} ${event.state_key}`
+  );
+  const members = removeDuplicates(room.members, member => member.userId)
+    .filter(member => SNAPSHOT_MEMBERSHIPS.includes(member.membership))
+    .sort((first, second) => (first.userId < second.userId ? -1 : 1));
+  return { ...room, stateEvents, members };
 }
 
 export function findStateEvent(

@@ -13,8 +13,12 @@ import {
   type Transaction
 } from "../storage";
 import { createMemberRow, isMemberEvent } from "./members";
+import {
+  classifySnapshots,
+  readAccountContext,
+  type Reclassification
+} from "./reclassify-rooms";
 import { createRoomSnapshot, readRoomSnapshots } from "./room-snapshot";
-import type { RoomSnapshot } from "./types";
 
 /** The inviter's server can forge stripped state, so only what describes the invite is read. */
 const INVITE_STATE_TYPES = [
@@ -32,7 +36,7 @@ function createStateRow(roomId: string, event: StateEvent) {
     stateKey: event.state_key,
     sender: event.sender,
     ts: event.origin_server_ts,
-    content: JSON.stringify(event.content)
+    content: event.content
   };
 }
 
@@ -125,6 +129,22 @@ async function findRoomsWithMemberChanges(
   );
 }
 
+async function findChangedRooms(
+  reader: Reader,
+  updates: readonly RoomUpdate[],
+  storedMemberships: ReadonlyMap<string, Membership>
+): Promise<string[]> {
+  const roomIds = updates
+    .filter(
+      ({ roomId, row, stateEvents }) =>
+        row.membership !== storedMemberships.get(roomId) ||
+        row.joinedMemberCount !== null ||
+        stateEvents.length > 0
+    )
+    .map(update => update.roomId);
+  return [...roomIds, ...(await findRoomsWithMemberChanges(reader, updates))];
+}
+
 /** The real state of a joined room replaces the stripped state of its invite. */
 async function deleteInviteState(
   transaction: Transaction,
@@ -173,26 +193,25 @@ async function writeUpdates(
   if (updates.some(affectsInvites)) transaction.markChanged("invites");
 }
 
-/** Stores each room's membership, counts and state. Returns the rooms in which one of them changed. */
+/** Stores each room's membership, counts and state. Classifies the rooms in which one of them changed. */
 export async function saveRooms(
   transaction: Transaction,
   rooms: readonly SyncedRoom[]
-): Promise<RoomSnapshot[]> {
+): Promise<Reclassification | null> {
   const updates = rooms.map(createRoomUpdate);
   const memberships = await readMemberships(transaction, rooms);
   const knownUpdates = updates.filter(({ roomId }) => memberships.has(roomId));
   const newUpdates = updates.filter(({ roomId }) => !memberships.has(roomId));
-  const changedRoomIds = [
-    ...(await findRoomsWithMemberChanges(transaction, knownUpdates)),
-    ...knownUpdates
-      .filter(
-        ({ roomId, row, stateEvents }) =>
-          row.membership !== memberships.get(roomId) ||
-          row.joinedMemberCount !== null ||
-          stateEvents.length > 0
-      )
-      .map(update => update.roomId)
-  ];
+  const changedRoomIds = await findChangedRooms(
+    transaction,
+    knownUpdates,
+    memberships
+  );
+  // Read first, so that the rooms are classified while SQLite stores their state.
+  const account =
+    newUpdates.length > 0 || changedRoomIds.length > 0
+      ? await readAccountContext(transaction)
+      : null;
 
   await deleteInviteState(
     transaction,
@@ -201,8 +220,9 @@ export async function saveRooms(
     )
   );
   await writeUpdates(transaction, updates);
-  return [
+  if (!account) return null;
+  return classifySnapshots(transaction, account, [
     ...newUpdates.map(createNewRoomSnapshot),
     ...(await readRoomSnapshots(transaction, changedRoomIds))
-  ];
+  ]);
 }

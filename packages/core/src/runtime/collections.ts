@@ -18,7 +18,9 @@ export function removeDuplicates<Item>(
   items: readonly Item[],
   getKey: (item: Item) => string
 ): Item[] {
-  return [...new Map(items.map(item => [getKey(item), item])).values()];
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) itemsByKey.set(getKey(item), item);
+  return [...itemsByKey.values()];
 }
 
 export function splitIntoBatches<Item>(

@@ -1,84 +1,87 @@
 import { splitIntoBatches } from "../runtime";
-import type { SqlRow, SqlValue } from "./database";
+import type { SqlValue } from "./database";
 import type { Reader, Transaction } from "./store";
 
 /** The right-hand side of `IN`. Bind a JSON array of any length to its one parameter. */
 export const JSON_LIST = "(SELECT value FROM json_each(?))";
 
-/** Keeps one call short, and a statement below SQLite's limit of 32,766 parameters. */
-export const ROWS_PER_STATEMENT = 1000;
+/** Keeps one call short. */
+const ROWS_PER_STATEMENT = 2000;
 
 /** `JSON.stringify` escapes only unpaired surrogates. The first alternative skips an escaped backslash. */
 const SURROGATE_ESCAPE_PATTERN = /(\\\\)|\\ud[89a-f]../g;
 
-/** The `SELECT` or `VALUES` part of an `INSERT`. */
-interface RowSource {
-  sql: string;
-  parameters: SqlValue[];
-}
+/** An array or plain object is stored as JSON text. */
+export type InsertedRow = Record<string, SqlValue | object>;
 
 /** SQLite would decode an unpaired surrogate to invalid UTF-8. */
 function stringifyWellFormed(value: unknown): string {
-  return JSON.stringify(value).replace(
+  const json = JSON.stringify(value);
+  if (!json.includes("\\ud")) return json;
+  return json.replace(
     SURROGATE_ESCAPE_PATTERN,
     (_escape, backslash?: string) => backslash ?? "\ufffd"
   );
 }
 
+const HEX_BYTES = Array.from({ length: 256 }, (_, byte) =>
+  byte.toString(16).padStart(2, "0")
+);
+
+/** JSON cannot hold a blob, so it travels as hexadecimal text. */
+function encodeBlob(value: unknown): unknown {
+  return value instanceof Uint8Array
+    ? Array.from(value, byte => HEX_BYTES[byte]).join("")
+    : value;
+}
+
 /**
- * One parameter and a short statement, whatever the row count: the driver converts
- * each parameter separately, and op-sqlite compiles the statement on every call.
+ * A `SELECT` of `rows` with one JSON parameter. `VALUES` would be slower: the driver
+ * converts each parameter separately, and op-sqlite compiles a statement on every call.
  */
-function createJsonSource(
-  rows: readonly SqlRow[],
+function buildRowQuery(
+  rows: readonly InsertedRow[],
   columns: readonly string[]
-): RowSource {
-  const nonNullColumns = columns.filter(column =>
+) {
+  const sentColumns = columns.filter(column =>
     rows.some(row => row[column] !== null)
   );
-  const expressions = columns.map(column =>
-    nonNullColumns.includes(column) ? `fields ->> '$.${column}'` : "NULL"
-  );
+  const isBlobColumn = (column: string) =>
+    rows[0]?.[column] instanceof Uint8Array;
+  const expressions = columns.map(column => {
+    if (!sentColumns.includes(column)) return "NULL";
+    const expression = `fields ->> '$[${sentColumns.indexOf(column)}]'`;
+    return isBlobColumn(column) ? `unhex(${expression})` : expression;
+  });
+  const tuples = rows.map(row => sentColumns.map(column => row[column]));
   return {
     // OFFSET prevents flattening, which would parse each row once per column. An upsert requires WHERE.
     sql: `SELECT ${expressions.join()}
       FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`,
-    parameters: [stringifyWellFormed(rows)]
-  };
-}
-
-function createValuesSource(
-  rows: readonly SqlRow[],
-  columns: readonly string[]
-): RowSource {
-  const placeholders = `(${columns.map(() => "?").join()})`;
-  return {
-    sql: `VALUES ${rows.map(() => placeholders).join()}`,
-    parameters: rows.flatMap(row => columns.map(column => row[column] ?? null))
+    parameter: stringifyWellFormed(
+      columns.some(isBlobColumn)
+        ? tuples.map(tuple => tuple.map(encodeBlob))
+        : tuples
+    )
   };
 }
 
 /**
  * Inserts many rows per statement, because each call crosses into native code.
- * The first row's keys name the columns.
+ * The first row names the columns, and shows which of them hold blobs.
  */
 export async function insertRows(
   transaction: Transaction,
   table: string,
-  rows: readonly SqlRow[],
+  rows: readonly InsertedRow[],
   conflictClause = "ON CONFLICT DO NOTHING"
 ): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
-  // JSON cannot hold a blob.
-  const hasBlobs = Object.values(rows[0]).some(ArrayBuffer.isView);
-  const createSource = hasBlobs ? createValuesSource : createJsonSource;
-
+  const columns = Object.keys(rows[0] ?? {});
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-    const { sql, parameters } = createSource(batch, columns);
+    const { sql, parameter } = buildRowQuery(batch, columns);
     await transaction.execute(
       `INSERT INTO ${table} (${columns.join()}) ${sql} ${conflictClause}`,
-      parameters
+      [parameter]
     );
   }
 }
@@ -88,7 +91,7 @@ export function upsertRows(
   transaction: Transaction,
   table: string,
   keyColumns: readonly string[],
-  rows: readonly SqlRow[]
+  rows: readonly InsertedRow[]
 ): Promise<void> {
   const assignments = Object.keys(rows[0] ?? {})
     .filter(column => !keyColumns.includes(column))

@@ -82,17 +82,26 @@ async function applyGlobalAccountData(
   );
 }
 
-async function applyRooms(
+/** Returns the rooms whose threads changed. */
+async function applyRoomState(
+  transaction: Transaction,
+  rooms: readonly SyncedRoom[]
+): Promise<string[]> {
+  if (rooms.length === 0) return [];
+  const classification = await saveRooms(transaction, rooms);
+  return classification
+    ? assignRoomsToThreads(transaction, classification)
+    : [];
+}
+
+/** Follows `applyRoomState`, because a room's kind decides how its events are stored and indexed. */
+async function applyRoomActivity(
   transaction: Transaction,
   rooms: readonly SyncedRoom[],
+  regroupedRoomIds: readonly string[],
   { userId, clock, client }: ApplySyncDependencies
 ) {
-  const changedRooms = await saveRooms(transaction, rooms);
-  // Before the events, because a room's kind decides how they are stored and indexed.
-  const regroupedRoomIds = await assignRoomsToThreads(
-    transaction,
-    changedRooms
-  );
+  if (rooms.length === 0) return;
   await saveAccountData(
     transaction,
     rooms.flatMap(({ roomId, account_data }) =>
@@ -146,11 +155,18 @@ export async function applySyncResponse(
     const rooms = await parsedRooms;
     await decryptTimelines(rooms, decryptor);
     await store.write(async transaction => {
-      if (rooms.length > 0) await applyRooms(transaction, rooms, dependencies);
+      const regroupedRoomIds = await applyRoomState(transaction, rooms);
+      // Not awaited: it runs while SQLite stores the events.
+      if (nextBatch) parsedRooms = parseRooms(nextBatch, clock);
+      await applyRoomActivity(
+        transaction,
+        rooms,
+        regroupedRoomIds,
+        dependencies
+      );
       if (!nextBatch) await completeSync(transaction, response.next_batch);
-      // Runs while SQLite commits, and yields to rendering and touch handling first.
-      else
-        parsedRooms = clock.waitFor(0).then(() => parseRooms(nextBatch, clock));
     });
+    // Lets the screens queue their reads ahead of the next batch.
+    if (nextBatch) await clock.waitFor(0);
   }
 }

@@ -19,6 +19,8 @@ import { updateRoomSummaries } from "./summaries";
 import { FIND_UNREAD_SQL } from "./unread-counts";
 
 const RECEIPT_TYPES = ["m.read", "m.read.private"];
+/** Per room. Bounds the search for the oldest unread message among those that arrived first. */
+const MAX_COMPARED_UNREAD_COUNT = 1000;
 
 /** `content` maps event ID to receipt type to user ID. */
 function listReceipts(roomId: string, content: JsonObject) {
@@ -118,8 +120,9 @@ export async function readFirstUnreadKey(
 ): Promise<string | null> {
   const [key] = await selectValues<string>(
     reader,
-    `SELECT ${MESSAGE_KEY_SQL} FROM rooms CROSS JOIN messages
-     WHERE rooms.threadId = ${THREAD_ID_SQL} AND ${FIND_UNREAD_SQL}
+    `SELECT ${MESSAGE_KEY_SQL} FROM rooms CROSS JOIN events ON id IN (
+       SELECT id FROM messages WHERE ${FIND_UNREAD_SQL} ORDER BY position LIMIT ${MAX_COMPARED_UNREAD_COUNT})
+     WHERE rooms.threadId = ${THREAD_ID_SQL} AND unread > 0
      ORDER BY ts, position LIMIT 1`,
     [threadId]
   );

@@ -1,8 +1,4 @@
-import {
-  readRoomSnapshots,
-  reclassifyRooms,
-  type RoomSnapshot
-} from "../rooms";
+import { reclassifyRooms, type Reclassification } from "../rooms";
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
 import { saveIdentities } from "./identities";
 import { regroupRooms } from "./regroup-rooms";
@@ -10,17 +6,12 @@ import { indexRooms } from "./room-index";
 import { updateRoomSummaries, updateThreadSummaries } from "./summaries";
 import { invalidateUnreadCounts } from "./unread-counts";
 
-/** Derives kind, identity and thread from `snapshots`. Returns the rooms that need `updateRoomSummaries`. */
+/** Derives the identity and thread of classified rooms. Returns the rooms that need `updateRoomSummaries`. */
 export async function assignRoomsToThreads(
   transaction: Transaction,
-  snapshots: readonly RoomSnapshot[]
+  { rooms, ownGhostRoomIds }: Reclassification
 ): Promise<string[]> {
-  if (snapshots.length === 0) return [];
-  const roomIds = snapshots.map(snapshot => snapshot.roomId);
-  const { rooms, ownGhostRoomIds } = await reclassifyRooms(
-    transaction,
-    snapshots
-  );
+  const roomIds = rooms.map(room => room.roomId);
   await invalidateUnreadCounts(transaction, [...roomIds, ...ownGhostRoomIds]);
   await saveIdentities(transaction, rooms);
   await indexRooms(transaction, roomIds);
@@ -32,10 +23,11 @@ export async function rebuildThreads(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<void> {
-  const snapshots = await readRoomSnapshots(transaction, roomIds);
+  if (roomIds.length === 0) return;
+  const classification = await reclassifyRooms(transaction, roomIds);
   await updateRoomSummaries(
     transaction,
-    await assignRoomsToThreads(transaction, snapshots)
+    await assignRoomsToThreads(transaction, classification)
   );
 }
 

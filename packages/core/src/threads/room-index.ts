@@ -41,10 +41,8 @@ function createIndexRow({ roomId, facts }: FactsRow) {
   return {
     roomId,
     facts,
-    matchKeys: JSON.stringify(keys.map(key => [key.matchKey, key.keyKind])),
-    tokens: JSON.stringify(
-      listSearchTokens([...room.names, ...room.aliases], room.phone)
-    )
+    matchKeys: keys.map(key => [key.matchKey, key.keyKind]),
+    tokens: listSearchTokens([...room.names, ...room.aliases], room.phone)
   };
 }
 
