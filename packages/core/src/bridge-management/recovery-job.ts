@@ -60,6 +60,7 @@ export function startRecoveryJob({
     });
   });
   store.changes.subscribe(changeSet => {
-    if (changeSet.has("inbox") || changeSet.has("bridges")) job.requestRun();
+    if (changeSet.has("inbox") || changeSet.has("bridges"))
+      job.requestDeferredRun();
   });
 }

@@ -131,7 +131,7 @@ export function startStatusMonitor(
     else if (changeSet.has("inbox")) {
       for (const roomId of changeSet.get("thread") ?? [])
         changedRoomIds.add(roomId);
-      newLoginJob.requestRun();
+      newLoginJob.requestDeferredRun();
     }
   });
 }

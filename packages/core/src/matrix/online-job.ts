@@ -4,6 +4,8 @@ import { getRetryDelayMs } from "./errors";
 export interface OnlineJob {
   /** Runs the job as soon as the app is online. Requests during a run cause one more run. */
   requestRun: () => void;
+  /** Like `requestRun`, but in a later task. After a commit, the screens then read first. */
+  requestDeferredRun: () => void;
 }
 
 /** `run` reads its pending work from the database, so it can be repeated at any time. */
@@ -57,7 +59,11 @@ export function createOnlineJobFactory({
       if (!isRunning) void runWhileRequested();
     }
 
+    function requestDeferredRun() {
+      void clock.waitFor(0).then(requestRun);
+    }
+
     isOnline.subscribe(requestRun);
-    return { requestRun };
+    return { requestRun, requestDeferredRun };
   };
 }

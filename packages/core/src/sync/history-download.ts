@@ -76,23 +76,26 @@ export function startHistoryDownload(
     }
   }
 
-  const { requestRun } = createJob("historyDownload", async () => {
-    for (let gap = await findNextGap(); gap; gap = await findNextGap()) {
-      const startTs = clock.getTime();
-      // Missed messages and the open thread come first.
-      if (!fetcher.isFetching()) await downloadPage(gap);
-      const pauseMs = PAUSE_FACTOR * (clock.getTime() - startTs);
-      await clock.waitFor(
-        Math.min(Math.max(pauseMs, MIN_PAUSE_MS), MAX_PAUSE_MS),
-        signal
-      );
+  const { requestRun, requestDeferredRun } = createJob(
+    "historyDownload",
+    async () => {
+      for (let gap = await findNextGap(); gap; gap = await findNextGap()) {
+        const startTs = clock.getTime();
+        // Missed messages and the open thread come first.
+        if (!fetcher.isFetching()) await downloadPage(gap);
+        const pauseMs = PAUSE_FACTOR * (clock.getTime() - startTs);
+        await clock.waitFor(
+          Math.min(Math.max(pauseMs, MIN_PAUSE_MS), MAX_PAUSE_MS),
+          signal
+        );
+      }
     }
-  });
+  );
 
   isUnmetered.subscribe(requestRun);
   isMeteredAllowed.subscribe(requestRun);
   store.changes.subscribe(changeSet => {
-    if (changeSet.has("inbox")) requestRun();
+    if (changeSet.has("inbox")) requestDeferredRun();
   });
 
   return {

@@ -97,7 +97,7 @@ export function createHistoryService(
     if (!changeSet.has("inbox")) return;
     for (const roomId of changeSet.get("thread") ?? [])
       changedRoomIds?.add(roomId);
-    job.requestRun();
+    job.requestDeferredRun();
   });
 
   return {

@@ -76,6 +76,6 @@ export function startProfilePhoneJob({
     }
   });
   store.changes.subscribe(changeSet => {
-    if (changeSet.has("inbox")) job.requestRun();
+    if (changeSet.has("inbox")) job.requestDeferredRun();
   });
 }
