@@ -4,6 +4,8 @@ import type { CryptoDependencies } from "./dependencies";
 import type { MachineContext } from "./engine/crypto-engine";
 import { parseUserIds } from "./engine/user-ids";
 
+const ROUTINE_COMMIT_DELAY_MS = 5000;
+
 /** Returns the sender of each Olm message in `response`. */
 export async function applySyncChanges(
   { sdk, machine }: MachineContext,
@@ -34,7 +36,7 @@ export async function applySyncChanges(
 }
 
 /** Commits the to-device messages, device list changes and key counts of a sync response. */
-export async function commitSyncKeys(
+async function commitSyncKeys(
   response: SyncResponse,
   { engine, keyExchange, store, userId }: CryptoDependencies
 ): Promise<void> {
@@ -53,4 +55,42 @@ export async function commitSyncKeys(
       insertRows(transaction, "sender_keys", senders)
     );
   }
+}
+
+/**
+ * Commits a response's keys. The SDK loads and saves its whole account for each one. So
+ * that messages need not wait for that, a response with rooms and without news of keys
+ * reaches the SDK later, only to expire verifications and replenish one-time keys.
+ */
+export function createSyncKeyCommitter(
+  dependencies: CryptoDependencies
+): (response: SyncResponse) => Promise<void> {
+  const { clock, createJob, signal } = dependencies;
+  let committedKeyCounts: string | null = null;
+  let routineResponse: SyncResponse | null = null;
+
+  const routineJob = createJob("crypto.routineCommit", async () => {
+    if (!routineResponse) return;
+    await clock.waitFor(ROUTINE_COMMIT_DELAY_MS, signal);
+    const response = routineResponse;
+    routineResponse = null;
+    if (response && !signal.aborted)
+      await commitSyncKeys(response, dependencies);
+  });
+
+  return async response => {
+    const { changed, left } = response.device_lists;
+    const keyCounts = JSON.stringify([
+      response.device_one_time_keys_count,
+      response.device_unused_fallback_key_types
+    ]);
+    const isRoutine =
+      Object.keys(response.rooms.join).length > 0 &&
+      keyCounts === committedKeyCounts &&
+      [response.to_device, changed, left].every(list => list.length === 0);
+    routineResponse = isRoutine ? response : null;
+    if (isRoutine) return routineJob.requestRun();
+    await commitSyncKeys(response, dependencies);
+    committedKeyCounts = keyCounts;
+  };
 }

@@ -24,7 +24,7 @@ import {
 } from "./devices/verification-service";
 import { createKeyExchange } from "./engine/key-exchange";
 import { announceSecurityChange } from "./own-device";
-import { commitSyncKeys } from "./receive-keys";
+import { createSyncKeyCommitter } from "./receive-keys";
 import {
   createRecoveryService,
   type RecoveryService
@@ -97,9 +97,11 @@ export function startEncryption(
     lateDecryption.retryRecentSessions();
   });
 
+  const commitSyncKeys = createSyncKeyCommitter(dependencies);
+
   async function receiveKeys(response: SyncResponse) {
     memberCache.invalidateChangedRooms(response);
-    await commitSyncKeys(response, dependencies);
+    await commitSyncKeys(response);
     for (const job of [requestJob, verificationJob, uploadJob])
       job.requestRun();
     const changedTypes = response.account_data.map(event => event.type);

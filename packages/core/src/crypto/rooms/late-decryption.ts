@@ -78,7 +78,7 @@ export function startLateDecryption(
   engine.roomKeyUpdates.subscribe(retrySessions);
   // A new undecrypted event is due once more, because its key may have arrived just before it was stored.
   store.changes.subscribe(changeSet => {
-    if (changeSet.has("thread")) job.requestRun();
+    if (changeSet.has("thread")) job.requestDeferredRun();
   });
 
   return {
