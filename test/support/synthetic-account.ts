@@ -5,6 +5,7 @@ import {
   syncResponseSchema,
   type JsonObject
 } from "@sheaf/core/matrix";
+import type { Clock } from "@sheaf/core/runtime";
 import { openStore, type Database } from "@sheaf/core/storage";
 import { applySyncResponse } from "@sheaf/core/sync";
 import { PREFERENCES_EVENT_TYPE } from "@sheaf/core/threads";
@@ -63,7 +64,10 @@ export function createPortalSection({
 }
 
 /** A store that receives sync responses without a homeserver, for tests and benchmarks with many rooms. */
-export async function createSyntheticAccount(database: Database) {
+export async function createSyntheticAccount(
+  database: Database,
+  clock: Clock = { getTime: Date.now, waitFor: async () => {} }
+) {
   const store = await openStore(database);
   await database.execute(
     `INSERT INTO account (id, homeserverName, homeserverUrl, supportsPassword, supportsSso, userId, deviceId, isDeviceRevoked)
@@ -75,7 +79,7 @@ export async function createSyntheticAccount(database: Database) {
     // Applying a response sends no request.
     client: createMatrixClient({ baseUrl: "", accessToken: "" }),
     userId: USER_ID,
-    clock: { getTime: Date.now, waitFor: async () => {} },
+    clock,
     decryptor: {
       receiveKeys: async () => {},
       decryptEvents: async (_roomId, events) => [...events]
