@@ -1,35 +1,28 @@
 import type { Bridge } from "@sheaf/core/bridges";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCurrentTime, useIsServerReachable } from "../../app/hooks";
+import { CardSkeleton } from "../../components/CardSkeleton";
 import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
   IconButton,
   LargeHeader,
+  LoadErrorView,
   PageContent,
   Screen,
   ScreenStateView,
-  SkeletonPulse,
   Spinner,
   Text
 } from "../../components/ui";
 import { formatDayLabel, formatMessageTime, isSameDay } from "../../i18n";
 import type { TabScreenProps } from "../../navigation/routes";
-import {
-  createThemedStyles,
-  MIN_TOUCH_TARGET,
-  radii,
-  spacing
-} from "../../theme";
+import { MIN_TOUCH_TARGET, spacing } from "../../theme";
 import { BridgeGroups } from "./BridgeGroups";
 import { useBridgeOverview } from "./useBridgeOverview";
 
-const PLACEHOLDER_COUNT = 3;
-
 export function BridgesScreen({ navigation }: TabScreenProps<"Bridges">) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isReachable = useIsServerReachable();
   const {
     bridges,
@@ -51,14 +44,12 @@ export function BridgesScreen({ navigation }: TabScreenProps<"Bridges">) {
         />
       );
     }
-    if (isLoading) return <BridgesSkeleton />;
+    if (isLoading) return <CardSkeleton cardCount={3} cardHeight={64} />;
     if (isError) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("bridges.searchFailed")}
-          action={retryAction}
+          onRetry={refreshBridges}
         />
       );
     }
@@ -144,20 +135,7 @@ function CheckTime({ bridges }: { bridges: Bridge[] }) {
   );
 }
 
-function BridgesSkeleton() {
-  const styles = useStyles();
-  return (
-    <PageContent>
-      <SkeletonPulse style={styles.skeleton}>
-        {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
-          <View key={index} style={styles.placeholder} />
-        ))}
-      </SkeletonPulse>
-    </PageContent>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   // The margins keep the touch targets from enlarging the header.
   actions: {
     flexDirection: "row",
@@ -165,11 +143,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginRight: -spacing.sm,
     marginVertical: -spacing.xs
   },
-  spinner: { width: MIN_TOUCH_TARGET, justifyContent: "center" },
-  skeleton: { gap: spacing.sm },
-  placeholder: {
-    height: 64,
-    borderRadius: radii.card,
-    backgroundColor: colors.controlBackground
-  }
-}));
+  spinner: { width: MIN_TOUCH_TARGET, justifyContent: "center" }
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { usePlatform } from "../../app/hooks";
 import {
   ListSkeleton,
+  LoadErrorView,
   Screen,
   ScreenStateView,
   StackHeader
@@ -25,14 +26,7 @@ export function DiagnosticLogScreen({
   function renderContent() {
     if (status === "pending") return <ListSkeleton />;
     if (status === "error")
-      return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
-          title={t("diagnostics.error")}
-          action={{ label: t("common.retry"), onPress: () => void refetch() }}
-        />
-      );
+      return <LoadErrorView title={t("diagnostics.error")} onRetry={refetch} />;
     if (data.entries.length === 0)
       return (
         <ScreenStateView

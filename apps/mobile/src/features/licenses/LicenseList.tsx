@@ -7,6 +7,8 @@ import {
   Icon,
   PressableRow,
   ScreenStateView,
+  SEARCH_LIST_PROPS,
+  SectionHeading,
   Separator,
   Text
 } from "../../components/ui";
@@ -42,16 +44,7 @@ export function LicenseList(props: LicenseListProps) {
 
   function renderItem({ item }: { item: ListItem }) {
     if (typeof item !== "string") return <LicenseRow component={item} />;
-    return (
-      <Text
-        role="heading"
-        variant="caption"
-        color="textSecondary"
-        style={styles.heading}
-      >
-        {t(`licenses.categories.${item}`)}
-      </Text>
-    );
+    return <SectionHeading title={t(`licenses.categories.${item}`)} />;
   }
 
   if (items.length === 0)
@@ -63,12 +56,11 @@ export function LicenseList(props: LicenseListProps) {
     );
   return (
     <FlashList
+      {...SEARCH_LIST_PROPS}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === "string" ? item : item.name)}
       getItemType={item => (typeof item === "string" ? "heading" : "row")}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     />
   );
@@ -98,11 +90,6 @@ function LicenseRow({ component }: { component: LicensedComponent }) {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xs
-  },
   row: {
     minHeight: 56,
     flexDirection: "row",

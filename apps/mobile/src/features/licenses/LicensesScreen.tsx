@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import {
   ListSkeleton,
+  LoadErrorView,
   Screen,
-  ScreenStateView,
   SearchField,
   StackHeader
 } from "../../components/ui";
@@ -34,12 +34,7 @@ export function LicensesScreen({ navigation }: RootScreenProps<"Licenses">) {
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {status === "pending" && <ListSkeleton />}
         {status === "error" && (
-          <ScreenStateView
-            tone="error"
-            icon="alert-circle-outline"
-            title={t("licenses.error")}
-            action={{ label: t("common.retry"), onPress: () => void refetch() }}
-          />
+          <LoadErrorView title={t("licenses.error")} onRetry={refetch} />
         )}
         {data && (
           // The key scrolls each new result to its top.

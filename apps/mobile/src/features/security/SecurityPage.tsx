@@ -2,18 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useIsServerReachable } from "../../app/hooks";
+import { CardSkeleton } from "../../components/CardSkeleton";
 import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
+  LoadErrorView,
   PageContent,
   Screen,
   ScreenStateView,
-  SkeletonPulse,
   StackHeader
 } from "../../components/ui";
-import { createThemedStyles, radii, spacing } from "../../theme";
 
 interface SecurityPageProps<Data> {
   title: string;
@@ -32,7 +31,6 @@ export function SecurityPage<Data>({
   children
 }: SecurityPageProps<Data>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isReachable = useIsServerReachable();
   const retryAction = {
@@ -65,23 +63,8 @@ export function SecurityPage<Data>({
         />
       );
     if (query.isError)
-      return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
-          title={errorTitle}
-          action={retryAction}
-        />
-      );
-    return (
-      <PageContent>
-        <SkeletonPulse style={styles.skeleton}>
-          {Array.from({ length: placeholderCount }, (_, index) => (
-            <View key={index} style={styles.placeholder} />
-          ))}
-        </SkeletonPulse>
-      </PageContent>
-    );
+      return <LoadErrorView title={errorTitle} onRetry={query.refetch} />;
+    return <CardSkeleton cardCount={placeholderCount} cardHeight={96} />;
   }
 
   return (
@@ -92,12 +75,3 @@ export function SecurityPage<Data>({
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  skeleton: { gap: spacing.mdPlus },
-  placeholder: {
-    height: 96,
-    borderRadius: radii.card,
-    backgroundColor: colors.controlBackground
-  }
-}));

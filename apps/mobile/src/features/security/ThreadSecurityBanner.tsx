@@ -1,10 +1,13 @@
 import type { Thread } from "@sheaf/core/threads";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSession } from "../../app/hooks";
-import { Banner, useSnackbar, type BannerProps } from "../../components/ui";
-import { spacing } from "../../theme";
+import {
+  Banner,
+  BannerSlot,
+  useSnackbar,
+  type BannerProps
+} from "../../components/ui";
 import { useUnverifiedBanner } from "./useUnverifiedBanner";
 
 function useIdentityChangeBanner(threadId: string): BannerProps | null {
@@ -47,12 +50,8 @@ export function ThreadSecurityBanner({ thread }: { thread: Thread }) {
     });
   if (!banner || !thread.rooms.some(room => room.encrypted)) return null;
   return (
-    <View style={styles.container}>
+    <BannerSlot>
       <Banner {...banner} />
-    </View>
+    </BannerSlot>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
-});

@@ -8,9 +8,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ConnectionBanner } from "../../../components/ConnectionBanner";
 import {
   ListSkeleton,
+  LoadErrorView,
   Screen,
   ScreenStateView,
-  StackHeader
+  StackHeader,
+  TOP_ANCHORED_LIST_PROPS
 } from "../../../components/ui";
 import { MAX_CONTENT_WIDTH, spacing } from "../../../theme";
 import { useInvites } from "./useInvites";
@@ -38,14 +40,9 @@ export function InviteListScreen<Item extends Invite>({
     if (query.isPending) return <ListSkeleton />;
     if (!query.data) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("invites.loadFailed")}
-          action={{
-            label: t("common.retry"),
-            onPress: () => void query.refetch()
-          }}
+          onRetry={query.refetch}
         />
       );
     }
@@ -62,6 +59,7 @@ export function InviteListScreen<Item extends Invite>({
     return (
       <View style={styles.list}>
         <FlashList
+          {...TOP_ANCHORED_LIST_PROPS}
           data={items}
           renderItem={({ item }) => renderItem(item)}
           keyExtractor={item => item.roomId}

@@ -1,9 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSession } from "../../../app/hooks";
-import { Banner } from "../../../components/ui";
-import { spacing } from "../../../theme";
+import { Banner, BannerSlot } from "../../../components/ui";
 import { useJoinAndOpen } from "../invites/useInvites";
 
 /** Leads from a room that has been replaced to its successor. Renders nothing in any other room. */
@@ -22,7 +20,7 @@ function ReplacementBanner({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const openMutation = useJoinAndOpen(roomId);
   return (
-    <View style={styles.container}>
+    <BannerSlot>
       <Banner
         tone="info"
         icon="arrow-redo-outline"
@@ -32,10 +30,6 @@ function ReplacementBanner({ roomId }: { roomId: string }) {
           onPress: () => openMutation.mutate()
         }}
       />
-    </View>
+    </BannerSlot>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
-});
