@@ -53,7 +53,7 @@ export function AddBridgeScreen({ navigation }: RootScreenProps<"AddBridge">) {
         <Text color="textSecondary">{t("bridges.add.description")}</Text>
         <TextField
           label={t("bridges.add.field")}
-          icon="at"
+          icon="hardware-chip-outline"
           placeholder={t("bridges.add.placeholder", { serverName })}
           value={text}
           error={
@@ -62,7 +62,7 @@ export function AddBridgeScreen({ navigation }: RootScreenProps<"AddBridge">) {
               : undefined
           }
           readOnly={addMutation.isPending}
-          inputMode="url"
+          inputMode="email"
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}

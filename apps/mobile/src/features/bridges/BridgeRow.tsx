@@ -24,6 +24,7 @@ export function BridgeRow({ bridge, selected, onPress }: BridgeRowProps) {
       title={getNetworkName(network)}
       detail={problem ?? botUserId}
       detailColor={problem && state === "error" ? "error" : undefined}
+      maxDetailLineCount={3}
       status={<BridgeStatePill state={state} />}
       selected={selected}
       onPress={onPress}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { PressableRow, Text } from "../../components/ui";
+import { Icon, PressableRow, Text } from "../../components/ui";
 import { spacing, type ColorToken } from "../../theme";
 
 interface DetailRowProps {
@@ -8,9 +8,11 @@ interface DetailRowProps {
   title: string;
   detail?: string | null;
   detailColor?: ColorToken;
+  maxDetailLineCount?: number;
   /** Shares the title's line, which leaves the full width to `detail`. */
   status?: ReactNode;
   trailing?: ReactNode;
+  /** Makes the row a disclosure with a chevron. */
   expanded?: boolean;
   selected?: boolean;
   onPress?: () => void;
@@ -22,6 +24,7 @@ export function DetailRow({
   title,
   detail,
   detailColor = "textSecondary",
+  maxDetailLineCount,
   status,
   trailing,
   expanded,
@@ -39,12 +42,22 @@ export function DetailRow({
           {status}
         </View>
         {detail ? (
-          <Text variant="footnote" color={detailColor} numberOfLines={3}>
+          <Text
+            variant="footnote"
+            color={detailColor}
+            numberOfLines={maxDetailLineCount}
+          >
             {detail}
           </Text>
         ) : null}
       </View>
       {trailing}
+      {expanded !== undefined && (
+        <Icon
+          name={expanded ? "chevron-up" : "chevron-down"}
+          color="textTertiary"
+        />
+      )}
     </>
   );
   return onPress ? (
@@ -71,13 +84,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: spacing.xxs },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: spacing.sm
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs
   },
   title: { flexShrink: 1 }
 });

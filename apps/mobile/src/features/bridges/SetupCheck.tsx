@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSession } from "../../app/hooks";
-import { Icon, IconTile, SettingsGroup, Text } from "../../components/ui";
+import { IconTile, SettingsGroup, Text } from "../../components/ui";
 import {
   createThemedStyles,
   MONOSPACE_FONT,
@@ -57,12 +57,6 @@ function FindingRow({ topic, status, owner, setting }: SetupFinding) {
           status === "unknown"
             ? t("bridges.setup.unknown")
             : t(`bridges.setup.${topic}.${status}`)
-        }
-        trailing={
-          <Icon
-            name={isExpanded ? "chevron-up" : "chevron-down"}
-            color="textTertiary"
-          />
         }
         expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

@@ -9,6 +9,7 @@ interface InboxLinkRowProps {
   /** Replaces the row's text for screen readers. */
   label?: string;
   trailing: ReactNode;
+  selected?: boolean;
   onPress: () => void;
   /** Shown below the title. */
   children?: ReactNode;
@@ -20,11 +21,17 @@ export function InboxLinkRow({
   title,
   label,
   trailing,
+  selected,
   onPress,
   children
 }: InboxLinkRowProps) {
   return (
-    <PressableRow aria-label={label} onPress={onPress} style={styles.row}>
+    <PressableRow
+      aria-label={label}
+      selected={selected}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={styles.icon}>
         <Icon name={icon} size={iconSizes.bar} />
       </View>

@@ -2,7 +2,7 @@ import type { BotMessage } from "@sheaf/core/bridge-management";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon, IconTile, SettingsGroup, Text } from "../../../components/ui";
+import { IconTile, SettingsGroup, Text } from "../../../components/ui";
 import { createThemedStyles, radii, spacing } from "../../../theme";
 import { DetailRow } from "../DetailRow";
 import { formatBotText } from "./bot-text";
@@ -29,12 +29,6 @@ export function BotMessageLog({ messages, children }: BotMessageLogProps) {
       <DetailRow
         leading={<IconTile icon="terminal-outline" tint="purple" />}
         title={t("connect.log.title")}
-        trailing={
-          <Icon
-            name={isExpanded ? "chevron-up" : "chevron-down"}
-            color="textTertiary"
-          />
-        }
         expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

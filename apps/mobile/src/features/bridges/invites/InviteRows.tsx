@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { CountBadge, Icon, ProgressBar } from "../../../components/ui";
+import { useIsRouteSelected } from "../../../navigation/split/selection";
 import { InboxLinkRow } from "../../inbox/InboxLinkRow";
 import { useInvites } from "./useInvites";
 
@@ -31,6 +32,7 @@ function RequestsRow({ count }: { count: number }) {
       title={t("invites.requests.title")}
       label={t("invites.requests.label", { count })}
       trailing={<CountBadge count={count} />}
+      selected={useIsRouteSelected("Requests")}
       onPress={() => navigation.navigate("Requests")}
     />
   );
@@ -50,6 +52,7 @@ function JoinProgressRow({
         count: totalCount
       })}
       trailing={<Icon name="chevron-forward" color="textTertiary" />}
+      selected={useIsRouteSelected("JoinQueue")}
       onPress={() => navigation.navigate("JoinQueue")}
     >
       <ProgressBar fraction={joinedCount / totalCount} />

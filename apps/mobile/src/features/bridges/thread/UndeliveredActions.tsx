@@ -74,14 +74,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.sm,
     marginVertical: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.banner,
     backgroundColor: colors.errorContainer
   },
   text: {
     flexShrink: 1,
     paddingVertical: spacing.xsPlus,
-    paddingRight: spacing.sm
+    paddingRight: spacing.xs
   }
 }));
