@@ -9,7 +9,7 @@ import {
   shadows,
   spacing
 } from "../../theme";
-import { Text } from "../ui";
+import { Text, useAnnouncement, useIsBesideList } from "../ui";
 import { OnboardingHero } from "./OnboardingHero";
 
 /** Keeps the error and the button below the focused field above the keyboard. */
@@ -35,9 +35,12 @@ export function OnboardingLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  // Beside a list, the status bar also spans that list's background.
+  const isBesideList = useIsBesideList();
+  useAnnouncement(title);
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
+      {!isBesideList && <StatusBar barStyle="light-content" />}
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
@@ -87,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.md
   },
-  overlapping: { marginTop: -56 },
+  overlapping: { marginTop: -56, gap: spacing.sm },
   heading: { gap: spacing.xs },
   card: {
     gap: spacing.lg,

@@ -105,7 +105,7 @@ export const auth = {
   unavailable: {
     title: "Storage not available",
     description:
-      "Sheaf can't access the data it keeps on this device. Unlock or restart the device, then try again.",
+      "Sheaf can't access the data it keeps on this device. Free up space or restart the device, then try again.",
     signOut: "Sign out and start over"
   },
   signOut: {
