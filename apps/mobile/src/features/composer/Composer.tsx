@@ -1,6 +1,6 @@
 import type { VoiceRecorder } from "@sheaf/core/audio";
 import type { Thread } from "@sheaf/core/threads";
-import { useState, type ComponentType } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,16 +10,13 @@ import { IconButton, useSnackbar } from "../../components/ui";
 import { iconSizes, spacing } from "../../theme";
 import { useBlockedRouteCheck } from "../bridges/thread/useBlockedRouteCheck";
 import { useCommandWarning } from "../bridges/thread/useCommandWarning";
+import { AttachButton } from "../media/compose/AttachButton";
+import { SuggestionChips } from "../reply-suggestions/SuggestionChips";
 import { ScheduleButton } from "../scheduled/thread/ScheduleButton";
 import { RecordButton } from "../voice/recorder/RecordButton";
 import { RecordingBar } from "../voice/recorder/RecordingBar";
 import { useVoiceRecorder } from "../voice/recorder/useVoiceRecorder";
-import { SuggestionChips } from "../reply-suggestions/SuggestionChips";
-import {
-  getDestination,
-  type ComposerActionProps,
-  type ComposerTarget
-} from "./destination";
+import { getDestination, type ComposerTarget } from "./destination";
 import { completeMention, findMentionQuery } from "./mention-completion";
 import { MentionSuggestions } from "./MentionSuggestions";
 import { MessageInput } from "./MessageInput";
@@ -39,8 +36,6 @@ interface ComposerProps {
   target: ComposerTarget | null;
   onTargetChange: (target: ComposerTarget | null) => void;
   onMessageQueued: () => void;
-  /** Shown inside the empty input, except during an edit. */
-  AttachButton?: ComponentType<ComposerActionProps>;
 }
 
 /** Keeps the composer's space free while the thread or its draft loads. */
@@ -55,8 +50,7 @@ export function Composer({
   voiceRecorder,
   target,
   onTargetChange,
-  onMessageQueued,
-  AttachButton
+  onMessageQueued
 }: ComposerProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -128,7 +122,7 @@ export function Composer({
     if (!draft) return null;
     if (hasText)
       return <ScheduleButton {...actionProps} thread={thread} draft={draft} />;
-    return AttachButton && <AttachButton {...actionProps} />;
+    return <AttachButton {...actionProps} />;
   }
 
   return (

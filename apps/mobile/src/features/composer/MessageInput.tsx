@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
+import { Text } from "../../components/ui";
 import {
   createThemedStyles,
   MIN_TOUCH_TARGET,
@@ -48,6 +49,7 @@ export function MessageInput({
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const enterKeyProps = useEnterToSend(canSend, onSend);
+  const isEmpty = text === "";
 
   useEffect(() => {
     if (target) inputRef.current?.focus();
@@ -58,23 +60,37 @@ export function MessageInput({
       {target && <TargetPreview target={target} onCancel={onCancelTarget} />}
       {recordingBar}
       <View style={recordingBar ? styles.hidden : styles.row}>
-        <TextInput
-          {...enterKeyProps}
-          ref={inputRef}
-          aria-label={t("composer.inputLabel")}
-          multiline
-          value={text}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textTertiary}
-          cursorColor={colors.linkText}
-          keyboardAppearance={scheme}
-          onChangeText={onChangeText}
-          onSelectionChange={event =>
-            onCursorChange(event.nativeEvent.selection.end)
-          }
-          style={styles.input}
-        />
-        {action}
+        <View style={styles.field}>
+          {/* The input's own placeholder is only for screen readers, because it would wrap. */}
+          {isEmpty && (
+            <View aria-hidden style={styles.textInsets}>
+              <Text variant="field" color="textTertiary" numberOfLines={1}>
+                {placeholder}
+              </Text>
+            </View>
+          )}
+          <TextInput
+            {...enterKeyProps}
+            ref={inputRef}
+            aria-label={t("composer.inputLabel")}
+            multiline
+            value={text}
+            placeholder={placeholder}
+            placeholderTextColor="transparent"
+            cursorColor={colors.linkText}
+            keyboardAppearance={scheme}
+            onChangeText={onChangeText}
+            onSelectionChange={event =>
+              onCursorChange(event.nativeEvent.selection.end)
+            }
+            style={[
+              styles.input,
+              styles.textInsets,
+              isEmpty && StyleSheet.absoluteFill
+            ]}
+          />
+        </View>
+        <View style={styles.action}>{action}</View>
       </View>
     </View>
   );
@@ -93,13 +109,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { flexDirection: "row", alignItems: "flex-end" },
   hidden: { display: "none" },
+  field: { flex: 1 },
+  textInsets: {
+    paddingLeft: spacing.lg,
+    paddingVertical: (MIN_TOUCH_TARGET - typography.field.lineHeight) / 2
+  },
+  action: { minWidth: spacing.lg },
   input: {
     ...typography.field,
-    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: (MIN_TOUCH_TARGET - typography.field.lineHeight) / 2,
     color: colors.textPrimary
   }
 }));

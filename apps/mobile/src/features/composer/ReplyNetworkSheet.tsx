@@ -89,9 +89,7 @@ export function ReplyNetworkSheet({
         <SheetOption
           key={network}
           label={getNetworkName(network)}
-          description={
-            isConnected ? handle : t("composer.sheet.notConnected", { handle })
-          }
+          description={isConnected ? handle : t("composer.sheet.disconnected")}
           leading={<NetworkTile network={network} />}
           selected={route.mode === "pinned" && route.network === network}
           trailing={

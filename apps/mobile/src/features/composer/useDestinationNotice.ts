@@ -1,9 +1,10 @@
-import { formatHandle, type Thread } from "@sheaf/core/threads";
+import type { Thread } from "@sheaf/core/threads";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { getNetworkName } from "../../components/network";
 import { useSnackbar } from "../../components/ui";
 import type { Destination } from "./destination";
+import { formatRoomHandle } from "./reply-options";
 
 /** Announces a change of room that redirects text which is already typed. */
 export function useDestinationNotice(
@@ -30,7 +31,7 @@ export function useDestinationNotice(
         room && destination.network === previous.network
           ? t("composer.handleChanged", {
               network,
-              handle: room.handle ? formatHandle(room.handle) : room.displayName
+              handle: formatRoomHandle(room)
             })
           : t("composer.networkChanged", { network })
     });

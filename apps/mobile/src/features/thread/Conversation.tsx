@@ -3,7 +3,6 @@ import { useMemo, useRef, useState } from "react";
 import { usePlatform } from "../../app/hooks";
 import { Composer, ComposerPlaceholder } from "../composer/Composer";
 import type { ComposerTarget } from "../composer/destination";
-import { AttachButton } from "../media/compose/AttachButton";
 import { useScreenRecorder } from "../voice/recorder/useVoiceRecorder";
 import { MessageSheets, type MessageSheet } from "./actions/MessageSheets";
 import { useLinkOpener } from "./actions/useLinkOpener";
@@ -74,7 +73,6 @@ export function Conversation({
           initialDraft={initialDraft}
           voiceRecorder={voiceRecorder}
           target={target}
-          AttachButton={AttachButton}
           onTargetChange={setTarget}
           onMessageQueued={() => timelineRef.current?.scrollToLatest()}
         />

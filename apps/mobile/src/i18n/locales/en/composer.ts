@@ -30,7 +30,8 @@ export const composer = {
       "{{network}} isn't connected, and this chat has no other connected network. Reconnect its bridge to send.",
     automatic: "Automatic",
     automaticDescription: "Follows the latest incoming message",
-    automaticBlocked: "Currently {{network}} · Not connected",
+    automaticBlocked: "Currently {{network}}",
+    disconnected: "Not connected",
     notConnected: "{{handle}} · Not connected",
     pinFailed: "Couldn't change the reply network"
   },
