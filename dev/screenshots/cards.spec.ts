@@ -11,6 +11,7 @@ import {
   sendVote
 } from "../../test/bridges/card-messages";
 import {
+  closeSheet,
   getButton,
   getField,
   getVisibleText,
@@ -54,10 +55,10 @@ test("answering an invite", async ({ page, demo, screenshots }) => {
 
   await getButton(page, /^Supper at Noor's/).click();
   await screenshots.captureState("invite-details");
-  await page.mouse.click(200, 100);
+  await closeSheet(page);
 
   await page
-    .getByLabel(/^Noor de Vries, File/)
+    .getByLabel(/^Noor de Vries, Calendar event/)
     .getByRole("button", { name: "Propose new time" })
     .click();
   await screenshots.captureState("proposal-presets");
@@ -133,7 +134,7 @@ test("invite states", async ({ page, deployment, context, screenshots }) => {
   );
   const acceptButton = page
     .getByTestId("timeline")
-    .getByLabel(/^Ines Duarte, Picnic/)
+    .getByLabel(/^Ines Duarte, Event: Picnic/)
     .getByRole("button", { name: "Accept" });
   await acceptButton.waitFor();
   await screenshots.captureState("unknown-zone");

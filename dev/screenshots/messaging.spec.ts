@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import {
+  closeSheet,
   getButton,
   getField,
   getMessage,
@@ -21,11 +22,6 @@ async function holdMessage(page: Page, text: string) {
 
 async function chooseAction(page: Page, name: string) {
   await getButton(page, name).click();
-  await expect(page.getByTestId("modal-sheet")).toHaveCount(0);
-}
-
-async function closeSheet(page: Page) {
-  await page.mouse.click(195, 4);
   await expect(page.getByTestId("modal-sheet")).toHaveCount(0);
 }
 

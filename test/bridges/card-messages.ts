@@ -115,7 +115,7 @@ export function createWhatsAppEventContent({
   const times = `Start time: ${formatTime(start)}${end ? `<br>End time: ${formatTime(end)}` : ""}`;
   return {
     msgtype: "m.text",
-    body: `${titleHtml}\nStart time: ${start}`,
+    body: `#### ${titleHtml}\n\nStart time: ${start}`,
     format: "org.matrix.custom.html",
     formatted_body: `<h4>${titleHtml}</h4>${[times, ...paragraphsHtml].map(html => `<p>${html}</p>`).join("")}`
   };

@@ -2,4 +2,4 @@ export { isCalendarAttachment } from "./calendar-files";
 export { createCalendarService } from "./calendar-service";
 export * from "./event-times";
 export * from "./types";
-export { parseWhatsAppEvent } from "./whatsapp-event";
+export * from "./whatsapp-event";

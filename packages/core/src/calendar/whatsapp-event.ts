@@ -8,6 +8,11 @@ const LOCATION_PREFIX = "Location:";
 /** Without line breaks. Bounds the depth of the tree, which `DomUtils` walks recursively. */
 const MAX_TAG_COUNT = 200;
 
+/** Reads the Markdown `body` of an event, for a summary that has no `formatted_body`. */
+export function extractWhatsAppEventTitle(body: string): string | null {
+  return /^#### (.+)\n+Start time: /.exec(body)?.[1] ?? null;
+}
+
 /** Reads the HTML into which the WhatsApp bridge converts an event. Null for any other message. */
 export function parseWhatsAppEvent({
   eventId,

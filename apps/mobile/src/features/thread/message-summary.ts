@@ -1,3 +1,4 @@
+import { extractWhatsAppEventTitle } from "@sheaf/core/calendar";
 import { extractLocationDescription } from "@sheaf/core/location";
 import type { Message, MessageKind } from "@sheaf/core/messages";
 import { getNetworkName } from "../../components/network/network-names";
@@ -46,12 +47,22 @@ function extractDetail(kind: MessageKind, body: string): string {
     : body;
 }
 
+/** Null unless the message is a calendar file or a WhatsApp event. */
+function describeCalendarEvent(kind: MessageKind, body: string): string | null {
+  if (kind === "file" && /\.ics$/i.test(body))
+    return i18n.t("thread.calendarFile");
+  const title = kind === "text" ? extractWhatsAppEventTitle(body) : null;
+  return title && i18n.t("thread.calendarEvent", { title });
+}
+
 /** Describes a message of any kind in words. */
 export function summarizeMessage({
   kind,
   body,
   senderName
 }: Pick<Message, "kind" | "body" | "senderName">): MessageSummary {
+  const eventText = describeCalendarEvent(kind, body);
+  if (eventText) return { icon: "calendar-outline", text: eventText };
   if (kind === "text" || kind === "notice") return { icon: null, text: body };
   if (kind === "emote") {
     return { icon: null, text: i18n.t("thread.emote", { senderName, body }) };

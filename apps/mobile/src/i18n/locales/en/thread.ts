@@ -25,6 +25,8 @@ export const thread = {
     unsupported: "Unsupported message"
   },
   kindWithDetail: "{{label}}: {{detail}}",
+  calendarFile: "Calendar event",
+  calendarEvent: "Event: {{title}}",
   emote: "{{senderName}} {{body}}",
   sendStates: {
     queued: "Queued",
