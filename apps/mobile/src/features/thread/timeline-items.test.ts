@@ -85,6 +85,15 @@ test("the unread marker precedes the first unread message", () => {
   ]);
 });
 
+test("a reply removes the unread marker", () => {
+  const items = buildItems([{}, { direction: "outbound" }], {
+    messageKey: "0",
+    unreadCount: 1
+  });
+
+  expect(items.map(item => item.type)).toEqual(["date", "message", "message"]);
+});
+
 test("the network is named on the first message of a day", () => {
   expect(
     listField([{}, {}, { ts: TUESDAY_MORNING_TS }], "showsNetworkName")

@@ -90,6 +90,14 @@ function hasDisappeared({ details }: Message): boolean {
   return details?.type === "deletion" && details.cause === "disappeared";
 }
 
+/** Whether the user has written since the message `messageKey`. `messages` is newest first. */
+function hasRepliedSince(messages: readonly Message[], messageKey: string) {
+  const index = messages.findIndex(({ key }) => key === messageKey);
+  return messages
+    .slice(0, index)
+    .some(({ direction }) => direction === "outbound");
+}
+
 /** Adds dividers and grouping to `messages`. Both the input and the result are newest first. */
 export function buildTimelineItems(
   messages: readonly Message[],
@@ -111,7 +119,10 @@ export function buildTimelineItems(
       addMembershipChange(items, entry);
       continue;
     }
-    if (entry.key === unreadMarker.messageKey) {
+    if (
+      entry.key === unreadMarker.messageKey &&
+      !hasRepliedSince(messages, entry.key)
+    ) {
       const { unreadCount } = unreadMarker;
       items.push({ type: "unread", key: `unread:${entry.key}`, unreadCount });
     }
