@@ -5,6 +5,7 @@ import {
   scrollUntilVisible,
   sendMessage,
   signIn,
+  signInToDeployment,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
@@ -15,6 +16,8 @@ const HISTORY_ROUTE = {
   path: "/messages",
   times: Infinity
 } as const;
+/** More than the first sync returns for a room, so that it brings no message. */
+const HIDDEN_EVENT_COUNT = 30;
 
 test("merged thread", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
@@ -82,6 +85,24 @@ test("history", async ({ page, demo, homeserver, screenshots }) => {
   await getVisibleText(page, "Couldn't load earlier messages").click();
   await scrollUntilVisible(getVisibleText(page, "Crossword #603"), -400);
   await screenshots.captureState("history");
+});
+
+test("a thread whose messages are loading", async ({
+  page,
+  deployment,
+  screenshots
+}) => {
+  const { contact } = await deployment.bridges.signal.createDirectChat({
+    name: "Lena Fischer"
+  });
+  await contact.sendText("Are you there?");
+  for (let index = 0; index < HIDDEN_EVENT_COUNT; index++)
+    await contact.sendEvent("org.example.hidden", {});
+  deployment.homeserver.faults.holdResponse(HISTORY_ROUTE);
+  await signInToDeployment(page, deployment);
+  await openThread(page, "Lena Fischer");
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+  await screenshots.captureState("loading");
 });
 
 test("new chat", async ({ page, demo, screenshots }) => {

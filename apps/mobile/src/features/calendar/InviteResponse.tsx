@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { usePlatform, useSession } from "../../app/hooks";
 import { TimePickerSheet, type TimePreset } from "../../components/time-picker";
-import { Button, useSnackbar } from "../../components/ui";
+import { announceOnIos, Button, useSnackbar } from "../../components/ui";
 import { i18n } from "../../i18n";
 import { createThemedStyles, spacing } from "../../theme";
 import { describeSendError } from "../composer/send-errors";
@@ -67,6 +67,8 @@ export function InviteResponse({ message, invite, nowTs }: InviteProps) {
         text: createReplyText(invite, answer)
       }),
     onMutate: () => setIsChanging(false),
+    onSuccess: (_result, answer) =>
+      announceOnIos(describeAnswer(answer, nowTs)),
     onError: error => {
       platform.triggerHaptic("error");
       showSnackbar({ message: describeSendError(error, message.network) });

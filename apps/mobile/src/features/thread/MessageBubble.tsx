@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 import { Text } from "../../components/ui";
 import { pressedStyle, radii, shadows, spacing, useTheme } from "../../theme";
 import { getBubbleColors } from "./bubble-colors";
@@ -27,11 +27,13 @@ export function MessageBubble({
   const bubbleColors = getBubbleColors(message.direction);
   const hasHeader = showsSender || replyTo !== null;
   const frame = getBubbleFrame(message);
+  const isSingleElement = !hasControls(message);
+  const accessibilityLabel = getAccessibilityLabel(message);
 
   return (
     <Pressable
-      accessible={!hasControls(message)}
-      aria-label={getAccessibilityLabel(message)}
+      accessible={isSingleElement}
+      aria-label={accessibilityLabel}
       accessibilityActions={[
         { name: "longpress", label: t("thread.actions.open") }
       ]}
@@ -47,6 +49,17 @@ export function MessageBubble({
         pressed && pressedStyle
       ]}
     >
+      {/* Unlike TalkBack, VoiceOver cannot focus both a bubble and the controls inside it. */}
+      {!isSingleElement && Platform.OS === "ios" && (
+        <View
+          accessible
+          role="button"
+          aria-label={t("thread.actions.open")}
+          aria-valuetext={accessibilityLabel}
+          onAccessibilityTap={() => openActions(message)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {hasHeader && (
         <View style={[styles.header, frame === "flush" && styles.flushHeader]}>
           {showsSender && (

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSession } from "../../app/hooks";
 import { ConnectionBanner } from "../../components/ConnectionBanner";
 import {
+  LoadErrorView,
   Screen,
   ScreenStateView,
   Separator,
@@ -74,12 +75,10 @@ export function ThreadScreen({ route, navigation }: RootScreenProps<"Thread">) {
     }
     if (isLoadingError) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("thread.error.title")}
           description={t("thread.error.description")}
-          action={{ label: t("common.retry"), onPress: retryLoad }}
+          onRetry={retryLoad}
         />
       );
     }

@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useEffect, useImperativeHandle, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Banner, Spinner } from "../../components/ui";
+import { Banner, Spinner, useAnnouncement } from "../../components/ui";
 import { spacing } from "../../theme";
 import { HistoryStatusPill } from "./HistoryStatusPill";
 import { JumpToLatestButton } from "./JumpToLatestButton";
@@ -65,6 +65,7 @@ export function Timeline({
       !hasNewerMessages &&
       (isEmpty || position === "atLatest")
   );
+  useAnnouncement(isSeeking ? t("thread.quote.seeking") : undefined);
   useImperativeHandle(ref, () => ({ scrollToLatest, jumpToMessage }));
 
   const needsNewerMessages =
@@ -117,6 +118,7 @@ export function Timeline({
         ListFooterComponent={historyPill}
         ListFooterComponentStyle={styles.listFooter}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         // Inversion would draw Android's scroll bar on the left, and make a tap on the iOS status bar scroll down.
         showsVerticalScrollIndicator={false}
         scrollsToTop={false}
@@ -147,7 +149,7 @@ export function Timeline({
       )}
       {renderContent()}
       {isSeeking && (
-        <View aria-live="polite" style={styles.seekStatus}>
+        <View style={styles.seekStatus}>
           <TimelinePill
             label={t("thread.quote.seeking")}
             leading={<Spinner />}

@@ -7,13 +7,16 @@ interface TimelinePillProps {
   label: string;
   leading?: ReactNode;
   isAccented?: boolean;
+  /** Lets screen readers skip from one such pill to the next. */
+  role?: "heading";
 }
 
 /** A centred line of the timeline that no person wrote: a date, a notice or a status. */
 export function TimelinePill({
   label,
   leading,
-  isAccented
+  isAccented,
+  role
 }: TimelinePillProps) {
   const styles = useStyles();
   return (
@@ -21,6 +24,7 @@ export function TimelinePill({
       <View style={[styles.pill, isAccented && styles.accentedPill]}>
         {leading}
         <Text
+          role={role}
           variant="caption"
           color={isAccented ? "onPrimary" : "textSecondary"}
           align="center"

@@ -22,7 +22,7 @@ interface TimelineRowProps {
 
 function DateDivider({ dayTs }: { dayTs: number }) {
   const nowTs = useCurrentTime();
-  return <TimelinePill label={formatDayLabel(dayTs, nowTs)} />;
+  return <TimelinePill role="heading" label={formatDayLabel(dayTs, nowTs)} />;
 }
 
 export const TimelineRow = memo(function TimelineRow({
@@ -57,6 +57,7 @@ export const TimelineRow = memo(function TimelineRow({
     case "unread":
       return (
         <TimelinePill
+          role="heading"
           isAccented
           label={t("thread.unreadCount", { count: item.unreadCount })}
         />

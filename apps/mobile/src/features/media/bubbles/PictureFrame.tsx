@@ -77,6 +77,7 @@ export function PictureFrame({
       <Pressable
         role="button"
         aria-label={t(isVideo ? "media.playVideo" : "media.openPhoto")}
+        accessibilityHint={problem ? t(`media.transfer.${problem}`) : undefined}
         onPress={handlePress}
         delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={onLongPress}
