@@ -89,7 +89,7 @@ test("recording", async ({ page, deployment, screenshots }) => {
   await page.mouse.down();
   await waitForText(page, "0:02");
   await setSuspended(true);
-  await screenshots.captureState("held");
+  await screenshots.captureState("held", ["phone"]);
   await page.mouse.up();
   await setSuspended(false);
   await waitForText(page, "He might even have been made amiable himself");
@@ -198,6 +198,7 @@ test("importing a model", async ({ page, deployment, screenshots }) => {
 
   await resumeImport();
   await waitForText(page, "Model imported");
+  await expect(getVisibleText(page, "Model imported")).toBeHidden();
   await screenshots.captureState("model-imported");
 
   await getButton(page, "Back").click();

@@ -76,6 +76,20 @@ test("releasing the held microphone sends the recording", async () => {
   expect(await findOwnMessage("Voice message", "Sent")).toBeOnTheScreen();
 });
 
+test("a hold that ends before the next render continues hands-free", async () => {
+  const gesture = createGestureController("record-hold");
+
+  act(() => {
+    gesture.begin();
+    gesture.activate();
+    gesture.end();
+  });
+
+  expect(
+    await screen.findByRole("button", { name: "Stop recording" })
+  ).toBeEnabled();
+});
+
 test("sliding left discards the recording", async () => {
   const gesture = await holdMicrophone();
 
@@ -152,6 +166,20 @@ test("a screen reader seeks in steps of five seconds", async () => {
   });
 
   await waitFor(() => expect(platform.audioPlayer.positionMs).toBe(5000));
+});
+
+test("VoiceOver reaches the menu of a bubble that has its own controls", async () => {
+  await playReceivedMessage();
+
+  fireEvent(
+    screen.getByRole("button", {
+      name: "Message actions",
+      value: { text: /^Mira, Voice message, WhatsApp/ }
+    }),
+    "accessibilityTap"
+  );
+
+  expect(await screen.findByRole("button", { name: "Forward" })).toBeEnabled();
 });
 
 test("leaving the thread stops playback", async () => {

@@ -47,10 +47,9 @@ export function RecordButton({ controls }: { controls: RecorderControls }) {
       if (distance === DISCARD_DISTANCE) controls.discardRecording();
     },
     onDeactivate: event => {
-      if (!isHolding()) return;
-      // The system cancels the gesture for a dialog or a call, which is no decision to send.
-      if (event.canceled) controls.continueHandsFree();
-      else controls.sendRecording();
+      if (isHolding() && !event.canceled) return controls.sendRecording();
+      // The system cancels the gesture for a dialog or a call, and a brief hold ends before `mode` is rendered.
+      controls.continueHandsFree();
     }
   });
   const heldStyle = useAnimatedStyle(() => ({

@@ -105,9 +105,14 @@ function ImportSection() {
 function RemoveModelButton({ modelName }: { modelName: string }) {
   const { t } = useTranslation();
   const { transcription } = useSession();
+  const showSnackbar = useSnackbar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const removeMutation = useMutation({
-    mutationFn: () => transcription.removeModel()
+    mutationFn: () => transcription.removeModel(),
+    onError: () => {
+      setIsSheetVisible(false);
+      showSnackbar({ message: t("transcription.settings.removeFailed") });
+    }
   });
   return (
     <>

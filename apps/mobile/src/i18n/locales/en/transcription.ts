@@ -25,6 +25,7 @@ export const transcription = {
     removeTitle: "Go back to English?",
     removeMessage: "This removes {{name}} from this device.",
     removeConfirm: "Remove",
+    removeFailed: "Couldn't remove the model",
     errors: {
       notAModel:
         "That file isn't a Vosk model. Choose the ZIP file as you downloaded it.",
