@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import {
   findDraftErrors,
   getMaxOptionCount,
@@ -8,18 +7,19 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlatform, useSession } from "../../app/hooks";
+import { DiscardGuard } from "../../components/DiscardGuard";
 import { getNetworkName } from "../../components/network";
 import {
   Banner,
   Button,
-  ConfirmationSheet,
   IconTile,
   PageContent,
   Screen,
   SettingsGroup,
   StackHeader,
   SwitchRow,
-  TextField
+  TextField,
+  useSnackbar
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { describeSendError } from "../composer/send-errors";
@@ -43,37 +43,35 @@ export function NewPollScreen({
   const { t } = useTranslation();
   const platform = usePlatform();
   const { polls } = useSession();
+  const showSnackbar = useSnackbar();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [phase, setPhase] = useState<
-    "editing" | "confirmingDiscard" | "closing"
-  >("editing");
   const maxOptionCount = getMaxOptionCount(useRoomFeatures(destination.roomId));
   const errors = findDraftErrors(draft, maxOptionCount);
   const shownErrors = showsErrors ? errors : [];
   const sendMutation = useMutation({
-    mutationFn: () => polls.createPoll(destination, draft),
-    onSuccess: () => setPhase("closing")
+    mutationFn: () => polls.createPoll(destination, draft)
   });
 
   const hasText = [draft.question, ...draft.options].some(
     text => text.trim() !== ""
   );
-  usePreventRemove(hasText && phase !== "closing", () =>
-    setPhase("confirmingDiscard")
-  );
-  // The screen can close only after a render has lifted the guard above.
+  const isQueued = sendMutation.isSuccess;
+  // The screen can close only after a render has disabled `DiscardGuard`.
   useEffect(() => {
-    if (phase === "closing") navigation.goBack();
-  }, [phase, navigation]);
+    if (isQueued) navigation.goBack();
+  }, [isQueued, navigation]);
 
   const updateDraft = (changes: Partial<PollDraft>) =>
     setDraft({ ...draft, ...changes });
 
   function sendPoll() {
     setShowsErrors(true);
-    if (errors.length > 0) platform.triggerHaptic("error");
-    else sendMutation.mutate();
+    const [firstError] = errors;
+    if (!firstError) return sendMutation.mutate();
+    platform.triggerHaptic("error");
+    // The field that shows the error can be scrolled out of view.
+    showSnackbar({ message: t(`polls.editor.errors.${firstError.reason}`) });
   }
 
   return (
@@ -135,19 +133,14 @@ export function NewPollScreen({
           label={t("polls.editor.send", {
             network: getNetworkName(destination.network)
           })}
-          busy={sendMutation.isPending || sendMutation.isSuccess}
+          busy={sendMutation.isPending || isQueued}
           onPress={sendPoll}
         />
       </PageContent>
-      <ConfirmationSheet
-        visible={phase === "confirmingDiscard"}
+      <DiscardGuard
+        hasInput={hasText && !isQueued}
         title={t("polls.editor.discard.title")}
         message={t("polls.editor.discard.message")}
-        confirmLabel={t("polls.editor.discard.confirm")}
-        cancelLabel={t("polls.editor.discard.cancel")}
-        destructive
-        onConfirm={() => setPhase("closing")}
-        onClose={() => setPhase("editing")}
       />
     </Screen>
   );

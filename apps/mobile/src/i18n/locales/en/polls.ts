@@ -36,13 +36,12 @@ export const polls = {
     errors: {
       questionMissing: "Enter a question",
       optionMissing: "Enter at least two options",
+      tooManyOptions: "This poll has too many options",
       optionRepeated: "This option is already in the poll"
     },
     discard: {
       title: "Discard this poll?",
-      message: "It hasn't been sent, and what you typed will be lost.",
-      confirm: "Discard",
-      cancel: "Keep editing"
+      message: "It hasn't been sent, and what you typed will be lost."
     }
   }
 } as const;
