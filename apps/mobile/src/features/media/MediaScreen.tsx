@@ -46,7 +46,7 @@ export function MediaScreen({
               >
                 {title}
               </Text>
-              <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+              <Text variant="footnote" color="textSecondary" numberOfLines={2}>
                 {subtitle}
               </Text>
             </View>

@@ -12,6 +12,9 @@ import { getThreadTitle } from "../../thread/thread-title";
 import { createShowThreadAction } from "./show-thread";
 import { useTemporaryFiles } from "./useTemporaryFiles";
 
+/** On a tablet this screen covers both panes. */
+const MAX_PICKER_WIDTH = 640;
+
 /** Asks for the chat and network that another app's text or files go to. */
 export function IncomingShareScreen({
   route,
@@ -43,7 +46,9 @@ export function IncomingShareScreen({
         title={t("media.incoming.title")}
         onBack={() => navigation.goBack()}
       />
-      <ChatPicker onSelect={setRecipient} />
+      <View style={styles.picker}>
+        <ChatPicker onSelect={setRecipient} />
+      </View>
       {recipient && (
         <DestinationSheet
           title={t("media.incoming.confirmTitle", {
@@ -71,6 +76,12 @@ export function IncomingShareScreen({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  picker: {
+    flex: 1,
+    width: "100%",
+    maxWidth: MAX_PICKER_WIDTH,
+    alignSelf: "center"
+  },
   preview: {
     padding: spacing.md,
     borderRadius: radii.banner,

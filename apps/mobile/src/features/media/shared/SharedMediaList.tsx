@@ -7,7 +7,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCurrentTime } from "../../../app/hooks";
-import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
+import {
+  ListSkeleton,
+  LoadErrorView,
+  ScreenStateView,
+  Text
+} from "../../../components/ui";
 import { formatRowTime } from "../../../i18n";
 import { spacing, useWindowLayout } from "../../../theme";
 import { FileCard } from "../bubbles/FileCard";
@@ -52,14 +57,7 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
     : 1;
 
   if (isLoadingError) {
-    return (
-      <ScreenStateView
-        tone="error"
-        icon="alert-circle-outline"
-        title={t("media.shared.error")}
-        action={{ label: t("common.retry"), onPress: () => void refetch() }}
-      />
-    );
+    return <LoadErrorView title={t("media.shared.error")} onRetry={refetch} />;
   }
   if (!messages)
     return isGrid ? (

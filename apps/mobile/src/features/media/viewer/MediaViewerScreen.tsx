@@ -4,10 +4,16 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useCurrentTime, useSession } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
-import { IconButton, ScreenStateView, Text } from "../../../components/ui";
+import {
+  IconButton,
+  LoadErrorView,
+  ScreenStateView,
+  Text
+} from "../../../components/ui";
 import { formatDayLabel, formatMessageTime } from "../../../i18n";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
+import { getSenderName } from "../../thread/message-summary";
 import { MediaScreen } from "../MediaScreen";
 import { useShareMessage } from "../useShareMessage";
 import { useSaveToLibrary } from "./useSaveToLibrary";
@@ -44,23 +50,14 @@ export function MediaViewerScreen({
           />
         )}
         {isError && (
-          <ScreenStateView
-            tone="error"
-            icon="alert-circle-outline"
-            title={t("media.viewer.error")}
-            action={{ label: t("common.retry"), onPress: () => void refetch() }}
-          />
+          <LoadErrorView title={t("media.viewer.error")} onRetry={refetch} />
         )}
       </MediaScreen>
     );
   }
   return (
     <MediaScreen
-      title={
-        message.direction === "outbound"
-          ? t("thread.ownSenderName")
-          : message.senderName
-      }
+      title={getSenderName(message)}
       subtitle={t("thread.networkAndTime", {
         network: getNetworkName(message.network),
         time: `${formatDayLabel(message.ts, nowTs)} ${formatMessageTime(message.ts)}`
@@ -91,7 +88,7 @@ export function MediaViewerScreen({
       }
       onClose={goBack}
     >
-      <ViewerContent message={message} />
+      <ViewerContent message={message} onDismiss={goBack} />
       {message.details.hasCaption && (
         <ScrollView style={styles.caption}>
           <Text color="onMedia" align="center" style={styles.captionText}>

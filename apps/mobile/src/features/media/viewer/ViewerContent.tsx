@@ -10,8 +10,13 @@ import { useDownloadProblem } from "../useDownloadProblem";
 import { useMediaFile, usePreviewFile } from "../useMediaFile";
 import { ZoomableImage } from "./ZoomableImage";
 
+interface ViewerContentProps {
+  message: AttachmentMessage;
+  onDismiss: () => void;
+}
+
 /** Shows the preview until the original has been downloaded. */
-export function ViewerContent({ message }: { message: AttachmentMessage }) {
+export function ViewerContent({ message, onDismiss }: ViewerContentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { VideoPlayer } = usePlatform();
@@ -41,6 +46,7 @@ export function ViewerContent({ message }: { message: AttachmentMessage }) {
         imageSize={width && height ? { width, height } : null}
         label={message.body || t("media.photo")}
         onError={handleError}
+        onDismiss={onDismiss}
       />
     );
   }

@@ -1,6 +1,11 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { ResumableZoom } from "react-native-zoom-toolkit";
+import { scheduleOnRN } from "react-native-worklets";
+import {
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection
+} from "react-native-zoom-toolkit";
 import { fitSize, type Size } from "../media-layout";
 
 const MAX_SCALE = 5;
@@ -11,6 +16,8 @@ interface ZoomableImageProps {
   imageSize: Size | null;
   label: string;
   onError: () => void;
+  /** Called for a downward swipe while the image is not zoomed. */
+  onDismiss: () => void;
 }
 
 /** Zooms on a pinch or a double tap. */
@@ -18,15 +25,32 @@ export function ZoomableImage({
   uri,
   imageSize,
   label,
-  onError
+  onError,
+  onDismiss
 }: ZoomableImageProps) {
   const [bounds, setBounds] = useState<Size>({ width: 0, height: 0 });
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+
+  function dismissUnlessZoomed() {
+    if (zoomRef.current?.getState().scale === 1) onDismiss();
+  }
+
+  function handleSwipe(direction: SwipeDirection) {
+    "worklet";
+    if (direction === "down") scheduleOnRN(dismissUnlessZoomed);
+  }
+
   return (
     <View
       onLayout={event => setBounds(event.nativeEvent.layout)}
       style={StyleSheet.absoluteFill}
     >
-      <ResumableZoom maxScale={MAX_SCALE} extendGestures>
+      <ResumableZoom
+        ref={zoomRef}
+        maxScale={MAX_SCALE}
+        extendGestures
+        onSwipe={handleSwipe}
+      >
         <Image
           source={{ uri }}
           accessible
