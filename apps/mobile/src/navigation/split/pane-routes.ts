@@ -18,7 +18,7 @@ function isListRoute({ name, params }: StackRoute): boolean {
 function isOverlayRoute({ name }: StackRoute, index: number): boolean {
   // Verification after sign-in precedes the tabs.
   if (index === 0) return name !== "Tabs";
-  return name === "MediaViewer" || name === "IncomingShare";
+  return ["MediaViewer", "SendAttachments", "IncomingShare"].includes(name);
 }
 
 function splitBefore(
