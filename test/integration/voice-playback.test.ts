@@ -91,6 +91,19 @@ test("a second message replaces the first and keeps its speed", async () => {
   });
 });
 
+test("an interruption pauses the message at its position", async () => {
+  const { voice, audioPlayer } = await playMessage();
+  audioPlayer.listener?.onProgress(1200, 2990);
+
+  audioPlayer.listener?.onInterruption();
+
+  await waitUntil(() => expect(audioPlayer.isPlaying).toBe(false));
+  expect(voice.playback.getValue()).toMatchObject({
+    status: "paused",
+    positionMs: 1200
+  });
+});
+
 test("changing the speed while paused takes effect on resuming", async () => {
   const { voice, message, audioPlayer, waitUntilLoaded } = await playMessage();
   voice.pausePlayback();

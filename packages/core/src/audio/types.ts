@@ -25,6 +25,8 @@ export interface AudioRecorder {
 
 export interface PlaybackListener {
   onProgress: (positionMs: number, durationMs: number) => void;
+  /** Playback must pause, as for a call or disconnected headphones. */
+  onInterruption: () => void;
   onEnd: () => void;
 }
 

@@ -55,6 +55,16 @@ export function createVoicePlayer(
     await file?.release();
   }
 
+  function pausePlayback() {
+    const current = playback.getValue();
+    if (!current || current.status === "paused") return;
+    playback.setValue({ ...current, status: "paused" });
+    enqueuePlayerCall(async () => {
+      // A call that was in flight may have served a later request to play.
+      if (!isPlaying()) await audioPlayer.pausePlayback();
+    });
+  }
+
   function stopPlayback() {
     playback.setValue(null);
     enqueuePlayerCall(unloadFile);
@@ -81,6 +91,7 @@ export function createVoicePlayer(
           if (findPlayback(key)?.status === "playing")
             updatePlayback(key, { positionMs, durationMs });
         },
+        onInterruption: pausePlayback,
         onEnd() {
           if (findPlayback(key)) stopPlayback();
         }
@@ -110,6 +121,7 @@ export function createVoicePlayer(
   return {
     playback,
     speed,
+    pausePlayback,
     stopPlayback,
 
     playMessage(message) {
@@ -121,16 +133,6 @@ export function createVoicePlayer(
         updatePlayback(message.key, { status: "paused", error });
         // Android releases its player after an error, so a retry must open the file again.
         enqueuePlayerCall(unloadFile);
-      });
-    },
-
-    pausePlayback() {
-      const current = playback.getValue();
-      if (!current || current.status === "paused") return;
-      playback.setValue({ ...current, status: "paused" });
-      enqueuePlayerCall(async () => {
-        // A call that was in flight may have served a later request to play.
-        if (!isPlaying()) await audioPlayer.pausePlayback();
       });
     },
 

@@ -6,6 +6,7 @@ import {
   Sound,
   type AudioSet
 } from "react-native-nitro-sound";
+import NativeAudioFocus from "../../../specs/NativeAudioFocusAndroid";
 import { createParentDirectory, getFilePath } from "../media/media-store";
 
 const KEEP_AWAKE_TAG = "recording";
@@ -21,6 +22,11 @@ const getOpusSettings = (): AudioSet => ({
   AudioEncodingBitRate: 32_000
 });
 
+async function releaseFocusAndWakeLock() {
+  NativeAudioFocus?.abandonFocus();
+  await deactivateKeepAwake(KEEP_AWAKE_TAG);
+}
+
 export const audioRecorder: AudioRecorder = {
   async startRecording(path, onProgress) {
     await createParentDirectory(path);
@@ -30,18 +36,25 @@ export const audioRecorder: AudioRecorder = {
     );
     // A screen lock would send the app to the background and end the recording.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    NativeAudioFocus?.requestFocus();
     try {
       await Sound.startRecorder(getFilePath(path), getOpusSettings(), true);
     } catch (error) {
-      await deactivateKeepAwake(KEEP_AWAKE_TAG);
+      await releaseFocusAndWakeLock();
       throw error;
     }
   },
 
   async stopRecording() {
     Sound.removeRecordBackListener();
-    await Sound.stopRecorder().finally(() =>
-      deactivateKeepAwake(KEEP_AWAKE_TAG)
-    );
+    try {
+      await Sound.stopRecorder();
+    } catch (error) {
+      // On Android the library's progress timer keeps running until a call succeeds.
+      await Sound.stopRecorder();
+      throw error;
+    } finally {
+      await releaseFocusAndWakeLock();
+    }
   }
 };
