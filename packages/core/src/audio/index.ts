@@ -8,4 +8,4 @@ export {
 } from "./opus/opus-stream";
 export * from "./types";
 export { createVoiceService } from "./voice-service";
-export { parseVoiceMetadata } from "./waveform";
+export { parseVoiceMetadata, resampleLevels } from "./waveform";

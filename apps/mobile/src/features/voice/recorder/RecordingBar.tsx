@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { resampleLevels } from "@sheaf/core/audio";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, {
@@ -14,7 +15,7 @@ import { formatPlaybackTime } from "../../media/media-labels";
 import { LevelBars } from "../LevelBars";
 import type { RecorderControls } from "./useVoiceRecorder";
 
-const BAR_COUNTS = { held: 12, handsFree: 24 };
+const WIDTH_PER_BAR = 6;
 const PULSE_PERIOD_MS = 1300;
 const PULSE_MIN_OPACITY = 0.3;
 
@@ -43,17 +44,41 @@ function PulsingMicrophone() {
   );
 }
 
-/** Takes the place of the composer's text field during a recording. */
+interface RecordingLevelsProps {
+  levels: readonly number[];
+  isStopped: boolean;
+}
+
+/** The latest levels that fit, or the whole waveform of a stopped recording. */
+function RecordingLevels({ levels, isStopped }: RecordingLevelsProps) {
+  const [width, setWidth] = useState(0);
+  const barCount = Math.floor(width / WIDTH_PER_BAR);
+  const shownLevels = isStopped
+    ? resampleLevels(levels, barCount)
+    : Array.from(
+        { length: barCount },
+        (_, index) => levels.at(index - barCount) ?? 0
+      );
+  return (
+    <View
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.levels}
+    >
+      <LevelBars
+        levels={shownLevels}
+        color="error"
+        coloredCount={isStopped ? 0 : barCount}
+      />
+    </View>
+  );
+}
+
+/** Replaces the composer's text field during a recording. */
 export function RecordingBar({ controls }: { controls: RecorderControls }) {
   const { t } = useTranslation();
   const recording = useObservable(controls.recording);
   const isHeld = controls.mode === "held";
   const isStopped = recording?.isCapturing === false;
-  const barCount = isHeld ? BAR_COUNTS.held : BAR_COUNTS.handsFree;
-  const latestLevels = Array.from(
-    { length: barCount },
-    (_, index) => recording?.levels.at(index - barCount) ?? 0
-  );
 
   return (
     <View
@@ -82,13 +107,7 @@ export function RecordingBar({ controls }: { controls: RecorderControls }) {
       <Text variant="label" tabular>
         {formatPlaybackTime(recording?.durationMs ?? 0)}
       </Text>
-      <View style={styles.levels}>
-        <LevelBars
-          levels={latestLevels}
-          color="error"
-          coloredCount={isStopped ? 0 : barCount}
-        />
-      </View>
+      <RecordingLevels levels={recording?.levels ?? []} isStopped={isStopped} />
       {isHeld && (
         <View style={styles.hint}>
           <Icon name="chevron-back" size={iconSizes.small} />
