@@ -45,7 +45,7 @@ export function Banner({
       >
         {message}
       </Text>
-      {action && <InlineButton {...action} color={content} />}
+      {action && <InlineButton {...action} align="right" color={content} />}
     </View>
   );
 }

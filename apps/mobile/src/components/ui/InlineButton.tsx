@@ -5,13 +5,16 @@ import { Text } from "./Text";
 
 interface InlineButtonProps extends Action {
   color?: ColorToken;
+  /** The side for a label that is narrower than the touch target. */
+  align?: "left" | "right";
 }
 
 /** A text button without padding, which lines up with the text beside or above it. */
 export function InlineButton({
   label,
   onPress,
-  color = "linkText"
+  color = "linkText",
+  align
 }: InlineButtonProps) {
   return (
     <Pressable
@@ -19,7 +22,7 @@ export function InlineButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
-      <Text variant="footnote" weight="700" color={color}>
+      <Text variant="footnote" weight="700" color={color} align={align}>
         {label}
       </Text>
     </Pressable>

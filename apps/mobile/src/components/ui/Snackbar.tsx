@@ -81,7 +81,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
               {content.message}
             </Text>
             {content.action && (
-              <InlineButton label={content.action.label} onPress={runAction} />
+              <InlineButton
+                align="right"
+                label={content.action.label}
+                onPress={runAction}
+              />
             )}
           </Animated.View>
         )}
