@@ -30,7 +30,6 @@ test("merge suggestions", async ({ page, demo, screenshots }) => {
   await signIn(page, demo);
   await waitForSyncedInbox(page);
   await waitForText(page, "3 possible matches");
-  await screenshots.captureState("banner");
 
   await getButton(page, "Review").click();
   await screenshots.captureState("suggestions");
@@ -40,6 +39,7 @@ test("merge suggestions", async ({ page, demo, screenshots }) => {
     await getButton(page, "Merge").first().click();
   }
   await waitForText(page, "No matches to review");
+  await expect(getButton(page, "Undo")).toBeHidden();
   await screenshots.captureState("suggestions-empty");
 });
 
@@ -54,7 +54,10 @@ test("person", async ({ page, demo, screenshots }) => {
 
   await getButton(page, "Nickname").click();
   await screenshots.captureState("nickname");
+  await getField(page, "Name to show").fill("Sis");
   await getButton(page, "Back").click();
+  await screenshots.captureState("discard");
+  await answerSheet(page, "Discard");
 
   await getButton(page, "Merge with…").click();
   await expect(page.getByTestId("picker")).toBeVisible();
@@ -102,6 +105,7 @@ test("new chat", async ({ page, context, demo, screenshots }) => {
   await context.setOffline(true);
   await field.fill("m");
   await waitForText(page, "You can only open existing chats");
+  await expect(page.getByTestId("picker")).toContainText("Mum");
   await screenshots.captureState("new-chat-offline");
 });
 
@@ -151,6 +155,7 @@ test("settings", async ({ page, demo, screenshots }) => {
   await waitForText(page, "Couldn't read a contact list");
   await screenshots.captureState("contact-list-error");
   await getButton(page, "Back").click();
+  await answerSheet(page, "Discard");
   await getButton(page, "Back").click();
 
   await page.getByRole("tab", { name: "Inbox" }).click();

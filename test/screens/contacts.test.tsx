@@ -122,6 +122,38 @@ test("a nickname becomes the chat's name", async () => {
   expect(await screen.findByRole("heading", { name: "Sis" })).toBeOnTheScreen();
 });
 
+test("going back from an unsaved nickname asks first", async () => {
+  await signIn();
+  await openThread("Mira, Signal");
+  await pressButton("Details of Mira");
+  await pressButton("Nickname");
+  await fillField("Name to show", "Sis");
+
+  await pressButton("Back");
+  await confirmSheet("Keep editing");
+
+  expect(await screen.findByDisplayValue("Sis")).toBeOnTheScreen();
+});
+
+test("an ID that is typed while the previous one is looked up stays in the field", async () => {
+  await deployment.createMatrixUser({ username: "ben", displayName: "Ben" });
+  await signIn();
+  await pressButton("New chat");
+  await pressButton("New Matrix group");
+  const heldProfile = deployment.homeserver.faults.holdResponse({
+    path: /\/profile\/.*ben/
+  });
+  await fillField("Invite by Matrix ID", "ben");
+  await pressButton("Add");
+  await heldProfile.handled;
+
+  await fillField("Invite by Matrix ID", "cleo");
+  heldProfile.release();
+
+  await screen.findByText("@ben:example.org");
+  expect(screen.getByDisplayValue("cleo")).toBeOnTheScreen();
+});
+
 describe("a new group", () => {
   beforeEach(async () => {
     await deployment.createMatrixUser({ username: "ben", displayName: "Ben" });

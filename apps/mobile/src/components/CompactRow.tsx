@@ -16,6 +16,8 @@ export interface CompactRowProps {
   selected?: boolean;
   disabled?: boolean;
   onPress?: () => void;
+  /** Shown below the title. */
+  children?: ReactNode;
 }
 
 export function CompactRow({
@@ -26,12 +28,13 @@ export function CompactRow({
   trailing,
   selected,
   disabled,
-  onPress
+  onPress,
+  children
 }: CompactRowProps) {
   const content = (
     <>
       {leading}
-      <View style={styles.lines}>
+      <View accessible={!onPress} style={styles.lines}>
         <View style={styles.titleLine}>
           <Text
             variant="label"
@@ -47,6 +50,7 @@ export function CompactRow({
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
       {trailing}
     </>
@@ -83,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xsPlus
+    paddingVertical: spacing.sm
   },
   lines: { flex: 1 },
   titleLine: {

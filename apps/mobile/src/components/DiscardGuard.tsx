@@ -33,10 +33,10 @@ export function DiscardGuard({
     <ConfirmationSheet
       visible
       destructive
-      title={t("contacts.discard.title")}
-      message={t("contacts.discard.message")}
-      confirmLabel={t("contacts.discard.confirm")}
-      cancelLabel={t("contacts.discard.cancel")}
+      title={t("common.discard.title")}
+      message={t("common.discard.message")}
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
       {...texts}
       onConfirm={() => {
         onDiscard?.();

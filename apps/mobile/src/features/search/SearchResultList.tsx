@@ -2,34 +2,22 @@ import type { SearchResult } from "@sheaf/core/search";
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCurrentTime } from "../../app/hooks";
-import { Separator, Text } from "../../components/ui";
+import {
+  SEARCH_LIST_PROPS,
+  SectionHeading,
+  Separator
+} from "../../components/ui";
 import type { RootStackParamList } from "../../navigation/routes";
 import { avatarSizes, spacing } from "../../theme";
 import { CompactRow } from "../../components/CompactRow";
-import { formatThreadHandles } from "../contacts/describe-thread";
+import { formatThreadHandles } from "../contacts/thread-handles";
 import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getThreadTitle } from "../thread/thread-title";
 import { SearchResultRow } from "./SearchResultRow";
 import type { Search } from "./useSearch";
-
-/** A better result that appears above the first row must come into view. */
-const CONTENT_POSITION = { disabled: true };
-
-function SectionHeading({ title }: { title: string }) {
-  return (
-    <Text
-      role="heading"
-      variant="caption"
-      color="textSecondary"
-      style={styles.heading}
-    >
-      {title}
-    </Text>
-  );
-}
 
 function ResultSeparator() {
   return <Separator inset={spacing.lg + avatarSizes.compact + spacing.md} />;
@@ -91,20 +79,10 @@ export function SearchResultList({
       keyExtractor={({ message }) => message.key}
       ListHeaderComponent={header || null}
       ItemSeparatorComponent={ResultSeparator}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...SEARCH_LIST_PROPS}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       onEndReached={search.loadMoreResults}
       onEndReachedThreshold={1}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxs
-  }
-});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSession } from "../../../app/hooks";
 import {
+  LoadErrorView,
   PageContent,
   Screen,
   ScreenStateView,
@@ -36,7 +37,6 @@ export function ContactScreen({
     queryFn: () => contacts.getContact(threadId),
     gcTime: 0
   });
-  const goBack = () => navigation.goBack();
 
   function renderContent() {
     if (contact === null) {
@@ -53,12 +53,7 @@ export function ContactScreen({
     }
     if (isLoadingError) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
-          title={t("contacts.detail.error")}
-          action={{ label: t("common.retry"), onPress: () => void refetch() }}
-        />
+        <LoadErrorView title={t("contacts.detail.error")} onRetry={refetch} />
       );
     }
     return (
@@ -67,19 +62,21 @@ export function ContactScreen({
         {contact?.thread.kind === "direct" && (
           <PersonDetails contact={contact} />
         )}
-        {contact?.thread.kind === "group" && (
-          <GroupDetails
-            contact={contact}
-            onLeft={() => navigation.popToTop()}
-          />
-        )}
+        {contact?.thread.kind === "group" && <GroupDetails contact={contact} />}
       </PageContent>
     );
   }
 
   return (
     <Screen>
-      <StackHeader onBack={goBack} />
+      <StackHeader
+        title={
+          contact
+            ? t(`contacts.detail.titles.${contact.thread.kind}`)
+            : undefined
+        }
+        onBack={() => navigation.goBack()}
+      />
       {renderContent()}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import type { Identity } from "@sheaf/core/contacts";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { getNetworkName, NetworkTile } from "../../../components/network";
 import { SettingsGroup } from "../../../components/ui";
 import { EncryptionLabel } from "../../security/EncryptionLabel";
@@ -19,15 +18,10 @@ export function EncryptionGroup({
           key={identity.roomId}
           leading={<NetworkTile network={identity.network} />}
           title={getNetworkName(identity.network)}
-          trailing={
-            <View style={styles.label}>
-              <EncryptionLabel room={identity} />
-            </View>
-          }
-        />
+        >
+          <EncryptionLabel room={identity} />
+        </CompactRow>
       ))}
     </SettingsGroup>
   );
 }
-
-const styles = StyleSheet.create({ label: { maxWidth: "52%" } });

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Contact } from "@sheaf/core/contacts";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
@@ -12,13 +12,8 @@ import { EncryptionGroup } from "./EncryptionGroup";
 import { MemberGroup } from "./MemberGroup";
 import { ProfileHeader } from "./ProfileHeader";
 
-export function GroupDetails({
-  contact: { thread, identities },
-  onLeft
-}: {
-  contact: Contact;
-  onLeft: () => void;
-}) {
+export function GroupDetails({ contact }: { contact: Contact }) {
+  const { thread, identities } = contact;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { contacts } = useSession();
@@ -28,34 +23,15 @@ export function GroupDetails({
   const network = getNetworkName(thread.replyRoute.network);
   const leaveMutation = useMutation({
     mutationFn: () => contacts.leaveGroup(thread.id),
-    onSuccess: onLeft,
+    onSuccess: () => navigation.dispatch(StackActions.popToTop()),
     onError: () => showSnackbar({ message: t("contacts.group.leaveFailed") }),
     onSettled: () => setIsSheetVisible(false)
   });
   return (
     <>
       <ProfileHeader
-        thread={thread}
+        contact={contact}
         subtitle={t("contacts.group.subtitle", { network })}
-        actions={[
-          {
-            icon: "chatbubble-outline",
-            label: t("contacts.detail.message"),
-            onPress: () => navigation.goBack()
-          },
-          {
-            icon: "search-outline",
-            label: t("search.title"),
-            onPress: () =>
-              navigation.navigate("Search", { threadId: thread.id })
-          },
-          {
-            icon: "time-outline",
-            label: t("scheduled.title"),
-            onPress: () =>
-              navigation.navigate("ThreadSchedule", { threadId: thread.id })
-          }
-        ]}
       />
       <SharedMediaGroup threadId={thread.id} />
       <MemberGroup roomId={thread.id} showsUserIds={!isBridged} />

@@ -69,7 +69,7 @@ export function IdentityGroup({
               leading={<NetworkTile network={identity.network} />}
               title={handle ? formatHandle(handle) : displayName}
               subtitle={
-                handle
+                handle && displayName !== thread.title
                   ? t("contacts.networkAndHandle", {
                       network,
                       handle: displayName

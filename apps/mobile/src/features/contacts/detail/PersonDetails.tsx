@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Contact } from "@sheaf/core/contacts";
 import { useTranslation } from "react-i18next";
 import { formatNetworkNames } from "../../../components/network";
@@ -13,14 +12,12 @@ import { ReplyNetworkGroup } from "./ReplyNetworkGroup";
 
 export function PersonDetails({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { thread, identities, nickname, blockState } = contact;
-  const threadId = thread.id;
+  const { thread, identities, blockState } = contact;
   const networkCount = thread.networks.length;
   return (
     <>
       <ProfileHeader
-        thread={thread}
+        contact={contact}
         subtitle={
           networkCount > 1
             ? t("contacts.detail.networkCount", { count: networkCount })
@@ -28,29 +25,6 @@ export function PersonDetails({ contact }: { contact: Contact }) {
                 network: formatNetworkNames(thread.networks)
               })
         }
-        actions={[
-          {
-            icon: "chatbubble-outline",
-            label: t("contacts.detail.message"),
-            onPress: () => navigation.goBack()
-          },
-          {
-            icon: "search-outline",
-            label: t("search.title"),
-            onPress: () => navigation.navigate("Search", { threadId })
-          },
-          {
-            icon: "pricetag-outline",
-            label: t("contacts.nickname.title"),
-            onPress: () =>
-              navigation.navigate("Nickname", { threadId, nickname })
-          },
-          {
-            icon: "time-outline",
-            label: t("scheduled.title"),
-            onPress: () => navigation.navigate("ThreadSchedule", { threadId })
-          }
-        ]}
       />
       {blockState === "blocked" && (
         <Banner
@@ -61,7 +35,7 @@ export function PersonDetails({ contact }: { contact: Contact }) {
       )}
       <IdentityGroup contact={contact} />
       {networkCount > 1 && <ReplyNetworkGroup thread={thread} />}
-      <SharedMediaGroup threadId={threadId} />
+      <SharedMediaGroup threadId={thread.id} />
       <EncryptionGroup identities={identities} />
       <LookupGroup contact={contact} />
       {blockState !== "unavailable" && (

@@ -1,26 +1,53 @@
-import type { ThreadSummary } from "@sheaf/core/threads";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import type { Contact } from "@sheaf/core/contacts";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Text, type Action, type IconName } from "../../../components/ui";
 import { avatarSizes, pressedStyle, spacing } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
 import { IconCircle } from "../IconCircle";
 import { ThreadAvatar } from "../../../components/ThreadAvatar";
 
-/** Fits five actions on a small phone. With larger text, they wrap. */
-const MIN_ACTION_WIDTH = 64;
+type ProfileAction = Action & { icon: IconName };
 
-interface ProfileHeaderProps {
-  thread: ThreadSummary;
-  subtitle: string;
-  actions: readonly (Action & { icon: IconName })[];
+function useProfileActions({ thread, nickname }: Contact): ProfileAction[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const threadId = thread.id;
+  const actions: ProfileAction[] = [
+    {
+      icon: "chatbubble-outline",
+      label: t("contacts.detail.message"),
+      onPress: () => navigation.goBack()
+    },
+    {
+      icon: "search-outline",
+      label: t("search.title"),
+      onPress: () => navigation.navigate("Search", { threadId })
+    },
+    {
+      icon: "time-outline",
+      label: t("scheduled.title"),
+      onPress: () => navigation.navigate("ThreadSchedule", { threadId })
+    }
+  ];
+  if (thread.kind === "direct")
+    actions.push({
+      icon: "pricetag-outline",
+      label: t("contacts.nickname.title"),
+      onPress: () => navigation.navigate("Nickname", { threadId, nickname })
+    });
+  return actions;
 }
 
-export function ProfileHeader({
-  thread,
-  subtitle,
-  actions
-}: ProfileHeaderProps) {
-  const minWidth = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
+interface ProfileHeaderProps {
+  contact: Contact;
+  subtitle: string;
+}
+
+export function ProfileHeader({ contact, subtitle }: ProfileHeaderProps) {
+  const { thread } = contact;
+  const actions = useProfileActions(contact);
   return (
     <View style={styles.header}>
       <ThreadAvatar thread={thread} size={avatarSizes.profile} />
@@ -43,11 +70,7 @@ export function ProfileHeader({
             role="button"
             aria-label={label}
             onPress={onPress}
-            style={({ pressed }) => [
-              styles.action,
-              { minWidth },
-              pressed && pressedStyle
-            ]}
+            style={({ pressed }) => [styles.action, pressed && pressedStyle]}
           >
             <IconCircle large icon={icon} />
             <Text variant="caption" align="center">
@@ -67,9 +90,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignSelf: "stretch",
     flexWrap: "wrap",
-    rowGap: spacing.sm,
+    gap: spacing.sm,
     justifyContent: "center",
     marginTop: spacing.lg
   },
-  action: { flex: 1, maxWidth: 88, alignItems: "center", gap: spacing.xsPlus }
+  action: { minWidth: 68, alignItems: "center", gap: spacing.xsPlus }
 });

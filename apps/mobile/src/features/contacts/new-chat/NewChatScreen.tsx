@@ -1,95 +1,32 @@
 import type { PhoneContact } from "@sheaf/core/contacts";
-import { formatHandle } from "@sheaf/core/threads";
 import type { ThreadSummary } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSession } from "../../../app/hooks";
 import { ConnectionBanner } from "../../../components/ConnectionBanner";
-import { getNetworkName, NetworkTile } from "../../../components/network";
 import {
-  Avatar,
   Banner,
+  BannerSlot,
   Screen,
-  Spinner,
   StackHeader
 } from "../../../components/ui";
-import { i18n } from "../../../i18n";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { avatarSizes, spacing } from "../../../theme";
-import { IconCircle } from "../IconCircle";
 import { createChatItem } from "../picker/ChatPicker";
 import { PickerFilters } from "../picker/PickerFilters";
-import { PickerList, type PickerItem } from "../picker/PickerList";
+import { PickerList } from "../picker/PickerList";
 import { useChatSearch } from "../picker/useChatSearch";
 import { listPhoneDestinations, type Destination } from "./destinations";
 import { NetworkChoiceSheet } from "./NetworkChoiceSheet";
 import { describeNewChatError } from "./new-chat-errors";
+import {
+  addHeading,
+  createContactItem,
+  createDestinationItem,
+  createGroupItem
+} from "./recipient-items";
 import { usePhoneBridges } from "./usePhoneBridges";
 import { useRecipients } from "./useRecipients";
-
-function createDestinationItem(
-  { network, botUserId, handle }: Destination,
-  pending: Destination | null,
-  onPress: () => void
-): PickerItem {
-  return {
-    key: `${botUserId} ${handle}`,
-    row: {
-      leading: <NetworkTile network={network} />,
-      title: i18n.t("contacts.newChat.message", {
-        recipient: formatHandle(handle)
-      }),
-      subtitle: i18n.t("contacts.newChat.onNetwork", {
-        network: getNetworkName(network)
-      }),
-      trailing: pending?.handle === handle &&
-        pending.botUserId === botUserId && <Spinner />,
-      onPress
-    }
-  };
-}
-
-function createContactItem(
-  { phone, name, photoUri }: PhoneContact,
-  pending: Destination | null,
-  onPress: () => void
-): PickerItem {
-  return {
-    key: phone,
-    row: {
-      leading: (
-        <Avatar
-          name={name}
-          colorKey={phone}
-          mxcUrl={null}
-          photoUri={photoUri}
-          size={avatarSizes.compact}
-        />
-      ),
-      title: name,
-      subtitle: formatHandle(phone),
-      trailing: pending?.handle === phone && <Spinner />,
-      onPress
-    }
-  };
-}
-
-function createGroupItem(onPress: () => void): PickerItem {
-  return {
-    key: "newGroup",
-    row: {
-      leading: <IconCircle icon="people-outline" />,
-      title: i18n.t("contacts.newGroup.title"),
-      onPress
-    }
-  };
-}
-
-function addHeading(heading: string, items: PickerItem[]): PickerItem[] {
-  return items.length > 0 ? [{ key: heading, heading }, ...items] : [];
-}
 
 export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
   const { t } = useTranslation();
@@ -106,7 +43,9 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
         ? newChats.startPhoneChat(botUserId, handle)
         : newChats.startMatrixChat(handle)
   });
-  const pending = startMutation.isPending ? startMutation.variables : null;
+  const pendingDestination = startMutation.isPending
+    ? startMutation.variables
+    : null;
   const openThread = (threadId: string) =>
     navigation.replace("Thread", { threadId });
 
@@ -123,7 +62,15 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
 
   function startChat(destination: Destination) {
     setSelectedContact(null);
-    if (!pending) startMutation.mutate(destination, { onSuccess: openThread });
+    if (!pendingDestination)
+      startMutation.mutate(destination, { onSuccess: openThread });
+  }
+
+  function getEmptyDescription() {
+    if (recipients.isOffline) return t("contacts.newChat.emptyOffline");
+    return recipients.isPhoneNumber
+      ? t("contacts.newChat.noPhoneNetwork")
+      : t("contacts.newChat.emptyDescription");
   }
 
   const items = [
@@ -131,7 +78,9 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
       ? [createGroupItem(() => navigation.navigate("NewGroup"))]
       : []),
     ...recipients.typedDestinations.map(destination =>
-      createDestinationItem(destination, pending, () => startChat(destination))
+      createDestinationItem(destination, pendingDestination, () =>
+        startChat(destination)
+      )
     ),
     ...addHeading(
       t("contacts.newChat.chats"),
@@ -142,7 +91,9 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
     ...addHeading(
       t("contacts.newChat.contacts"),
       recipients.contacts.map(contact =>
-        createContactItem(contact, pending, () => setSelectedContact(contact))
+        createContactItem(contact, pendingDestination, () =>
+          setSelectedContact(contact)
+        )
       )
     )
   ];
@@ -164,7 +115,7 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
       />
       <ConnectionBanner offlineMessage={t("contacts.newChat.offline")} />
       {startMutation.isError && (
-        <View style={styles.banner}>
+        <BannerSlot>
           <Banner
             tone="error"
             icon="alert-circle-outline"
@@ -173,16 +124,12 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
               startMutation.variables.network
             )}
           />
-        </View>
+        </BannerSlot>
       )}
       <PickerList
         items={items}
         searchQuery={chatsQuery}
-        emptyDescription={t(
-          recipients.isPhoneNumber
-            ? "contacts.newChat.noPhoneNetwork"
-            : "contacts.newChat.emptyDescription"
-        )}
+        emptyDescription={getEmptyDescription()}
       />
       {selectedContact && (
         <NetworkChoiceSheet
@@ -198,7 +145,3 @@ export function NewChatScreen({ navigation }: RootScreenProps<"NewChat">) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
-});

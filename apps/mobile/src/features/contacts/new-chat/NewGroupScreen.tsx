@@ -128,7 +128,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
         <Button
           label={t("contacts.newGroup.create")}
           busy={createMutation.isPending}
-          disabled={isOffline || name.trim() === ""}
+          disabled={isOffline || inviteeField.isAdding || name.trim() === ""}
           onPress={createGroup}
         />
         <Text variant="footnote" color="textSecondary" align="center">
@@ -137,7 +137,7 @@ export function NewGroupScreen({ navigation }: RootScreenProps<"NewGroup">) {
       </PageContent>
       <DiscardGuard
         hasInput={
-          (name !== "" || invitees.length > 0) &&
+          (name !== "" || hasTypedInvitee || invitees.length > 0) &&
           (createMutation.isIdle || createMutation.isError)
         }
       />

@@ -24,10 +24,13 @@ export function useInvitees() {
 
   const addMutation = useMutation({
     mutationFn: (userId: string) => newChats.fetchInvitee(userId),
-    onSuccess: invitee => {
+    onSuccess: (invitee, userId) => {
       removeInvitee(invitee.userId);
       setInvitees(current => [...current, invitee]);
-      setField({ text: "" });
+      // The user may have begun the next ID during the request.
+      setField(({ text }) => ({
+        text: parseUserId(text, serverName) === userId ? "" : text
+      }));
     },
     onError: error => showError(describeNewChatError(error, "matrix"))
   });

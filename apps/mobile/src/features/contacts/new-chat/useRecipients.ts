@@ -34,6 +34,7 @@ export function useRecipients(query: ChatQuery) {
     });
 
   return {
+    isOffline,
     bridges,
     typedDestinations,
     contacts: results && bridges.length > 0 ? results.contacts : [],

@@ -2,7 +2,7 @@ import type { ThreadKind, ThreadSummary } from "@sheaf/core/threads";
 import { useTranslation } from "react-i18next";
 import { avatarSizes } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
-import { formatThreadHandles } from "../describe-thread";
+import { formatThreadHandles } from "../thread-handles";
 import { ThreadAvatar } from "../../../components/ThreadAvatar";
 import { PickerFilters } from "./PickerFilters";
 import { PickerList, type PickerItem } from "./PickerList";

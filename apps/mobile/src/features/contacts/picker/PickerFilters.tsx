@@ -1,8 +1,8 @@
 import type { Network } from "@sheaf/core/bridges";
 import type { ChatQuery } from "@sheaf/core/contacts";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { NetworkFilterChips } from "../../../components/network";
-import { SearchField } from "../../../components/ui";
+import { ChipRow, SearchField } from "../../../components/ui";
 import { spacing } from "../../../theme";
 
 interface PickerFiltersProps {
@@ -29,28 +29,18 @@ export function PickerFilters({
         />
       </View>
       {networks.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.chips}
-        >
+        <ChipRow>
           <NetworkFilterChips
             networks={networks}
             selectedNetwork={query.network}
             onSelect={network => onChangeQuery({ ...query, network })}
           />
-        </ScrollView>
+        </ChipRow>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm
-  }
+  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs }
 });

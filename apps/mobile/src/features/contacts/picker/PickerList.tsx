@@ -4,8 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ListSkeleton, ScreenStateView, Text } from "../../../components/ui";
-import { spacing } from "../../../theme";
+import {
+  ListSkeleton,
+  LoadErrorView,
+  ScreenStateView,
+  SEARCH_LIST_PROPS,
+  SectionHeading,
+  useAnnouncement
+} from "../../../components/ui";
 import {
   CompactRow,
   type CompactRowProps
@@ -21,20 +27,11 @@ interface PickerListProps {
   emptyDescription: string;
 }
 
-/** By default the list follows its first visible row, which hides a result that appears above it. */
-const CONTENT_POSITION = { disabled: true };
-
 function renderItem({ item }: { item: PickerItem }) {
-  if ("row" in item) return <CompactRow {...item.row} />;
-  return (
-    <Text
-      role="heading"
-      variant="caption"
-      color="textSecondary"
-      style={styles.heading}
-    >
-      {item.heading}
-    </Text>
+  return "row" in item ? (
+    <CompactRow {...item.row} />
+  ) : (
+    <SectionHeading title={item.heading} />
   );
 }
 
@@ -45,23 +42,20 @@ export function PickerList({
 }: PickerListProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isEmpty = searchQuery.status === "success" && items.length === 0;
+  useAnnouncement(isEmpty ? t("contacts.picker.empty") : undefined);
 
   function renderContent() {
     if (searchQuery.status === "pending") return <ListSkeleton />;
     if (searchQuery.status === "error") {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("contacts.picker.error")}
-          action={{
-            label: t("common.retry"),
-            onPress: () => void searchQuery.refetch()
-          }}
+          onRetry={searchQuery.refetch}
         />
       );
     }
-    if (items.length === 0)
+    if (isEmpty)
       return (
         <ScreenStateView
           icon="search-outline"
@@ -76,9 +70,7 @@ export function PickerList({
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => ("row" in item ? "row" : "heading")}
-        maintainVisibleContentPosition={CONTENT_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...SEARCH_LIST_PROPS}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     );
@@ -91,11 +83,4 @@ export function PickerList({
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  heading: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs
-  }
-});
+const styles = StyleSheet.create({ container: { flex: 1 } });

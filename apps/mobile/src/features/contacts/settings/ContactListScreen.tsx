@@ -10,16 +10,9 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "../../../app/hooks";
 import { ConnectionBanner } from "../../../components/ConnectionBanner";
 import { getNetworkName } from "../../../components/network";
-import {
-  Button,
-  ConfirmationSheet,
-  PageContent,
-  Screen,
-  StackHeader,
-  Text,
-  TextField
-} from "../../../components/ui";
+import { ConfirmationSheet, Screen, StackHeader } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
+import { FieldEditor } from "../FieldEditor";
 
 function getErrorKey(error: unknown) {
   if (error instanceof WrongBridgeError) return "wrongBridge";
@@ -38,7 +31,6 @@ export function ContactListScreen({
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const address = parseServerAddress(text);
-  const goBack = () => navigation.goBack();
   const saveMutation = useMutation({
     mutationFn: () =>
       contacts.setContactListUrl(botUserId, address?.baseUrl ?? null),
@@ -46,10 +38,15 @@ export function ContactListScreen({
       setErrorMessage(t(`contacts.contactList.errors.${getErrorKey(error)}`))
   });
 
+  function changeText(nextText: string) {
+    setText(nextText);
+    setErrorMessage(undefined);
+  }
+
   function saveAddress() {
     setIsSheetVisible(false);
     setErrorMessage(undefined);
-    saveMutation.mutate(undefined, { onSuccess: goBack });
+    saveMutation.mutate();
   }
 
   function submitAddress() {
@@ -65,33 +62,24 @@ export function ContactListScreen({
         title={t("contacts.contactList.title", {
           network: getNetworkName(network)
         })}
-        onBack={goBack}
+        onBack={() => navigation.goBack()}
       />
       <ConnectionBanner />
-      <PageContent>
-        <TextField
-          autoFocus
-          label={t("contacts.contactList.address")}
-          icon="link-outline"
-          placeholder={t("contacts.contactList.placeholder")}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          readOnly={saveMutation.isPending}
-          value={text}
-          error={errorMessage}
-          onChangeText={setText}
-          onSubmitEditing={submitAddress}
-        />
-        <Text variant="footnote" color="textSecondary">
-          {t("contacts.contactList.hint")}
-        </Text>
-        <Button
-          label={t("contacts.save")}
-          busy={saveMutation.isPending}
-          onPress={submitAddress}
-        />
-      </PageContent>
+      <FieldEditor
+        label={t("contacts.contactList.address")}
+        hint={t("contacts.contactList.hint")}
+        icon="link-outline"
+        placeholder={t("contacts.contactList.placeholder")}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        savedValue={url ?? ""}
+        saveStatus={saveMutation.status}
+        error={errorMessage}
+        onChangeText={changeText}
+        onSave={submitAddress}
+      />
       <ConfirmationSheet
         destructive
         visible={isSheetVisible}

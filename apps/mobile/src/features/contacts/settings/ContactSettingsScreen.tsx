@@ -3,7 +3,6 @@ import type { ContactListStatus } from "@sheaf/core/contacts";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useSession } from "../../../app/hooks";
 import { getNetworkName, NetworkTile } from "../../../components/network";
 import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
@@ -17,11 +16,9 @@ import {
   Spinner,
   StackHeader,
   SwitchRow,
-  Text,
   useSnackbar
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { spacing } from "../../../theme";
 import { useAddressBook } from "./useAddressBook";
 
 export function ContactSettingsScreen({
@@ -63,8 +60,8 @@ function AddressBookSection() {
   }
 
   return (
-    <View>
-      <SettingsGroup>
+    <>
+      <SettingsGroup footer={t("contacts.settings.addressBookPrivacy")}>
         <SwitchRow
           leading={<IconTile icon="book-outline" tint="orange" />}
           title={t("contacts.settings.addressBook")}
@@ -75,15 +72,12 @@ function AddressBookSection() {
           onValueChange={setEnabled}
         />
       </SettingsGroup>
-      <Text variant="footnote" color="textSecondary" style={styles.note}>
-        {t("contacts.settings.addressBookPrivacy")}
-      </Text>
       <PermissionRefusedSheet
         permission="contacts"
         visible={isPermissionRefused}
         onClose={() => setIsPermissionRefused(false)}
       />
-    </View>
+    </>
   );
 }
 
@@ -125,25 +119,19 @@ function ContactListSection() {
   if (!lists) return <Spinner />;
   if (lists.length === 0) return null;
   return (
-    <View>
-      <SettingsGroup label={t("contacts.settings.lists")}>
-        {lists.map(list => (
-          <SettingsRow
-            key={list.botUserId}
-            leading={<NetworkTile network={list.network} />}
-            title={getNetworkName(list.network)}
-            value={describeList(list)}
-            onPress={() => openList(list)}
-          />
-        ))}
-      </SettingsGroup>
-      <Text variant="footnote" color="textSecondary" style={styles.note}>
-        {t("contacts.settings.listsDescription")}
-      </Text>
-    </View>
+    <SettingsGroup
+      label={t("contacts.settings.lists")}
+      footer={t("contacts.settings.listsDescription")}
+    >
+      {lists.map(list => (
+        <SettingsRow
+          key={list.botUserId}
+          leading={<NetworkTile network={list.network} />}
+          title={getNetworkName(list.network)}
+          value={describeList(list)}
+          onPress={() => openList(list)}
+        />
+      ))}
+    </SettingsGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { marginHorizontal: spacing.lg, marginVertical: spacing.sm }
-});

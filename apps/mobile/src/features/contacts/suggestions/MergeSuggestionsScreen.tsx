@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
+  LoadErrorView,
   PageContent,
   Screen,
   ScreenStateView,
@@ -34,11 +35,9 @@ function SuggestionCards() {
   const { data, dataUpdatedAt, isError, refetch } = useSuggestions();
   if (isError) {
     return (
-      <ScreenStateView
-        tone="error"
-        icon="alert-circle-outline"
+      <LoadErrorView
         title={t("contacts.suggestions.error")}
-        action={{ label: t("common.retry"), onPress: () => void refetch() }}
+        onRetry={refetch}
       />
     );
   }

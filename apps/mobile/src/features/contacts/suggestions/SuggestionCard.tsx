@@ -15,7 +15,7 @@ import {
 } from "../../../theme";
 import { getThreadTitle } from "../../thread/thread-title";
 import { CompactRow } from "../../../components/CompactRow";
-import { formatThreadHandles } from "../describe-thread";
+import { formatThreadHandles } from "../thread-handles";
 import { ThreadAvatar } from "../../../components/ThreadAvatar";
 import { useDecisions } from "../useDecisions";
 
@@ -132,9 +132,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   reasonText: { flexShrink: 1 },
   buttons: {
     flexDirection: "row",
+    flexWrap: "wrap",
     gap: spacing.md,
     marginTop: spacing.sm,
     paddingHorizontal: spacing.lg
   },
-  button: { flex: 1 }
+  // With large text, a button widens or moves to its own line before its label wraps.
+  button: { flexGrow: 1, minWidth: "40%" }
 }));

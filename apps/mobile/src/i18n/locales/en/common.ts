@@ -10,5 +10,11 @@ export const common = {
   loading: "Loading",
   today: "Today",
   yesterday: "Yesterday",
+  discard: {
+    title: "Discard your changes?",
+    message: "What you typed here hasn't been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing"
+  },
   list: "{{leadingItems}} and {{lastItem}}"
 } as const;

@@ -2,12 +2,6 @@ export const contacts = {
   save: "Save",
   saveFailed: "Couldn't save that. Try again.",
   networkAndHandle: "{{network}} · {{handle}}",
-  discard: {
-    title: "Discard your changes?",
-    message: "What you typed here hasn't been saved.",
-    confirm: "Discard",
-    cancel: "Keep editing"
-  },
   decisions: {
     merged: "Chats merged",
     mergeFailed: "Couldn't merge",
@@ -42,6 +36,7 @@ export const contacts = {
   },
   detail: {
     open: "Details of {{name}}",
+    titles: { direct: "Contact info", group: "Group info" },
     networkCount: "On {{count}} networks",
     singleNetwork: "On {{network}}",
     missing: "This chat no longer exists",
@@ -121,6 +116,7 @@ export const contacts = {
     offline: "You're offline. You can only open existing chats.",
     emptyDescription:
       "Enter a number with its country code, or a Matrix ID such as @ana:example.org.",
+    emptyOffline: "Reconnect to start a chat with someone new.",
     noPhoneNetwork:
       "To message a number, choose or connect a network that uses phone numbers.",
     errors: {
