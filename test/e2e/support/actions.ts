@@ -37,7 +37,12 @@ export async function waitForText(page: Page, text: string) {
 
 /** Telegram and SMS rooms merge only after the first sync, once their contacts' profiles have loaded. */
 export async function waitForSyncedInbox(page: Page) {
-  await expect(page.getByTestId("inbox")).toBeVisible();
+  await expect(
+    page
+      .getByTestId("inbox")
+      .getByTestId(/^network-badge/)
+      .first()
+  ).toBeVisible();
   await expect(page.getByText("Updating…")).toBeHidden();
   for (const { contact } of mergedThreads) {
     await expect(getInboxRow(page, contact.name).nth(1)).toBeHidden();
