@@ -51,7 +51,7 @@ test("bubbles, viewer and shared media", async ({
   await expect
     .poll(async () => (await page.getByAltText(/terrace/).boundingBox())?.width)
     .toBeGreaterThan(1000);
-  await screenshots.captureState("viewer-zoomed");
+  await screenshots.captureState("viewer-zoomed", ["phone"]);
   await getButton(page, "Close").click();
 
   await getButton(page, "Play video").click();
@@ -62,7 +62,7 @@ test("bubbles, viewer and shared media", async ({
   await scrollUntilVisible(getVisibleText(page, "Went scouting"), -300);
   await screenshots.captureState("thread-earlier");
 
-  await getVisibleText(page, THREAD_TITLE).click();
+  await getButton(page, `Details of ${THREAD_TITLE}`).click();
   await waitForText(page, "0:06");
   await screenshots.captureState("contact");
   await getVisibleText(page, "Photos, videos and files").click();
