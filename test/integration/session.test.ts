@@ -46,19 +46,22 @@ describe("sign-in", () => {
     ).rejects.toMatchObject({ reason: "wrongCredentials" });
   });
 
-  test.each([" ana ", "@ana", "@ana:example.org", "ana:example.org"])(
-    "the username %j signs in",
-    async username => {
-      const { homeserver, account } = await startTestDeployment();
+  test.each([
+    " ana ",
+    "@ana",
+    "@ana:example.org",
+    "ana:example.org",
+    "\u200e@ana:example.org"
+  ])("the username %j signs in", async username => {
+    const { homeserver, account } = await startTestDeployment();
 
-      const device = await signInDevice({
-        homeserver,
-        account: { ...account, username }
-      });
+    const device = await signInDevice({
+      homeserver,
+      account: { ...account, username }
+    });
 
-      expect(device.session.account.userId).toBe("@ana:example.org");
-    }
-  );
+    expect(device.session.account.userId).toBe("@ana:example.org");
+  });
 
   test("an SSO callback with another state value is rejected", async () => {
     const { homeserver } = await startTestDeployment();

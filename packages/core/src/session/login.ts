@@ -16,7 +16,10 @@ const SSO_STATE_BYTES = 16;
 
 /** Accepts `ana`, `@ana`, `@ana:example.org`, `ana:example.org` and an email address. */
 export function createLoginIdentifier(username: string): JsonObject {
-  const name = username.trim().replace(/^@/, "");
+  const name = username
+    .replace(/\p{Cf}/gu, "")
+    .trim()
+    .replace(/^@/, "");
   if (name.includes("@"))
     return { type: "m.id.thirdparty", medium: "email", address: name };
   return { type: "m.id.user", user: name.includes(":") ? `@${name}` : name };
