@@ -33,6 +33,9 @@ test("a prompt can have a description, options and a way to skip it", () => {
 test.each([
   ["phone", "\u202a+49 (0) 155/5000\u20110009\u202c", "+4915550000009"],
   ["phone", "0049 155 5000 0009", "+4915550000009"],
+  ["phone", "+٤٩ ١٥٥ ٥٠٠٠ ٠٠٠٩", "+4915550000009"],
+  ["code", "۱۲۳۴۵", "12345"],
+  ["code", "１２３４５", "12345"],
   ["code", " 123 45\n", "12345"],
   ["url", " https://chat.example.org ", "https://chat.example.org"],
   ["password", " correct horse ", " correct horse "]

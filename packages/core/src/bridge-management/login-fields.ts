@@ -1,3 +1,5 @@
+import { parseDigits } from "libphonenumber-js/min";
+
 export type LoginFieldType =
   | "phone"
   | "email"
@@ -79,6 +81,11 @@ export function isSecretField(type: LoginFieldType): boolean {
   return !PUBLIC_FIELD_TYPES.includes(type);
 }
 
+/** Arabic, Persian and Japanese keyboards have digits of their own. */
+function convertToAsciiDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, digit => parseDigits(digit) || digit);
+}
+
 /** Converts what people type or paste to the form that bridges accept. */
 export function normalizeLoginInput(
   type: LoginFieldType,
@@ -88,12 +95,12 @@ export function normalizeLoginInput(
   const visibleText = text.replace(/\p{Cf}/gu, "").trim();
   switch (type) {
     case "phone":
-      return visibleText
+      return convertToAsciiDigits(visibleText)
         .replace("(0)", "")
         .replace(/[\s()./\p{Pd}]/gu, "")
         .replace(/^00/, "+");
     case "code":
-      return visibleText.replace(/\s/g, "");
+      return convertToAsciiDigits(visibleText).replace(/\s/g, "");
     default:
       return visibleText;
   }
