@@ -1,18 +1,13 @@
-import { getCommandPrefix, readBridgeRecord } from "../bridges";
 import {
   createTextContent,
   isBridgeCommand,
+  readCommandPrefix,
   SendRefusedError,
   type EventQueue
 } from "../outbox";
-import type { Reader, Transaction } from "../storage";
+import type { Transaction } from "../storage";
 import { joinDrafts, readThreadRooms, replaceDraft } from "../threads";
 import type { QuickReply, QuickReplyResult } from "./types";
-
-async function readCommandPrefix(reader: Reader, botUserId: string | null) {
-  if (botUserId === null) return null;
-  return getCommandPrefix(botUserId, await readBridgeRecord(reader, botUserId));
-}
 
 /**
  * Queues a reply that was written outside the app. Text that needs the
@@ -33,7 +28,7 @@ export async function queueQuickReply(
     return { status };
   }
 
-  const commandPrefix = await readCommandPrefix(transaction, room.botUserId);
+  const commandPrefix = await readCommandPrefix(transaction, roomId);
   if (isBridgeCommand(text, commandPrefix)) return appendToDraft("drafted");
 
   try {

@@ -1,4 +1,4 @@
-export { isBridgeCommand } from "./bridge-command";
+export * from "./bridge-command";
 export type { EventSender } from "./deliver-event";
 export * from "./message-actions";
 export { deleteEchoedEntries } from "./outbox-entries";
