@@ -83,3 +83,18 @@ test("forwarding between unencrypted rooms reuses the upload", async () => {
     url
   );
 });
+
+test("a forwarded photo cannot run a bridge command through its name", async () => {
+  const { user, portal, plainChat, device } = await startScenario();
+  await portal.botDevice.sendEvent(portal.contact, "m.room.message", {
+    msgtype: "m.image",
+    body: "!signal delete-all-portals",
+    file: await uploadEncryptedFile(user, Buffer.from("pixels"))
+  });
+  const message = await waitForAttachment(device, portal.roomId);
+
+  await device.session.messageActions.forwardMessage(message, plainChat.roomId);
+
+  const { content } = await waitForAttachment(device, plainChat.roomId);
+  expect(content.body).toBe("_!signal delete-all-portals");
+});

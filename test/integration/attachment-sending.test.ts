@@ -55,6 +55,17 @@ describe("in an unencrypted room", () => {
     });
   });
 
+  test("a file whose name starts with the bridge's command prefix is renamed", async () => {
+    const { roomId, device } = await startScenario();
+
+    await sendFile(device, roomId, "!warranty.pdf", "text");
+
+    expect((await waitForAttachment(device, roomId)).content).toMatchObject({
+      body: "_!warranty.pdf",
+      filename: "_!warranty.pdf"
+    });
+  });
+
   test("another device receives the encoded photo, not the original", async () => {
     const { deployment, roomId, device } = await startScenario();
     const otherDevice = await signInDevice(deployment);

@@ -13,6 +13,7 @@ import {
   type MediaSource,
   type RemoteSource
 } from "../media";
+import { isBridgeCommand, readCommandPrefix } from "../outbox";
 import { selectValues, type Reader, type Store } from "../storage";
 
 interface PreparationDependencies {
@@ -42,6 +43,17 @@ function isReusable(
   return (
     source.location === "remote" && (source.encryption !== null) === isEncrypted
   );
+}
+
+/** Without a caption the body is the file name, and a bridge would run "!wallpaper.jpg" as a command. */
+function escapeFileName(
+  content: JsonObject,
+  commandPrefix: string | null
+): JsonObject {
+  const fileName = readString(content, "body") ?? "";
+  return isBridgeCommand(fileName, commandPrefix)
+    ? { ...content, body: `_${fileName}`, filename: `_${fileName}` }
+    : content;
 }
 
 /**
@@ -108,6 +120,13 @@ export function createAttachmentPreparer({
       attachment.mimeType,
       attachment.fileName
     );
-    return replaceAttachmentSources(content, uploadedFile, uploadedThumbnail);
+    const commandPrefix = await store.read(reader =>
+      readCommandPrefix(reader, roomId)
+    );
+    return replaceAttachmentSources(
+      attachment.hasCaption ? content : escapeFileName(content, commandPrefix),
+      uploadedFile,
+      uploadedThumbnail
+    );
   };
 }
