@@ -48,12 +48,18 @@ const LITTLE_ENDIAN_EXIF = Buffer.concat([
   Buffer.from(LATITUDE)
 ]);
 
+function createFile(...parts: (Buffer | string)[]): Buffer {
+  return Buffer.concat(parts.map(part => Buffer.from(part)));
+}
+
+const GPS_ONLY_TIFF = createFile(
+  decodeHex("49492a00 08000000 0100 0200 0500 03000000 1a000000 00000000"),
+  LATITUDE
+);
+const XMP = `exif:GPSLatitude="${LATITUDE}"`;
+
 function createBox(type: string, ...children: (Buffer | string)[]): Buffer {
-  const box = Buffer.concat([
-    Buffer.alloc(4),
-    Buffer.from(type),
-    ...children.map(child => Buffer.from(child))
-  ]);
+  const box = createFile(Buffer.alloc(4), type, ...children);
   box.writeUInt32BE(box.length);
   return box;
 }
@@ -99,6 +105,24 @@ test("a photo sent as a file loses its coordinates", async () => {
 });
 
 test.each([
+  ["IMG_1.jxl", createFile(createBox("JXL ", "sign"), TIFF)],
+  ["panorama.tif", createFile("II+\0", TIFF)]
+])(
+  "%s is refused, because its coordinates cannot be erased",
+  async (fileName, content) => {
+    const deployment = await startTestDeployment();
+    const { roomId } = await deployment.bridges.whatsapp.createDirectChat(MIRA);
+    const device = await signInDevice(deployment);
+
+    await expect(
+      sendFile(device, roomId, fileName, content)
+    ).rejects.toMatchObject({
+      reason: "locationNotErased"
+    });
+  }
+);
+
+test.each([
   ["big-endian Exif", EXIF],
   ["little-endian Exif", LITTLE_ENDIAN_EXIF],
   ["Exif with invalid offsets", `Exif\0\0MM\0*zzzz${LATITUDE}`],
@@ -111,15 +135,33 @@ test.each([
 
 test.each([
   ["a HEIF image's Exif", createHeif(createBox("mdat", "\0\0\0\x06", EXIF))],
-  [
-    "a HEIF image's XMP",
-    createHeif(createBox("mdat", `exif:GPSLatitude="${LATITUDE}"`))
-  ],
+  ["a HEIF image's XMP", createHeif(createBox("mdat", XMP))],
   ["a HEIF motion photo", createHeif(createBox("mpvd", VIDEO))],
   ["a JPEG motion photo", Buffer.concat([createJpeg(), VIDEO])],
   ["a JPEG's second image", Buffer.concat([createJpeg(), createJpeg(EXIF)])],
   ["a DNG", TIFF],
-  ["a WebP image", Buffer.concat([Buffer.from("RIFF\n\0\0\0WEBP"), TIFF])]
+  ["a WebP image", createFile("RIFF\n\0\0\0WEBP", TIFF)],
+  ["a GIF", createFile("GIF89a", XMP)],
+  ["a Photoshop file", createFile("8BPS\0\x01", TIFF)],
+  ["a JPEG 2000 image", createFile(createBox("jP  ", "sign"), TIFF)],
+  [
+    "a CR3 photo",
+    createFile(
+      createBox("ftyp", "crx "),
+      createBox("moov", createBox("uuid", createBox("CMT4", GPS_ONLY_TIFF)))
+    )
+  ],
+  ["a CRW photo", createFile("II\x1a\0\0\0HEAPCCDR", XMP)],
+  ["a RAF photo", createFile("FUJIFILMCCD-RAW ", createJpeg(EXIF))],
+  ["an MRW photo", createFile("\0MRM", TIFF)],
+  ["an X3F photo", createFile("FOVb", createJpeg(EXIF))],
+  ["an ORF photo", createFile("IIRO", TIFF.subarray(4))],
+  ["an RW2 photo", createFile("IIU\0", TIFF.subarray(4), createJpeg(EXIF))],
+  ["a video's XMP", createFile(VIDEO, createBox("uuid", XMP))],
+  [
+    "a QuickTime video without an ftyp box",
+    createBox("moov", createBox("trak", createBox("udta", LATITUDE)))
+  ]
 ])("erases the coordinates of %s", async (_description, content) => {
   expect(String(await eraseLocation(content))).not.toContain(LATITUDE);
 });
@@ -156,6 +198,15 @@ test.each([
     createPng("paDd", Buffer.alloc(64), "a765c471")
   );
 });
+
+test.each(["The wide river", "MMORPG notes", "FUJIFILM manual"])(
+  "a text file that starts with %j is unchanged",
+  async firstWords => {
+    const text = createFile(firstWords, XMP);
+
+    expect(await eraseLocation(text)).toEqual(text);
+  }
+);
 
 test("a PNG keeps its other text", async () => {
   const image = createPng("tEXt", Buffer.from("Title\0Floor plan"));

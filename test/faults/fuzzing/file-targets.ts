@@ -12,7 +12,7 @@ import {
 import type { MediaStore } from "@sheaf/core/media";
 import { ModelImportError } from "@sheaf/core/transcription";
 import { zipSync } from "fflate";
-import { MetadataLimitError } from "../../../packages/core/src/attachments/location/file-view";
+import { LocationNotErasedError } from "../../../packages/core/src/attachments/location/errors";
 import { parseCalendarFile } from "../../../packages/core/src/calendar/icalendar";
 import { createModelExtractor } from "../../../packages/core/src/transcription/model-archive";
 import { createMemoryMediaStore } from "../../fakes/memory-media-store";
@@ -136,7 +136,7 @@ export const FILE_TARGETS: FuzzTarget[] = [
       "Latitude>1"
     ],
     parseInput: input =>
-      isAccepted(MetadataLimitError, () =>
+      isAccepted(LocationNotErasedError, () =>
         eraseLocationInPlace(encodeLatin1(input))
       )
   },

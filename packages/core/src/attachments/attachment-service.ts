@@ -7,7 +7,7 @@ import {
 import { SendRefusedError, type EventQueue } from "../outbox";
 import { createEmitter } from "../runtime";
 import { startFileCleanup, type CleanupDependencies } from "./file-cleanup";
-import { MetadataLimitError } from "./location/file-view";
+import { LocationNotErasedError } from "./location/errors";
 import { buildAttachmentContent, getPhotoEncoding } from "./outgoing-content";
 import { readAttachmentMessage, readSharedMedia } from "./shared-media";
 import { stageAttachment, type StagingDependencies } from "./stage-attachment";
@@ -42,7 +42,7 @@ export function createAttachmentService(
       dependencies,
       attachment
     ).catch((error: unknown) => {
-      throw error instanceof MetadataLimitError
+      throw error instanceof LocationNotErasedError
         ? new SendRefusedError("locationNotErased", roomId)
         : error;
     });

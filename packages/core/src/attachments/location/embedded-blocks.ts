@@ -1,7 +1,7 @@
 import { CHUNK_BYTES } from "../../media";
-import { eraseExifLocation } from "./exif";
+import { eraseExifLocation, eraseRootDirectory } from "./exif";
 import { decodeLatin1, encodeLatin1, type FileView } from "./file-view";
-import { eraseMovieLocation } from "./movie";
+import { eraseMovieLocation, listBoxes } from "./movie";
 
 /** Longer than any signature, so that one across a chunk boundary is found. */
 const OVERLAP_BYTES = 16;
@@ -25,12 +25,23 @@ async function eraseXmpCoordinate(block: FileView): Promise<void> {
     await block.writeBytes(0, encodeLatin1(property.replace(/\d/g, "0")));
 }
 
+/** In a CR3 file, the box `CMT4` holds a TIFF structure whose root is the GPS directory. */
+function eraseCanonGpsBox(block: FileView): Promise<boolean> {
+  return eraseRootDirectory(block.createSubview("CMT4".length));
+}
+
 const BLOCK_FORMATS: BlockFormat[] = [
   { signature: "II*\0", eraseLocation: eraseExifLocation },
   { signature: "MM\0*", eraseLocation: eraseExifLocation },
+  { signature: "CMT4II*\0", eraseLocation: eraseCanonGpsBox },
+  { signature: "CMT4MM\0*", eraseLocation: eraseCanonGpsBox },
   { signature: "Latitude", eraseLocation: eraseXmpCoordinate },
   { signature: "Longitude", eraseLocation: eraseXmpCoordinate },
-  { signature: "ftyp", signatureOffset: 4, eraseLocation: eraseMovieLocation }
+  {
+    signature: "ftyp",
+    signatureOffset: 4,
+    eraseLocation: async block => eraseMovieLocation(await listBoxes(block))
+  }
 ];
 
 function findSignatureIndexes(chunk: Uint8Array, signature: string): number[] {

@@ -49,33 +49,54 @@ function isGpsPointer({ tag, valueBytes }: DirectoryEntry): boolean {
   return tag === GPS_DIRECTORY_TAG && valueBytes === INLINE_VALUE_BYTES;
 }
 
-async function eraseGpsDirectory(tiff: FileView): Promise<void> {
+async function readHeader(tiff: FileView) {
   const header = await readDataView(tiff, 0, HEADER_BYTES);
   const isLittleEndian = header.getUint16(0) === LITTLE_ENDIAN_MARK;
-  const rootOffset = header.getUint32(4, isLittleEndian);
-  const rootEntries = await readDirectory(tiff, rootOffset, isLittleEndian);
-  const gpsOffset = rootEntries.find(isGpsPointer)?.valueOffset;
-  if (!gpsOffset) return;
+  return { isLittleEndian, rootOffset: header.getUint32(4, isLittleEndian) };
+}
 
-  const entries = await readDirectory(tiff, gpsOffset, isLittleEndian);
+async function eraseDirectory(
+  tiff: FileView,
+  offset: number,
+  isLittleEndian: boolean
+): Promise<void> {
+  const entries = await readDirectory(tiff, offset, isLittleEndian);
   for (const { valueOffset, valueBytes } of entries) {
     if (valueBytes > INLINE_VALUE_BYTES)
       await fillWithZeros(tiff.createSubview(valueOffset, valueBytes));
   }
   const directoryBytes = ENTRY_COUNT_BYTES + entries.length * ENTRY_BYTES;
-  await fillWithZeros(tiff.createSubview(gpsOffset, directoryBytes));
+  await fillWithZeros(tiff.createSubview(offset, directoryBytes));
+}
+
+/** Returns false if `erase` reads beyond the end of the data. */
+async function tryErase(erase: () => Promise<void>): Promise<boolean> {
+  try {
+    await erase();
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
 }
 
 /**
  * Empties the GPS directory of the TIFF structure at the start of `tiff`, and keeps
  * the other fields, such as the orientation. Returns false if an offset is invalid.
  */
-export async function eraseExifLocation(tiff: FileView): Promise<boolean> {
-  try {
-    await eraseGpsDirectory(tiff);
-    return true;
-  } catch (error) {
-    if (error instanceof RangeError) return false;
-    throw error;
-  }
+export function eraseExifLocation(tiff: FileView): Promise<boolean> {
+  return tryErase(async () => {
+    const { rootOffset, isLittleEndian } = await readHeader(tiff);
+    const rootEntries = await readDirectory(tiff, rootOffset, isLittleEndian);
+    const gpsOffset = rootEntries.find(isGpsPointer)?.valueOffset;
+    if (gpsOffset) await eraseDirectory(tiff, gpsOffset, isLittleEndian);
+  });
+}
+
+/** Returns false if an offset is invalid. */
+export function eraseRootDirectory(tiff: FileView): Promise<boolean> {
+  return tryErase(async () => {
+    const { rootOffset, isLittleEndian } = await readHeader(tiff);
+    await eraseDirectory(tiff, rootOffset, isLittleEndian);
+  });
 }

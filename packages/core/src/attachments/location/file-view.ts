@@ -1,14 +1,10 @@
 import { CHUNK_BYTES, type MediaPath, type MediaStore } from "../../media";
+import { LocationNotErasedError } from "./errors";
 
 /** Enough for a PNG of 150 MB in chunks of 8 KB. */
 const MAX_ACCESS_COUNT = 20_000;
 /** Offsets in the metadata can point at the same bytes any number of times. */
 const MAX_EXTRA_ACCESS_BYTES = 16 * 1024 * 1024;
-
-/** The file's location may be intact, so it must not be sent. */
-export class MetadataLimitError extends Error {
-  override name = "MetadataLimitError";
-}
 
 /** A byte range of a stored file. Offsets count from the start of the range. */
 export interface FileView {
@@ -20,7 +16,7 @@ export interface FileView {
   createSubview(offset: number, byteCount?: number): FileView;
 }
 
-/** An access rejects with `MetadataLimitError` once the work exceeds what any real file needs. */
+/** An access rejects with `LocationNotErasedError` once the work exceeds what any real file needs. */
 export async function openFileView(
   mediaStore: MediaStore,
   path: MediaPath
@@ -36,7 +32,7 @@ export async function openFileView(
       accessCount > MAX_ACCESS_COUNT ||
       accessedBytes > 2 * fileSizeBytes + MAX_EXTRA_ACCESS_BYTES
     )
-      throw new MetadataLimitError(
+      throw new LocationNotErasedError(
         `The metadata exceeds the limit at accessCount ${accessCount} and accessedBytes ${accessedBytes}`
       );
   }

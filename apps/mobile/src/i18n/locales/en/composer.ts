@@ -45,7 +45,7 @@ export const composer = {
     fileTooLargeForNetwork: "{{network}} accepts files up to {{limit}}",
     fileTooLargeForServer: "Your server accepts files up to {{limit}}",
     locationNotErased:
-      "This file looks damaged, so Sheaf can't remove its location",
+      "Not sent: Sheaf can't remove this file's location. Try a JPEG or MP4 copy.",
     captionUnsupported: "{{network}} doesn't allow a caption on this file",
     captionTooLong:
       "{{network}} allows up to {{limit}} characters in a caption",
