@@ -1,4 +1,3 @@
-import { Keyboard } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { AppLockScreen } from "../features/app-lock/AppLockScreen";
 import { AddBridgeScreen } from "../features/bridges/AddBridgeScreen";
@@ -80,12 +79,7 @@ export function RootNavigator() {
             name="SendAttachments"
             component={SendAttachmentsScreen}
           />
-          <Stack.Screen
-            name="MediaViewer"
-            component={MediaViewerScreen}
-            // The thread stays attached in its own pane, where the input would keep the focus.
-            listeners={{ focus: () => Keyboard.dismiss() }}
-          />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
         </Stack.Group>
         <Stack.Screen name="Bridge" component={BridgeScreen} />
         <Stack.Screen name="AddBridge" component={AddBridgeScreen} />

@@ -1,7 +1,12 @@
 import { ThemeProvider, useTheme, type Route } from "@react-navigation/native";
 import { NativeStackView } from "@react-navigation/native-stack";
-import { useMemo, type ComponentProps, type ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  useLayoutEffect,
+  useMemo,
+  type ComponentProps,
+  type ReactNode
+} from "react";
+import { Keyboard, StyleSheet, View, type ViewStyle } from "react-native";
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets
@@ -43,10 +48,20 @@ export function Pane({
   const insets = usePaneInsets(left, width === undefined);
   const theme = useTransparentTheme();
   const isHidden = isCovered || (routes.length === 0 && !placeholder);
+  const stackRoutes = stack.state.routes;
+  // Above the base route, a back swipe on iOS would close the stack's first screen.
+  const nativeRoutes =
+    routes[0] === stackRoutes[0] ? routes : [BASE_ROUTE, ...routes];
+
+  // A pane stays attached below another one, so its input would keep the focus.
+  const isBelowTop = routes.length > 0 && routes.at(-1) !== stackRoutes.at(-1);
+  useLayoutEffect(() => {
+    if (isBelowTop) Keyboard.dismiss();
+  }, [isBelowTop]);
 
   const baseDescriptor = {
     ...stack.describe(BASE_ROUTE, true),
-    options: { headerShown: false },
+    options: { headerShown: false, animationTypeForReplace: "pop" } as const,
     render: () => <>{placeholder}</>
   };
 
@@ -69,8 +84,8 @@ export function Pane({
             {...stack}
             state={{
               ...stack.state,
-              routes: [BASE_ROUTE, ...routes],
-              index: routes.length
+              routes: nativeRoutes,
+              index: nativeRoutes.length - 1
             }}
             descriptors={{
               ...stack.descriptors,

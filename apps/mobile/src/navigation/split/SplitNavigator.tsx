@@ -42,6 +42,5 @@ export function createSplitNavigator(): TypedNavigator<
   NativeStackTypeBag<RootStackParamList, undefined>,
   undefined
 > {
-  // eslint-disable-next-line @typescript-eslint/no-unsafe-return -- The factory returns `any` and leaves the type to its caller.
   return createNavigatorFactory(SplitNavigator)();
 }
