@@ -48,12 +48,17 @@ export function DeepLinkHandler() {
     if (!thread) return showInboxWithNotice();
     // A second screen of the same thread would have a second copy of its draft.
     const routes = navigation.getState()?.routes ?? [];
-    const openIndex = routes.findIndex(route => isRouteOfThread(route, thread));
-    if (openIndex >= 0) {
-      const coveringCount = routes.length - 1 - openIndex;
+    const openRoute = routes.find(route => isRouteOfThread(route, thread));
+    if (openRoute) {
+      const coveringCount = routes.length - 1 - routes.indexOf(openRoute);
       if (coveringCount > 0)
         navigation.dispatch(StackActions.pop(coveringCount));
-      if (eventId) navigation.dispatch(CommonActions.setParams({ eventId }));
+      // Unsaved input can keep another thread on top, so the action names its route.
+      if (eventId)
+        navigation.dispatch({
+          ...CommonActions.setParams({ eventId }),
+          source: openRoute.key
+        });
       return;
     }
     // `navigate` would reuse an open thread's screen, with the text typed for another person.

@@ -1,4 +1,8 @@
-import { CommonActions, type Route } from "@react-navigation/native";
+import {
+  CommonActions,
+  StackActions,
+  type Route
+} from "@react-navigation/native";
 import { createSplitRouter } from "./split-router";
 
 const TABS = { key: "tabs", name: "Tabs" };
@@ -48,6 +52,32 @@ test("a detail screen opens its destination above itself", () => {
   const routes = applyAction([TABS, THREAD], THREAD.key, action);
 
   expect(routes).toMatchObject([TABS, THREAD, { name: "Contact" }]);
+});
+
+test("a screen is not reused for another recipient", () => {
+  const params = { threadId: "!b" };
+  const action = CommonActions.navigate("Thread", params);
+
+  const routes = applyAction([TABS, CONTACT, THREAD], CONTACT.key, action);
+
+  expect(routes).toMatchObject([TABS, CONTACT, THREAD, { params }]);
+});
+
+test("selecting a tab reuses the tabs", () => {
+  const params = { screen: "Bridges" };
+  const action = CommonActions.navigate("Tabs", params);
+
+  const routes = applyAction([TABS, THREAD], "inbox-tab", action);
+
+  expect(routes).toEqual([{ ...TABS, params }]);
+});
+
+test("a covered screen replaces itself, not the thread above it", () => {
+  const action = StackActions.replace("Archived");
+
+  const routes = applyAction([TABS, CONTACT, THREAD], CONTACT.key, action);
+
+  expect(routes).toMatchObject([TABS, { name: "Archived" }, THREAD]);
 });
 
 test("going back from a list also closes the detail", () => {

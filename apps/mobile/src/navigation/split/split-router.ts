@@ -1,4 +1,5 @@
 import {
+  StackActions,
   StackRouter,
   type Route,
   type StackRouterOptions
@@ -33,6 +34,14 @@ function getRemainingRoutes(
   return [...list.slice(0, sourceIndex + 1), ...openRoutes.slice(-1)];
 }
 
+/** `navigate` reuses a top screen of the same name, whose state belongs to its old parameters. */
+function needsNewScreen(routes: Route<string>[], destination: Destination) {
+  const topRoute = routes.at(-1);
+  // The parameters of the tabs only select a tab.
+  if (!topRoute || destination.name === "Tabs") return false;
+  return hashDestination(topRoute) !== hashDestination(destination);
+}
+
 /**
  * A stack router for lists that stay usable below the top of the stack. When a
  * list navigates, the destination replaces the detail, unless it is open there.
@@ -44,16 +53,24 @@ export function createSplitRouter(
   return {
     ...stackRouter,
     getStateForAction(state, action, options) {
-      const applyAction = (routes: Route<string>[]) =>
+      const applyAction = (routes: Route<string>[], stackAction = action) =>
         stackRouter.getStateForAction(
           { ...state, routes, index: routes.length - 1 },
-          action,
+          stackAction,
           options
         );
 
       if (action.type === "NAVIGATE" && action.source) {
-        return applyAction(
-          getRemainingRoutes(state.routes, action.source, action.payload)
+        const { source, payload } = action;
+        const routes = getRemainingRoutes(state.routes, source, payload);
+        return needsNewScreen(routes, payload)
+          ? applyAction(routes, StackActions.push(payload.name, payload.params))
+          : applyAction(routes);
+      }
+      if (action.type === "REPLACE" && action.source) {
+        // Without a target, a slow form would replace the thread that a notification has opened above it.
+        return (
+          applyAction(state.routes, { ...action, target: state.key }) ?? state
         );
       }
       if (action.type === "GO_BACK" && action.source) {
