@@ -73,7 +73,7 @@ test("the watch uses the phone's message keys", () => {
 });
 
 test("the iOS widget's background opens the inbox", () => {
-  expect(readProjectFile("ios/SheafWidget/UnreadWidgetView.swift")).toContain(
+  expect(readProjectFile("ios/SheafShared/WidgetContent.swift")).toContain(
     `.widgetURL(URL(string: "${INBOX_URL}"))`
   );
 });

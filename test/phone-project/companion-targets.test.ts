@@ -50,10 +50,18 @@ describe.each([
     destination: { dstSubfolderSpec: 13 }
   },
   {
+    name: "SheafLockScreen",
+    idSuffix: "lockscreen",
+    productType: "com.apple.product-type.app-extension",
+    sourcePattern: /^ios\/Sheaf(LockScreen|Shared)\/.*\.swift$/,
+    destination: { dstSubfolderSpec: 13 }
+  },
+  {
     name: "SheafWatch",
     idSuffix: "watchkitapp",
     productType: "com.apple.product-type.application",
-    sourcePattern: /^ios\/Sheaf(Watch|Shared)\/(?!SnapshotFile).*\.swift$/,
+    sourcePattern:
+      /^ios\/Sheaf(Watch|Shared)\/(?!SnapshotFile|SnapshotProvider|WidgetContent).*\.swift$/,
     destination: {
       dstSubfolderSpec: 16,
       dstPath: "$(CONTENTS_FOLDER_PATH)/Watch"
@@ -135,7 +143,7 @@ describe.each([
   });
 });
 
-test.each(["Sheaf", "SheafWidget"])(
+test.each(["Sheaf", "SheafWidget", "SheafLockScreen"])(
   "%s is entitled to the snapshot file's app group",
   name => {
     const [, appGroupId] = /appGroupId = "(.+)"/.exec(
@@ -152,11 +160,25 @@ test("the watch app asks for no entitlement", () => {
   expect(parsePlist("SheafWatch", "CODE_SIGN_ENTITLEMENTS")).toEqual({});
 });
 
-test("the widget extension declares WidgetKit's extension point", () => {
-  expect(parsePlist("SheafWidget", "INFOPLIST_FILE").NSExtension).toEqual({
-    NSExtensionPointIdentifier: "com.apple.widgetkit-extension"
-  });
+test("a locked phone hides only the widgets that name chats", () => {
+  const protectionClasses = ["SheafWidget", "SheafLockScreen"].map(
+    name =>
+      parsePlist(name, "CODE_SIGN_ENTITLEMENTS")[
+        "com.apple.developer.default-data-protection"
+      ]
+  );
+
+  expect(protectionClasses).toEqual(["NSFileProtectionComplete", undefined]);
 });
+
+test.each(["SheafWidget", "SheafLockScreen"])(
+  "%s declares WidgetKit's extension point",
+  name => {
+    expect(parsePlist(name, "INFOPLIST_FILE").NSExtension).toEqual({
+      NSExtensionPointIdentifier: "com.apple.widgetkit-extension"
+    });
+  }
+);
 
 test("the watch app names the phone app as its companion", () => {
   expect(parsePlist("SheafWatch", "INFOPLIST_FILE")).toMatchObject({
