@@ -7,10 +7,12 @@ import {
 } from "react";
 import {
   FlexWidget,
+  ImageWidget,
   SvgWidget,
   TextWidget,
   type FlexWidgetProps,
   type FlexWidgetStyle,
+  type ImageWidgetProps,
   type SvgWidgetProps,
   type TextWidgetProps
 } from "react-native-android-widget";
@@ -104,6 +106,19 @@ export function convertWidgetTree(
     const source = `data:image/svg+xml,${encodeURIComponent(svg)}`;
     return (
       <img alt="" src={source} width={style?.width} height={style?.height} />
+    );
+  }
+  if (node.type === ImageWidget) {
+    const { image, imageWidth, imageHeight, radius } =
+      node.props as ImageWidgetProps;
+    return (
+      <img
+        alt=""
+        src={String(image)}
+        width={imageWidth}
+        height={imageHeight}
+        style={{ borderRadius: radius, objectFit: "cover" }}
+      />
     );
   }
   const renderComponent = node.type as (props: unknown) => ReactNode;

@@ -79,6 +79,18 @@ test("the small widget shows the total over three avatars", async () => {
   expect(listDrawnTexts()).toEqual(["8", "unread chats", "M", "J"]);
 });
 
+test("a cached avatar replaces the initial", async () => {
+  const { ready } = SAMPLE_SNAPSHOTS;
+  const row = { ...ready.unreadThreads[0]!, avatarUri: "file:///mira.png" };
+
+  await drawWidget({ ...ready, unreadThreads: [row] }, MEDIUM);
+
+  expect(listDrawnTexts()).not.toContain(row.initial);
+  expect(listDrawnProps()).toContainEqual(
+    expect.objectContaining({ image: { uri: row.avatarUri } })
+  );
+});
+
 test("a row shows the name, the snippet and the count", async () => {
   await drawWidget(SAMPLE_SNAPSHOTS.ready, MEDIUM);
 

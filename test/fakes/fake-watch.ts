@@ -10,6 +10,7 @@ export class FakeWatch implements WatchLink {
   private readonly refreshRequests = createAsyncEmitter<void>();
   private readonly replies = createAsyncEmitter<IncomingReply>();
   private hasApp = false;
+  private showsApp = false;
   readonly onRefreshRequest = this.refreshRequests.subscribe;
   readonly onReply = this.replies.subscribe;
 
@@ -20,6 +21,10 @@ export class FakeWatch implements WatchLink {
     return this.hasApp;
   }
 
+  async isAppOpen(): Promise<boolean> {
+    return this.showsApp;
+  }
+
   sendSnapshot(snapshot: Snapshot): void {
     this.snapshot = snapshot;
   }
@@ -27,7 +32,12 @@ export class FakeWatch implements WatchLink {
   /** Installs the watch app if necessary. Resolves when the phone's task has finished. */
   openApp(): Promise<void> {
     this.hasApp = true;
+    this.showsApp = true;
     return this.refreshRequests.emit();
+  }
+
+  closeApp(): void {
+    this.showsApp = false;
   }
 
   /** Resolves with the phone's only answer, once its task has finished. */

@@ -89,6 +89,25 @@ describe("the widgets", () => {
     expect(widgets.updateCount).toBe(updateCount);
   });
 
+  test("show an avatar that is on the phone", async () => {
+    const avatarUrl = await deployment.user.uploadMedia(
+      Buffer.from("pixels"),
+      "image/png"
+    );
+    const chat = await deployment.bridges.signal.createDirectChat({
+      name: "Jonas",
+      avatarUrl
+    });
+    const avatarUri = await phone.session.media.loadAvatar(avatarUrl);
+    await chat.contact.sendText("Hello");
+
+    await phone.receivePush();
+
+    expect(widgets.snapshot?.unreadThreads).toContainEqual(
+      expect.objectContaining({ title: "Jonas", avatarUri })
+    );
+  });
+
   test("receive none of the watch's messages", () => {
     expect(widgets.snapshot?.recentThreads).toEqual([]);
   });
@@ -183,6 +202,34 @@ describe("the watch", () => {
     expect(
       Buffer.byteLength(JSON.stringify(watch.snapshot), "utf16le")
     ).toBeLessThan(256 * 1024);
+  });
+});
+
+describe("while the phone's app is on screen", () => {
+  const getWatchUnreadCount = () => watch.snapshot?.unreadThreadCount;
+
+  async function readThread() {
+    phone.platform.isForeground.setValue(true);
+    await phone.session.threads.markThreadRead(signalChat.roomId);
+    await phone.waitThroughBackoff(() =>
+      expect(widgets.snapshot?.unreadThreadCount).toBe(0)
+    );
+  }
+
+  test("an open watch app follows each change", async () => {
+    await readThread();
+
+    expect(getWatchUnreadCount()).toBe(0);
+  });
+
+  test("a closed watch app is updated only once the user leaves", async () => {
+    watch.closeApp();
+    await readThread();
+    expect(getWatchUnreadCount()).toBe(1);
+
+    phone.platform.isForeground.setValue(false);
+
+    await waitUntil(() => expect(getWatchUnreadCount()).toBe(0));
   });
 });
 

@@ -1,8 +1,8 @@
 import { TurboModuleRegistry, type TurboModule } from "react-native";
 
 export interface Spec extends TurboModule {
-  /** Writes `json` to the app group's container and, if it has changed, reloads the widgets. */
-  saveSnapshot(json: string): Promise<void>;
+  /** If `json` has changed, stores it and the avatar files in the app group, and reloads the widgets. */
+  saveSnapshot(json: string, avatarUris: string[]): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>("NativeWidgetsIOS");

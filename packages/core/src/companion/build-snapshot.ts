@@ -47,7 +47,7 @@ function buildNetworkLabel(
 }
 
 function buildThreadRow(
-  { thread, messages }: ThreadContent,
+  { thread, messages, avatarUri = null }: ThreadContent,
   { formatter, detail }: SnapshotOptions
 ): ThreadRow {
   const [latestMessage = null] = messages;
@@ -65,6 +65,7 @@ function buildThreadRow(
     isGroup: thread.kind === "group",
     initial: initial && truncateText(initial, MAX_NAME_LENGTH),
     avatarColor,
+    avatarUri,
     network: buildNetworkLabel(network, formatter),
     snippet: truncateText(snippet, MAX_SNIPPET_LENGTH),
     unreadCount: thread.unread

@@ -1,8 +1,9 @@
+import type { MediaService } from "../media";
 import type { SettingsStore } from "../preferences";
 import type { Observable } from "../runtime";
 import type { SyncStatus } from "../sync";
 import { buildSnapshot, createEmptySnapshot } from "./build-snapshot";
-import { readSnapshotContent } from "./snapshot-content";
+import { readSnapshotContent, type ThreadContent } from "./snapshot-content";
 import type { CompanionService } from "./types";
 import { sendWatchReply, type WatchReplyDependencies } from "./watch-replies";
 
@@ -11,12 +12,14 @@ const UPDATE_TIME_KEY = "snapshotUpdateTs";
 interface CompanionDependencies extends WatchReplyDependencies {
   syncStatus: Observable<SyncStatus>;
   settingsStore: SettingsStore;
+  media: Pick<MediaService, "findAvatar">;
 }
 
 export function createCompanionService(
   dependencies: CompanionDependencies
 ): CompanionService {
-  const { store, syncStatus, settingsStore, clock, signal } = dependencies;
+  const { store, syncStatus, settingsStore, media, clock, signal } =
+    dependencies;
 
   /** The time is stored, because the next process may start without a connection. */
   function saveUpdateTimeIfLive() {
@@ -24,6 +27,12 @@ export function createCompanionService(
     settingsStore.setString(UPDATE_TIME_KEY, String(clock.getTime()));
   }
   syncStatus.subscribe(saveUpdateTimeIfLive);
+
+  async function addCachedAvatar(content: ThreadContent) {
+    const { avatarUrl } = content.thread;
+    if (!avatarUrl) return content;
+    return { ...content, avatarUri: await media.findAvatar(avatarUrl) };
+  }
 
   return {
     async createSnapshot(options) {
@@ -39,8 +48,11 @@ export function createCompanionService(
       const content = await store.read(reader =>
         readSnapshotContent(reader, options)
       );
+      const unreadThreads = await Promise.all(
+        content.unreadThreads.map(addCachedAvatar)
+      );
       return buildSnapshot(
-        content,
+        { ...content, unreadThreads },
         options,
         isStale ? Number(updateTime) : null
       );

@@ -20,6 +20,8 @@ const threadRowSchema = z.object({
   initial: z.string().nullable(),
   /** "#RRGGBB". */
   avatarColor: z.string(),
+  /** A file on the phone. Set only for an unread thread whose avatar is cached. */
+  avatarUri: z.string().nullable(),
   /** That of the latest message. */
   network: networkLabelSchema,
   snippet: z.string(),

@@ -21,6 +21,7 @@ export interface ThreadContent {
   thread: ThreadSummary;
   /** Newest first. */
   messages: Message[];
+  avatarUri?: string | null;
 }
 
 export interface SnapshotContent {

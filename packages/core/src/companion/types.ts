@@ -52,6 +52,8 @@ export interface IncomingReply {
 /** The connection to the watch app. The process keeps running until a listener resolves. */
 export interface WatchLink {
   isAppInstalled(): Promise<boolean>;
+  /** Whether the watch is in range and shows its app. */
+  isAppOpen(): Promise<boolean>;
   /** The system delivers the latest snapshot once the watch is in range. */
   sendSnapshot(snapshot: Snapshot): void;
   /** The watch app was installed or opened. */

@@ -37,6 +37,17 @@ export interface MediaRepository {
   deleteMedia(mxcUrls: readonly string[]): Promise<void>;
 }
 
+/** Image decoders go by the content, so the extension need not match it. */
+function createAvatarSource(mxcUrl: string): RemoteSource {
+  return {
+    location: "remote",
+    mxcUrl,
+    encryption: null,
+    extension: "png",
+    scaledSize: AVATAR_SIZE
+  };
+}
+
 export function createMediaService(
   dependencies: MediaDependencies
 ): MediaService & MediaRepository {
@@ -45,6 +56,10 @@ export function createMediaService(
   const progress = createTransferProgress();
   const transferDependencies = { ...dependencies, cache, progress };
   const downloader = createDownloader(transferDependencies);
+
+  async function findFile(source: MediaSource) {
+    return mediaStore.findFile(cache.getPath(source));
+  }
 
   function loadFile(source: MediaSource, maxBytes = Infinity) {
     return source.location === "remote"
@@ -58,17 +73,9 @@ export function createMediaService(
     getUploadLimit: createUploadLimitReader(dependencies),
     getCacheSize: () => cache.getSize(),
     clearCache: () => cache.deleteAllMedia(),
-    findFile: source => mediaStore.findFile(cache.getPath(source)),
-
-    // Image decoders go by the content, so the extension need not match it.
-    loadAvatar: mxcUrl =>
-      loadFile({
-        location: "remote",
-        mxcUrl,
-        encryption: null,
-        extension: "png",
-        scaledSize: AVATAR_SIZE
-      }),
+    findFile,
+    loadAvatar: mxcUrl => loadFile(createAvatarSource(mxcUrl)),
+    findAvatar: mxcUrl => findFile(createAvatarSource(mxcUrl)),
 
     cancelDownload(source) {
       downloader.cancelDownloads(

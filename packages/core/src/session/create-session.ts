@@ -166,6 +166,7 @@ export function createSession(
     push: createPushService({ ...dependencies, syncNow }),
     companion: createCompanionService({
       ...dependencies,
+      media,
       outbox,
       threads,
       syncNow,

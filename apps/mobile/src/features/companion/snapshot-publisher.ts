@@ -30,6 +30,7 @@ export function startSnapshotPublisher(
   let pendingDelay: AbortController | null = null;
   let lastWidgetJson: string | null = null;
   let lastWatchJson: string | null = null;
+  let isWatchUpdateDue = false;
 
   function getDetail({ preferences }: Session): SnapshotDetail {
     if (isAppLockEnabled.getValue()) return "count";
@@ -67,22 +68,35 @@ export function startSnapshotPublisher(
     queuedUpdate = null;
     const state = sessionState.getValue();
     if (state.status === "loading") return;
-    const hasWatchApp = (await watch?.isAppInstalled()) ?? false;
+    const includesWatch = isWatchUpdateDue;
+    isWatchUpdateDue = false;
+    const hasWatchApp = includesWatch && Boolean(await watch?.isAppInstalled());
     const snapshot = await createSnapshot(state, hasWatchApp);
     // The next state has queued its own update.
     if (state !== sessionState.getValue()) return;
     // The system keeps the last snapshot for a watch app that is installed again.
-    updateWatch(hasWatchApp ? snapshot : createEmptySnapshot("loading"));
+    if (includesWatch)
+      updateWatch(hasWatchApp ? snapshot : createEmptySnapshot("loading"));
     await updateWidgets({ ...snapshot, recentThreads: [] });
   }
 
-  function publishSnapshot() {
+  function queueUpdate() {
     pendingDelay?.abort();
     pendingDelay = null;
     queuedUpdate ??= enqueueTask(updateTargets).catch(error =>
       logger.warn("companion.publishFailed", error)
     );
     return queuedUpdate;
+  }
+
+  function publishSnapshot() {
+    isWatchUpdateDue = true;
+    return queueUpdate();
+  }
+
+  /** Reading the watch's messages would slow the screens, and leaving the app updates the watch anyway. */
+  async function canDeferWatchUpdate() {
+    return isForeground.getValue() && !(await watch?.isAppOpen());
   }
 
   async function publishAfterDelay(session: Session) {
@@ -92,7 +106,9 @@ export function startSnapshotPublisher(
     pendingDelay = new AbortController();
     const { signal } = pendingDelay;
     await clock.waitFor(PUBLISH_DELAY_MS, signal);
-    if (!signal.aborted) await publishSnapshot();
+    if (signal.aborted) return;
+    if (await canDeferWatchUpdate()) await queueUpdate();
+    else await publishSnapshot();
   }
 
   sessionState.subscribe(state => {

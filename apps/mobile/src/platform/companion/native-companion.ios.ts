@@ -7,6 +7,7 @@ import type {
 import { createAsyncEmitter } from "@sheaf/core/runtime";
 import {
   getIsWatchAppInstalled,
+  getReachability,
   updateApplicationContext,
   watchEvents
 } from "react-native-watch-connectivity";
@@ -16,7 +17,10 @@ import { runWithBackgroundTime } from "../background-time";
 const widgets: Widgets = {
   showSnapshot: snapshot =>
     runWithBackgroundTime(() =>
-      NativeWidgets.saveSnapshot(JSON.stringify(snapshot))
+      NativeWidgets.saveSnapshot(
+        JSON.stringify(snapshot),
+        snapshot.unreadThreads.flatMap(row => row.avatarUri ?? [])
+      )
     ),
   // The widget extension draws the saved snapshot without starting the app.
   onRefreshRequest: () => () => {}
@@ -44,6 +48,7 @@ function createWatchLink(): WatchLink {
 
   return {
     isAppInstalled: getIsWatchAppInstalled,
+    isAppOpen: getReachability,
     sendSnapshot: snapshot =>
       updateApplicationContext({ snapshot: JSON.stringify(snapshot) }),
     onRefreshRequest: refreshRequests.subscribe,

@@ -34,7 +34,8 @@ test("saves the widgets' snapshot as JSON", async () => {
   await createCompanionPlatform().widgets.showSnapshot(SNAPSHOT);
 
   expect(NativeWidgetsIOS.saveSnapshot).toHaveBeenCalledWith(
-    JSON.stringify(SNAPSHOT)
+    JSON.stringify(SNAPSHOT),
+    []
   );
 });
 

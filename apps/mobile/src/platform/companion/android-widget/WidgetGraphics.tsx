@@ -1,6 +1,12 @@
 import ioniconCodePoints from "@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json";
 import type { NetworkLabel, ThreadRow } from "@sheaf/core/companion";
-import { FlexWidget, SvgWidget, TextWidget } from "react-native-android-widget";
+import {
+  FlexWidget,
+  ImageWidget,
+  SvgWidget,
+  TextWidget,
+  type ImageWidgetSource
+} from "react-native-android-widget";
 import { GLYPH_PATHS } from "../../../components/network/glyph-paths";
 import { LOGO_BUBBLES } from "../../../theme/logo-paths";
 import { avatarSizes, iconSizes } from "../../../theme/metrics";
@@ -74,17 +80,43 @@ export function NetworkBadge({ network: { id }, theme }: NetworkBadgeProps) {
   return <SquareSvg markup={markup} viewBoxSize={24} size={size} />;
 }
 
-export function WidgetAvatar({ row, theme }: { row: ThreadRow; theme: Theme }) {
+interface AvatarProps {
+  row: ThreadRow;
+  theme: Theme;
+}
+
+export function WidgetAvatar({ row, theme }: AvatarProps) {
+  if (!row.avatarUri) return <AvatarPlaceholder row={row} theme={theme} />;
+  return (
+    <ImageWidget
+      // The library reads file URIs, although its type omits them.
+      image={row.avatarUri as ImageWidgetSource}
+      imageWidth={AVATAR_SIZE}
+      imageHeight={AVATAR_SIZE}
+      radius={AVATAR_SIZE / 2}
+      // The background shows if the file cannot be decoded.
+      style={buildAvatarStyle(row)}
+    />
+  );
+}
+
+function buildAvatarStyle({ avatarColor }: ThreadRow) {
+  return {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderRadius: AVATAR_SIZE / 2,
+    backgroundColor: toWidgetColor(avatarColor)
+  };
+}
+
+function AvatarPlaceholder({ row, theme }: AvatarProps) {
   const { onAvatar } = theme.colors;
   return (
     <FlexWidget
       style={{
-        width: AVATAR_SIZE,
-        height: AVATAR_SIZE,
-        borderRadius: AVATAR_SIZE / 2,
+        ...buildAvatarStyle(row),
         alignItems: "center",
-        justifyContent: "center",
-        backgroundColor: toWidgetColor(row.avatarColor)
+        justifyContent: "center"
       }}
     >
       {row.initial ? (
