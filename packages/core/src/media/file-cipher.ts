@@ -1,4 +1,5 @@
 import { base64nopad, base64urlnopad, hex } from "@scure/base";
+import { decodeBase64, type Bytes } from "../runtime";
 import type { FileEncryption, MediaPath, MediaPlatform } from "./types";
 
 /** The most that is held in memory at once. A multiple of `BLOCK_BYTES`. */
@@ -8,8 +9,6 @@ const KEY_BYTES = 32;
 /** The first half of the IV. The second half is the block counter, which starts at zero. */
 const NONCE_BYTES = 8;
 const COUNTER_BITS = 64;
-
-type Bytes = Uint8Array<ArrayBuffer>;
 
 export interface CipherDependencies extends Pick<
   MediaPlatform,
@@ -37,15 +36,6 @@ export interface CipherJob {
   /** May equal `input`. */
   output: MediaPath;
   signal: AbortSignal;
-}
-
-/** Clients differ in their padding and alphabet. */
-function decodeBase64(text: string): Bytes {
-  const standardText = text
-    .replace(/=/g, "")
-    .replace(/-/g, "+")
-    .replace(/_/g, "/");
-  return new Uint8Array(base64nopad.decode(standardText));
 }
 
 function getCounterBlock(iv: Bytes, offset: number): Bytes {

@@ -1,5 +1,6 @@
 export * from "./async-emitter";
 export * from "./backoff";
+export * from "./bytes";
 export * from "./clock";
 export * from "./collections";
 export * from "./logger";

@@ -1,6 +1,7 @@
 import { CHUNK_BYTES } from "../../media";
+import { decodeLatin1, encodeLatin1 } from "../../runtime";
 import { eraseExifLocation, eraseRootDirectory } from "./exif";
-import { decodeLatin1, encodeLatin1, type FileView } from "./file-view";
+import { type FileView } from "./file-view";
 import { eraseMovieLocation, listBoxes } from "./movie";
 
 /** Longer than any signature, so that one across a chunk boundary is found. */

@@ -1,8 +1,9 @@
 import type { MediaPath, MediaStore } from "../../media";
+import { decodeLatin1 } from "../../runtime";
 import { eraseEmbeddedLocations } from "./embedded-blocks";
 import { LocationNotErasedError } from "./errors";
 import { eraseExifLocation } from "./exif";
-import { decodeLatin1, openFileView, type FileView } from "./file-view";
+import { openFileView, type FileView } from "./file-view";
 import { eraseJpegLocation } from "./jpeg";
 import { eraseMovieLocation, listBoxes } from "./movie";
 import { erasePngLocation } from "./png";

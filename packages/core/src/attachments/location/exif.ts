@@ -1,3 +1,4 @@
+import { createDataView } from "../../runtime";
 import { fillWithZeros, type FileView } from "./file-view";
 
 const GPS_DIRECTORY_TAG = 0x8825;
@@ -17,8 +18,7 @@ interface DirectoryEntry {
 }
 
 async function readDataView(tiff: FileView, offset: number, byteCount: number) {
-  const bytes = await tiff.readBytes(offset, byteCount);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return createDataView(await tiff.readBytes(offset, byteCount));
 }
 
 async function readDirectory(

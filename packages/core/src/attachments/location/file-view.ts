@@ -67,14 +67,6 @@ export async function fillWithZeros(view: FileView): Promise<void> {
   }
 }
 
-export function decodeLatin1(bytes: Uint8Array): string {
-  return String.fromCharCode(...bytes);
-}
-
-export function encodeLatin1(text: string): Uint8Array {
-  return new Uint8Array([...text].map(character => character.charCodeAt(0)));
-}
-
 export function decodeBigEndian(bytes: Uint8Array): number {
   return bytes.reduce((value, byte) => value * 256 + byte, 0);
 }

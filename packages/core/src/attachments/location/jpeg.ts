@@ -1,10 +1,6 @@
+import { decodeLatin1 } from "../../runtime";
 import { eraseExifLocation } from "./exif";
-import {
-  decodeBigEndian,
-  decodeLatin1,
-  fillWithZeros,
-  type FileView
-} from "./file-view";
+import { decodeBigEndian, fillWithZeros, type FileView } from "./file-view";
 
 const MARKER_PREFIX = 0xff;
 /** APP1 holds Exif or XMP, and APP13 holds IPTC fields, such as the city. */

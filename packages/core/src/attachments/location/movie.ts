@@ -1,10 +1,5 @@
-import {
-  decodeBigEndian,
-  decodeLatin1,
-  encodeLatin1,
-  fillWithZeros,
-  type FileView
-} from "./file-view";
+import { decodeLatin1, encodeLatin1 } from "../../runtime";
+import { decodeBigEndian, fillWithZeros, type FileView } from "./file-view";
 
 const TYPE_OFFSET = 4;
 const HEADER_BYTES = 8;

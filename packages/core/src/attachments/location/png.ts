@@ -1,10 +1,6 @@
 import crc32 from "crc-32";
-import {
-  decodeBigEndian,
-  decodeLatin1,
-  encodeLatin1,
-  type FileView
-} from "./file-view";
+import { decodeLatin1, encodeLatin1 } from "../../runtime";
+import { decodeBigEndian, type FileView } from "./file-view";
 
 const SIGNATURE_BYTES = 8;
 /** The size of a chunk's length, of its type and of its checksum. */

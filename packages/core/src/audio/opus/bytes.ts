@@ -1,10 +1,5 @@
+import { decodeLatin1 } from "../../runtime";
 import { AudioFormatError } from "./opus-stream";
-
-export const encodeAscii = (text: string) => new TextEncoder().encode(text);
-
-export function decodeAscii(bytes: Uint8Array): string {
-  return String.fromCharCode(...bytes);
-}
 
 export function hasSignature(
   bytes: Uint8Array,
@@ -12,7 +7,8 @@ export function hasSignature(
   offset = 0
 ): boolean {
   return (
-    decodeAscii(bytes.subarray(offset, offset + signature.length)) === signature
+    decodeLatin1(bytes.subarray(offset, offset + signature.length)) ===
+    signature
   );
 }
 
@@ -28,10 +24,6 @@ export function readRange(
     );
   }
   return bytes.subarray(offset, offset + byteCount);
-}
-
-export function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 export function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {

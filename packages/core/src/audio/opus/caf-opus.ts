@@ -1,11 +1,5 @@
-import {
-  concatenateBytes,
-  createView,
-  decodeAscii,
-  encodeAscii,
-  hasSignature,
-  readRange
-} from "./bytes";
+import { createDataView, decodeLatin1, encodeLatin1 } from "../../runtime";
+import { concatenateBytes, hasSignature, readRange } from "./bytes";
 import {
   assertChannelCount,
   assertPacketCount,
@@ -52,7 +46,7 @@ function findChunk(bytes: Uint8Array, type: string): Uint8Array | null {
   let offset = FILE_HEADER.length;
   while (offset < bytes.length) {
     const header = readRange(bytes, offset, CHUNK_HEADER_BYTES);
-    const size = Number(createView(header).getBigInt64(CHUNK_TYPE_BYTES));
+    const size = Number(createDataView(header).getBigInt64(CHUNK_TYPE_BYTES));
     offset += CHUNK_HEADER_BYTES;
     const body =
       size === UNKNOWN_SIZE
@@ -101,7 +95,7 @@ function readPacketSizes(
   const packetCount =
     bytesPerPacket > 0
       ? Math.floor(dataByteCount / bytesPerPacket)
-      : Number(createView(table).getBigUint64(TABLE.packetCount));
+      : Number(createDataView(table).getBigUint64(TABLE.packetCount));
   assertPacketCount(packetCount);
   if (bytesPerPacket > 0)
     return Array<number>(packetCount).fill(bytesPerPacket);
@@ -121,13 +115,13 @@ export function parseCafOpus(bytes: Uint8Array): OpusStream {
     0,
     DESCRIPTION_BYTES
   );
-  const formatId = decodeAscii(
+  const formatId = decodeLatin1(
     readRange(descriptionBytes, DESCRIPTION.formatId, 4)
   );
   if (formatId !== "opus")
     throw new AudioFormatError(`formatId is "${formatId}", expected "opus"`);
 
-  const description = createView(descriptionBytes);
+  const description = createDataView(descriptionBytes);
   const channelCount = description.getUint32(DESCRIPTION.channelCount);
   assertChannelCount(channelCount);
   const sampleRate = description.getFloat64(DESCRIPTION.sampleRate);
@@ -140,7 +134,7 @@ export function parseCafOpus(bytes: Uint8Array): OpusStream {
   const table = isConstantSize
     ? (findChunk(bytes, "pakt") ?? new Uint8Array(TABLE_HEADER_BYTES))
     : getChunk(bytes, "pakt");
-  const tableHeader = createView(readRange(table, 0, TABLE_HEADER_BYTES));
+  const tableHeader = createDataView(readRange(table, 0, TABLE_HEADER_BYTES));
   const data = getChunk(bytes, "data").subarray(EDIT_COUNT_BYTES);
 
   const packets: Uint8Array[] = [];
@@ -177,9 +171,9 @@ function createDescription(
   framesPerPacket: number
 ): Uint8Array {
   const bytes = new Uint8Array(DESCRIPTION_BYTES);
-  const description = createView(bytes);
+  const description = createDataView(bytes);
   description.setFloat64(DESCRIPTION.sampleRate, OPUS_SAMPLE_RATE);
-  bytes.set(encodeAscii("opus"), DESCRIPTION.formatId);
+  bytes.set(encodeLatin1("opus"), DESCRIPTION.formatId);
   description.setUint32(DESCRIPTION.framesPerPacket, framesPerPacket);
   description.setUint32(DESCRIPTION.channelCount, channelCount);
   return bytes;
@@ -207,7 +201,7 @@ function createPacketTable(
     new Uint8Array(TABLE_HEADER_BYTES),
     Uint8Array.from(entries)
   ]);
-  const header = createView(table);
+  const header = createDataView(table);
   header.setBigInt64(TABLE.packetCount, BigInt(packets.length));
   header.setBigInt64(TABLE.validFrames, BigInt(validFrameCount));
   header.setInt32(TABLE.primingFrames, preSkipCount);
@@ -220,15 +214,15 @@ function createPacketTable(
 
 function createChunk(type: string, body: Uint8Array): Uint8Array[] {
   const header = new Uint8Array(CHUNK_HEADER_BYTES);
-  header.set(encodeAscii(type));
-  createView(header).setBigInt64(CHUNK_TYPE_BYTES, BigInt(body.length));
+  header.set(encodeLatin1(type));
+  createDataView(header).setBigInt64(CHUNK_TYPE_BYTES, BigInt(body.length));
   return [header, body];
 }
 
 export function writeCafOpus(stream: OpusStream): Uint8Array {
   const framesPerPacket = getFramesPerPacket(stream);
   return concatenateBytes([
-    encodeAscii(FILE_HEADER),
+    encodeLatin1(FILE_HEADER),
     ...createChunk(
       "desc",
       createDescription(stream.channelCount, framesPerPacket)

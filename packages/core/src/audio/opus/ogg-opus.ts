@@ -1,10 +1,5 @@
-import {
-  concatenateBytes,
-  createView,
-  encodeAscii,
-  hasSignature,
-  readRange
-} from "./bytes";
+import { createDataView, encodeLatin1 } from "../../runtime";
+import { concatenateBytes, hasSignature, readRange } from "./bytes";
 import {
   readOggPackets,
   splitIntoPages,
@@ -36,7 +31,7 @@ export function parseOggOpus(bytes: Uint8Array): OpusStream {
   const [idPacket] = allPackets;
   if (!idPacket || !hasSignature(idPacket, ID_SIGNATURE))
     throw new AudioFormatError("The Ogg stream's codec is not Opus");
-  const header = createView(readRange(idPacket, 0, ID_HEADER_BYTES));
+  const header = createDataView(readRange(idPacket, 0, ID_HEADER_BYTES));
   const mappingFamily = header.getUint8(ID_HEADER.mappingFamily);
   if (mappingFamily !== 0)
     throw new AudioFormatError(`mappingFamily is ${mappingFamily}, expected 0`);
@@ -62,8 +57,8 @@ function createIdPacket({
   preSkipCount
 }: OpusStream): Uint8Array {
   const packet = new Uint8Array(ID_HEADER_BYTES);
-  const header = createView(packet);
-  packet.set(encodeAscii(ID_SIGNATURE));
+  const header = createDataView(packet);
+  packet.set(encodeLatin1(ID_SIGNATURE));
   header.setUint8(ID_HEADER.version, 1);
   header.setUint8(ID_HEADER.channelCount, channelCount);
   header.setUint16(ID_HEADER.preSkipCount, preSkipCount, true);
@@ -73,7 +68,7 @@ function createIdPacket({
 
 /** The vendor name's length and the comment count are both zero, so the file identifies no device. */
 function createCommentPacket(): Uint8Array {
-  return concatenateBytes([encodeAscii("OpusTags"), new Uint8Array(8)]);
+  return concatenateBytes([encodeLatin1("OpusTags"), new Uint8Array(8)]);
 }
 
 export function writeOggOpus(stream: OpusStream): Uint8Array {

@@ -1,10 +1,5 @@
-import {
-  concatenateBytes,
-  createView,
-  encodeAscii,
-  hasSignature,
-  readRange
-} from "./bytes";
+import { createDataView, encodeLatin1 } from "../../runtime";
+import { concatenateBytes, hasSignature, readRange } from "./bytes";
 import { assertPacketCount, AudioFormatError } from "./opus-stream";
 
 export const OGG_SIGNATURE = "OggS";
@@ -46,7 +41,7 @@ export interface OggPage {
 function readPage(bytes: Uint8Array, offset: number) {
   if (!hasSignature(bytes, OGG_SIGNATURE, offset))
     throw new AudioFormatError(`No Ogg page starts at offset ${offset}`);
-  const header = createView(readRange(bytes, offset, HEADER_BYTES));
+  const header = createDataView(readRange(bytes, offset, HEADER_BYTES));
   return {
     serialNumber: header.getUint32(HEADER.serialNumber, true),
     granulePosition: Number(header.getBigInt64(HEADER.granulePosition, true)),
@@ -133,8 +128,8 @@ function writePage(
     segmentSizes,
     ...packets
   ]);
-  const header = createView(page);
-  page.set(encodeAscii(OGG_SIGNATURE));
+  const header = createDataView(page);
+  page.set(encodeLatin1(OGG_SIGNATURE));
   header.setUint8(HEADER.flags, flags);
   header.setBigInt64(HEADER.granulePosition, BigInt(granulePosition), true);
   header.setUint32(HEADER.serialNumber, SERIAL_NUMBER, true);

@@ -1,4 +1,5 @@
 import ICAL from "ical.js";
+import { decodeLatin1, encodeLatin1 } from "../../runtime";
 import {
   MAX_CALENDAR_BYTES,
   type Answer,
@@ -21,12 +22,8 @@ export type ParseResult =
 
 /** Unfolds lines before decoding, because a fold can split a UTF-8 sequence. Throws unless `bytes` is UTF-8. */
 function decodeCalendar(bytes: Uint8Array): string {
-  const byteString = Array.from(bytes, byte => String.fromCharCode(byte)).join(
-    ""
-  );
-  const unfoldedBytes = Uint8Array.from(
-    byteString.replace(FOLD_PATTERN, ""),
-    character => character.charCodeAt(0)
+  const unfoldedBytes = encodeLatin1(
+    decodeLatin1(bytes).replace(FOLD_PATTERN, "")
   );
   return new TextDecoder("utf-8", { fatal: true })
     .decode(unfoldedBytes)

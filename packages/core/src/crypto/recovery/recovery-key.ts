@@ -1,5 +1,5 @@
 import { base58 } from "@scure/base";
-import type { Bytes } from "./subtle-crypto";
+import type { Bytes } from "../../runtime";
 
 export const STORAGE_KEY_BYTES = 32;
 

@@ -1,5 +1,6 @@
 import { base64nopad } from "@scure/base";
-import type { Bytes, DerivationAlgorithm, SubtleCrypto } from "./subtle-crypto";
+import { decodeBase64, type Bytes } from "../../runtime";
+import type { DerivationAlgorithm, SubtleCrypto } from "./subtle-crypto";
 
 export const IV_BYTES = 16;
 const KEY_BYTES = 32;
@@ -27,15 +28,6 @@ interface SecretCipher {
 
 const encodeText = (text: string) =>
   Uint8Array.from(new TextEncoder().encode(text));
-
-/** Clients write both padded and unpadded Base64. */
-export function removePadding(base64: string): string {
-  return base64.replace(/={1,2}$/, "");
-}
-
-export function decodeBase64(base64: string): Bytes {
-  return Uint8Array.from(base64nopad.decode(removePadding(base64)));
-}
 
 /** Clears bit 63, so that the counter cannot overflow into the nonce. */
 export function createIv(randomBytes: Bytes): Bytes {

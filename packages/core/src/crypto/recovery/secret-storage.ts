@@ -1,4 +1,4 @@
-import { hex } from "@scure/base";
+import { base64nopad, hex } from "@scure/base";
 import { z } from "zod";
 import {
   fetchGlobalAccountData,
@@ -6,6 +6,7 @@ import {
   readObject,
   readString
 } from "../../matrix";
+import { decodeBase64, type Bytes } from "../../runtime";
 import type { CryptoDependencies } from "../dependencies";
 import { RecoveryError } from "./errors";
 import {
@@ -16,13 +17,11 @@ import {
 import {
   createIv,
   createSecretCipher,
-  decodeBase64,
   deriveKeyFromPassphrase,
   IV_BYTES,
-  removePadding,
   type EncryptedSecret
 } from "./secret-cipher";
-import type { Bytes, SubtleCrypto } from "./subtle-crypto";
+import type { SubtleCrypto } from "./subtle-crypto";
 
 export const DEFAULT_KEY_TYPE = "m.secret_storage.default_key";
 
@@ -94,7 +93,7 @@ async function passesKeyCheck(
     KEY_CHECK_PLAINTEXT,
     decodeBase64(iv)
   );
-  return check.mac === removePadding(mac);
+  return check.mac === base64nopad.encode(decodeBase64(mac));
 }
 
 async function findStorageKey(

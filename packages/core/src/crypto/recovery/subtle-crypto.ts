@@ -1,4 +1,4 @@
-export type Bytes = Uint8Array<ArrayBuffer>;
+import type { Bytes } from "../../runtime";
 
 type KeyAlgorithm =
   { name: "HKDF" | "PBKDF2" | "AES-CTR" } | { name: "HMAC"; hash: "SHA-256" };
