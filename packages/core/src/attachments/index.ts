@@ -1,6 +1,6 @@
 export { createAttachmentService } from "./attachment-service";
 export { eraseLocationMetadata } from "./location/erase-location";
-export { getOutgoingKind, type OutgoingKind } from "./outgoing-content";
+export { getOutgoingKind } from "./outgoing-content";
 export { createAttachmentPreparer } from "./prepare-attachment";
 export { isAttachmentMessage } from "./shared-media";
 export * from "./types";

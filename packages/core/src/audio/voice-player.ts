@@ -27,7 +27,7 @@ export function createVoicePlayer(
   const { audioPlayer, media, logger } = dependencies;
   const playback = createObservable<Playback | null>(null);
   const speed = createObservable(1);
-  let loaded: { messageKey: string; file: DecodableFile } | null = null;
+  let loadedMessage: { messageKey: string; file: DecodableFile } | null = null;
 
   const isPlaying = () => playback.getValue()?.status === "playing";
 
@@ -44,13 +44,13 @@ export function createVoicePlayer(
 
   function enqueuePlayerCall(call: () => Promise<void>) {
     enqueueTask(async () => {
-      if (loaded) await call();
+      if (loadedMessage) await call();
     }).catch((error: unknown) => logger.warn("voice.playerCallFailed", error));
   }
 
   async function unloadFile() {
-    const file = loaded?.file;
-    loaded = null;
+    const file = loadedMessage?.file;
+    loadedMessage = null;
     await audioPlayer.stopPlayback();
     await file?.release();
   }
@@ -84,7 +84,7 @@ export function createVoicePlayer(
 
   async function startFile({ key, details }: PlayableMessage) {
     const file = await openDecodableFile(dependencies, details.source);
-    loaded = { messageKey: key, file };
+    loadedMessage = { messageKey: key, file };
     try {
       await audioPlayer.startPlayback(file.uri, {
         onProgress(positionMs, durationMs) {
@@ -105,7 +105,7 @@ export function createVoicePlayer(
   }
 
   async function loadAndPlay(message: PlayableMessage) {
-    const isLoaded = () => loaded?.messageKey === message.key;
+    const isLoaded = () => loadedMessage?.messageKey === message.key;
     const isRequested = () => findPlayback(message.key)?.status === "loading";
     // The download runs outside the queue, so that a slow one blocks no other message.
     if (!isLoaded())

@@ -1,12 +1,7 @@
 export type { BotMessage } from "./bot-messages";
 export { createBridgeService } from "./bridge-service";
 export * from "./errors";
-export {
-  isSecretField,
-  SKIP_INPUT,
-  type LoginField,
-  type LoginFieldType
-} from "./login-fields";
+export { isSecretField, SKIP_INPUT, type LoginField } from "./login-fields";
 export {
   isDisplayStep,
   isOngoingStep,

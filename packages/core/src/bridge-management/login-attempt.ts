@@ -1,5 +1,5 @@
 import { updateBridgeRecord, type BridgeLogin } from "../bridges";
-import { createObservable } from "../runtime";
+import { createObservable, removeDuplicates } from "../runtime";
 import type { BotClient } from "./bot-client";
 import type { BotMessage } from "./bot-messages";
 import type { BridgeDependencies } from "./dependencies";
@@ -48,16 +48,16 @@ export function createLoginAttempt(
   const updateProgress = (changes: Partial<LoginProgress>) =>
     progress.setValue({ ...progress.getValue(), ...changes });
 
-  let task = new AbortController();
-  const abortTask = () => task.abort();
+  let taskController = new AbortController();
+  const abortTask = () => taskController.abort();
   /** Null if the bridge cannot list its logins. */
   let initialLogins: BridgeLogin[] | null = null;
   let isOpenAtBot = false;
 
   async function runTask(performTask: LoginTask) {
     abortTask();
-    task = new AbortController();
-    const { signal } = task;
+    taskController = new AbortController();
+    const { signal } = taskController;
     dependencies.signal.addEventListener("abort", abortTask);
     const step = await performTask(signal).catch(
       (error: unknown): LoginStep => {
@@ -73,9 +73,7 @@ export function createLoginAttempt(
   function appendMessages(replies: BotMessage[]) {
     const messages = [...progress.getValue().messages, ...replies];
     updateProgress({
-      messages: [
-        ...new Map(messages.map(message => [message.eventId, message])).values()
-      ]
+      messages: removeDuplicates(messages, message => message.eventId)
     });
   }
 
@@ -174,13 +172,13 @@ export function createLoginAttempt(
       const { step, isSubmitting } = progress.getValue();
       if (isSubmitting) return;
       const type = step.kind === "input" ? step.field.type : "text";
-      const answeredTask = task;
+      const answeredTaskSignal = taskController.signal;
       updateProgress({ isSubmitting: true });
       try {
         const sentText = await bot.sendText(normalizeLoginInput(type, text), {
           isSecret: isSecretField(type)
         });
-        if (!answeredTask.signal.aborted)
+        if (!answeredTaskSignal.aborted)
           void runTask(signal => followReplies(sentText, step, signal));
       } catch (error) {
         updateProgress({ isSubmitting: false });

@@ -1,4 +1,4 @@
-import { findMaxBy, groupByKey } from "../runtime";
+import { findMaxBy, groupByKey, removeDuplicates } from "../runtime";
 import type {
   Answer,
   CalendarEvent,
@@ -84,11 +84,9 @@ function listCurrentAnswers(
       target.sequence >= event.sequence &&
       (target.start === null || target.start === event.schedule.start)
   );
-  return [
-    ...new Map(
-      matches.map(record => [record.isOwn ? null : record.sender, record])
-    ).values()
-  ];
+  return removeDuplicates(matches, record =>
+    record.isOwn ? "own" : record.sender
+  );
 }
 
 /**

@@ -1,4 +1,3 @@
-export type { RestoreProgress } from "./backup/backup-downloader";
 export type { BackupService, BackupStatus } from "./backup/backup-service";
 export type { AccountDevice } from "./devices/device-service";
 export { InteractiveAuthError } from "./devices/interactive-auth";

@@ -1,9 +1,5 @@
 export * from "./attachment-content";
-export {
-  DownloadError,
-  getDownloadFailure,
-  type DownloadFailure
-} from "./errors";
+export { getDownloadFailure, type DownloadFailure } from "./errors";
 export { CHUNK_BYTES } from "./file-cipher";
 export { createMediaCache, MAX_CACHE_BYTES } from "./media-cache";
 export {
@@ -15,5 +11,5 @@ export {
 } from "./media-files";
 export * from "./media-service";
 export { getSourceId } from "./media-sources";
-export { BINARY_MIME_TYPE, getExtension, resolveMimeType } from "./mime-types";
+export { getExtension, resolveMimeType } from "./mime-types";
 export * from "./types";

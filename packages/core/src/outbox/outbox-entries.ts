@@ -32,7 +32,7 @@ export interface OutboxEntry {
 }
 
 /** An entry is left `sending` when the process dies during an attempt. */
-const IS_PENDING_SQL = "sendState IN ('queued', 'sending')";
+export const IS_PENDING_ENTRY_SQL = "sendState IN ('queued', 'sending')";
 
 export async function insertEntry(
   transaction: Transaction,
@@ -122,7 +122,7 @@ export async function readNextPendingEntry(
   roomId: string
 ): Promise<OutboxEntry | undefined> {
   const [entry] = await reader.selectRows<OutboxEntry>(
-    `SELECT * FROM outbox WHERE roomId = ? AND ${IS_PENDING_SQL} ORDER BY id LIMIT 1`,
+    `SELECT * FROM outbox WHERE roomId = ? AND ${IS_PENDING_ENTRY_SQL} ORDER BY id LIMIT 1`,
     [roomId]
   );
   return entry;
@@ -131,7 +131,7 @@ export async function readNextPendingEntry(
 export function readPendingRoomIds(reader: Reader): Promise<string[]> {
   return selectValues<string>(
     reader,
-    `SELECT DISTINCT roomId FROM outbox WHERE ${IS_PENDING_SQL}`
+    `SELECT DISTINCT roomId FROM outbox WHERE ${IS_PENDING_ENTRY_SQL}`
   );
 }
 

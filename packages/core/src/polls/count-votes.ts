@@ -1,3 +1,4 @@
+import { removeDuplicates } from "../runtime";
 import type { Poll, PollResults } from "./types";
 
 export interface Vote {
@@ -24,11 +25,9 @@ export function countVotes(
   endTs: number | null
 ): PollResults {
   const timelyVotes = votes.filter(vote => endTs === null || vote.ts <= endTs);
-  const lastVotes = [
-    ...new Map(
-      timelyVotes.map(vote => [vote.isOwn ? null : vote.sender, vote])
-    ).values()
-  ];
+  const lastVotes = removeDuplicates(timelyVotes, vote =>
+    vote.isOwn ? "own" : vote.sender
+  );
   const selections = lastVotes
     .map(vote => getValidOptionIds(poll, vote))
     .filter(optionIds => optionIds.length > 0);

@@ -15,6 +15,7 @@ import {
 import type { PushMode, PushService, PushStatus, PushStep } from "./types";
 
 const TEST_PUSH_TIMEOUT_MS = 15_000;
+const TEST_ID_BYTES = 16;
 
 /** In the order in which the self-test checks them. */
 const MODE_STEPS: Record<PushMode, PushStep[]> = {
@@ -75,19 +76,19 @@ export function createPushService(dependencies: PushDependencies): PushService {
   async function receivesTestPush(): Promise<boolean> {
     const { distributorEndpoint } = preferences.getValue();
     if (!distributorEndpoint) return false;
-    const testId = dependencies.createRandomHex(16);
-    const wait = new AbortController();
+    const testId = dependencies.createRandomHex(TEST_ID_BYTES);
+    const waitController = new AbortController();
     const unsubscribe = payloads.subscribe(payload => {
-      if (payload.includes(testId)) wait.abort();
+      if (payload.includes(testId)) waitController.abort();
     });
     try {
       await sendTestPush(distributorEndpoint, `$${testId}`, signal);
-      await clock.waitFor(TEST_PUSH_TIMEOUT_MS, wait.signal);
+      await clock.waitFor(TEST_PUSH_TIMEOUT_MS, waitController.signal);
     } catch (error) {
       logger.warn("push.testFailed", error);
     }
     unsubscribe();
-    return wait.signal.aborted;
+    return waitController.signal.aborted;
   }
 
   function hasFailedAt(step: PushStep): boolean {

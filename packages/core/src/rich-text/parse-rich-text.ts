@@ -1,5 +1,6 @@
 import { readString } from "../matrix";
 import type { Message } from "../messages";
+import { removeDuplicates } from "../runtime";
 import { detectLinks } from "./links";
 import { parseHtml } from "./parse-html";
 import { PARAGRAPH_STYLE, type Link, type TextBlock } from "./types";
@@ -38,5 +39,5 @@ export function listLinks(source: TextSource): Link[] {
   const links = parseRichText(source)
     .flatMap(block => block.spans)
     .flatMap(span => (span.link && !span.isSpoiler ? span.link : []));
-  return [...new Map(links.map(link => [link.url, link])).values()];
+  return removeDuplicates(links, link => link.url);
 }

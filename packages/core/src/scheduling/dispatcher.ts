@@ -84,33 +84,34 @@ export function startDispatcher({
   createJob,
   signal
 }: DispatcherDependencies) {
-  const readDue = (reader: Reader) => readDueRows(reader, clock.getTime());
+  const readCurrentlyDueRows = (reader: Reader) =>
+    readDueRows(reader, clock.getTime());
 
   async function sendDueMessages() {
-    if ((await store.read(readDue)).length === 0) return;
+    if ((await store.read(readCurrentlyDueRows)).length === 0) return;
     // In the background, the stored connection and bridge states can be hours old.
     await syncNow();
     if (!isOnline.getValue()) return;
     await store.write(async transaction => {
-      for (const row of await readDue(transaction))
+      for (const row of await readCurrentlyDueRows(transaction))
         await dispatchRow(transaction, outbox, row);
     });
   }
 
-  let timer = new AbortController();
-  signal.addEventListener("abort", () => timer.abort());
+  let timerController = new AbortController();
+  signal.addEventListener("abort", () => timerController.abort());
   const job = createJob("scheduling.dispatch", async () => {
-    timer = new AbortController();
+    timerController = new AbortController();
     await sendDueMessages();
     const sendAt = await store.read(readNextSendAt);
     if (sendAt === null) return;
     const delayMs = Math.max(0, sendAt - clock.getTime());
-    await clock.waitFor(Math.min(delayMs, MAX_WAIT_MS), timer.signal);
+    await clock.waitFor(Math.min(delayMs, MAX_WAIT_MS), timerController.signal);
     job.requestRun();
   });
 
   function restartTimer() {
-    timer.abort();
+    timerController.abort();
     job.requestRun();
   }
 

@@ -1,4 +1,5 @@
 import type { SendRefusal } from "../messages";
+import { IS_PENDING_ENTRY_SQL } from "../outbox";
 import { selectValues, type Reader, type Transaction } from "../storage";
 import { attachThreads } from "./attach-threads";
 import { AlreadySentError } from "./errors";
@@ -60,7 +61,7 @@ export function readUnsentTimes(reader: Reader): Promise<number[]> {
   return selectValues<number>(
     reader,
     `SELECT sendAt FROM scheduled_messages WHERE state = 'pending'
-     UNION ALL SELECT ts FROM outbox WHERE sendState IN ('queued', 'sending') AND preparation IS NULL`
+     UNION ALL SELECT ts FROM outbox WHERE ${IS_PENDING_ENTRY_SQL} AND preparation IS NULL`
   );
 }
 

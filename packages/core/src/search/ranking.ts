@@ -15,9 +15,7 @@ export interface ParsedQuery extends SearchFilter {
 }
 
 /** Reciprocal rank fusion. The earlier ranking wins a tie. */
-export function fuseRankings(
-  rankings: readonly (readonly number[])[]
-): number[] {
+function fuseRankings(rankings: readonly (readonly number[])[]): number[] {
   const scores = new Map<number, number>();
   for (const ranking of rankings) {
     ranking.forEach((id, index) => {

@@ -1,3 +1,4 @@
+import { IS_PENDING_ENTRY_SQL } from "../outbox";
 import type { Clock, Observable } from "../runtime";
 import type { ScheduledMessageService } from "../scheduling";
 import { selectValues, type Store } from "../storage";
@@ -19,7 +20,7 @@ async function hasPendingWork(store: Store): Promise<boolean> {
   const [isPending] = await store.read(reader =>
     selectValues<number>(
       reader,
-      `SELECT EXISTS (SELECT 1 FROM outbox WHERE sendState IN ('queued', 'sending'))
+      `SELECT EXISTS (SELECT 1 FROM outbox WHERE ${IS_PENDING_ENTRY_SQL})
          OR EXISTS (SELECT 1 FROM read_markers WHERE isReceiptPending)
          OR EXISTS (SELECT 1 FROM room_flags WHERE pendingValue IS NOT NULL)
          OR EXISTS (SELECT 1 FROM join_queue WHERE status = 'pending')`

@@ -16,6 +16,7 @@ import type { SpeechModelStore, TranscriptionService } from "./types";
 
 /** Inflating a chunk blocks the JavaScript thread, and can expand it a thousandfold. */
 const ARCHIVE_CHUNK_BYTES = 64 * 1024;
+const MODEL_ID_BYTES = 8;
 
 export interface ModelDependencies extends FileDependencies {
   speechModelStore: SpeechModelStore;
@@ -55,8 +56,7 @@ export function createModelService(
     if (sizeBytes === 0) throw new ModelImportError("notAModel");
     const extractChunk = createModelExtractor(MAX_MODEL_BYTES);
     for (let offset = 0; offset < sizeBytes; offset += ARCHIVE_CHUNK_BYTES) {
-      if (signal.aborted)
-        throw new Error("The session ended during the import");
+      signal.throwIfAborted();
       const end = Math.min(offset + ARCHIVE_CHUNK_BYTES, sizeBytes);
       const chunk = await mediaStore.readBytes(path, offset, end - offset);
       for (const { relativePath, bytes } of extractChunk(
@@ -71,7 +71,7 @@ export function createModelService(
   async function installModel({ uri, fileName, sizeBytes }: PickedFile) {
     if ((sizeBytes ?? 0) > MAX_MODEL_BYTES)
       throw new ModelImportError("tooLarge");
-    const id = dependencies.createRandomHex(8);
+    const id = dependencies.createRandomHex(MODEL_ID_BYTES);
     await runWithTransferFile(dependencies, async path => {
       await mediaStore.copyFile(uri, path);
       await extractArchive(path, id);

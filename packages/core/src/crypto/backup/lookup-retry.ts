@@ -15,7 +15,7 @@ export function startLookupRetry(
 ): (sessionId: string) => void {
   const missingSessionIds = new Set<string>();
   let checkedKeyCount: number | undefined;
-  let schedule = new AbortController();
+  let scheduleController = new AbortController();
 
   const job = createJob("backup.lookupRetry", async () => {
     if (missingSessionIds.size === 0) return;
@@ -32,7 +32,7 @@ export function startLookupRetry(
     }
   }
 
-  signal.addEventListener("abort", () => schedule.abort());
+  signal.addEventListener("abort", () => scheduleController.abort());
   engine.roomKeyUpdates.subscribe(sessionIds => {
     for (const sessionId of sessionIds) missingSessionIds.delete(sessionId);
   });
@@ -42,8 +42,8 @@ export function startLookupRetry(
     missingSessionIds.add(sessionId);
     // The lookup may have failed with the key in the backup, so the next check repeats it.
     checkedKeyCount = undefined;
-    schedule.abort();
-    schedule = new AbortController();
-    void scheduleChecks(schedule.signal);
+    scheduleController.abort();
+    scheduleController = new AbortController();
+    void scheduleChecks(scheduleController.signal);
   };
 }
