@@ -18,6 +18,8 @@ const TEXT_BACKGROUNDS: [ColorToken, ColorToken[]][] = [
   ["outgoingLink", ["outgoingBackground"]],
   ["onPrimary", ["primary"]],
   ["linkText", [...SURFACES, "primaryContainer"]],
+  ["inverseText", ["inverseBackground"]],
+  ["inverseLink", ["inverseBackground"]],
   ["error", ["cardBackground", "errorContainer"]],
   ["warning", ["warningContainer"]]
 ];

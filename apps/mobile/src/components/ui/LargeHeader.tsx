@@ -23,9 +23,12 @@ export function LargeHeader({ title, accessory }: LargeHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
+    // As high as with a button, so that the title has the same position on every tab.
+    minHeight: 66,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
           >
             <Text
               variant="label"
-              color={isSelected ? "textPrimary" : "textSecondary"}
+              color={isSelected ? "linkText" : "textSecondary"}
               align="center"
             >
               {label}

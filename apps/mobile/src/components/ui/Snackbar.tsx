@@ -77,12 +77,18 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
             exiting={FadeOut.duration(durationsMs.fade)}
             style={styles.snackbar}
           >
-            <Text variant="snippet" weight="500" style={styles.message}>
+            <Text
+              variant="snippet"
+              weight="500"
+              color="inverseText"
+              style={styles.message}
+            >
               {content.message}
             </Text>
             {content.action && (
               <InlineButton
                 align="right"
+                color="inverseLink"
                 label={content.action.label}
                 onPress={runAction}
               />
@@ -109,9 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.cardBorder,
-    backgroundColor: colors.cardBackground,
+    backgroundColor: colors.inverseBackground,
     boxShadow: shadows.toast
   },
   message: { flexShrink: 1, paddingVertical: spacing.smPlus }
