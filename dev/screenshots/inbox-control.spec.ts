@@ -37,7 +37,7 @@ test("actions, filters and the archive", async ({
   await screenshots.captureState("swipe-trailing");
   await getButton(page, "Archive").click();
   await waitForText(page, "Chat archived");
-  await screenshots.captureState("undo");
+  await screenshots.captureState("undo", ["phone"]);
 
   await getButton(page, /^Archived,/).click();
   await screenshots.captureState("archived");

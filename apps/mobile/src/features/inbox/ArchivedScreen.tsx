@@ -8,7 +8,7 @@ import {
   StackHeader
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
-import { InboxError } from "./InboxError";
+import { InboxErrorBanner, InboxErrorView } from "./InboxError";
 import { ThreadList } from "./ThreadList";
 import { useInbox } from "./useInbox";
 
@@ -27,7 +27,7 @@ export function ArchivedScreen({ navigation }: RootScreenProps<"Archived">) {
         />
       );
     }
-    if (inbox.isError) return null;
+    if (inbox.isError) return <InboxErrorView inbox={inbox} />;
     if (inbox.isPending) return <ListSkeleton />;
     return (
       <ScreenStateView
@@ -45,7 +45,7 @@ export function ArchivedScreen({ navigation }: RootScreenProps<"Archived">) {
         onBack={() => navigation.goBack()}
       />
       <ListPaneConnectionBanner />
-      <InboxError inbox={inbox} />
+      <InboxErrorBanner inbox={inbox} />
       {renderContent()}
     </Screen>
   );

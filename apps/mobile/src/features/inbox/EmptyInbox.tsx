@@ -3,6 +3,7 @@ import type { InboxFilter } from "@sheaf/core/threads";
 import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../app/hooks";
 import { ListSkeleton, ScreenStateView } from "../../components/ui";
+import { InboxErrorView } from "./InboxError";
 import { useInboxOverview, type Inbox } from "./useInbox";
 
 interface EmptyInboxProps {
@@ -18,7 +19,7 @@ export function EmptyInbox({ inbox, filter, onClearFilter }: EmptyInboxProps) {
   const { phase } = useSyncStatus();
   const { archivedCount } = useInboxOverview();
 
-  if (inbox.isError) return null;
+  if (inbox.isError) return <InboxErrorView inbox={inbox} />;
   if (inbox.isPending || phase === "initial") return <ListSkeleton />;
   if (filter.kind !== "all") {
     const isCaughtUp = filter.kind === "unread";

@@ -1,12 +1,13 @@
 import type { InboxFilter } from "@sheaf/core/threads";
 import { useMutation } from "@tanstack/react-query";
-import { RefreshControl } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 import { useSession, useSyncStatus } from "../../app/hooks";
 import { useTheme } from "../../theme";
 import { InviteRows } from "../bridges/invites/InviteRows";
 import { ArchivedRow } from "./ArchivedRow";
 import { EmptyInbox } from "./EmptyInbox";
-import { InboxError } from "./InboxError";
+import { InboxBanners } from "./InboxBanners";
+import { InboxErrorBanner } from "./InboxError";
 import { ThreadList } from "./ThreadList";
 import { useInbox } from "./useInbox";
 
@@ -24,48 +25,48 @@ export function FilteredThreads({
   const { phase } = useSyncStatus();
   const inbox = useInbox(filter);
   const refreshMutation = useMutation({ mutationFn: () => sync.syncNow() });
-  const linkRows = filter.kind === "all" ? <LinkRows /> : null;
 
   return (
     <>
-      <InboxError inbox={inbox} />
-      {inbox.threads.length > 0 ? (
-        <ThreadList
-          testID="inbox"
-          data={inbox.threads}
-          onStartReached={inbox.dropLaterPages}
-          onEndReached={inbox.loadMoreThreads}
-          ListHeaderComponent={linkRows}
-          refreshControl={
-            <RefreshControl
-              // During the delay of a 429, the banner explains the wait.
-              refreshing={refreshMutation.isPending && phase !== "rateLimited"}
-              onRefresh={() => refreshMutation.mutate()}
-              tintColor={colors.textSecondary}
-              colors={[colors.linkText]}
-              progressBackgroundColor={colors.cardBackground}
-            />
-          }
-        />
-      ) : (
-        <>
-          {linkRows}
+      <InboxErrorBanner inbox={inbox} />
+      <ThreadList
+        testID="inbox"
+        data={inbox.threads}
+        onStartReached={inbox.dropLaterPages}
+        onEndReached={inbox.loadMoreThreads}
+        ListHeaderComponent={filter.kind === "all" ? ListHeader : null}
+        ListEmptyComponent={
           <EmptyInbox
             inbox={inbox}
             filter={filter}
             onClearFilter={onClearFilter}
           />
-        </>
-      )}
+        }
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            // During the delay of a 429, the banner explains the wait.
+            refreshing={refreshMutation.isPending && phase !== "rateLimited"}
+            onRefresh={() => refreshMutation.mutate()}
+            tintColor={colors.textSecondary}
+            colors={[colors.linkText]}
+            progressBackgroundColor={colors.cardBackground}
+          />
+        }
+      />
     </>
   );
 }
 
-function LinkRows() {
+/** It scrolls with the rows, because with large text it can fill a small screen. */
+function ListHeader() {
   return (
     <>
+      <InboxBanners />
       <InviteRows />
       <ArchivedRow />
     </>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

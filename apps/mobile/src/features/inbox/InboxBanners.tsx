@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import { useSyncStatus } from "../../app/hooks";
-import { ConnectionBanner } from "../../components/ConnectionBanner";
 import { Banner } from "../../components/ui";
 import { spacing } from "../../theme";
 import { useBridgeBanner } from "../bridges/useBridgeBanner";
@@ -12,7 +11,7 @@ import { useUnverifiedBanner } from "../security/useUnverifiedBanner";
 const HEALTHY_PHASES = ["initial", "updating", "live"];
 const MAX_BANNER_COUNT = 2;
 
-/** The most urgent problems, then one prompt. A connection problem replaces the other problems. */
+/** The most urgent problems, then one prompt. The connection banner above the list replaces the problems. */
 export function InboxBanners() {
   const isConnected = HEALTHY_PHASES.includes(useSyncStatus().phase);
   const problems = [useBridgeBanner(), useUnverifiedBanner()];
@@ -25,7 +24,6 @@ export function InboxBanners() {
 
   return (
     <>
-      <ConnectionBanner />
       {banners.slice(0, MAX_BANNER_COUNT).map(banner => (
         <View key={banner.icon} style={styles.banner}>
           <Banner {...banner} />

@@ -1,32 +1,30 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Banner, ScreenStateView } from "../../components/ui";
-import { spacing } from "../../theme";
+import { Banner, BannerSlot, LoadErrorView } from "../../components/ui";
 import type { Inbox } from "./useInbox";
 
-/** A failed read: a banner above the loaded threads, or else a full screen. */
-export function InboxError({ inbox }: { inbox: Inbox }) {
+/** Reports a failed read above the threads that were loaded before it. */
+export function InboxErrorBanner({ inbox }: { inbox: Inbox }) {
   const { t } = useTranslation();
-  if (!inbox.isError) return null;
-
-  const errorProps = {
-    tone: "error",
-    icon: "alert-circle-outline",
-    action: { label: t("common.retry"), onPress: inbox.retryLoad }
-  } as const;
-  return inbox.threads.length > 0 ? (
-    <View style={styles.banner}>
-      <Banner {...errorProps} message={t("inbox.error.title")} />
-    </View>
-  ) : (
-    <ScreenStateView
-      {...errorProps}
-      title={t("inbox.error.title")}
-      description={t("inbox.error.description")}
-    />
+  if (!inbox.isError || inbox.threads.length === 0) return null;
+  return (
+    <BannerSlot>
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        message={t("inbox.error.title")}
+        action={{ label: t("common.retry"), onPress: inbox.retryLoad }}
+      />
+    </BannerSlot>
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
-});
+export function InboxErrorView({ inbox }: { inbox: Inbox }) {
+  const { t } = useTranslation();
+  return (
+    <LoadErrorView
+      title={t("inbox.error.title")}
+      description={t("inbox.error.description")}
+      onRetry={inbox.retryLoad}
+    />
+  );
+}

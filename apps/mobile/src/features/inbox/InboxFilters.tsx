@@ -1,9 +1,8 @@
 import type { InboxFilter } from "@sheaf/core/threads";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { getNetworkName, NetworkGlyph } from "../../components/network";
-import { Chip } from "../../components/ui";
-import { iconSizes, spacing } from "../../theme";
+import { Chip, ChipRow } from "../../components/ui";
+import { iconSizes } from "../../theme";
 import { useInboxOverview } from "./useInbox";
 
 const FILTER_KINDS = ["all", "unread", "groups"] as const;
@@ -23,12 +22,7 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps) {
   if (selectedNetwork) listedNetworks.add(selectedNetwork);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       {FILTER_KINDS.map(kind => (
         <Chip
           key={kind}
@@ -46,16 +40,6 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps) {
           onPress={() => onChange({ kind: "network", network })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xsPlus,
-    paddingBottom: spacing.smPlus
-  }
-});

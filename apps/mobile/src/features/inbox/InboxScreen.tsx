@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncStatus } from "../../app/hooks";
+import { ConnectionBanner } from "../../components/ConnectionBanner";
 import { LargeHeader, Screen, Spinner, Text } from "../../components/ui";
 import { spacing } from "../../theme";
 import { useFirstRunRedirect } from "../bridges/useFirstRunRedirect";
 import { NewChatButton } from "../contacts/new-chat/NewChatButton";
 import { SearchButton } from "../search/SearchButton";
 import { FilteredThreads } from "./FilteredThreads";
-import { InboxBanners } from "./InboxBanners";
 import { InboxFilters } from "./InboxFilters";
 
 const NO_FILTER: InboxFilter = { kind: "all" };
@@ -34,7 +34,7 @@ export function InboxScreen() {
       />
       <SearchButton />
       <InboxFilters filter={filter} onChange={setFilter} />
-      <InboxBanners />
+      <ConnectionBanner />
       <FilteredThreads
         key={filter.kind === "network" ? filter.network : filter.kind}
         filter={filter}
@@ -49,7 +49,12 @@ function UpdatingIndicator() {
   return (
     <View style={styles.updating}>
       <Spinner />
-      <Text variant="footnote" color="textSecondary">
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.label}
+      >
         {t("inbox.updating")}
       </Text>
     </View>
@@ -57,5 +62,12 @@ function UpdatingIndicator() {
 }
 
 const styles = StyleSheet.create({
-  updating: { flexDirection: "row", alignItems: "center", gap: spacing.sm }
+  // Takes only the free width, so that the header keeps its height with large text.
+  updating: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm
+  },
+  label: { flexShrink: 1 }
 });

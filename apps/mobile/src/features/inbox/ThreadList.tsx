@@ -3,15 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { useCurrentTime, usePlatform } from "../../app/hooks";
+import { TOP_ANCHORED_LIST_PROPS } from "../../components/ui";
 import { useClearSelection } from "../../navigation/split/selection";
 import { InboxRowSeparator } from "./InboxRow";
 import { SwipeableInboxRow } from "./SwipeableInboxRow";
 import { ThreadActionSheet } from "./ThreadActionSheet";
 import { useSelectedThreadId } from "./useSelectedThreadId";
 import { useThreadActions, type ThreadActionRequest } from "./useThreadActions";
-
-/** By default the list follows its first visible row, which hides a thread that moves above it. */
-const CONTENT_POSITION = { disabled: true };
 
 type ThreadListProps = Pick<
   FlashListProps<InboxThread>,
@@ -21,6 +19,7 @@ type ThreadListProps = Pick<
   | "onEndReached"
   | "refreshControl"
   | "ListHeaderComponent"
+  | "ListEmptyComponent"
   | "contentContainerStyle"
 >;
 
@@ -72,6 +71,7 @@ export function ThreadList(listProps: ThreadListProps) {
     <>
       <FlashList
         {...listProps}
+        {...TOP_ANCHORED_LIST_PROPS}
         renderItem={({ item }) => (
           <SwipeableInboxRow
             thread={item}
@@ -87,7 +87,6 @@ export function ThreadList(listProps: ThreadListProps) {
         )}
         keyExtractor={thread => thread.id}
         ItemSeparatorComponent={InboxRowSeparator}
-        maintainVisibleContentPosition={CONTENT_POSITION}
         onEndReachedThreshold={1}
         onScrollBeginDrag={() => setSwipedThreadId(null)}
       />

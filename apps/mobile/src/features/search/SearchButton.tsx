@@ -36,7 +36,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.smPlus,
     marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.xsPlus,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.controlBackground
