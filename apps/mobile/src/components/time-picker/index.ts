@@ -1,2 +1,2 @@
-export type { TimePreset } from "./time-presets";
+export { getNextHourTs, type TimePreset } from "./time-presets";
 export * from "./TimePickerSheet";

@@ -23,6 +23,7 @@ export function EditScheduledMessageScreen({
   const storedMessage = messages?.find(message => message.id === id);
   const isSent = messages !== undefined && !storedMessage && !form.isBusy;
   const isDisabled = form.isBusy || isSent;
+  const isEmpty = form.values.body.trim() === "";
 
   async function saveMessage() {
     await scheduledMessages.editMessage(id, form.values);
@@ -65,13 +66,13 @@ export function EditScheduledMessageScreen({
       <View style={styles.buttons}>
         <Button
           label={t("scheduled.editor.save")}
-          disabled={isDisabled}
+          disabled={isDisabled || isEmpty}
           onPress={() => form.submitText(saveMessage)}
         />
         <Button
           variant="secondary"
           label={t("scheduled.editor.sendNow")}
-          disabled={isDisabled}
+          disabled={isDisabled || isEmpty}
           onPress={() => form.submitText(sendMessageNow)}
         />
         <Button

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePlatform, useSession } from "../../../app/hooks";
-import { getNextHourTs } from "../../../components/time-picker/time-presets";
+import { getNextHourTs } from "../../../components/time-picker";
 import { Button } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { useScheduleFeedback } from "../useScheduleFeedback";

@@ -22,7 +22,7 @@ export function useScheduleForm(initialValues: ScheduleFormValues) {
     mutationFn: (action: () => Promise<void>) => action()
   });
 
-  // The screen can close only after a render has lifted its discard guard.
+  // The screen can close only after a render has disabled its discard guard.
   useEffect(() => {
     if (isSuccess) navigation.goBack();
   }, [isSuccess, navigation]);

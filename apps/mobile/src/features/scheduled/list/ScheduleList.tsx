@@ -6,7 +6,9 @@ import { SectionList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   ListSkeleton,
+  LoadErrorView,
   ScreenStateView,
+  SectionHeading,
   Separator,
   Text
 } from "../../../components/ui";
@@ -58,14 +60,9 @@ export function ScheduleList<Item>({
   if (query.isPending) return <ListSkeleton rowCount={SKELETON_ROW_COUNT} />;
   if (!items) {
     return (
-      <ScreenStateView
-        tone="error"
-        icon="alert-circle-outline"
+      <LoadErrorView
         title={t("scheduled.loadFailed")}
-        action={{
-          label: t("common.retry"),
-          onPress: () => void query.refetch()
-        }}
+        onRetry={query.refetch}
       />
     );
   }
@@ -88,15 +85,7 @@ export function ScheduleList<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       renderSectionHeader={({ section }) => (
-        <Text
-          role="heading"
-          variant="footnote"
-          weight="700"
-          color="textSecondary"
-          style={styles.sectionTitle}
-        >
-          {section.key}
-        </Text>
+        <SectionHeading title={section.key} />
       )}
       stickySectionHeadersEnabled={false}
       ItemSeparatorComponent={RowSeparator}
@@ -116,11 +105,4 @@ export function ScheduleList<Item>({
   );
 }
 
-const styles = StyleSheet.create({
-  sectionTitle: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxs
-  },
-  footer: { padding: spacing.xxl }
-});
+const styles = StyleSheet.create({ footer: { padding: spacing.xxl } });

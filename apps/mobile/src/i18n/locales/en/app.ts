@@ -12,7 +12,7 @@ export const app = {
     },
     Scheduled: {
       title: "Select a message",
-      description: "Pick a scheduled message to change its text or time."
+      description: "Pick a scheduled message or a reminder to change it."
     },
     Bridges: {
       title: "Select a network",

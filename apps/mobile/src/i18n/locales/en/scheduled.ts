@@ -67,7 +67,7 @@ export const scheduled = {
     cancelled: "Reminder cancelled"
   },
   alarmPermission: {
-    messages: "Allow alarms so messages send on time while Sheaf is closed",
+    messages: "Allow alarms so messages send on time",
     reminders: "Allow alarms so reminders arrive on time",
     action: "Allow"
   },
