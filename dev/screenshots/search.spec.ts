@@ -16,7 +16,7 @@ import { test } from "./fixtures";
 const INDEXING_TIMEOUT_MS = 240_000;
 
 function searchFor(page: Page, text: string) {
-  return getField(page, "Search messages and people").fill(text);
+  return getField(page, "Search all chats").fill(text);
 }
 
 test("search", async ({ page, demo, screenshots }) => {
@@ -48,15 +48,28 @@ test("search", async ({ page, demo, screenshots }) => {
 
   await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "Inbox" }).click();
-  await screenshots.captureState("inbox-field");
   await getButton(page, "Search").click();
   await searchFor(page, "dinner");
   await waitForText(page, "Similar meaning");
   await screenshots.captureState("results");
 
+  await searchFor(page, "الثلاثاء");
+  await waitForText(page, "Café Luna");
+  await screenshots.captureState("right-to-left");
+
   await searchFor(page, "90210");
   await waitForText(page, "No results");
   await screenshots.captureState("empty");
+
+  await searchFor(page, "Theresia");
+  await getButton(page, /^Dr\. Maria-Theresia/)
+    .first()
+    .click();
+  await getButton(page, /^Details of/).click();
+  await getButton(page, "Search").click();
+  await getField(page, "Search this chat").fill("90210");
+  await waitForText(page, "Search everywhere");
+  await screenshots.captureState("thread-empty");
 });
 
 test("AI suggestions", async ({ page, demo, screenshots }) => {
@@ -80,7 +93,7 @@ test("AI suggestions", async ({ page, demo, screenshots }) => {
   await screenshots.captureState("ai-models");
   await page.getByRole("radio", { name: "qwen2.5:7b" }).click();
   await page.getByRole("switch", { name: "Suggest replies" }).click();
-  await waitForText(page, "Remove server");
+  await waitForText(page, "Server saved");
   await expect(getVisibleText(page, "Server saved")).toBeHidden();
   await screenshots.captureState("ai-on");
 

@@ -38,7 +38,7 @@ test("inbox panes and dialogs", async ({ page, demo, screenshots }) => {
   await goBack(page);
 
   await getButton(page, "Search").click();
-  await getField(page, "Search messages and people").fill("dinner");
+  await getField(page, "Search all chats").fill("dinner");
   await page.getByTestId("search-results").getByRole("button").first().click();
   await screenshots.captureState("search", TABLETS);
   await goBack(page);

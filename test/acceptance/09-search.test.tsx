@@ -46,7 +46,7 @@ test(
       }
     );
 
-    await fillField("Search messages and people", "dinner plans");
+    await fillField("Search all chats", "dinner plans");
 
     const result = await screen.findByLabelText(
       new RegExp(`^Mira, Signal, ${TARGET_TEXT}, Similar meaning`)

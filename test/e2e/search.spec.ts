@@ -27,7 +27,7 @@ test("a result opens its thread at an old message, from which the user can scrol
   await expect(getVisibleText(page, /history of \d+ chat/i)).toBeHidden({
     timeout: 90_000
   });
-  await getField(page, "Search messages and people").fill("crossword 140");
+  await getField(page, "Search all chats").fill("crossword 140");
 
   await getButton(page, /Crossword #140/)
     .first()

@@ -33,7 +33,7 @@ const signIn = () =>
 
 async function enterSearchText(text: string) {
   await pressButton("Search");
-  await fillField(/^Search (messages|this chat)/, text);
+  await fillField(/^Search (all chats|this chat)/, text);
 }
 
 describe("search", () => {
@@ -55,7 +55,7 @@ describe("search", () => {
     const result = await screen.findByLabelText(/^Jo, Telegram, Mira wants/);
     const initialProps = result.props;
 
-    fireEvent.changeText(screen.getByLabelText(/^Search messages/), "wants p");
+    fireEvent.changeText(screen.getByLabelText(/^Search all chats/), "wants p");
 
     expect(Object.is(result.props, initialProps)).toBe(true);
   });

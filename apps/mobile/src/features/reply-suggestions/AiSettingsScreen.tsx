@@ -10,9 +10,9 @@ import {
   Button,
   ConfirmationSheet,
   IconTile,
+  LoadErrorView,
   PageContent,
   Screen,
-  ScreenStateView,
   SettingsGroup,
   StackHeader,
   SwitchRow
@@ -38,14 +38,9 @@ export function AiSettingsScreen({
       <StackHeader title={t("ai.title")} onBack={() => navigation.goBack()} />
       {serverQuery.isPending && <BusyLine label={t("common.loading")} />}
       {serverQuery.isError && (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("ai.loadFailed")}
-          action={{
-            label: t("common.retry"),
-            onPress: () => void serverQuery.refetch()
-          }}
+          onRetry={serverQuery.refetch}
         />
       )}
       {serverQuery.isSuccess && <AiSettings initialServer={serverQuery.data} />}

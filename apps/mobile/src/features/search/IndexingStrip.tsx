@@ -28,7 +28,7 @@ export function IndexingStrip() {
             {hasFailed ? stateNote : (historyNote ?? stateNote)}
           </Text>
         </View>
-        <InlineButton {...action} />
+        <InlineButton {...action} align="right" />
       </View>
       <ProgressBar fraction={percent / 100} />
     </View>
@@ -37,9 +37,9 @@ export function IndexingStrip() {
 
 const styles = StyleSheet.create({
   strip: {
-    gap: spacing.xxs,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs
+    paddingBottom: spacing.sm
   },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 }

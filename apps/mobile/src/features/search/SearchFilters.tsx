@@ -1,11 +1,11 @@
 import type { SearchFilter } from "@sheaf/core/search";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSession } from "../../app/hooks";
 import { NetworkFilterChips } from "../../components/network";
-import { Chip, Icon } from "../../components/ui";
-import { iconSizes, spacing } from "../../theme";
+import { Chip, ChipRow, Icon } from "../../components/ui";
+import { iconSizes } from "../../theme";
 import { useChatNetworks } from "../contacts/picker/useChatSearch";
 import { getThreadTitle } from "../thread/thread-title";
 
@@ -28,13 +28,7 @@ export function SearchFilters({ filter, onChange }: SearchFiltersProps) {
   if (!thread && networks.length < 2) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       {thread && (
         <View style={styles.threadChip}>
           <Chip
@@ -57,16 +51,8 @@ export function SearchFilters({ filter, onChange }: SearchFiltersProps) {
           onSelect={network => onChange({ ...filter, network })}
         />
       )}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xsPlus
-  },
-  threadChip: { maxWidth: 200 }
-});
+const styles = StyleSheet.create({ threadChip: { maxWidth: 200 } });

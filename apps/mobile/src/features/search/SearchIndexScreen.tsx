@@ -9,10 +9,10 @@ import {
   BusyLine,
   Button,
   ConfirmationSheet,
+  LoadErrorView,
   PageContent,
   ProgressBar,
   Screen,
-  ScreenStateView,
   StackHeader,
   Text,
   useSnackbar
@@ -32,12 +32,7 @@ export function SearchIndexScreen({
   function renderContent() {
     if (isLoadingError) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
-          title={t("search.index.error")}
-          action={{ label: t("common.retry"), onPress: retryLoad }}
-        />
+        <LoadErrorView title={t("search.index.error")} onRetry={retryLoad} />
       );
     }
     if (!progress) return <BusyLine label={t("common.loading")} />;

@@ -71,9 +71,9 @@ export function SearchResultRow({
           </Text>
         </View>
         <Text variant="snippet" color="textSecondary" numberOfLines={2}>
+          {senderPrefix}
           {icon && <Icon name={icon} size={iconSizes.inline} />}
           {icon && " "}
-          {senderPrefix}
           {snippet.map(({ text, isMatch }, index) =>
             isMatch ? (
               <Text

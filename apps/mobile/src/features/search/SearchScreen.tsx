@@ -7,10 +7,13 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { ListPaneConnectionBanner } from "../../components/ConnectionBanner";
 import {
   Banner,
+  BannerSlot,
   IconButton,
+  LoadErrorView,
   Screen,
   ScreenStateView,
-  SearchField
+  SearchField,
+  useAnnouncement
 } from "../../components/ui";
 import type {
   RootScreenProps,
@@ -39,7 +42,11 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
     ...route.params
   });
   const search = useSearch({ ...filter, text });
-  const retryAction = { label: t("common.retry"), onPress: search.retrySearch };
+  const shownText = search.shownQuery?.text ?? "";
+  const hasResults = search.people.length > 0 || search.results.length > 0;
+  const emptyTitle = t("search.empty.title", { text: shownText });
+  const isSettled = shownText !== "" && !search.isLoading;
+  useAnnouncement(isSettled && !hasResults ? emptyTitle : undefined);
 
   const openThread = useCallback(
     (params: RootStackParamList["Thread"]) => {
@@ -52,19 +59,16 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
   );
 
   function renderContent() {
-    const { shownQuery, people, results } = search;
     if (search.isError) {
       return (
-        <ScreenStateView
-          tone="error"
-          icon="alert-circle-outline"
+        <LoadErrorView
           title={t("search.error.title")}
           description={t("search.error.description")}
-          action={retryAction}
+          onRetry={search.retrySearch}
         />
       );
     }
-    if (!shownQuery?.text) {
+    if (shownText === "") {
       return (
         <ScreenStateView
           icon="search-outline"
@@ -73,11 +77,11 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
         />
       );
     }
-    if (people.length > 0 || results.length > 0) {
+    if (hasResults) {
       // The key scrolls a new query's results to the top.
       return (
         <SearchResultList
-          key={JSON.stringify(shownQuery)}
+          key={JSON.stringify(search.shownQuery)}
           search={search}
           onOpenThread={openThread}
         />
@@ -91,7 +95,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
     return (
       <ScreenStateView
         icon="search-outline"
-        title={t("search.empty.title", { text: shownQuery.text })}
+        title={emptyTitle}
         description={t(
           isFiltered
             ? "search.empty.filteredDescription"
@@ -129,14 +133,14 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
       <ListPaneConnectionBanner />
       <IndexingStrip />
       {search.hasEmbedderFailed && (
-        <View style={styles.banner}>
+        <BannerSlot>
           <Banner
             tone="warning"
             icon="warning-outline"
             message={t("search.keywordOnly")}
-            action={retryAction}
+            action={{ label: t("common.retry"), onPress: search.retrySearch }}
           />
-        </View>
+        </BannerSlot>
       )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {renderContent()}
@@ -154,6 +158,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xsPlus,
     paddingVertical: spacing.xsPlus
   },
-  fill: { flex: 1 },
-  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xsPlus }
+  fill: { flex: 1 }
 });

@@ -23,7 +23,7 @@ export const ai = {
   removal: {
     title: "Remove this server?",
     message:
-      "Suggestions turn off, and the address and key are deleted from this phone.",
+      "Suggestions turn off, and the address and key are deleted from this device.",
     confirm: "Remove"
   },
   plainHttp: {
@@ -37,7 +37,7 @@ export const ai = {
     invalidKey: "This key has a character that keys can't contain",
     unreachable:
       "Couldn't connect. If the server has no certificate, start its address with http://",
-    untrustedCertificate: "This phone doesn't trust the server's certificate",
+    untrustedCertificate: "This device doesn't trust the server's certificate",
     timeout: "The server took too long to answer",
     keyRejected: "The server needs a valid API key",
     incompatibleServer: "No OpenAI-compatible server found at this address",

@@ -1,6 +1,6 @@
 export const search = {
   title: "Search",
-  placeholder: "Search messages and people",
+  placeholder: "Search all chats",
   threadPlaceholder: "Search this chat",
   close: "Close search",
   threadFilter: "In {{name}}",
@@ -47,7 +47,7 @@ export const search = {
       offline_other: "History of {{count}} chats downloads when online"
     },
     explanation:
-      "You can search by words as soon as a message arrives, in any language. Search by meaning works in English, and is prepared while your phone is idle and charging. Both stay on this device.",
+      "You can search by words as soon as a message arrives, in any language. Search by meaning works in English, and is prepared while your device is idle and charging. Both stay on this device.",
     dataNote: "“Index now” also uses battery and mobile data.",
     error: "Couldn't read the index",
     rebuild: "Rebuild index",
