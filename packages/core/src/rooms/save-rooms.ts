@@ -139,6 +139,7 @@ async function findChangedRooms(
       ({ roomId, row, stateEvents }) =>
         row.membership !== storedMemberships.get(roomId) ||
         row.joinedMemberCount !== null ||
+        row.invitedMemberCount !== null ||
         stateEvents.length > 0
     )
     .map(update => update.roomId);

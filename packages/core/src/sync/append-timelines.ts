@@ -1,9 +1,8 @@
 import type { SyncedRoom } from "../matrix";
 import type { TimelineEvent } from "../messages";
 import { insertRows, type Reader, type Transaction } from "../storage";
-import { countNewMessages } from "../threads";
 import type { Gap } from "./gaps";
-import { storeTimelineEvents } from "./store-timeline-events";
+import { storeTimelineSegments } from "./store-timeline-events";
 
 /** The positions left free for the events of one gap. */
 const GAP_CAPACITY = 10_000_000;
@@ -80,9 +79,11 @@ export async function appendTimelines(
   const segments = rooms.map(room =>
     createSegment(room, tails.get(room.roomId), nowTs)
   );
-  const eventLists = segments.map(segment => segment.events);
-  await storeTimelineEvents(transaction, userId, eventLists.flat());
-  await countNewMessages(transaction, eventLists);
+  await storeTimelineSegments(
+    transaction,
+    userId,
+    segments.map(segment => segment.events)
+  );
   await insertRows(
     transaction,
     "gaps",

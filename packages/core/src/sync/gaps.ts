@@ -13,12 +13,8 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
-import {
-  countNewMessages,
-  rebuildThreads,
-  updateRoomSummaries
-} from "../threads";
-import { storeTimelineEvents } from "./store-timeline-events";
+import { rebuildThreads, updateRoomSummaries } from "../threads";
+import { storeTimelineSegments } from "./store-timeline-events";
 
 /** A range of events that is not stored, just before the event at `position` and `ts`. */
 export type Gap = {
@@ -138,8 +134,7 @@ export async function applyHistoryPage(
   if (unchangedGaps.length === 0) return;
 
   const events = await listMissingEvents(transaction, gap, page, nowTs);
-  await storeTimelineEvents(transaction, userId, events);
-  await countNewMessages(transaction, [events]);
+  await storeTimelineSegments(transaction, userId, [events]);
   const hasNewMembers = await savePageMembers(transaction, gap.roomId, page);
 
   const oldestEvent = events.at(-1);

@@ -2,17 +2,14 @@ import { applyBotEvents, removeManagementInputs } from "../bridges";
 import { saveEvents, type TimelineEvent } from "../messages";
 import { deleteEchoedEntries } from "../outbox";
 import type { Transaction } from "../storage";
-import { rebuildThreads } from "../threads";
+import { countNewMessages, rebuildThreads } from "../threads";
 
-/**
- * The one path by which timeline events, from sync or from history, enter the database.
- * An event whose key arrives late passes twice: as ciphertext, and then decrypted.
- */
-export async function storeTimelineEvents(
+/** The one path by which timeline events enter the database. Returns the rooms to classify again. */
+async function saveTimelineEvents(
   transaction: Transaction,
   userId: string,
   timelineEvents: readonly TimelineEvent[]
-): Promise<void> {
+): Promise<string[]> {
   const events = timelineEvents.map(({ event }) => event);
   await saveEvents(
     transaction,
@@ -22,8 +19,33 @@ export async function storeTimelineEvents(
     transaction,
     events.filter(event => event.sender === userId)
   );
+  return applyBotEvents(transaction, timelineEvents);
+}
+
+/** Stores events from sync or history. Each of `segments` holds consecutive events of one room. */
+export async function storeTimelineSegments(
+  transaction: Transaction,
+  userId: string,
+  segments: readonly (readonly TimelineEvent[])[]
+): Promise<void> {
+  const roomIds = await saveTimelineEvents(
+    transaction,
+    userId,
+    segments.flat()
+  );
+  // A rebuild counts every stored message, so the new ones must not be added after it.
+  await countNewMessages(transaction, segments);
+  await rebuildThreads(transaction, roomIds);
+}
+
+/** Stores events without adding them to the unread counts, as when they replace their stored ciphertext. */
+export async function storeTimelineEvents(
+  transaction: Transaction,
+  userId: string,
+  timelineEvents: readonly TimelineEvent[]
+): Promise<void> {
   await rebuildThreads(
     transaction,
-    await applyBotEvents(transaction, timelineEvents)
+    await saveTimelineEvents(transaction, userId, timelineEvents)
   );
 }
