@@ -1,5 +1,5 @@
 import { RoomMember, type MatrixUser } from "../bridges";
-import { signInDevice, startTestDeployment } from "../support";
+import { MIRA, signInDevice, startTestDeployment } from "../support";
 
 /** The user has started one direct chat with Mira and one with Eve, who then invited Mira and left. */
 async function createChatWithReplacedContact() {
@@ -41,4 +41,30 @@ test("a direct chat joins the new member's thread once m.direct lists it under t
   await device.syncNow();
 
   expect((await device.getThread(miraRoomId)).rooms).toHaveLength(2);
+});
+
+test("a merged direct chat leaves the thread when its contact is replaced", async () => {
+  const deployment = await startTestDeployment();
+  const { user, bridges } = deployment;
+  const signalChat = await bridges.signal.createDirectChat(MIRA);
+  const miraInChat = await new RoomMember(
+    user,
+    await user.createRoom()
+  ).addMember(await deployment.createMatrixUser({ username: "mira" }));
+  const device = await signInDevice(deployment);
+  await device.session.contacts.mergeThreads(
+    signalChat.roomId,
+    miraInChat.roomId
+  );
+  expect((await device.getThread(signalChat.roomId)).rooms).toHaveLength(2);
+
+  await miraInChat.addMember(
+    await deployment.createMatrixUser({ username: "eve" })
+  );
+  await miraInChat.leave();
+  await device.syncNow();
+
+  expect((await device.getThread(signalChat.roomId)).networks).toEqual([
+    "signal"
+  ]);
 });

@@ -1,8 +1,18 @@
-import type { PreferenceChange, RoomPreferences } from "../threads";
+import type { PreferenceChange, RoomPreferences, ThreadRoom } from "../threads";
 
-export interface DecisionRoom {
-  roomId: string;
+export interface DecisionRoom extends Pick<
+  ThreadRoom,
+  "roomId" | "botUserId" | "handle"
+> {
   record: RoomPreferences;
+}
+
+/** A portal names no user, because a bridge can give the same person a new ghost. */
+function createMergeValues(
+  { botUserId, handle }: DecisionRoom,
+  mergeGroupId: string
+) {
+  return { mergeGroupId, mergedUserId: botUserId ? null : handle };
 }
 
 function addSeparations(
@@ -23,11 +33,11 @@ export function planMerge(
   mergeGroupId: string
 ): PreferenceChange[] {
   const roomIds = new Set(rooms.map(room => room.roomId));
-  return rooms.map(({ roomId, record }) => ({
-    roomId,
+  return rooms.map(room => ({
+    roomId: room.roomId,
     values: {
-      mergeGroupId,
-      separatedRoomIds: record.separatedRoomIds.filter(
+      ...createMergeValues(room, mergeGroupId),
+      separatedRoomIds: room.record.separatedRoomIds.filter(
         otherId => !roomIds.has(otherId)
       )
     }
@@ -61,7 +71,7 @@ export function planUnmerge(
     ...detachedRooms.map(room => ({
       roomId: room.roomId,
       values: {
-        mergeGroupId: detachedGroupId,
+        ...createMergeValues(room, detachedGroupId),
         separatedRoomIds: addSeparations(room, remainingRooms),
         nickname: remainingNicknames.includes(room.record.nickname)
           ? null
@@ -71,7 +81,7 @@ export function planUnmerge(
     ...remainingRooms.map(room => ({
       roomId: room.roomId,
       values: {
-        mergeGroupId: remainingGroupId,
+        ...createMergeValues(room, remainingGroupId),
         separatedRoomIds: addSeparations(room, detachedRooms)
       }
     }))

@@ -5,6 +5,8 @@ export const PREFERENCES_EVENT_TYPE = "app.sheaf.contact";
 
 const preferencesSchema = z.object({
   mergeGroupId: z.string().min(1).nullable().catch(null),
+  /** The other person of a native Matrix room when `mergeGroupId` was set. Null for a portal. */
+  mergedUserId: z.string().min(1).nullable().catch(null),
   separatedRoomIds: createLenientArraySchema(z.string()).default([]),
   /** When the user pinned this room's network for replies. */
   pinnedTs: z.int().nullable().catch(null),

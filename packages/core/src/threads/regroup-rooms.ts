@@ -11,6 +11,10 @@ interface LinkedRoom extends GroupableRoom {
   isConversation: number;
 }
 
+/** The other person of a Matrix room can invite someone else and leave, which ends a manual merge. */
+const IS_MERGE_VALID_SQL =
+  "kind = 'direct' AND coalesce(peerUserId = (content ->> 'mergedUserId'), true)";
+
 /** The given rooms, and every room that shares or could share a thread with one of them. */
 async function readLinkedRooms(
   reader: Reader,
@@ -33,7 +37,7 @@ async function readLinkedRooms(
          JOIN room_preferences AS other USING (mergeGroupId)
      )
      SELECT roomId, threadId, contactKey, normalizedPhone, separatedRoomIds,
-       iif(kind = 'direct', mergeGroupId, NULL) AS mergeGroupId,
+       iif(${IS_MERGE_VALID_SQL}, mergeGroupId, NULL) AS mergeGroupId,
        kind IN ('direct', 'group') AND membership != 'invite' AS isConversation
      FROM linked CROSS JOIN rooms USING (roomId)
        LEFT JOIN identities USING (roomId) LEFT JOIN room_preferences USING (roomId)`,
