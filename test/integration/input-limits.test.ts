@@ -21,7 +21,7 @@ function createNestedArray(depth: number): unknown {
   return JSON.parse("[".repeat(depth) + "]".repeat(depth));
 }
 
-test("a deeply nested message is skipped, and sync continues", async () => {
+test("a message with a deeply nested field is shown, and sync continues", async () => {
   await chat.contact.sendEvent("m.room.message", {
     msgtype: "m.text",
     body: "Nested",
@@ -29,7 +29,7 @@ test("a deeply nested message is skipped, and sync continues", async () => {
   });
   await chat.contact.sendText("Next");
 
-  await waitForTexts(device, chat.roomId, ["Next"]);
+  await waitForTexts(device, chat.roomId, ["Nested", "Next"]);
 });
 
 test("a deeply nested state event does not make the thread unreadable", async () => {
@@ -43,7 +43,7 @@ test("a deeply nested state event does not make the thread unreadable", async ()
 });
 
 test("a video with too many boxes is refused, since its location may remain", async () => {
-  const content = `\0\0\0\x0cftypmp42${"\0\0\0\0moov".repeat(30_000)}`;
+  const content = `\0\0\0\x0cftypmp42\0\0\0\0moov${"\0\0\0\0trak".repeat(30_000)}`;
 
   await expect(
     sendFile(device, chat.roomId, "clip.mp4", content)

@@ -21,9 +21,17 @@ function isWithinDepth(value: unknown, maxDepth: number): boolean {
   return true;
 }
 
-const contentSchema = z.custom<JsonObject>(
-  value => isJsonObject(value) && isWithinDepth(value, MAX_CONTENT_DEPTH)
-);
+/** Dropping the whole event would let its sender hide that they have joined or left. */
+function removeDeepFields(content: JsonObject): JsonObject {
+  if (isWithinDepth(content, MAX_CONTENT_DEPTH)) return content;
+  return Object.fromEntries(
+    Object.entries(content).filter(([, value]) =>
+      isWithinDepth(value, MAX_CONTENT_DEPTH - 1)
+    )
+  );
+}
+
+const contentSchema = jsonObjectSchema.transform(removeDeepFields);
 
 /** An array whose invalid items are dropped, so that one bad event cannot stop sync. */
 export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
