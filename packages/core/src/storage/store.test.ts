@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { openNodeDatabase } from "../../../../test/fakes/node-databases";
 import { applyMigrations } from "./migrations";
 import { insertRows, selectValues } from "./sql";
@@ -105,6 +106,46 @@ test("no statement runs after one that made SQLite roll back", async () => {
     code: "SQLITE_CONSTRAINT_ROWID"
   });
   expect(await readNotes()).toEqual([]);
+});
+
+test("a write that fills the disk stores nothing, and a smaller one succeeds", async () => {
+  await store.read(reader => reader.selectRows("PRAGMA max_page_count = 10"));
+
+  const write = store.write(async transaction => {
+    for (const text of ["before", "a".repeat(100_000), "after"])
+      await transaction.execute("INSERT INTO notes VALUES (?)", [text]);
+  });
+
+  await expect(write).rejects.toMatchObject({ code: "SQLITE_FULL" });
+  await writeNote("kept");
+  expect(await readNotes()).toEqual(["kept"]);
+});
+
+test("a statement waits until an asynchronous driver has finished the previous one", async () => {
+  const calls: string[] = [];
+  const asynchronousStore = createStore({
+    async execute(sql) {
+      calls.push(`start ${sql}`);
+      await setImmediate();
+      calls.push(`end ${sql}`);
+      return [];
+    },
+    close: async () => {}
+  });
+
+  const write = asynchronousStore.write(async transaction => {
+    await transaction.execute("FIRST");
+    await transaction.execute("SECOND");
+    throw new Error("Failed");
+  });
+
+  await expect(write).rejects.toThrow("Failed");
+  expect(calls).toEqual(
+    ["BEGIN IMMEDIATE", "FIRST", "SECOND", "ROLLBACK"].flatMap(sql => [
+      `start ${sql}`,
+      `end ${sql}`
+    ])
+  );
 });
 
 test("a failed migration leaves the data unchanged", async () => {
