@@ -14,10 +14,12 @@ import {
   PageContent,
   Screen,
   SettingsGroup,
-  StackHeader
+  StackHeader,
+  useAnnouncement
 } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { BridgeRow } from "../BridgeRow";
+import { formatBotText } from "./bot-text";
 import { BotInstruction } from "./BotInstruction";
 import { BotMessageLog } from "./BotMessageLog";
 import { BotReplyField } from "./BotReplyField";
@@ -47,6 +49,8 @@ export function ConnectNetworkScreen({
   const platform = usePlatform();
   const attempt = useLoginAttempt(route.params);
   const { step, messages } = useObservable(attempt.progress);
+  const instruction = "instruction" in step ? step.instruction : null;
+  useAnnouncement(formatBotText(instruction ?? ""));
 
   useEffect(() => {
     if (step.kind === "connected") platform.triggerHaptic("success");

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { Modal, StatusBar, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsUnlocked, usePlatform } from "../../../app/hooks";
 import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
@@ -87,6 +87,7 @@ function ScannerModal({
       onRequestClose={onClose}
     >
       <View style={styles.screen}>
+        <StatusBar barStyle="light-content" />
         <CodeScanner {...scannerProps} />
         <View style={styles.frame} />
         <View style={[styles.hint, { bottom: insets.bottom + spacing.xxxl }]}>
