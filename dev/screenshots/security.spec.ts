@@ -16,6 +16,7 @@ import {
   signIn,
   submitCredentials,
   submitRecoveryKey,
+  waitForSyncedInbox,
   waitForText
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
@@ -106,7 +107,7 @@ test("compare emoji", async ({ page, demo, screenshots }) => {
 
 test("unverified device", async ({ page, demo, screenshots }) => {
   await signIn(page, { ...demo, recoveryKey: undefined });
-  await waitForText(page, "Waiting for keys");
+  await waitForSyncedInbox(page);
   await screenshots.captureState("unverified-inbox");
   await openThread(page, "Kwame");
   await waitForText(page, "Verify to read earlier messages");
@@ -162,10 +163,10 @@ test("devices", async ({ page, context, demo, homeserver, screenshots }) => {
   await screenshots.captureState("devices");
 
   await getButton(page, /Ana's laptop/).click();
-  await getButton(page, "Sign out this device").click();
+  await getButton(page, "Sign out device").click();
   await getButton(page, "Sign out").click();
   await getField(page, "Account password").fill("incorrect");
-  await getButton(page, "Sign out this device").click();
+  await getButton(page, "Sign out device").click();
   await waitForText(page, "Wrong password");
   await screenshots.captureState("device-wrong-password");
   await getButton(page, "Back").click();

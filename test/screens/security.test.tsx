@@ -109,14 +109,14 @@ describe("Devices", () => {
 
   test("only the right password signs another device out", async () => {
     const { account } = await openOtherDevice();
-    await pressButton("Sign out this device");
+    await pressButton("Sign out device");
     await pressButton("Sign out");
     await fillField("Account password", "wrong");
-    await pressButton("Sign out this device");
+    await pressButton("Sign out device");
     await screen.findByText("Wrong password");
 
     await fillField("Account password", account.password);
-    await pressButton("Sign out this device");
+    await pressButton("Sign out device");
 
     expect(await screen.findByText("No other devices")).toBeOnTheScreen();
   });

@@ -35,7 +35,7 @@ export function DeviceCard({ device, onPress }: DeviceCardProps) {
     <>
       <StatusIcon
         icon={
-          PHONE_NAME_PATTERN.test(device.name)
+          device.isCurrent || PHONE_NAME_PATTERN.test(device.name)
             ? "phone-portrait-outline"
             : "laptop-outline"
         }

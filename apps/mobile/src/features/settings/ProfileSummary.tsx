@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs
   },
   name: { marginTop: spacing.smPlus },
-  userId: { marginBottom: spacing.xsPlus }
+  userId: { alignSelf: "stretch", marginBottom: spacing.xsPlus }
 });

@@ -157,7 +157,7 @@ export const security = {
     saveName: "Save name",
     renamed: "Device renamed",
     missing: "This device is signed out",
-    signOut: "Sign out this device",
+    signOut: "Sign out device",
     signOutTitle: "Sign out “{{name}}”?",
     signOutMessage:
       "It loses access to your account, and any keys that it hasn't backed up.",
