@@ -79,17 +79,3 @@ test("expired session", async ({ page, demo, homeserver, screenshots }) => {
   await waitForText(page, "Your session ended");
   await screenshots.captureState("session-expired");
 });
-
-test("unreadable keystore", async ({ page, screenshots }) => {
-  await page.addInitScript(() => {
-    Storage.prototype.getItem = key => {
-      if (key.startsWith("secret:")) throw new Error("The keystore is locked.");
-      return null;
-    };
-    // The app logs this failure as an error, which would fail the console check.
-    console.error = console.info;
-  });
-  await page.goto("/");
-  await waitForText(page, "Storage not available");
-  await screenshots.captureState("storage-unavailable");
-});

@@ -91,14 +91,14 @@ test("invites", async ({ page, deployment, screenshots }) => {
   const { homeserver, user, bridges, createMatrixUser } = deployment;
   const contact = await createMatrixUser({
     username: "noor.h",
-    displayName: "Noor Haddad"
+    displayName: "نور حداد"
   });
   const invite = { user, acceptInvite: false };
   await createMatrixDirectChat({ ...invite, contact });
   await createMatrixGroupChat({
     ...invite,
     members: [contact],
-    name: "Repair café volunteers"
+    name: "Repair café volunteers, Saturday morning shift at the library"
   });
   for (const name of ["Choir", "Flat 3B", "Five-a-side", "Cousins"])
     await bridges.whatsapp.createGroupChat({ name, members: [] }, invite);

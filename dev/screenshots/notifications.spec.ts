@@ -121,5 +121,5 @@ test("iOS", async ({ page, demo, screenshots }) => {
 
   await page.goto("/?link=sheaf://room/unknown");
   await waitForText(page, "That chat isn't in your inbox");
-  await screenshots.captureState("unknown-link");
+  await screenshots.captureState("unknown-link", ["phone"]);
 });

@@ -1,5 +1,6 @@
 import {
   getButton,
+  getField,
   openSettings,
   signIn,
   waitForText
@@ -47,4 +48,28 @@ test("about", async ({ page, context, demo, screenshots }) => {
 
   await page.getByPlaceholder("Search by name or license").fill("Firebase");
   await screenshots.captureState("licenses-empty", ["phone"]);
+});
+
+test("long names", async ({ page, deployment, screenshots }) => {
+  const { homeserver } = deployment;
+  const account = {
+    username: "abdulrahman.bin.mohammed.alfarsi.family.account",
+    password: deployment.account.password,
+    displayName: "عبد الرحمن بن محمد بن عبد العزيز الفارسي"
+  };
+  await homeserver.registerUser(account);
+  await signIn(page, { baseUrl: homeserver.baseUrl, ...account });
+  await waitForText(page, "Pick a network");
+  await openSettings(page);
+  await waitForText(page, account.displayName);
+  await screenshots.captureState("long-names");
+
+  await getButton(page, "Devices").click();
+  await getButton(page, /Active now/).click();
+  await getField(page, "Device name").fill(
+    "The kitchen tablet that everyone in the family uses for recipes"
+  );
+  await page.keyboard.press("Enter");
+  await waitForText(page, "Device renamed");
+  await screenshots.captureState("long-device-name");
 });
