@@ -1,7 +1,10 @@
+import type { PickedFile } from "@sheaf/core/media";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { BackHandler, Dimensions } from "react-native";
+import { BackHandler, Dimensions, Keyboard } from "react-native";
+import { ScreenStackItem } from "react-native-screens";
 import type { Deployment, DirectPortal } from "../bridges";
 import { startTestDeployment } from "../support";
+import { createPickedFile } from "../support/attachments";
 import {
   fillField,
   openTab,
@@ -148,6 +151,51 @@ test("a recording must be discarded before another thread opens", async () => {
   expect(screen.getByLabelText("Record a voice message")).toBeOnTheScreen();
 });
 
+describe("a pending attachment", () => {
+  const createFiles = (name: string) => [
+    createPickedFile(platform, name, "content")
+  ];
+
+  async function pickFiles(files: PickedFile[] | Promise<PickedFile[]>) {
+    jest
+      .mocked(platform.mediaPicker.pickDocuments)
+      .mockResolvedValueOnce(files);
+    await pressButton("Attach");
+    await pressButton("File");
+  }
+
+  test("keeps its recipient while a link opens another thread", async () => {
+    await selectThread("Mira");
+    await pickFiles(createFiles("mira.txt"));
+    await fillField("Caption", "For Mira");
+    platform.incomingUrls.emit(`sheaf://room/${jonasChat.roomId}`);
+    await findInput("Jonas");
+
+    await pressButton("Back");
+    await pressButton("Send attachment");
+
+    await miraChat.waitForUserText("For Mira");
+    expect(await jonasChat.getUserTexts()).toEqual([]);
+  });
+
+  test("is not mixed up with the file of a slow picker in another thread", async () => {
+    let resolvePicker: (files: PickedFile[]) => void = () => {};
+    await selectThread("Mira");
+    await pickFiles(new Promise(resolve => (resolvePicker = resolve)));
+    platform.incomingUrls.emit(`sheaf://room/${jonasChat.roomId}`);
+    await findInput("Jonas");
+    await pickFiles(createFiles("jonas.txt"));
+    await screen.findByText("jonas.txt");
+
+    resolvePicker(createFiles("mira.txt"));
+    await screen.findByRole("heading", { name: "Mira" });
+    await pressButton("Send attachment");
+
+    await miraChat.waitForUserText("mira.txt");
+    expect(await jonasChat.getUserTexts()).toEqual([]);
+  });
+});
+
 test("a message that arrives in the detail pane is read", async () => {
   await selectThread("Mira");
 
@@ -190,6 +238,24 @@ test("Android's back button closes the detail", async () => {
   handleBackPress({ type: "hardwareBackPress", timeStamp: 0 });
 
   expect(await screen.findByText("Select a chat")).toBeOnTheScreen();
+});
+
+test("the tabs have no native screen below them for a back swipe to reveal", async () => {
+  const [firstScreen] = getPane("list").UNSAFE_getAllByType(ScreenStackItem);
+
+  expect(await within(firstScreen!).findByTestId("inbox")).toBeOnTheScreen();
+});
+
+test("a link closes the keyboard of the list that it covers", async () => {
+  resizeWindow(PHONE);
+  await findInboxRow("Jonas");
+  await pressButton("Search");
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  platform.incomingUrls.emit(`sheaf://room/${jonasChat.roomId}`);
+  await findInput("Jonas");
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 describe("Enter on a hardware keyboard", () => {
