@@ -21,8 +21,13 @@ test("the demo account", async ({ page, context, demo }) => {
   await waitForSyncedInbox(page);
   const gallery = await context.newPage();
   await gallery.setViewportSize({ width: 740, height: 390 });
-  await gallery.goto("/widgets.html");
-  await expect(gallery.getByTestId("live-large")).toContainText("Unread ·");
+  // Each load requests a snapshot, which has the avatars that the inbox has downloaded by then.
+  await expect(async () => {
+    await gallery.goto("/widgets.html");
+    await expect(gallery.locator("img[src^='blob:']").first()).toBeVisible({
+      timeout: 5000
+    });
+  }).toPass({ timeout: 60_000 });
   await captureColorSchemes(gallery, "widgets-demo");
 });
 
