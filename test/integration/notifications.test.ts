@@ -62,6 +62,35 @@ describe("a message", () => {
     });
   });
 
+  test("follows the three messages before it, including the user's own", async () => {
+    const ownGhost = await signalChat.joinOwnGhost();
+    await signalChat.contact.sendText("Hello");
+    await signalChat.contact.sendText("Lunch?");
+    await ownGhost.sendText("When?");
+    await phone.receivePush();
+    await phone.session.threads.markThreadRead(signalChat.roomId);
+
+    await receiveText(signalChat, "At noon");
+
+    expect(phone.getOnlyNotification().conversation?.messages).toMatchObject([
+      { senderName: "Mira", text: "Hello" },
+      { senderName: "Mira", text: "Lunch?" },
+      { senderName: null, text: "When?" },
+      { senderName: "Mira", text: "At noon" }
+    ]);
+  });
+
+  test("reveals no earlier message while the app lock is enabled", async () => {
+    await phone.session.threads.markThreadRead(signalChat.roomId);
+    phone.isAppLockEnabled.setValue(true);
+
+    await receiveText(signalChat, "Lunch?");
+
+    expect(phone.getOnlyNotification().conversation?.messages).toMatchObject([
+      { text: "Lunch?" }
+    ]);
+  });
+
   test("is decrypted and notifies once while pushes overlap the long-poll", async () => {
     await waitForUploadedKeys(phone, deployment.user);
     const portal = await createEncryptedPortal(deployment);

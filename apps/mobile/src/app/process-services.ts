@@ -62,7 +62,11 @@ export function startProcessServices(
     channel => channel !== null
   );
   const sessionManager = createSessionManager(platform);
-  const presenter = startNotificationPresenter(platform, sessionManager.state);
+  const presenter = startNotificationPresenter(
+    platform,
+    sessionManager.state,
+    isAppLockEnabled
+  );
   const publisher = startSnapshotPublisher(
     platform,
     sessionManager.state,

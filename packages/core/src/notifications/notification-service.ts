@@ -3,6 +3,7 @@ import type { EventQueue } from "../outbox";
 import { createObservable, type Clock, type Observable } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import { takeAlerts } from "./alerts";
+import { readContextMessages } from "./context-messages";
 import {
   acceptQueuedEvents,
   pruneNotificationEvents,
@@ -73,6 +74,9 @@ export function createNotificationService({
         conversations: await takeConversations(transaction, shownRoomIds),
         alerts: await takeUnseenAlerts(transaction)
       })),
+
+    listContextMessages: conversation =>
+      store.read(reader => readContextMessages(reader, conversation)),
 
     sendQuickReply: reply =>
       store.write(transaction => queueQuickReply(transaction, outbox, reply))

@@ -42,6 +42,8 @@ export interface NotificationService {
    * conversations that have new messages or hold one of `shownRoomIds`.
    */
   takeUpdate(shownRoomIds: readonly string[]): Promise<NotificationUpdate>;
+  /** The few read or own messages that precede the conversation's. Newest first. */
+  listContextMessages(conversation: Conversation): Promise<Message[]>;
   /** Keeps the thread's draft, and never sends a bridge command. */
   sendQuickReply(reply: QuickReply): Promise<QuickReplyResult>;
 }
@@ -75,8 +77,8 @@ export interface LocalNotification {
   conversation?: {
     isGroup: boolean;
     avatarUri: string | null;
-    /** Oldest first. */
-    messages: { senderName: string; text: string; ts: number }[];
+    /** Oldest first. `senderName` is null for the user's own. */
+    messages: { senderName: string | null; text: string; ts: number }[];
   };
   /** Updates a notification without a sound or a pop-up. */
   isSilent?: boolean;

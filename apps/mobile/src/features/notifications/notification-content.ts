@@ -46,16 +46,27 @@ function listActions({
   return status === "ready" ? [reply, markRead] : [markRead];
 }
 
+interface ConversationOptions {
+  showsText: boolean;
+  avatarUri: string | null;
+  contextMessages: Message[];
+}
+
 /** `data.revision` changes whenever the notification needs an update. */
 export function buildConversationNotification(
   { thread, messages }: Conversation,
-  { showsText, avatarUri }: { showsText: boolean; avatarUri: string | null }
+  { showsText, avatarUri, contextMessages }: ConversationOptions
 ): LocalNotification {
   const [latestMessage] = messages;
   const title = getThreadTitle(thread);
   const getText = (message: Message) =>
     showsText ? getMessageText(message) : i18n.t("notifications.newMessage");
-  const versions = messages.map(({ key, kind, editCount }) => [
+  const getSenderName = ({ direction, senderName }: Message) => {
+    if (direction === "outbound") return null;
+    return thread.kind === "group" ? senderName : title;
+  };
+  const shownMessages = [...messages, ...contextMessages].reverse();
+  const versions = shownMessages.map(({ key, kind, editCount }) => [
     key,
     kind,
     editCount
@@ -77,8 +88,8 @@ export function buildConversationNotification(
     conversation: {
       isGroup: thread.kind === "group",
       avatarUri,
-      messages: [...messages].reverse().map(message => ({
-        senderName: thread.kind === "group" ? message.senderName : title,
+      messages: shownMessages.map(message => ({
+        senderName: getSenderName(message),
         text: getText(message),
         ts: message.ts
       }))

@@ -14,6 +14,7 @@ const AVATAR_TIMEOUT_MS = 3000;
 interface PresentationContext {
   platform: CorePlatform;
   session: Session;
+  isAppLockEnabled: boolean;
   showBanner: (conversation: Conversation) => void;
 }
 
@@ -47,8 +48,17 @@ async function presentConversation(
   const { platform, session } = context;
   const { thread, hasNewMessages } = conversation;
   const showsText = session.preferences.getValue().showsNotificationText;
+  // Wear OS has no other view of the thread. The app lock protects what has been read.
+  const contextMessages =
+    showsText && !context.isAppLockEnabled
+      ? await session.notifications.listContextMessages(conversation)
+      : [];
   const buildNotification = (avatarUri: string | null) =>
-    buildConversationNotification(conversation, { showsText, avatarUri });
+    buildConversationNotification(conversation, {
+      showsText,
+      avatarUri,
+      contextMessages
+    });
   const { id, data } = buildNotification(null);
 
   const isForeground = platform.isForeground.getValue();

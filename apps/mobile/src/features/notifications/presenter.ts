@@ -24,7 +24,8 @@ interface NotificationPresenter {
 /** Keeps the notifications, the alarm and the icon's badge current, through every session of the process. */
 export function startNotificationPresenter(
   platform: CorePlatform,
-  sessionState: Observable<SessionState>
+  sessionState: Observable<SessionState>,
+  isAppLockEnabled: Observable<boolean>
 ): NotificationPresenter {
   const { localNotifications, isForeground, logger } = platform;
   const banners = createEmitter<Conversation>();
@@ -46,7 +47,12 @@ export function startNotificationPresenter(
       await presentSchedule(platform, session).catch(error =>
         logger.warn("scheduling.updateFailed", error)
       );
-      await presentUpdate({ platform, session, showBanner: banners.emit });
+      await presentUpdate({
+        platform,
+        session,
+        isAppLockEnabled: isAppLockEnabled.getValue(),
+        showBanner: banners.emit
+      });
     });
     return queuedRefresh;
   }

@@ -50,10 +50,13 @@ function buildStyleOptions({
       messages: messages.map(({ senderName, text, ts }) => ({
         text: escapeHtml(text),
         timestamp: ts,
-        person: {
-          name: senderName,
-          ...(avatarUri && !isGroup && { icon: avatarUri })
-        }
+        // Android attributes a message without a person to the user.
+        ...(senderName !== null && {
+          person: {
+            name: senderName,
+            ...(avatarUri && !isGroup && { icon: avatarUri })
+          }
+        })
       }))
     }
   };
