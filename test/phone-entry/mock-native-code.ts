@@ -84,6 +84,7 @@ jest.mock("react-native-maps", () => mockLinkedOnlyOn("ios"));
 jest.mock("react-native-watch-connectivity", () =>
   mockLinkedOnlyOn("ios", {
     getIsWatchAppInstalled: async () => false,
+    getReachability: async () => false,
     updateApplicationContext: jest.fn(),
     watchEvents: { addListener: jest.fn() }
   })
