@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { BotTextTooLongError } from "@sheaf/core/bridge-management";
 import { LOGIN_INPUTS, OWN_PHONE_NUMBER } from "../bridges";
 import { errorResponses } from "../homeserver";
 import {
@@ -47,6 +48,19 @@ describe("a login with a code and a password", () => {
     await waitForLoginStep(attempt, {
       kind: "input",
       error: "Incorrect password, please try again."
+    });
+  });
+
+  test("refuses an input that would not fit into an event", async () => {
+    const { attempt } = await advanceToPasswordStep();
+
+    await expect(attempt.submitInput("a".repeat(40_001))).rejects.toThrow(
+      BotTextTooLongError
+    );
+
+    expect(attempt.progress.getValue()).toMatchObject({
+      step: { kind: "input" },
+      isSubmitting: false
     });
   });
 

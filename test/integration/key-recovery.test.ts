@@ -69,6 +69,18 @@ describe("a new device", () => {
     });
   });
 
+  test("refuses an oversized input without a request", async () => {
+    const { security, homeserver } = await startNewDeviceScenario();
+    homeserver.faults.respond(
+      { path: "/account_data/m.secret_storage.default_key" },
+      { status: 500, body: {} }
+    );
+
+    await expect(
+      security.recovery.recoverWithKey("a".repeat(4097))
+    ).rejects.toMatchObject({ reason: "malformedKey" });
+  });
+
   test("is asked for the key again, not to set up, if its signature is refused", async () => {
     const { security, homeserver, recoveryKey } =
       await startNewDeviceScenario();

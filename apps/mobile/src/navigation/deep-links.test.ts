@@ -43,3 +43,7 @@ test.each([
 ])("%s is not a deep link", url => {
   expect(parseDeepLink(url)).toBeNull();
 });
+
+test("a link above 2,048 characters is ignored", () => {
+  expect(parseDeepLink("sheaf://room/!abc?".padEnd(2049, "a"))).toBeNull();
+});

@@ -10,6 +10,8 @@ export const INBOX_URL = `${scheme}://inbox`;
 export const BRIDGES_URL = `${scheme}://bridges`;
 export const SCHEDULED_URL = `${scheme}://scheduled`;
 
+/** Enough for a room ID and an event ID, each of 255 bytes and fully percent-encoded. */
+const MAX_URL_LENGTH = 2048;
 const ROOM_URL_PATTERN = new RegExp(
   `^${scheme}://room(?:/([^?#]*?))?/?(?:[?#].*)?$`,
   "i"
@@ -34,8 +36,9 @@ function decodeId(encodedId: string, pattern: RegExp): string | null {
   }
 }
 
-/** Null for a URL that has another handler, such as the single sign-on callback. */
+/** Null for an oversized URL, and for one that has another handler, such as the single sign-on callback. */
 export function parseDeepLink(url: string): DeepLink | null {
+  if (url.length > MAX_URL_LENGTH) return null;
   if (url === INBOX_URL) return { kind: "inbox" };
   if (url === BRIDGES_URL) return { kind: "bridges" };
   if (url === SCHEDULED_URL) return { kind: "scheduled" };

@@ -20,7 +20,7 @@ export type ReplyMatcher = (body: string) => boolean;
 
 /**
  * Talks to one bot, one command at a time, because a reply does not name its command.
- * Both methods add the prefix, and reject with `BridgeCommandError` or a request error.
+ * Both methods add the prefix, and reject with `BridgeCommandError`, `BotTextTooLongError` or a request error.
  */
 export interface BotClient {
   /** Resolves with the first expected reply or, after the timeout, with the first of any kind. */

@@ -29,3 +29,8 @@ export class BotIdError extends Error {
     this.reason = reason;
   }
 }
+
+/** Nothing was sent to the bot. */
+export class BotTextTooLongError extends Error {
+  override name = "BotTextTooLongError";
+}

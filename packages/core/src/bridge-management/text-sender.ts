@@ -1,7 +1,9 @@
 import type { OutgoingEvent } from "../matrix";
+import { findContentRefusal, UNRESTRICTED_FEATURES } from "../messages";
 import { upsertRows } from "../storage";
 import type { BotRoom } from "./bot-messages";
 import type { BridgeDependencies } from "./dependencies";
+import { BotTextTooLongError } from "./errors";
 import { retryAfterRateLimit } from "./rate-limit";
 import {
   redactPendingSecrets,
@@ -57,6 +59,10 @@ export function createTextSender(dependencies: BridgeDependencies): TextSender {
       type: "m.room.message",
       content: { msgtype: "m.text", body: text }
     };
+    if (findContentRefusal(UNRESTRICTED_FEATURES, event))
+      throw new BotTextTooLongError(
+        `A text of length ${text.length} does not fit into an event`
+      );
     try {
       return {
         botUserId,

@@ -33,7 +33,7 @@ export interface LoginAttempt {
   /** Starts, or starts again with the same flow. */
   startLogin(): void;
   selectFlow(flowId: string): void;
-  /** Answers the current step. Rejects, leaving the step as it is, if the text could not be sent. */
+  /** Answers the current step. Rejects, leaving the step as it is, if the text is too long or could not be sent. */
   submitInput(text: string): Promise<void>;
   /** Also ends the login at the bridge, if it is still open there. */
   cancelLogin(): void;

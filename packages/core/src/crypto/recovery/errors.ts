@@ -1,5 +1,5 @@
 export type RecoveryFailure =
-  /** The input is not a recovery key, as after a typing error, and the account has no passphrase. */
+  /** The input is too long, or it is not a recovery key and the account has no passphrase. */
   | "malformedKey"
   | "wrongKey"
   | "noRecoveryKey"

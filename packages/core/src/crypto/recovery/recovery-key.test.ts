@@ -40,6 +40,7 @@ test.each([
   ["a character outside Base58", RECOVERY_KEY.replace("P1", "Pl")],
   ["a missing group", RECOVERY_KEY.slice(5)],
   ["changed letter case", RECOVERY_KEY.toUpperCase()],
+  ["more than 4,096 characters", RECOVERY_KEY.padEnd(4097)],
   ["no characters", ""]
 ])("rejects a key with %s", (_, input) => {
   expect(decodeRecoveryKey(input)).toBeNull();

@@ -2,6 +2,8 @@ import { base58 } from "@scure/base";
 import type { Bytes } from "../../runtime";
 
 export const STORAGE_KEY_BYTES = 32;
+/** Applies to a recovery key with its separators, and to a passphrase. */
+export const MAX_RECOVERY_INPUT_LENGTH = 4096;
 
 const PREFIX = [0x8b, 0x01];
 const RECOVERY_KEY_PATTERN = /^[1-9A-HJ-NP-Za-km-z]{48}$/;
@@ -23,6 +25,7 @@ export function encodeRecoveryKey(storageKey: Uint8Array): string {
 
 /** The secret storage key, or null if `input` is not a well-formed recovery key. */
 export function decodeRecoveryKey(input: string): Bytes | null {
+  if (input.length > MAX_RECOVERY_INPUT_LENGTH) return null;
   const characters = input.replace(SEPARATOR_PATTERN, "");
   if (!RECOVERY_KEY_PATTERN.test(characters)) return null;
   const bytes = base58.decode(characters);

@@ -12,6 +12,7 @@ import { RecoveryError } from "./errors";
 import {
   decodeRecoveryKey,
   encodeRecoveryKey,
+  MAX_RECOVERY_INPUT_LENGTH,
   STORAGE_KEY_BYTES
 } from "./recovery-key";
 import {
@@ -125,6 +126,8 @@ export async function unlockSecretStorage(
   input: string,
   dependencies: StorageDependencies
 ): Promise<SecretReader> {
+  if (input.length > MAX_RECOVERY_INPUT_LENGTH)
+    throw new RecoveryError("malformedKey");
   const { client, userId, subtleCrypto } = dependencies;
   const description = await fetchKeyDescription(dependencies);
   if (!description) throw new RecoveryError("noRecoveryKey");

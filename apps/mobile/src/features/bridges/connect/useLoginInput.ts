@@ -1,4 +1,7 @@
-import type { LoginAttempt } from "@sheaf/core/bridge-management";
+import {
+  BotTextTooLongError,
+  type LoginAttempt
+} from "@sheaf/core/bridge-management";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,15 +23,17 @@ export function useLoginInput(
     }
   });
   const canSubmit = isReachable && text.trim() !== "";
+  const errorKey =
+    submitMutation.error instanceof BotTextTooLongError
+      ? "connect.input.tooLong"
+      : "connect.input.sendFailed";
 
   return {
     text,
     setText,
     isSubmitting,
     canSubmit,
-    sendError: submitMutation.isError
-      ? t("connect.input.sendFailed")
-      : undefined,
+    sendError: submitMutation.isError ? t(errorKey) : undefined,
     submitValue: submitMutation.mutate,
     submitText() {
       if (canSubmit) submitMutation.mutate(text);

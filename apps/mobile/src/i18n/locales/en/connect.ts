@@ -45,6 +45,7 @@ export const connect = {
       "Sheaf doesn't keep this, and removes it from your server afterwards.",
     unencryptedSecret:
       "This bot's chat isn't encrypted, so your server can read what you enter. Sheaf removes it afterwards and doesn't keep it.",
+    tooLong: "This is too long to send. Enter only what the bridge asks for.",
     sendFailed: "Couldn't send this to the bridge. Try again."
   },
   scanner: {
