@@ -50,6 +50,18 @@ async function createFailedMessage() {
   return String(message?.txnId);
 }
 
+test("the inbox row has the time of a queued message", async () => {
+  device.setConnected(false);
+  device.platform.clock.advanceTime(HOUR_MS);
+
+  await device.sendReply(chat.roomId, "Later");
+
+  const [message] = await device.getMessages(chat.roomId);
+  expect(await device.getInbox()).toMatchObject([
+    { lastActivityTs: message?.ts }
+  ]);
+});
+
 test("messages queued offline are sent in order after a restart", async () => {
   device.setConnected(false);
   for (const text of ["One", "Two", "Three"])

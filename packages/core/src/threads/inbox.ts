@@ -41,6 +41,7 @@ const FILTER_CONDITIONS: Record<InboxFilter["kind"], string> = {
 export const COUNTED_UNREAD_SQL = `${FILTER_CONDITIONS.unread} AND (markedUnread OR NOT muted)`;
 
 type FlagColumns = Record<ThreadFlag, number>;
+type ThreadRow = InboxCursor & FlagColumns;
 
 function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
   return {
@@ -52,11 +53,11 @@ function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
 }
 
 function assembleInboxThread(
-  rows: readonly ThreadRoomRow[],
-  flags: ThreadFlags,
+  threadRow: ThreadRow,
+  roomRows: readonly ThreadRoomRow[],
   newestFirstSnippets: readonly RoomSnippet[]
 ): InboxThread | null {
-  const thread = assembleThread(rows);
+  const thread = assembleThread(roomRows);
   if (!thread) return null;
   const { pinnedNetwork, lastInboundNetwork, rooms, replyRoute, ...fields } =
     thread;
@@ -65,9 +66,11 @@ function assembleInboxThread(
   );
   return {
     ...fields,
-    flags,
+    // Unlike the rooms' timestamps, this one includes the outbox.
+    lastActivityTs: threadRow.lastActivityTs,
+    flags: convertFlagColumns(threadRow),
     snippet: latest?.snippet ?? null,
-    draft: joinDrafts(rows) || null
+    draft: joinDrafts(roomRows) || null
   };
 }
 
@@ -79,7 +82,7 @@ export async function readInboxPage(
   const { pinned, lastActivityTs, id } = cursor ?? START_CURSOR;
   const filterParameters = filter.kind === "network" ? [filter.network] : [];
   // One extra row shows whether another page exists.
-  const rows = await reader.selectRows<InboxCursor & FlagColumns>(
+  const rows = await reader.selectRows<ThreadRow>(
     `SELECT * FROM threads WHERE (pinned, lastActivityTs, id) < (?, ?, ?) AND ${FILTER_CONDITIONS[filter.kind]}
      ORDER BY pinned DESC, lastActivityTs DESC, id DESC LIMIT ${INBOX_PAGE_SIZE + 1}`,
     [pinned, lastActivityTs, id, ...filterParameters]
@@ -97,8 +100,7 @@ export async function readInboxPage(
   return {
     threads: pageRows.flatMap(row => {
       const threadRooms = roomsByThreadId.get(row.id) ?? [];
-      const flags = convertFlagColumns(row);
-      return assembleInboxThread(threadRooms, flags, snippets) ?? [];
+      return assembleInboxThread(row, threadRooms, snippets) ?? [];
     }),
     nextCursor: rows.length > INBOX_PAGE_SIZE ? (pageRows.at(-1) ?? null) : null
   };
