@@ -56,6 +56,7 @@ const syncedRoomSchema = z.object({
 
 /** A large sync validates tens of thousands of events. */
 const compiledRoomSchema = z.compile(syncedRoomSchema);
+const compiledStateEventSchema = z.compile(stateEventSchema);
 
 const roomMapSchema = jsonObjectSchema.default({});
 const userIdListSchema = createLenientArraySchema(z.string()).default([]);
@@ -136,7 +137,7 @@ export function peekStateEvent(
   const event =
     findEventOfType(peekEvents(data, "state"), type) ??
     findEventOfType(peekEvents(data, "timeline"), type);
-  return event ? stateEventSchema.safeParse(event).data : undefined;
+  return event ? compiledStateEventSchema.safeParse(event).data : undefined;
 }
 
 /** The content of the account data of `type` in a room that is not validated yet. */

@@ -3,7 +3,7 @@ import {
   PORTAL_EVENT_TYPES,
   readTrustedBotIds
 } from "../bridges";
-import { listSymmetricDifference } from "../runtime";
+import { listSymmetricDifference, splitIntoBatches } from "../runtime";
 import {
   insertRows,
   JSON_LIST,
@@ -17,6 +17,9 @@ import { readDirectPeerIds } from "./account-data";
 import { classifyRoom } from "./classify-room";
 import { readRoomSnapshots } from "./room-snapshot";
 import type { AccountContext, ClassifiedRoom, RoomSnapshot } from "./types";
+
+/** Parsing phone numbers is slow, and each statement ends a JavaScript task. */
+const CLASSIFIED_ROOMS_PER_STATEMENT = 70;
 
 export interface Reclassification {
   rooms: ClassifiedRoom[];
@@ -76,14 +79,20 @@ export async function classifySnapshots(
   account: AccountContext,
   snapshots: readonly RoomSnapshot[]
 ): Promise<Reclassification> {
-  const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));
-
-  await upsertRows(
-    transaction,
-    "rooms",
-    ["roomId"],
-    rooms.map(({ peer, ownGhostIds, ...columns }) => columns)
-  );
+  const rooms: ClassifiedRoom[] = [];
+  for (const batch of splitIntoBatches(
+    snapshots,
+    CLASSIFIED_ROOMS_PER_STATEMENT
+  )) {
+    const batchRooms = batch.map(snapshot => classifyRoom(snapshot, account));
+    await upsertRows(
+      transaction,
+      "rooms",
+      ["roomId"],
+      batchRooms.map(({ peer, ownGhostIds, ...columns }) => columns)
+    );
+    rooms.push(...batchRooms);
+  }
   await eraseStoredInputs(
     transaction,
     rooms.filter(room => room.kind === "management").map(room => room.roomId)

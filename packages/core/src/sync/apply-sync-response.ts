@@ -134,7 +134,7 @@ async function completeSync(transaction: Transaction, syncToken: string) {
 }
 
 /**
- * Commits the keys, then the rooms from the most recent, and the sync token with the last.
+ * Commits the keys, then the rooms from the top of the inbox, and the sync token with the last.
  * Applying a batch twice changes nothing, so a crash in between is harmless.
  */
 export async function applySyncResponse(

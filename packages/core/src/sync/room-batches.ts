@@ -24,7 +24,7 @@ import {
 /** The first inbox page, and a margin for hidden rooms. */
 const FIRST_BATCH_THREAD_COUNT = 35;
 /** Short enough not to hold up the screens' reads. */
-const THREADS_PER_BATCH = 175;
+export const THREADS_PER_BATCH = 175;
 const PEEKED_ROOMS_PER_TASK = 500;
 
 /** A room of a sync response before `parseSyncedRoom`. */

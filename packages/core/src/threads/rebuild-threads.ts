@@ -37,11 +37,15 @@ export async function deleteLeftRooms(transaction: Transaction): Promise<void> {
     roomId: string;
     threadId: string | null;
   }>(
-    `DELETE FROM rooms WHERE membership = 'leave'
-       AND roomId NOT IN (SELECT roomId FROM outbox UNION SELECT roomId FROM drafts)
-     RETURNING roomId, threadId`
+    `SELECT roomId, threadId FROM rooms WHERE membership = 'leave'
+       AND roomId NOT IN (SELECT roomId FROM outbox UNION SELECT roomId FROM drafts)`
   );
+  // Every sync gets here, and the cascade of the deletion is slow to compile.
   if (leftRooms.length === 0) return;
+  const leftRoomIds = leftRooms.map(room => room.roomId);
+  await transaction.execute(`DELETE FROM rooms WHERE roomId IN ${JSON_LIST}`, [
+    JSON.stringify(leftRoomIds)
+  ]);
   transaction.markChanged("contacts");
 
   const siblingRoomIds = await selectValues<string>(
@@ -50,7 +54,7 @@ export async function deleteLeftRooms(transaction: Transaction): Promise<void> {
     [JSON.stringify(leftRooms.map(room => room.threadId))]
   );
   const regroupedRoomIds = await regroupRooms(transaction, [
-    ...leftRooms.map(room => room.roomId),
+    ...leftRoomIds,
     ...siblingRoomIds
   ]);
   await updateThreadSummaries(transaction, regroupedRoomIds);
