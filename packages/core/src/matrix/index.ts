@@ -10,6 +10,7 @@ export * from "./member-api";
 export * from "./membership-api";
 export * from "./online-job";
 export * from "./parse-user-id";
+export * from "./peek-room";
 export * from "./profile-api";
 export * from "./provisioning-api";
 export * from "./push-rule-api";

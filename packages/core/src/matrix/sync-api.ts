@@ -5,11 +5,8 @@ import {
   createLenientArraySchema,
   isJsonObject,
   jsonObjectSchema,
-  readObject,
   roomEventSchema,
-  stateEventSchema,
-  type JsonObject,
-  type StateEvent
+  stateEventSchema
 } from "./events";
 
 const LONG_POLL_MS = 30_000;
@@ -56,7 +53,6 @@ const syncedRoomSchema = z.object({
 
 /** A large sync validates tens of thousands of events. */
 const compiledRoomSchema = z.compile(syncedRoomSchema);
-const compiledStateEventSchema = z.compile(stateEventSchema);
 
 const roomMapSchema = jsonObjectSchema.default({});
 const userIdListSchema = createLenientArraySchema(z.string()).default([]);
@@ -104,49 +100,6 @@ export function parseSyncedRoom(
     membership,
     ...compiledRoomSchema.parse(isJsonObject(data) ? data : {})
   };
-}
-
-function peekEvents(
-  data: unknown,
-  section: "state" | "timeline" | "account_data"
-): unknown[] {
-  const events = isJsonObject(data)
-    ? readObject(data, section)?.events
-    : undefined;
-  return Array.isArray(events) ? events : [];
-}
-
-/** The timestamp of the last timeline event of a room that is not validated yet, or 0. */
-export function peekLastEventTs(data: unknown): number {
-  const lastEvent = peekEvents(data, "timeline").at(-1);
-  return isJsonObject(lastEvent) &&
-    typeof lastEvent.origin_server_ts === "number"
-    ? lastEvent.origin_server_ts
-    : 0;
-}
-
-function findEventOfType(events: unknown[], type: string): unknown {
-  return events.find(event => isJsonObject(event) && event.type === type);
-}
-
-/** The first state event of `type` in a room that is not validated yet. */
-export function peekStateEvent(
-  data: unknown,
-  type: string
-): StateEvent | undefined {
-  const event =
-    findEventOfType(peekEvents(data, "state"), type) ??
-    findEventOfType(peekEvents(data, "timeline"), type);
-  return event ? compiledStateEventSchema.safeParse(event).data : undefined;
-}
-
-/** The content of the account data of `type` in a room that is not validated yet. */
-export function peekAccountData(
-  data: unknown,
-  type: string
-): JsonObject | undefined {
-  const event = findEventOfType(peekEvents(data, "account_data"), type);
-  return isJsonObject(event) ? readObject(event, "content") : undefined;
 }
 
 interface SyncRequest {

@@ -44,7 +44,8 @@ test("a person's rooms are committed together, however far apart they are in a l
 
 /** Syncs 100 rooms, of which room 0 is the oldest, and returns those of the first commit. */
 async function listFirstCommittedRoomIds(
-  getAccountData: (index: number) => object[]
+  getAccountData: (index: number) => object[],
+  getLaterEvents: (index: number) => object[] = () => []
 ) {
   const { store, syncRooms } = await createSyntheticAccount(
     openNodeDatabase(":memory:")
@@ -66,7 +67,7 @@ async function listFirstCommittedRoomIds(
     };
     const section = {
       ...createPortalSection(portal),
-      timeline: { events: [event] },
+      timeline: { events: [event, ...getLaterEvents(index)] },
       account_data: { events: getAccountData(index) }
     };
     return [portal.roomId, section];
@@ -110,4 +111,22 @@ test("recent archived rooms do not displace the first page from the first commit
   );
 
   expect(roomIds).toContain("!room0:example.org");
+});
+
+test("recent state changes in old rooms do not displace the first page from the first commit", async () => {
+  const createAvatarEvent = (index: number) => ({
+    type: "m.room.avatar",
+    state_key: "",
+    event_id: `$avatar${index}`,
+    sender: "@signalbot:example.org",
+    origin_server_ts: 1000,
+    content: {}
+  });
+
+  const roomIds = await listFirstCommittedRoomIds(
+    () => [],
+    index => (index < 50 ? [createAvatarEvent(index)] : [])
+  );
+
+  expect(roomIds).toContain("!room99:example.org");
 });
