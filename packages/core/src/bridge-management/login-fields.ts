@@ -1,4 +1,5 @@
 import { parseDigits } from "libphonenumber-js/min";
+import { removeInvisibleCharacters } from "../runtime";
 
 export type LoginFieldType =
   | "phone"
@@ -92,7 +93,7 @@ export function normalizeLoginInput(
   text: string
 ): string {
   if (type === "password") return text;
-  const visibleText = text.replace(/\p{Cf}/gu, "").trim();
+  const visibleText = removeInvisibleCharacters(text).trim();
   switch (type) {
     case "phone":
       return convertToAsciiDigits(visibleText)

@@ -1,6 +1,6 @@
 import { removeBridgeSuffix } from "../bridges";
-import { fetchRoomMembers, readString } from "../matrix";
-import type { Member } from "../rooms";
+import { fetchRoomMembers } from "../matrix";
+import { createMemberRow, type Member } from "../rooms";
 import { readOwnUserId, selectValues, type Reader } from "../storage";
 import type { ContactDependencies } from "./dependencies";
 import type { GroupMember } from "./types";
@@ -62,13 +62,8 @@ export async function fetchGroupMembers(
   { store, client }: ContactDependencies,
   roomId: string
 ): Promise<GroupMember[]> {
-  const members = (await fetchRoomMembers(client, roomId)).map(
-    ({ state_key, content }) => ({
-      userId: state_key,
-      membership: readString(content, "membership") ?? "leave",
-      displayName: readString(content, "displayname"),
-      avatarUrl: readString(content, "avatar_url")
-    })
+  const members = (await fetchRoomMembers(client, roomId)).map(event =>
+    createMemberRow(roomId, event)
   );
   return store.read(reader => listPeople(reader, roomId, members));
 }

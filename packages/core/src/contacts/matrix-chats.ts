@@ -5,7 +5,8 @@ import {
   createRoom,
   hasStatus,
   jsonObjectSchema,
-  readString
+  readString,
+  ROOM_ENCRYPTION_CONTENT
 } from "../matrix";
 import { selectValues } from "../storage";
 import type { ContactDependencies } from "./dependencies";
@@ -16,7 +17,7 @@ import { waitForRoom } from "./wait-for-room";
 const ENCRYPTION_EVENT = {
   type: "m.room.encryption",
   state_key: "",
-  content: { algorithm: "m.megolm.v1.aes-sha2" }
+  content: ROOM_ENCRYPTION_CONTENT
 };
 
 /** Sync can deliver a new room before its encryption event, and nothing may be sent in between. */

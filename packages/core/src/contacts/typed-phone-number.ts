@@ -3,13 +3,13 @@ import {
   type CountryCode
 } from "libphonenumber-js/min";
 import { normalizePhoneNumber } from "../bridges";
-import { findMaxBy, groupByKey } from "../runtime";
+import { findMaxBy, groupByKey, removeInvisibleCharacters } from "../runtime";
 import { selectValues, type Reader } from "../storage";
 
 const COUNTRY_SAMPLE_SIZE = 50;
 const MAX_INPUT_LENGTH = 250;
 
-function findCommonestCountry(
+function findMostFrequentCountry(
   phones: readonly string[]
 ): CountryCode | undefined {
   const countries = phones.flatMap(
@@ -30,8 +30,8 @@ export async function readDefaultCountry(
     "SELECT name FROM bridge_logins"
   );
   return (
-    findCommonestCountry(loginNames) ??
-    findCommonestCountry(
+    findMostFrequentCountry(loginNames) ??
+    findMostFrequentCountry(
       await selectValues<string>(
         reader,
         `SELECT normalizedPhone FROM identities JOIN rooms USING (roomId)
@@ -47,9 +47,7 @@ export function parseTypedPhoneNumber(
   defaultCountry: CountryCode | undefined
 ): string | null {
   if (text.length > MAX_INPUT_LENGTH) return null;
-  const plainText = text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
+  const plainText = removeInvisibleCharacters(text.normalize("NFKC"))
     .trim()
     .replace(/^tel:/i, "")
     .replace(/^\(\+/, "+(");

@@ -1,6 +1,7 @@
+import { removeInvisibleCharacters } from "../runtime";
+
 const USER_ID_PATTERN =
   /^(?:https:\/\/matrix\.to\/#\/)?(?:@|%40)?([a-z0-9._=/+-]+)(?:(?:[:@]|%3a)((?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d+)?))?(?:\?\S*)?$/;
-const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
 /** The limit of the Matrix specification. */
 const MAX_USER_ID_LENGTH = 255;
 
@@ -11,7 +12,7 @@ export function parseUserId(
 ): string | null {
   const [, localpart, serverName = defaultServerName] =
     USER_ID_PATTERN.exec(
-      text.replace(INVISIBLE_CHARACTER_PATTERN, "").trim().toLowerCase()
+      removeInvisibleCharacters(text).trim().toLowerCase()
     ) ?? [];
   const userId = `@${localpart}:${serverName}`;
   return localpart && userId.length <= MAX_USER_ID_LENGTH ? userId : null;

@@ -1,6 +1,8 @@
 import { buildClientPath, type MatrixClient } from "./client";
 import { sentEventSchema } from "./room-api";
 
+export const ROOM_ENCRYPTION_CONTENT = { algorithm: "m.megolm.v1.aes-sha2" };
+
 export interface Redaction {
   roomId: string;
   eventId: string;
@@ -28,7 +30,7 @@ export async function enableRoomEncryption(
   await client.sendRequest({
     method: "PUT",
     path: buildClientPath`/rooms/${roomId}/state/m.room.encryption/`,
-    body: { algorithm: "m.megolm.v1.aes-sha2" },
+    body: ROOM_ENCRYPTION_CONTENT,
     schema: sentEventSchema
   });
 }

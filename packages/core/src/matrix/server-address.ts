@@ -1,3 +1,5 @@
+import { removeInvisibleCharacters } from "../runtime";
+
 export interface ServerAddress {
   scheme: "http" | "https";
   hostname: string;
@@ -11,15 +13,13 @@ const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?([\p{L}\p{N}_-]+(?:\.[\p{L}\p{N}_-]+)*|\[[0-9a-f:]+\])\.?(?::(\d{1,5}))?(\/[^\s?#]*)?(?:[?#]\S*)?$/iu;
 /** `@ana:` of a Matrix ID, or `ana@` of one written like an email address. */
 const USER_PREFIX_PATTERN = /^(@[^\s:]+:|[^\s@/]+@)/;
-const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
 const MAX_PORT = 65_535;
 const MAX_ADDRESS_LENGTH = 2048;
 
 /** Reads a server name, URL or Matrix ID as people type or paste it. HTTPS is the default. */
 export function parseServerAddress(text: string): ServerAddress | null {
   if (text.length > MAX_ADDRESS_LENGTH) return null;
-  const address = text
-    .replace(INVISIBLE_CHARACTER_PATTERN, "")
+  const address = removeInvisibleCharacters(text)
     .trim()
     .replace(USER_PREFIX_PATTERN, "");
   const [, typedScheme, typedHostname, port, path = ""] =

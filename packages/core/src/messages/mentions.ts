@@ -12,7 +12,7 @@ export interface MentionCandidate {
   label: string;
 }
 
-export const USER_LINK_PREFIX = "https://matrix.to/#/";
+const USER_LINK_PREFIX = "https://matrix.to/#/";
 
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 

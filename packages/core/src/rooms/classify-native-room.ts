@@ -73,9 +73,9 @@ function getRoomKind(
     isCreatedByEither(room, account.userId, botUserId)
   )
     return "management";
-  const looksDirect =
+  const isListedOrUnnamed =
     account.directPeerIds.has(room.roomId) || !getRoomName(room);
-  return personCount === 1 && looksDirect ? "direct" : "group";
+  return personCount === 1 && isListedOrUnnamed ? "direct" : "group";
 }
 
 /** A room that a third party set up or handed over, or a group that shrank to two, must not join the peer's thread. */

@@ -1,5 +1,9 @@
 export * from "./account-data";
-export { saveFetchedMembers, saveHistoricMembers } from "./members";
+export {
+  createMemberRow,
+  saveFetchedMembers,
+  saveHistoricMembers
+} from "./members";
 export { reclassifyRooms, type Reclassification } from "./reclassify-rooms";
 export * from "./save-rooms";
 export * from "./types";

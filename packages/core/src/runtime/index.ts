@@ -3,6 +3,7 @@ export * from "./backoff";
 export * from "./bytes";
 export * from "./clock";
 export * from "./collections";
+export * from "./invisible-characters";
 export * from "./logger";
 export * from "./observable";
 export * from "./task-queue";

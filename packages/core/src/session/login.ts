@@ -9,6 +9,7 @@ import {
   type Credentials,
   type JsonObject
 } from "../matrix";
+import { removeInvisibleCharacters } from "../runtime";
 import { SignInError, type SignInFailure } from "./errors";
 import type { CorePlatform } from "./platform";
 
@@ -16,10 +17,7 @@ const SSO_STATE_BYTES = 16;
 
 /** Accepts `ana`, `@ana`, `@ana:example.org`, `ana:example.org` and an email address. */
 export function createLoginIdentifier(username: string): JsonObject {
-  const name = username
-    .replace(/\p{Cf}/gu, "")
-    .trim()
-    .replace(/^@/, "");
+  const name = removeInvisibleCharacters(username).trim().replace(/^@/, "");
   if (name.includes("@"))
     return { type: "m.id.thirdparty", medium: "email", address: name };
   return { type: "m.id.user", user: name.includes(":") ? `@${name}` : name };
