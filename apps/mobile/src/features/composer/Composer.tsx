@@ -188,6 +188,7 @@ export function Composer({
 
 const styles = StyleSheet.create({
   composer: {
+    flexShrink: 1,
     gap: spacing.xsPlus,
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xsPlus,

@@ -7,6 +7,7 @@ import { Avatar, PressableRow, Text } from "../../components/ui";
 import {
   avatarSizes,
   createThemedStyles,
+  MAX_CONTENT_WIDTH,
   radii,
   shadows,
   spacing
@@ -90,6 +91,10 @@ export function MentionSuggestions({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
+    // Keeps the input above the keyboard on a short screen.
+    flexShrink: 1,
+    minHeight: ROW_HEIGHT,
+    maxWidth: MAX_CONTENT_WIDTH,
     overflow: "hidden",
     borderRadius: radii.card,
     backgroundColor: colors.cardBackground,
