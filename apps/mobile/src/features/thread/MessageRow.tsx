@@ -59,7 +59,11 @@ export function MessageRow({ item, isGroup }: MessageRowProps) {
           </View>
         </View>
       </SwipeToReply>
-      <MessageWarningPill message={message} />
+      {message.warning && (
+        <View style={hasAvatarColumn && styles.besideAvatarColumn}>
+          <MessageWarningPill message={message} />
+        </View>
+      )}
       {txnId !== null && <SentLatePill txnId={txnId} sentTs={message.ts} />}
       {/* The keys keep an open confirmation from passing to the next message of a recycled row. */}
       {sendState === "failed" && txnId !== null && (
@@ -93,5 +97,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
   outboundRow: { justifyContent: "flex-end" },
   avatarColumn: { width: avatarSizes.sender },
+  besideAvatarColumn: { marginLeft: avatarSizes.sender + spacing.sm },
   bubbleColumn: { maxWidth: "78%" }
 });

@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.smPlus
+    gap: spacing.smPlus,
+    paddingVertical: spacing.xsPlus
   },
   // Keeps a right-to-left name beside the avatar.
   lines: { flex: 1, alignItems: "flex-start" }
