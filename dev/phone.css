@@ -51,6 +51,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Unlike a native view, a box with `overflow: hidden` scrolls to reveal a descendant. */
+div:has(> div > [data-testid="timeline"]) {
+  overflow: clip;
+}
+
 /* FlashList measures 0 px rows and mounts every item on a screen that has `display: none`. */
 [aria-hidden="true"][style*="display: none"] {
   display: flex !important;
