@@ -18,8 +18,7 @@ import {
   SettingsGroup,
   StackHeader,
   SwitchRow,
-  TextField,
-  useSnackbar
+  TextField
 } from "../../components/ui";
 import type { RootScreenProps } from "../../navigation/routes";
 import { describeSendError } from "../composer/send-errors";
@@ -43,7 +42,6 @@ export function NewPollScreen({
   const { t } = useTranslation();
   const platform = usePlatform();
   const { polls } = useSession();
-  const showSnackbar = useSnackbar();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [showsErrors, setShowsErrors] = useState(false);
   const maxOptionCount = getMaxOptionCount(useRoomFeatures(destination.roomId));
@@ -65,13 +63,17 @@ export function NewPollScreen({
   const updateDraft = (changes: Partial<PollDraft>) =>
     setDraft({ ...draft, ...changes });
 
+  // Repeated beside the button, because its field can be scrolled out of view.
+  const [firstError] = shownErrors;
+  const errorText = firstError
+    ? t(`polls.editor.errors.${firstError.reason}`)
+    : sendMutation.error &&
+      describeSendError(sendMutation.error, destination.network);
+
   function sendPoll() {
     setShowsErrors(true);
-    const [firstError] = errors;
-    if (!firstError) return sendMutation.mutate();
-    platform.triggerHaptic("error");
-    // The field that shows the error can be scrolled out of view.
-    showSnackbar({ message: t(`polls.editor.errors.${firstError.reason}`) });
+    if (errors.length > 0) platform.triggerHaptic("error");
+    else sendMutation.mutate();
   }
 
   return (
@@ -122,11 +124,11 @@ export function NewPollScreen({
             />
           )}
         </SettingsGroup>
-        {sendMutation.isError && (
+        {errorText !== null && (
           <Banner
             tone="error"
             icon="alert-circle-outline"
-            message={describeSendError(sendMutation.error, destination.network)}
+            message={errorText}
           />
         )}
         <Button
