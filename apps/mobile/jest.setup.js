@@ -16,8 +16,8 @@ jest.mock(
 jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
 // The preset's window of 750 × 1334 would select the tablet layout.
+const { Dimensions } = require("react-native");
 beforeEach(() => {
-  const { Dimensions } = require("react-native");
   Dimensions.set({
     window: { ...Dimensions.get("window"), width: 390, height: 844 }
   });
