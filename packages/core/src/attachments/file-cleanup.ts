@@ -1,11 +1,17 @@
 import type { MediaRepository, MediaStore } from "../media";
-import { createTaskQueue, type Logger, type TaskQueue } from "../runtime";
+import {
+  createTaskQueue,
+  type Clock,
+  type Logger,
+  type TaskQueue
+} from "../runtime";
 import { selectValues, type Store } from "../storage";
 
 export interface CleanupDependencies {
   store: Store;
   media: MediaRepository;
   mediaStore: MediaStore;
+  clock: Clock;
   logger: Logger;
   signal: AbortSignal;
 }
@@ -64,7 +70,7 @@ async function deleteUnqueuedFiles({
 export function startFileCleanup(
   dependencies: CleanupDependencies
 ): FileCleanup {
-  const { store, mediaStore, logger, signal } = dependencies;
+  const { store, mediaStore, clock, logger, signal } = dependencies;
   const enqueueTask = createTaskQueue();
   let isCleanupQueued = false;
   let mayHaveStagedFiles = true;
@@ -87,7 +93,9 @@ export function startFileCleanup(
   deleteAbandonedFiles(mediaStore).catch(logFailure);
   requestCleanup();
   store.changes.subscribe(changes => {
-    if (changes.has("thread") || changes.has("inbox")) requestCleanup();
+    // In a later task, so that the screens read first.
+    if (changes.has("thread") || changes.has("inbox"))
+      void clock.waitFor(0).then(requestCleanup);
   });
 
   return {

@@ -2,7 +2,11 @@ import { removeBridgeSuffix } from "../bridges";
 import { parseContent } from "../matrix";
 import { JSON_LIST, type Reader } from "../storage";
 import { parseMessageDetails } from "./message-details";
-import { readStoredRows, type MessageRow } from "./message-rows";
+import {
+  readStoredRows,
+  type MessageRow,
+  type SnippetRow
+} from "./message-rows";
 import { readPeerReadPositions } from "./peer-receipts";
 import {
   applyPendingChanges,
@@ -53,7 +57,7 @@ function createQuote(
 }
 
 function createSnippet(
-  row: MessageRow,
+  row: SnippetRow,
   content = parseContent(row.content)
 ): Snippet {
   const { kind, body, direction, redaction, sendState } = row;
@@ -113,7 +117,7 @@ export async function assembleMessages(
 /** Like `assembleMessages`, without the reads that a snippet does not need. */
 export async function assembleSnippets(
   reader: Reader,
-  rows: readonly MessageRow[]
+  rows: readonly SnippetRow[]
 ): Promise<RoomSnippet[]> {
   const changes = await readPendingChanges(
     reader,

@@ -7,6 +7,7 @@ import {
 import { assembleMessages, assembleSnippets } from "./assemble-messages";
 import {
   NEWEST_FIRST_SQL,
+  readLatestSnippetRows,
   readOutboxRows,
   readStoredRows,
   type StoredMessageRow
@@ -82,12 +83,7 @@ export async function readLatestSnippets(
 ): Promise<RoomSnippet[]> {
   return assembleSnippets(reader, [
     ...(await readRoomOutboxRows(reader, roomIds)),
-    ...(await readStoredRows(
-      reader,
-      `SELECT (SELECT events.id FROM events WHERE roomId = value AND kind IS NOT NULL ${NEWEST_FIRST_SQL} LIMIT 1)
-       FROM json_each(?)`,
-      [JSON.stringify(roomIds)]
-    ))
+    ...(await readLatestSnippetRows(reader, roomIds))
   ]);
 }
 

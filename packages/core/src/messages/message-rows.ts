@@ -24,26 +24,63 @@ export interface MessageRow extends Omit<Message, AssembledField> {
 
 export type StoredMessageRow = MessageRow & TimelineCursor;
 
+/** The columns that the inbox's preview of a message needs. */
+export type SnippetRow = Pick<
+  MessageRow,
+  | "eventId"
+  | "roomId"
+  | "senderName"
+  | "direction"
+  | "type"
+  | "kind"
+  | "body"
+  | "content"
+  | "preparation"
+  | "redaction"
+  | "sendState"
+>;
+
+const SNIPPET_COLUMNS_SQL = `eventId, messages.roomId,
+  coalesce(members.displayName, messages.sender) AS senderName, direction, type, kind, body,
+  coalesce(editedContent, content) AS content, NULL AS preparation, redaction,
+  ${MESSAGE_SEND_STATE_SQL} AS sendState`;
+
+const MESSAGE_COLUMNS_SQL = `${SNIPPET_COLUMNS_SQL}, ${MESSAGE_KEY_SQL} AS key, id, position, txnId,
+  network, messages.sender, members.avatarUrl AS senderAvatarUrl, ts, mediaUrl, replyToEventId,
+  iif(editedContent IS NULL, 0, (
+    SELECT count(*) FROM events AS original CROSS JOIN events AS edit ON ${IS_VALID_EDIT_SQL}
+    WHERE original.id = messages.id)) AS editCount,
+  ${MESSAGE_WARNING_SQL} AS warning`;
+
+function buildMessageQuery(columns: string, idQuery: string): string {
+  return `SELECT ${columns} FROM messages
+    LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
+    WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`;
+}
+
 /** Reads the messages whose row IDs `idQuery` selects, newest first. */
 export function readStoredRows(
   reader: Reader,
   idQuery: string,
   parameters: SqlValue[]
 ): Promise<StoredMessageRow[]> {
-  return reader.selectRows<StoredMessageRow>(
-    `SELECT ${MESSAGE_KEY_SQL} AS key, id, position, eventId, txnId, messages.roomId, network,
-       messages.sender, coalesce(members.displayName, messages.sender) AS senderName,
-       members.avatarUrl AS senderAvatarUrl, direction, ts, type, kind, body, mediaUrl,
-       coalesce(editedContent, content) AS content, NULL AS preparation, redaction, replyToEventId,
-       iif(editedContent IS NULL, 0, (
-         SELECT count(*) FROM events AS original CROSS JOIN events AS edit ON ${IS_VALID_EDIT_SQL}
-         WHERE original.id = messages.id)) AS editCount,
-       ${MESSAGE_SEND_STATE_SQL} AS sendState, ${MESSAGE_WARNING_SQL} AS warning
-     FROM messages
-     LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
-     WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`,
+  return reader.selectRows(
+    buildMessageQuery(MESSAGE_COLUMNS_SQL, idQuery),
     parameters
   );
+}
+
+/** The latest stored message of each room, newest first. */
+export function readLatestSnippetRows(
+  reader: Reader,
+  roomIds: readonly string[]
+): Promise<SnippetRow[]> {
+  const idQuery = `SELECT (
+    SELECT events.id FROM events WHERE roomId = value AND kind IS NOT NULL ${NEWEST_FIRST_SQL} LIMIT 1)
+    FROM json_each(?)`;
+  return reader.selectRows(buildMessageQuery(SNIPPET_COLUMNS_SQL, idQuery), [
+    JSON.stringify(roomIds)
+  ]);
 }
 
 /** Reads the outbox's messages that meet `condition`, newest first. */

@@ -9,11 +9,12 @@ export async function readPeerReadPositions(
   reader: Reader,
   roomIds: readonly string[]
 ): Promise<Map<string, number>> {
+  if (roomIds.length === 0) return new Map();
   const rows = await reader.selectRows<{ roomId: string; position: number }>(
     `SELECT roomId, max(position) AS position
      FROM rooms CROSS JOIN peer_receipts USING (roomId) CROSS JOIN events USING (roomId, eventId)
      WHERE roomId IN ${JSON_LIST} AND ${buildIsOtherPersonSql("userId")} GROUP BY roomId`,
-    [JSON.stringify(roomIds)]
+    [JSON.stringify([...new Set(roomIds)])]
   );
   return new Map(rows.map(row => [row.roomId, row.position]));
 }

@@ -1,7 +1,7 @@
 import { parseContent, readObject } from "../matrix";
 import { JSON_LIST, type Reader } from "../storage";
 import { createEmptyContent, parseMessageContent } from "./message-content";
-import type { MessageRow } from "./message-rows";
+import type { MessageRow, SnippetRow } from "./message-rows";
 import type { FailedChange, SendState } from "./types";
 
 /** An edit, deletion or reaction that is still in the outbox. */
@@ -24,10 +24,9 @@ export function readPendingChanges(
 }
 
 /** `row` as it will be once the user's pending edit or deletion is sent. */
-export function applyPendingChanges(
-  row: MessageRow,
-  changes: readonly PendingChange[]
-): MessageRow {
+export function applyPendingChanges<
+  Row extends SnippetRow & { editCount?: number }
+>(row: Row, changes: readonly PendingChange[]): Row {
   const change = changes
     .filter(({ targetEventId }) => targetEventId === row.eventId)
     .filter(({ action }) => action !== "react")
@@ -47,7 +46,7 @@ export function applyPendingChanges(
     ...parseMessageContent(row.type, content),
     kind: row.kind,
     content: JSON.stringify(content),
-    editCount: row.editCount + 1,
+    editCount: (row.editCount ?? 0) + 1,
     sendState
   };
 }

@@ -20,18 +20,31 @@ const UNREAD_ASSIGNMENT = `unread = max(
     SELECT 1 FROM gaps WHERE roomId = rooms.roomId
     AND position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})))`;
 
-function buildRoomUpdateSql(assignment: string): string {
-  return `UPDATE rooms SET ${assignment} WHERE roomId IN ${JSON_LIST}`;
+function updateRooms(
+  transaction: Transaction,
+  assignment: string,
+  roomIds: readonly string[]
+): Promise<void> {
+  return transaction.execute(
+    `UPDATE rooms SET ${assignment} WHERE roomId IN ${JSON_LIST}`,
+    [JSON.stringify(roomIds)]
+  );
 }
 
-/** Each statement reads the result of the one before. */
-const ROOM_SUMMARY_STATEMENTS = [
-  buildRoomUpdateSql(ACTIVITY_ASSIGNMENT),
-  ...RECOUNT_ASSIGNMENTS.map(
-    assignment => `${buildRoomUpdateSql(assignment)} AND storedUnread IS NULL`
-  ),
-  buildRoomUpdateSql(UNREAD_ASSIGNMENT)
-];
+/** Usually no room needs it, and its statements are slow to compile. */
+async function recountUnreadMessages(
+  transaction: Transaction,
+  roomIds: readonly string[]
+): Promise<void> {
+  const uncountedRoomIds = await selectValues<string>(
+    transaction,
+    `SELECT roomId FROM rooms WHERE roomId IN ${JSON_LIST} AND storedUnread IS NULL`,
+    [JSON.stringify(roomIds)]
+  );
+  if (uncountedRoomIds.length === 0) return;
+  for (const assignment of RECOUNT_ASSIGNMENTS)
+    await updateRooms(transaction, assignment, uncountedRoomIds);
+}
 
 /** Whether the current row of `rooms` has `flag`. */
 function buildHasFlagSql(flag: ThreadFlag): string {
@@ -74,8 +87,9 @@ export async function updateRoomSummaries(
   roomIds: readonly string[]
 ): Promise<void> {
   if (roomIds.length === 0) return;
-  const parameters = [JSON.stringify(roomIds)];
-  for (const statement of ROOM_SUMMARY_STATEMENTS)
-    await transaction.execute(statement, parameters);
+  // Each step reads the result of the one before.
+  await updateRooms(transaction, ACTIVITY_ASSIGNMENT, roomIds);
+  await recountUnreadMessages(transaction, roomIds);
+  await updateRooms(transaction, UNREAD_ASSIGNMENT, roomIds);
   await updateThreadSummaries(transaction, roomIds);
 }

@@ -80,7 +80,8 @@ export function createTranscriptionService(
   }
 
   store.changes.subscribe(changes => {
-    if (changes.has("thread")) requestRun();
+    // In a later task, so that the screens read first.
+    if (changes.has("thread")) void clock.waitFor(0).then(requestRun);
   });
   signal.addEventListener("abort", isForeground.subscribe(requestRun));
   requestRun();
