@@ -13,7 +13,11 @@ import {
   type Reader,
   type Transaction
 } from "../storage";
-import { rebuildThreads, updateRoomSummaries } from "../threads";
+import {
+  CAN_GAP_HIDE_UNREAD_SQL,
+  rebuildThreads,
+  updateRoomSummaries
+} from "../threads";
 import { storeTimelineSegments } from "./store-timeline-events";
 
 /** A range of events that is not stored, just before the event at `position` and `ts`. */
@@ -43,7 +47,8 @@ export function readUrgentGaps(
   return reader.selectRows<Gap>(
     `SELECT gaps.* FROM gaps JOIN rooms USING (roomId)
      WHERE membership = 'join' ${roomIds ? `AND roomId IN ${JSON_LIST}` : ""}
-       AND (gaps.kind = 'missed' OR (fetchedPageCount = 0 AND (unread > 0 OR lastInboundTs IS NULL)))
+       AND (gaps.kind = 'missed' OR (fetchedPageCount = 0
+         AND ((unread > 0 AND ${CAN_GAP_HIDE_UNREAD_SQL}) OR lastInboundTs IS NULL)))
      ORDER BY lastEventTs DESC`,
     roomIds ? [JSON.stringify([...roomIds])] : []
   );

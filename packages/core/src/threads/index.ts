@@ -22,7 +22,11 @@ export { indexRooms } from "./room-index";
 export { applySyncedMutes, FLAG_TAGS, saveSyncedFlags } from "./room-flags";
 export * from "./room-preferences";
 export * from "./search-tokens";
-export { updateRoomSummaries, updateThreadSummaries } from "./summaries";
+export {
+  CAN_GAP_HIDE_UNREAD_SQL,
+  updateRoomSummaries,
+  updateThreadSummaries
+} from "./summaries";
 export * from "./thread-rooms";
 export { createThreadService } from "./thread-service";
 export * from "./types";

@@ -13,12 +13,14 @@ const ACTIVITY_ASSIGNMENT = `
      WHERE roomId = rooms.roomId),
     readPosition)`;
 
+/** Whether the current row of `gaps` can hide unread messages of the current row of `rooms`. */
+export const CAN_GAP_HIDE_UNREAD_SQL = `position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})`;
+
 /** The homeserver's count stands in for unread messages that are not stored yet. */
 const UNREAD_ASSIGNMENT = `unread = max(
   storedUnread,
   coalesce(serverUnread, 0) * EXISTS (
-    SELECT 1 FROM gaps WHERE roomId = rooms.roomId
-    AND position > coalesce(answeredPosition, readPosition, ${Number.MIN_SAFE_INTEGER})))`;
+    SELECT 1 FROM gaps WHERE roomId = rooms.roomId AND ${CAN_GAP_HIDE_UNREAD_SQL}))`;
 
 function updateRooms(
   transaction: Transaction,
