@@ -7,6 +7,8 @@ module.exports = {
   ],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
+  // A worker that has grown larger needs more time to exit than Jest allows.
+  workerIdleMemoryLimit: "512MB",
   // On a cold cache, the first screen test also compiles the modules that it loads.
   testTimeout: 120_000
 };
