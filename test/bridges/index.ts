@@ -1,7 +1,6 @@
 export { createBridgeRegistration } from "./appservice";
 export { LOGIN_INPUTS } from "./bot/login-flows";
 export type { Chat, DirectChat, GroupChat } from "./chat";
-export type { BridgeSettings } from "./context";
 export {
   bridgeDefinitions,
   OWN_PHONE_NUMBER,
@@ -12,17 +11,9 @@ export {
 export {
   createDeployment,
   startDeployment,
-  type Deployment,
-  type DeploymentOptions
+  type Deployment
 } from "./deployment";
-export {
-  startBridge,
-  type DirectPortal,
-  type FakeBridge,
-  type GroupPortal
-} from "./fake-bridge";
-export type { ManagementRoom } from "./management-room";
+export { startBridge, type DirectPortal, type FakeBridge } from "./fake-bridge";
 export { createMatrixDirectChat, createMatrixGroupChat } from "./matrix-chats";
 export type { MatrixUser, RoomEvent } from "./matrix-user";
-export type { Portal } from "./portal";
 export { RoomMember } from "./room-member";

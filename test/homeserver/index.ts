@@ -1,11 +1,7 @@
 export { ApiClient, ApiError, clientPath, type Query } from "./api-client";
 export type { KeysQueryResponse } from "./keys/query-keys";
 export { errorResponses, type InjectedResponse } from "./proxy/error-responses";
-export {
-  startFaultProxy,
-  type FaultProxy,
-  type LoggedRequest
-} from "./proxy/start-proxy";
+export { startFaultProxy, type FaultProxy } from "./proxy/start-proxy";
 export type { MessagesResponse } from "./routes/history";
 export type { HomeserverSettings } from "./settings";
 export {
@@ -20,6 +16,5 @@ export type {
   BasicEvent,
   ClientEvent,
   JsonObject,
-  TestHomeserver,
-  ToDeviceEvent
+  TestHomeserver
 } from "./types";

@@ -1,12 +1,5 @@
-export type { BridgeConfiguration } from "./config";
-export type { MautrixBridge } from "./mautrix-bridge";
-export { LOGIN_VALUES, type EmulatedNetwork, type Person } from "./networks";
-export type {
-  ConnectionState,
-  DeliveryFailure,
-  RemoteAccount
-} from "./remote-account";
-export type { DeliveredEvent, RemoteChat, RemoteUser } from "./remote-chat";
+export { LOGIN_VALUES, type EmulatedNetwork } from "./networks";
+export type { DeliveredEvent, RemoteChat } from "./remote-chat";
 export {
   BRIDGE_SETUP_TIMEOUT_MS,
   startBridgedSynapse,

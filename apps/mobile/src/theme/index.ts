@@ -1,4 +1,4 @@
-export { avatarColors, type ColorToken } from "./colors";
+export { type ColorToken } from "./colors";
 export * from "./metrics";
 export * from "./themes";
 export * from "./useTheme";

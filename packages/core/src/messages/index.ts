@@ -6,7 +6,6 @@ export * from "./message-content";
 export * from "./message-details";
 export * from "./message-queries";
 export { MESSAGE_KEY_SQL, NEWEST_FIRST_SQL } from "./message-rows";
-export type { MessageWarning } from "./message-warning";
 export * from "./participants";
 export * from "./power-levels";
 export * from "./reactions";
