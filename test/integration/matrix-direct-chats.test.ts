@@ -43,28 +43,51 @@ test("a direct chat joins the new member's thread once m.direct lists it under t
   expect((await device.getThread(miraRoomId)).rooms).toHaveLength(2);
 });
 
-test("a merged direct chat leaves the thread when its contact is replaced", async () => {
-  const deployment = await startTestDeployment();
-  const { user, bridges } = deployment;
-  const signalChat = await bridges.signal.createDirectChat(MIRA);
-  const miraInChat = await new RoomMember(
-    user,
-    await user.createRoom()
-  ).addMember(await deployment.createMatrixUser({ username: "mira" }));
-  const device = await signInDevice(deployment);
-  await device.session.contacts.mergeThreads(
-    signalChat.roomId,
-    miraInChat.roomId
-  );
-  expect((await device.getThread(signalChat.roomId)).rooms).toHaveLength(2);
+describe("a direct chat whose contact is replaced", () => {
+  async function startMatrixChat() {
+    const deployment = await startTestDeployment();
+    const { user, bridges } = deployment;
+    const signalChat = await bridges.signal.createDirectChat(MIRA);
+    const miraInChat = await new RoomMember(
+      user,
+      await user.createRoom()
+    ).addMember(await deployment.createMatrixUser({ username: "mira" }));
+    const device = await signInDevice(deployment);
 
-  await miraInChat.addMember(
-    await deployment.createMatrixUser({ username: "eve" })
-  );
-  await miraInChat.leave();
-  await device.syncNow();
+    async function replaceContact() {
+      await miraInChat.addMember(
+        await deployment.createMatrixUser({
+          username: "eve",
+          displayName: "Eve"
+        })
+      );
+      await miraInChat.leave();
+      await device.syncNow();
+    }
 
-  expect((await device.getThread(signalChat.roomId)).networks).toEqual([
-    "signal"
-  ]);
+    return { device, signalChat, roomId: miraInChat.roomId, replaceContact };
+  }
+
+  test("leaves its merged thread", async () => {
+    const { device, signalChat, roomId, replaceContact } =
+      await startMatrixChat();
+    await device.session.contacts.mergeThreads(signalChat.roomId, roomId);
+    expect((await device.getThread(signalChat.roomId)).rooms).toHaveLength(2);
+
+    await replaceContact();
+
+    expect((await device.getThread(signalChat.roomId)).networks).toEqual([
+      "signal"
+    ]);
+  });
+
+  test("loses its nickname", async () => {
+    const { device, roomId, replaceContact } = await startMatrixChat();
+    await device.session.contacts.setNickname(roomId, "Mimi");
+    expect((await device.getThread(roomId)).title).toBe("Mimi");
+
+    await replaceContact();
+
+    expect((await device.getThread(roomId)).title).toBe("Eve");
+  });
 });

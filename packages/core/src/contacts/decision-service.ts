@@ -85,10 +85,12 @@ export function createDecisionService({
     async setNickname(threadId, text) {
       const nickname = text.trim().replace(/\s+/g, " ") || null;
       await applyDecision(async reader =>
-        (await readDirectRooms(reader, [threadId])).map(({ roomId }) => ({
-          roomId,
-          values: { nickname }
-        }))
+        (await readDirectRooms(reader, [threadId])).map(
+          ({ roomId, botUserId, handle }) => ({
+            roomId,
+            values: { nickname, nicknamedUserId: botUserId ? null : handle }
+          })
+        )
       );
     }
   };

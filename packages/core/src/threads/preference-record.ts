@@ -3,6 +3,10 @@ import { createLenientArraySchema, type JsonObject } from "../matrix";
 
 export const PREFERENCES_EVENT_TYPE = "app.sheaf.contact";
 
+/** The nickname in `room_preferences`, unless the room's peer in `identities` has been replaced. */
+export const NICKNAME_SQL =
+  "iif(peerUserId != (room_preferences.content ->> 'nicknamedUserId'), NULL, nickname)";
+
 const preferencesSchema = z.object({
   mergeGroupId: z.string().min(1).nullable().catch(null),
   /** The other person of a native Matrix room when `mergeGroupId` was set. Null for a portal. */
@@ -10,7 +14,9 @@ const preferencesSchema = z.object({
   separatedRoomIds: createLenientArraySchema(z.string()).default([]),
   /** When the user pinned this room's network for replies. */
   pinnedTs: z.int().nullable().catch(null),
-  nickname: z.string().min(1).nullable().catch(null)
+  nickname: z.string().min(1).nullable().catch(null),
+  /** Like `mergedUserId`, for `nickname`. */
+  nicknamedUserId: z.string().min(1).nullable().catch(null)
 });
 
 const recordSchema = preferencesSchema.extend({

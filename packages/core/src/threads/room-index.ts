@@ -1,5 +1,6 @@
 import { insertRows, JSON_LIST, type Transaction } from "../storage";
 import { listMatchKeys, type IdentityFacts } from "./match-keys";
+import { NICKNAME_SQL } from "./preference-record";
 import { listSearchTokens } from "./search-tokens";
 
 interface RoomFacts extends IdentityFacts {
@@ -17,7 +18,7 @@ interface FactsRow {
 const ROOM_FACTS_SQL = `json_object(
   'isDirect', kind = 'direct',
   'names', json_array(displayName, coalesce(addressBookName, '')),
-  'aliases', json_array(coalesce(nickname, ''), iif(botUserId IS NULL, coalesce(peerUserId, ''), '')),
+  'aliases', json_array(coalesce(${NICKNAME_SQL}, ''), iif(botUserId IS NULL, coalesce(peerUserId, ''), '')),
   'phone', normalizedPhone,
   'formerPhones', json((SELECT json_group_array(phone) FROM phone_history
     WHERE roomId = rooms.roomId AND phone != normalizedPhone)),

@@ -1,6 +1,7 @@
 import { ROOM_BRIDGE_STATE_SQL } from "../bridges";
 import { findMaxBy, groupByKey } from "../runtime";
 import { JSON_LIST, type Reader } from "../storage";
+import { NICKNAME_SQL } from "./preference-record";
 import { findLastInboundRoom, selectReplyNetwork } from "./reply-network";
 import type { Thread, ThreadKind, ThreadRoom } from "./types";
 
@@ -27,7 +28,7 @@ export function readThreadRooms(
   return reader.selectRows<ThreadRoomRow>(
     `SELECT roomId, threadId, kind, network, displayName, avatarUrl, botUserId, encrypted,
        lastEventTs, lastInboundTs, unread, pinnedTs, drafts.text AS draft,
-       nickname, addressBookName, photoUri,
+       ${NICKNAME_SQL} AS nickname, addressBookName, photoUri,
        iif(botUserId IS NULL, peerUserId, normalizedPhone) AS handle,
        iif(membership = 'join', ${ROOM_BRIDGE_STATE_SQL}, 'error') AS bridgeState
      FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN drafts USING (roomId)
