@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { Deployment, DirectPortal } from "../bridges";
 import { MIRA, startTestDeployment } from "../support";
 import {
@@ -7,6 +7,7 @@ import {
   renderSignedInApp,
   setAppState
 } from "./support";
+import type { TestAppPlatform } from "./support/app-platform";
 import {
   findInboxRow,
   findOwnMessage,
@@ -18,13 +19,14 @@ import {
 let deployment: Deployment;
 let signalChat: DirectPortal;
 let whatsappChat: DirectPortal;
+let platform: TestAppPlatform;
 
 beforeEach(async () => {
   deployment = await startTestDeployment();
   whatsappChat = await deployment.bridges.whatsapp.createDirectChat(MIRA);
   signalChat = await deployment.bridges.signal.createDirectChat(MIRA);
   await signalChat.contact.sendText("Hello");
-  await renderSignedInApp(deployment.homeserver, deployment.account);
+  platform = await renderSignedInApp(deployment.homeserver, deployment.account);
   await openThread("Mira, Signal and WhatsApp");
   await screen.findByLabelText(/^Mira, Signal and WhatsApp, Hello/, {
     hidden: true
@@ -107,6 +109,24 @@ describe("a draft", () => {
     setAppState("background");
 
     expect(await findStoredDraft("Last words")).toBeOnTheScreen();
+  });
+
+  test("gains a notification reply that was not sent", async () => {
+    const { localNotifications } = platform;
+    await findStoredDraft("Half a thought");
+    setAppState("background");
+    await signalChat.contact.sendText("Still there?");
+    await waitFor(() => expect(localNotifications.shown).toHaveLength(1));
+
+    await localNotifications.pressAction(
+      localNotifications.shown[0],
+      "Reply on Signal",
+      "!signal help"
+    );
+
+    expect(
+      await screen.findByDisplayValue("Half a thought\n!signal help")
+    ).toBeOnTheScreen();
   });
 
   test("returns to the input after leaving the thread", async () => {

@@ -25,6 +25,10 @@ export async function queueQuickReply(
   async function appendToDraft(status: "blocked" | "drafted") {
     const draft = joinDrafts(rooms);
     await replaceDraft(transaction, roomId, draft ? `${draft}\n${text}` : text);
+    transaction.markChanged(
+      "draftedReply",
+      rooms.map(threadRoom => threadRoom.roomId)
+    );
     return { status };
   }
 

@@ -1,10 +1,11 @@
 /**
- * What a committed write can change. `thread` changes carry an ID: one for
- * each room of the thread, since any of them can serve as its thread ID.
+ * What a committed write can change. `thread` and `draftedReply` changes carry an ID:
+ * one for each room of the thread, since any of them can serve as its thread ID.
  */
 export type ChangeTopic =
   | "inbox"
   | "thread"
+  | "draftedReply"
   | "bridges"
   | "contacts"
   | "invites"

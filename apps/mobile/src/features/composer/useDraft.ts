@@ -8,7 +8,7 @@ const SAVE_INTERVAL_MS = 1000;
 /** The input's text, saved for `roomId` every second while it changes, on backgrounding and on unmount. */
 export function useDraft(roomId: string, initialText: string) {
   const { t } = useTranslation();
-  const { threads } = useSession();
+  const { changes, threads } = useSession();
   const { logger } = usePlatform();
   const showSnackbar = useSnackbar();
   const isAppActive = useIsAppActive();
@@ -41,6 +41,25 @@ export function useDraft(roomId: string, initialText: string) {
     draftRef.current = { text: nextText, isSaved: false };
     setText(nextText);
   }
+
+  /** A refused notification or watch reply is added to the stored draft, which the next save would overwrite. */
+  const loadDraftedReply = useEffectEvent(() => {
+    threads.getDraft(roomId).then(
+      storedText => {
+        const { text: typedText, isSaved } = draftRef.current;
+        changeText(isSaved ? storedText : `${storedText}\n${typedText}`);
+      },
+      (error: unknown) => logger.warn("draft.readFailed", error)
+    );
+  });
+
+  useEffect(
+    () =>
+      changes.subscribe(changeSet => {
+        if (changeSet.get("draftedReply")?.has(roomId)) loadDraftedReply();
+      }),
+    [changes, roomId]
+  );
 
   /** Empties the input and returns what it held. */
   function takeText(): string {
