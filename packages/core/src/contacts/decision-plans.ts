@@ -8,11 +8,15 @@ export interface DecisionRoom extends Pick<
 }
 
 /** A portal names no user, because a bridge can give the same person a new ghost. */
-function createMergeValues(
-  { botUserId, handle }: DecisionRoom,
-  mergeGroupId: string
-) {
-  return { mergeGroupId, mergedUserId: botUserId ? null : handle };
+export function getMatrixPeerId({
+  botUserId,
+  handle
+}: DecisionRoom): string | null {
+  return botUserId ? null : handle;
+}
+
+function createMergeValues(room: DecisionRoom, mergeGroupId: string) {
+  return { mergeGroupId, mergedUserId: getMatrixPeerId(room) };
 }
 
 function addSeparations(

@@ -5,7 +5,12 @@ import {
   readThreadRooms,
   type PreferenceChange
 } from "../threads";
-import { planMerge, planSeparation, planUnmerge } from "./decision-plans";
+import {
+  getMatrixPeerId,
+  planMerge,
+  planSeparation,
+  planUnmerge
+} from "./decision-plans";
 import type { ContactDependencies } from "./dependencies";
 import type { DecisionService } from "./types";
 
@@ -85,12 +90,10 @@ export function createDecisionService({
     async setNickname(threadId, text) {
       const nickname = text.trim().replace(/\s+/g, " ") || null;
       await applyDecision(async reader =>
-        (await readDirectRooms(reader, [threadId])).map(
-          ({ roomId, botUserId, handle }) => ({
-            roomId,
-            values: { nickname, nicknamedUserId: botUserId ? null : handle }
-          })
-        )
+        (await readDirectRooms(reader, [threadId])).map(room => ({
+          roomId: room.roomId,
+          values: { nickname, nicknamedUserId: getMatrixPeerId(room) }
+        }))
       );
     }
   };
