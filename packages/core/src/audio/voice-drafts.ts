@@ -15,9 +15,8 @@ export type VoiceDraft = {
 type VoiceDraftRow = Omit<VoiceDraft, "levels"> & { levels: string };
 
 export function saveVoiceDraft(store: Store, draft: VoiceDraft): Promise<void> {
-  const row = { ...draft, levels: JSON.stringify(draft.levels) };
   return store.write(transaction =>
-    insertRows(transaction, "voice_drafts", [row])
+    insertRows(transaction, "voice_drafts", [draft])
   );
 }
 
