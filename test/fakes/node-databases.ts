@@ -7,7 +7,8 @@ import { getLoadablePath } from "sqlite-vec";
 
 /** No test simulates a power loss, so commits skip fsync under Jest. Benchmarks keep it. */
 function disableFsyncInTests(sql: string): string {
-  return process.env.NODE_ENV === "test" && sql === "PRAGMA synchronous = FULL"
+  return process.env.NODE_ENV === "test" &&
+    sql.startsWith("PRAGMA synchronous =")
     ? "PRAGMA synchronous = OFF"
     : sql;
 }

@@ -2,7 +2,7 @@ export type SqlValue = string | number | null | Uint8Array;
 
 export type SqlRow = Record<string, SqlValue>;
 
-/** One SQLite connection. The core never has two calls in flight on it. */
+/** One SQLite connection. It runs concurrent calls one at a time, in their order. */
 export interface Database {
   /** Runs one statement with positional `?` parameters and returns its rows, if any. */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;

@@ -104,6 +104,30 @@ export function upsertRows(
   );
 }
 
+/** The SQL expression of each field of `Row`. None may be a blob or the result of a JSON function. */
+export type ColumnExpressions<Row> = Record<keyof Row, string>;
+
+/**
+ * Selects `columns` with `clauses`, which start at `FROM`. For wide rows: each travels
+ * as one JSON text, because the driver converts each value separately.
+ */
+export async function selectWideRows<Row>(
+  reader: Reader,
+  columns: ColumnExpressions<Row>,
+  clauses: string,
+  parameters: readonly SqlValue[]
+): Promise<Row[]> {
+  const fields = Object.entries<string>(columns).map(
+    ([name, expression]) => `'${name}', ${expression}`
+  );
+  const texts = await selectValues<string>(
+    reader,
+    `SELECT json_object(${fields.join()}) AS fields ${clauses}`,
+    parameters
+  );
+  return texts.map(text => JSON.parse(text) as Row);
+}
+
 /** The values of a statement that returns one column. */
 export async function selectValues<Value extends SqlValue>(
   reader: Reader,

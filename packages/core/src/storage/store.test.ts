@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { openNodeDatabase } from "../../../../test/fakes/node-databases";
 import { applyMigrations } from "./migrations";
-import { insertRows, selectValues } from "./sql";
+import { insertRows, selectValues, selectWideRows } from "./sql";
 import { createStore } from "./store";
 
 const FIRST_MIGRATION = {
@@ -83,6 +83,80 @@ test.each([
     ).toEqual([Buffer.from(expectedText).toString("hex")]);
   }
 );
+
+test.each([
+  "",
+  '{ "a": [1] }',
+  "007",
+  "null",
+  String.raw`"a" \ud83d \\`,
+  "a\0b\n",
+  "🙈"
+])("selectWideRows returns the text %j unchanged", async text => {
+  await writeNote(text);
+
+  expect(
+    await store.read(reader =>
+      selectWideRows(reader, { id: "rowid", text: "text" }, "FROM notes", [])
+    )
+  ).toEqual([{ id: 1, text }]);
+});
+
+test("a read does not wait for an earlier read", async () => {
+  const order: string[] = [];
+
+  await Promise.all([
+    store.read(async () => {
+      await setImmediate();
+      order.push("slow");
+    }),
+    store.read(async () => order.push("fast"))
+  ]);
+
+  expect(order).toEqual(["fast", "slow"]);
+});
+
+test("a write waits for every earlier read", async () => {
+  const slowRead = store.read(async reader => {
+    await setImmediate();
+    return selectValues(reader, "SELECT text FROM notes");
+  });
+
+  await Promise.all([readNotes(), writeNote("later")]);
+
+  expect(await slowRead).toEqual([]);
+});
+
+test("a read waits for an earlier write", async () => {
+  const write = store.write(async transaction => {
+    await insertRows(transaction, "notes", [{ text: "first" }]);
+    await setImmediate();
+    await insertRows(transaction, "notes", [{ text: "second" }]);
+  });
+
+  expect(await readNotes()).toEqual(["first", "second"]);
+  await write;
+});
+
+test("a write after one that is not durable waits for the disk again", async () => {
+  const statements: string[] = [];
+  const recordingStore = createStore(
+    openNodeDatabase(":memory:", sql => statements.push(sql))
+  );
+
+  await recordingStore.write(async () => {}, { isDurable: false });
+  await recordingStore.write(async () => {});
+  await recordingStore.close();
+
+  expect(statements).toEqual([
+    "PRAGMA synchronous = NORMAL",
+    "BEGIN IMMEDIATE",
+    "COMMIT",
+    "PRAGMA synchronous = FULL",
+    "BEGIN IMMEDIATE",
+    "COMMIT"
+  ]);
+});
 
 test("a failure of the last statement rejects the write", async () => {
   const write = store.write(async transaction => {

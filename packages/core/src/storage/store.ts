@@ -1,10 +1,14 @@
-import { createEmitter, createTaskQueue, type Subscribable } from "../runtime";
+import { createEmitter, type Subscribable } from "../runtime";
+import { createAccessQueue } from "./access-queue";
 import type { ChangeSet, ChangeTopic } from "./changes";
 import type { Database, SqlRow, SqlValue } from "./database";
 import { applyMigrations, MIGRATIONS } from "./migrations";
 
 export interface Reader {
-  /** `Row` must describe the statement's result columns; nothing checks it at run time. */
+  /**
+   * `Row` must describe the statement's result columns; nothing checks it at run time.
+   * Start independent queries together, so that SQLite does not wait for JavaScript between them.
+   */
   selectRows<Row>(
     sql: string,
     parameters?: readonly SqlValue[]
@@ -21,15 +25,24 @@ export interface Transaction extends Reader {
   markChanged(topic: ChangeTopic, ids?: Iterable<string>): void;
 }
 
+interface WriteOptions {
+  /**
+   * False for data that the homeserver can send again. The commit then does not wait for
+   * the disk, and a power loss before the next durable commit can undo it as a whole.
+   */
+  isDurable?: boolean;
+}
+
 /**
- * Serializes all access to the database, so that a read never sees half of a
- * write and two writes never share a transaction. A callback must not call the
+ * Runs each write alone, so that a read never sees half of a write and two writes
+ * never share a transaction. Reads run concurrently. A callback must not call the
  * store itself or wait for the network.
  */
 export interface Store {
   read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result>;
   write<Result>(
-    callback: (transaction: Transaction) => Promise<Result>
+    callback: (transaction: Transaction) => Promise<Result>,
+    options?: WriteOptions
   ): Promise<Result>;
   changes: Subscribable<ChangeSet>;
   /** Waits for queued work. Later calls reject with `StoreClosedError`. */
@@ -80,18 +93,25 @@ function createReader(runStatement: Database["execute"]): Reader {
 }
 
 export function createStore(database: Database): Store {
-  const enqueueTask = createTaskQueue();
+  const { enqueueShared, enqueueExclusive } = createAccessQueue();
   const changes = createEmitter<ChangeSet>();
   let isClosed = false;
+  let areCommitsDurable = true;
 
   const reader = createReader((sql, parameters) =>
     database.execute(sql, parameters)
   );
 
-  function enqueueIfOpen<Result>(task: () => Promise<Result>) {
-    return isClosed
-      ? Promise.reject(new StoreClosedError("The store is closed"))
-      : enqueueTask(task);
+  function assertOpen() {
+    if (isClosed) throw new StoreClosedError("The store is closed");
+  }
+
+  async function setDurability(isDurable: boolean) {
+    if (isDurable === areCommitsDurable) return;
+    await database.execute(
+      `PRAGMA synchronous = ${isDurable ? "FULL" : "NORMAL"}`
+    );
+    areCommitsDurable = isDurable;
   }
 
   async function runTransaction<Result>(
@@ -126,13 +146,22 @@ export function createStore(database: Database): Store {
   }
 
   return {
-    read: callback => enqueueIfOpen(() => callback(reader)),
-    write: callback => enqueueIfOpen(() => runTransaction(callback)),
+    async read(callback) {
+      assertOpen();
+      return enqueueShared(() => callback(reader));
+    },
+    async write(callback, { isDurable = true } = {}) {
+      assertOpen();
+      return enqueueExclusive(async () => {
+        await setDurability(isDurable);
+        return runTransaction(callback);
+      });
+    },
     changes,
     async close() {
       if (isClosed) return;
       isClosed = true;
-      await enqueueTask(() => database.close());
+      await enqueueExclusive(() => database.close());
     }
   };
 }
