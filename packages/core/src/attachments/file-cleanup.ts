@@ -1,6 +1,7 @@
 import type { MediaRepository, MediaStore } from "../media";
 import {
   createTaskQueue,
+  SCREEN_READ_DELAY_MS,
   type Clock,
   type Logger,
   type TaskQueue
@@ -93,9 +94,8 @@ export function startFileCleanup(
   deleteAbandonedFiles(mediaStore).catch(logFailure);
   requestCleanup();
   store.changes.subscribe(changes => {
-    // In a later task, so that the screens read first.
     if (changes.has("thread") || changes.has("inbox"))
-      void clock.waitFor(0).then(requestCleanup);
+      void clock.waitFor(SCREEN_READ_DELAY_MS).then(requestCleanup);
   });
 
   return {

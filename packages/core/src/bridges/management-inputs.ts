@@ -32,11 +32,16 @@ export async function removeManagementInputs<
   userId: string,
   items: readonly Item[]
 ): Promise<readonly Item[]> {
+  const inputRoomIds = items
+    .filter(({ event }) => removeInput(event, userId) !== event)
+    .map(item => item.roomId);
+  if (inputRoomIds.length === 0) return items;
   const managementRoomIds = await selectValues<string>(
     reader,
     `SELECT roomId FROM rooms WHERE roomId IN ${JSON_LIST} AND kind = 'management' AND membership != 'invite'`,
-    [JSON.stringify([...new Set(items.map(item => item.roomId))])]
+    [JSON.stringify([...new Set(inputRoomIds)])]
   );
+  if (managementRoomIds.length === 0) return items;
   return items.map(item =>
     managementRoomIds.includes(item.roomId)
       ? { ...item, event: removeInput(item.event, userId) }

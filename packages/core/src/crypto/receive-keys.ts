@@ -61,9 +61,11 @@ async function commitSyncKeys(
  * Commits a response's keys. The SDK loads and saves its whole account for each one. So
  * that messages need not wait for that, a response with rooms and without news of keys
  * reaches the SDK later, only to expire verifications and replenish one-time keys.
+ * Calls `onCommit` after each commit, which can queue requests in the SDK.
  */
 export function createSyncKeyCommitter(
-  dependencies: CryptoDependencies
+  dependencies: CryptoDependencies,
+  onCommit: () => void
 ): (response: SyncResponse) => Promise<void> {
   const { clock, createJob, signal } = dependencies;
   let committedKeyCounts: string | null = null;
@@ -74,8 +76,9 @@ export function createSyncKeyCommitter(
     await clock.waitFor(ROUTINE_COMMIT_DELAY_MS, signal);
     const response = routineResponse;
     routineResponse = null;
-    if (response && !signal.aborted)
-      await commitSyncKeys(response, dependencies);
+    if (!response || signal.aborted) return;
+    await commitSyncKeys(response, dependencies);
+    onCommit();
   });
 
   return async response => {
@@ -92,5 +95,6 @@ export function createSyncKeyCommitter(
     if (isRoutine) return routineJob.requestRun();
     await commitSyncKeys(response, dependencies);
     committedKeyCounts = keyCounts;
+    onCommit();
   };
 }

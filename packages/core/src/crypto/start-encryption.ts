@@ -97,13 +97,16 @@ export function startEncryption(
     lateDecryption.retryRecentSessions();
   });
 
-  const commitSyncKeys = createSyncKeyCommitter(dependencies);
+  const commitSyncKeys = createSyncKeyCommitter(dependencies, () => {
+    requestJob.requestRun();
+    verificationJob.requestRun();
+  });
 
   async function receiveKeys(response: SyncResponse) {
     memberCache.invalidateChangedRooms(response);
     await commitSyncKeys(response);
-    for (const job of [requestJob, verificationJob, uploadJob])
-      job.requestRun();
+    // Sending a message can have created a room key.
+    uploadJob.requestDeferredRun();
     const changedTypes = response.account_data.map(event => event.type);
     if (changedTypes.includes(BACKUP_SECRET_NAME)) connectionJob.requestRun();
     if (changedTypes.includes(DEFAULT_KEY_TYPE))

@@ -15,8 +15,8 @@ const MAX_CONTENT_DEPTH = 64;
 function isWithinDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== "object" || value === null) return true;
   if (maxDepth === 0) return false;
-  for (const child of Object.values(value)) {
-    if (!isWithinDepth(child, maxDepth - 1)) return false;
+  for (const key in value) {
+    if (!isWithinDepth((value as JsonObject)[key], maxDepth - 1)) return false;
   }
   return true;
 }

@@ -1,10 +1,15 @@
-import type { Clock, Logger, Observable } from "../runtime";
+import {
+  SCREEN_READ_DELAY_MS,
+  type Clock,
+  type Logger,
+  type Observable
+} from "../runtime";
 import { getRetryDelayMs } from "./errors";
 
 export interface OnlineJob {
   /** Runs the job as soon as the app is online. Requests during a run cause one more run. */
   requestRun: () => void;
-  /** Like `requestRun`, but in a later task. After a commit, the screens then read first. */
+  /** Like `requestRun`, but after `SCREEN_READ_DELAY_MS`. */
   requestDeferredRun: () => void;
 }
 
@@ -60,7 +65,7 @@ export function createOnlineJobFactory({
     }
 
     function requestDeferredRun() {
-      void clock.waitFor(0).then(requestRun);
+      void clock.waitFor(SCREEN_READ_DELAY_MS).then(requestRun);
     }
 
     isOnline.subscribe(requestRun);

@@ -2,13 +2,17 @@
 import { z } from "zod";
 import {
   isJsonObject,
+  jsonObjectSchema,
   readObject,
   stateEventSchema,
   type JsonObject,
   type StateEvent
 } from "./events";
 
-const compiledStateEventSchema = z.compile(stateEventSchema);
+/** Leaves the depth of `content` unchecked, since a peeked event is never stored. */
+const peekedStateEventSchema = z.compile(
+  stateEventSchema.extend({ content: jsonObjectSchema })
+);
 
 function peekEvents(
   data: unknown,
@@ -43,7 +47,7 @@ export function peekStateEvent(
   const event =
     findEventOfType(peekEvents(data, "state"), type) ??
     findEventOfType(peekEvents(data, "timeline"), type);
-  return event ? compiledStateEventSchema.safeParse(event).data : undefined;
+  return event ? peekedStateEventSchema.safeParse(event).data : undefined;
 }
 
 /** The content of the account data event of `type`. */

@@ -11,7 +11,8 @@ import { readPeerReadPositions } from "./peer-receipts";
 import {
   applyPendingChanges,
   findFailedChange,
-  readPendingChanges
+  readPendingChanges,
+  type PendingChange
 } from "./pending-changes";
 import { aggregateReactions, readReactionEvents } from "./reactions";
 import type { Message, Quote, RoomSnippet, Snippet } from "./types";
@@ -28,15 +29,21 @@ async function readQuotedRows(reader: Reader, eventIds: readonly string[]) {
 async function readRelatedRows(reader: Reader, rows: readonly MessageRow[]) {
   const eventIds = rows.flatMap(row => row.eventId ?? []);
   const quotedIds = rows.flatMap(row => row.replyToEventId ?? []);
-  return {
-    quotedRows: await readQuotedRows(reader, quotedIds),
-    changes: await readPendingChanges(reader, [...eventIds, ...quotedIds]),
-    reactionEvents: await readReactionEvents(reader, eventIds),
-    readPositions: await readPeerReadPositions(
-      reader,
-      rows.filter(row => row.direction === "outbound").map(row => row.roomId)
-    )
-  };
+  const outboundRows = rows.filter(row => row.direction === "outbound");
+  const [quotedRows, changes, reactionEvents, readPositions] =
+    await Promise.all([
+      readQuotedRows(reader, quotedIds),
+      readPendingChanges(
+        reader,
+        rows.map(row => row.roomId)
+      ),
+      readReactionEvents(reader, eventIds),
+      readPeerReadPositions(
+        reader,
+        outboundRows.map(row => row.roomId)
+      )
+    ]);
+  return { quotedRows, changes, reactionEvents, readPositions };
 }
 
 type RelatedRows = Awaited<ReturnType<typeof readRelatedRows>>;
@@ -115,14 +122,10 @@ export async function assembleMessages(
 }
 
 /** Like `assembleMessages`, without the reads that a snippet does not need. */
-export async function assembleSnippets(
-  reader: Reader,
-  rows: readonly SnippetRow[]
-): Promise<RoomSnippet[]> {
-  const changes = await readPendingChanges(
-    reader,
-    rows.flatMap(row => row.eventId ?? [])
-  );
+export function assembleSnippets(
+  rows: readonly SnippetRow[],
+  changes: readonly PendingChange[]
+): RoomSnippet[] {
   return rows.map(row => ({
     roomId: row.roomId,
     snippet: createSnippet(applyPendingChanges(row, changes))

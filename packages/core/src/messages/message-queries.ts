@@ -12,6 +12,7 @@ import {
   readStoredRows,
   type StoredMessageRow
 } from "./message-rows";
+import { readPendingChanges } from "./pending-changes";
 import {
   TIMELINE_PAGE_SIZE,
   type Message,
@@ -81,10 +82,12 @@ export async function readLatestSnippets(
   reader: Reader,
   roomIds: readonly string[]
 ): Promise<RoomSnippet[]> {
-  return assembleSnippets(reader, [
-    ...(await readRoomOutboxRows(reader, roomIds)),
-    ...(await readLatestSnippetRows(reader, roomIds))
+  const [outboxRows, storedRows, changes] = await Promise.all([
+    readRoomOutboxRows(reader, roomIds),
+    readLatestSnippetRows(reader, roomIds),
+    readPendingChanges(reader, roomIds)
   ]);
+  return assembleSnippets([...outboxRows, ...storedRows], changes);
 }
 
 /** The messages that have not come back through sync yet, newest first. */

@@ -1,5 +1,10 @@
 import { MESSAGE_SEND_STATE_SQL } from "../bridges";
-import type { Reader, SqlValue } from "../storage";
+import {
+  selectWideRows,
+  type ColumnExpressions,
+  type Reader,
+  type SqlValue
+} from "../storage";
 import { MESSAGE_WARNING_SQL } from "./message-warning";
 import { IS_VALID_EDIT_SQL } from "./refresh-messages";
 import type { Message, RedactionCause, TimelineCursor } from "./types";
@@ -40,20 +45,40 @@ export type SnippetRow = Pick<
   | "sendState"
 >;
 
-const SNIPPET_COLUMNS_SQL = `eventId, messages.roomId,
-  coalesce(members.displayName, messages.sender) AS senderName, direction, type, kind, body,
-  coalesce(editedContent, content) AS content, NULL AS preparation, redaction,
-  ${MESSAGE_SEND_STATE_SQL} AS sendState`;
+const SNIPPET_COLUMNS: ColumnExpressions<SnippetRow> = {
+  eventId: "eventId",
+  roomId: "messages.roomId",
+  senderName: "coalesce(members.displayName, messages.sender)",
+  direction: "direction",
+  type: "type",
+  kind: "kind",
+  body: "body",
+  content: "coalesce(editedContent, content)",
+  preparation: "NULL",
+  redaction: "redaction",
+  sendState: MESSAGE_SEND_STATE_SQL
+};
 
-const MESSAGE_COLUMNS_SQL = `${SNIPPET_COLUMNS_SQL}, ${MESSAGE_KEY_SQL} AS key, id, position, txnId,
-  network, messages.sender, members.avatarUrl AS senderAvatarUrl, ts, mediaUrl, replyToEventId,
-  iif(editedContent IS NULL, 0, (
+const MESSAGE_COLUMNS: ColumnExpressions<StoredMessageRow> = {
+  ...SNIPPET_COLUMNS,
+  key: MESSAGE_KEY_SQL,
+  id: "id",
+  position: "position",
+  txnId: "txnId",
+  network: "network",
+  sender: "messages.sender",
+  senderAvatarUrl: "members.avatarUrl",
+  ts: "ts",
+  mediaUrl: "mediaUrl",
+  replyToEventId: "replyToEventId",
+  editCount: `iif(editedContent IS NULL, 0, (
     SELECT count(*) FROM events AS original CROSS JOIN events AS edit ON ${IS_VALID_EDIT_SQL}
-    WHERE original.id = messages.id)) AS editCount,
-  ${MESSAGE_WARNING_SQL} AS warning`;
+    WHERE original.id = messages.id))`,
+  warning: MESSAGE_WARNING_SQL
+};
 
-function buildMessageQuery(columns: string, idQuery: string): string {
-  return `SELECT ${columns} FROM messages
+function buildMessageClauses(idQuery: string): string {
+  return `FROM messages
     LEFT JOIN members ON members.roomId = messages.roomId AND members.userId = messages.sender
     WHERE id IN (${idQuery}) ${NEWEST_FIRST_SQL}`;
 }
@@ -64,8 +89,10 @@ export function readStoredRows(
   idQuery: string,
   parameters: SqlValue[]
 ): Promise<StoredMessageRow[]> {
-  return reader.selectRows(
-    buildMessageQuery(MESSAGE_COLUMNS_SQL, idQuery),
+  return selectWideRows(
+    reader,
+    MESSAGE_COLUMNS,
+    buildMessageClauses(idQuery),
     parameters
   );
 }
@@ -78,7 +105,7 @@ export function readLatestSnippetRows(
   const idQuery = `SELECT (
     SELECT events.id FROM events WHERE roomId = value AND kind IS NOT NULL ${NEWEST_FIRST_SQL} LIMIT 1)
     FROM json_each(?)`;
-  return reader.selectRows(buildMessageQuery(SNIPPET_COLUMNS_SQL, idQuery), [
+  return selectWideRows(reader, SNIPPET_COLUMNS, buildMessageClauses(idQuery), [
     JSON.stringify(roomIds)
   ]);
 }

@@ -11,15 +11,15 @@ export interface PendingChange extends FailedChange {
   sendState: SendState;
 }
 
-/** Oldest first. */
+/** The changes to the messages of `roomIds`, oldest first. */
 export function readPendingChanges(
   reader: Reader,
-  eventIds: readonly string[]
+  roomIds: readonly string[]
 ): Promise<PendingChange[]> {
   return reader.selectRows<PendingChange>(
     `SELECT txnId, action, targetEventId, content, sendState FROM outbox
-     WHERE targetEventId IN ${JSON_LIST} ORDER BY id`,
-    [JSON.stringify(eventIds)]
+     WHERE roomId IN ${JSON_LIST} AND targetEventId IS NOT NULL ORDER BY id`,
+    [JSON.stringify([...new Set(roomIds)])]
   );
 }
 

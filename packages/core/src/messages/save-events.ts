@@ -104,7 +104,11 @@ export async function saveEvents(
   const affectedEventIds: string[] = [];
   for (const batch of splitIntoBatches(events, EVENTS_PER_STATEMENT)) {
     const rows = batch.map(createEventRow);
-    await insertRows(transaction, "events", rows, REPLACE_CIPHERTEXT_SQL);
+    // The clause is slow to compile, because of the triggers on updates.
+    const conflictClause = rows.some(row => row.senderKey !== null)
+      ? REPLACE_CIPHERTEXT_SQL
+      : undefined;
+    await insertRows(transaction, "events", rows, conflictClause);
     for (const { eventId, relatedEventId } of rows) {
       affectedEventIds.push(eventId);
       if (relatedEventId) affectedEventIds.push(relatedEventId);

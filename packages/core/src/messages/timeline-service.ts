@@ -1,4 +1,4 @@
-import { JSON_LIST, type Reader, type Store } from "../storage";
+import type { Reader, Store } from "../storage";
 import { assembleMessages } from "./assemble-messages";
 import { readMembershipChanges } from "./membership-changes";
 import {
@@ -6,7 +6,7 @@ import {
   readMessage,
   readOutboxMessages,
   readThreadMessages,
-  readThreadRoomIds
+  THREAD_ID_SQL
 } from "./message-queries";
 import { readRoomFeatures } from "./room-features";
 import {
@@ -21,39 +21,37 @@ async function readTimelinePage(
   threadId: string,
   cursor: TimelineCursor | null
 ): Promise<TimelinePage> {
-  const roomIds = await readThreadRoomIds(reader, threadId);
-  const outboxMessages = cursor
-    ? []
-    : await readOutboxMessages(reader, roomIds);
-  const gaps = await reader.selectRows(
-    `SELECT 1 FROM gaps WHERE roomId IN ${JSON_LIST} LIMIT 1`,
-    [JSON.stringify(roomIds)]
-  );
-
-  // One extra row shows whether another page exists.
-  const rows = await readThreadMessages(
-    reader,
-    threadId,
-    cursor,
-    TIMELINE_PAGE_SIZE + 1
-  );
+  const [rooms, rows] = await Promise.all([
+    reader.selectRows<{ roomId: string; hasGap: number }>(
+      `SELECT roomId, EXISTS (SELECT 1 FROM gaps WHERE roomId = rooms.roomId) AS hasGap
+       FROM rooms WHERE threadId = ${THREAD_ID_SQL}`,
+      [threadId]
+    ),
+    // One extra row shows whether another page exists.
+    readThreadMessages(reader, threadId, cursor, TIMELINE_PAGE_SIZE + 1)
+  ]);
+  const roomIds = rooms.map(room => room.roomId);
   const pageRows = rows.slice(0, TIMELINE_PAGE_SIZE);
   const lastRow =
     rows.length > TIMELINE_PAGE_SIZE ? pageRows.at(-1) : undefined;
 
+  const [storedMessages, outboxMessages, membershipChanges] = await Promise.all(
+    [
+      assembleMessages(reader, pageRows),
+      cursor ? [] : readOutboxMessages(reader, roomIds),
+      readMembershipChanges(reader, roomIds, {
+        fromTs: lastRow?.ts ?? 0,
+        toTs: cursor?.ts ?? Number.MAX_SAFE_INTEGER
+      })
+    ]
+  );
   return {
-    messages: [
-      ...outboxMessages,
-      ...(await assembleMessages(reader, pageRows))
-    ],
-    membershipChanges: await readMembershipChanges(reader, roomIds, {
-      fromTs: lastRow?.ts ?? 0,
-      toTs: cursor?.ts ?? Number.MAX_SAFE_INTEGER
-    }),
+    messages: [...outboxMessages, ...storedMessages],
+    membershipChanges,
     nextCursor: lastRow
       ? { ts: lastRow.ts, position: lastRow.position, id: lastRow.id }
       : null,
-    hasRemoteHistory: gaps.length > 0
+    hasRemoteHistory: rooms.some(room => room.hasGap)
   };
 }
 

@@ -99,6 +99,13 @@ export interface TimelineEvent {
   event: RoomEvent;
 }
 
+/** Consecutive positions of a room's stored timeline, including both ends. */
+export interface PositionRange {
+  roomId: string;
+  from: number;
+  to: number;
+}
+
 /** The sort key of a message within a thread. */
 export interface TimelineCursor {
   ts: number;

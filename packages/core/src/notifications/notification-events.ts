@@ -1,10 +1,9 @@
+import { parseContent, parsePushRules, PUSH_RULES_EVENT_TYPE } from "../matrix";
 import {
-  parseContent,
-  parsePushRules,
-  PUSH_RULES_EVENT_TYPE,
-  type SyncedRoom
-} from "../matrix";
-import { readMessagesById, THREAD_ID_SQL } from "../messages";
+  readMessagesById,
+  THREAD_ID_SQL,
+  type PositionRange
+} from "../messages";
 import { GLOBAL_SCOPE, readAccountData } from "../rooms";
 import { JSON_LIST, type Reader, type Transaction } from "../storage";
 import { IS_UNREAD_SQL, readThreadSummaries } from "../threads";
@@ -39,19 +38,18 @@ interface CandidateRow extends Omit<
   isThreadOpen: number;
 }
 
-/** Call it before the rooms' events are stored. The first sync holds only history. */
-export function queueNotificationEvents(
+/** Queues the events in `ranges`, which sync has just stored. The first sync holds only history. */
+export async function queueNotificationEvents(
   transaction: Transaction,
-  rooms: readonly SyncedRoom[]
+  ranges: readonly PositionRange[]
 ): Promise<void> {
-  const eventIds = rooms.flatMap(({ timeline }) =>
-    timeline.events.map(event => event.event_id)
-  );
-  return transaction.execute(
+  if (ranges.length === 0) return;
+  await transaction.execute(
     `INSERT OR IGNORE INTO notification_events (eventId)
-     SELECT value FROM account CROSS JOIN json_each(?)
-     WHERE syncToken IS NOT NULL AND NOT EXISTS (SELECT 1 FROM events WHERE eventId = value)`,
-    [JSON.stringify(eventIds)]
+     SELECT eventId FROM account CROSS JOIN json_each(?) CROSS JOIN events
+     WHERE syncToken IS NOT NULL AND roomId = value ->> 'roomId'
+       AND position BETWEEN value ->> 'from' AND value ->> 'to'`,
+    [JSON.stringify(ranges)]
   );
 }
 

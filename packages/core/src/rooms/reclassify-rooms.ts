@@ -19,7 +19,7 @@ import { readRoomSnapshots } from "./room-snapshot";
 import type { AccountContext, ClassifiedRoom, RoomSnapshot } from "./types";
 
 /** Parsing phone numbers is slow, and each statement ends a JavaScript task. */
-const CLASSIFIED_ROOMS_PER_STATEMENT = 70;
+export const CLASSIFIED_ROOMS_PER_STATEMENT = 70;
 
 export interface Reclassification {
   rooms: ClassifiedRoom[];
@@ -73,12 +73,12 @@ export async function readAccountContext(
   };
 }
 
-/** Classifies rooms, and stores the result. */
+/** Classifies rooms, and stores the result. Call `completeClassification` with it. */
 export async function classifySnapshots(
   transaction: Transaction,
   account: AccountContext,
   snapshots: readonly RoomSnapshot[]
-): Promise<Reclassification> {
+): Promise<ClassifiedRoom[]> {
   const rooms: ClassifiedRoom[] = [];
   for (const batch of splitIntoBatches(
     snapshots,
@@ -93,13 +93,20 @@ export async function classifySnapshots(
     );
     rooms.push(...batchRooms);
   }
+  if (rooms.some(room => room.botUserId) || snapshots.some(claimsToBePortal))
+    transaction.markChanged("bridges");
+  return rooms;
+}
+
+/** Applies what the classification of `rooms` means for stored messages and for other rooms. */
+export async function completeClassification(
+  transaction: Transaction,
+  rooms: ClassifiedRoom[]
+): Promise<Reclassification> {
   await eraseStoredInputs(
     transaction,
     rooms.filter(room => room.kind === "management").map(room => room.roomId)
   );
-  if (rooms.some(room => room.botUserId) || snapshots.some(claimsToBePortal))
-    transaction.markChanged("bridges");
-
   const changedGhostIds = await replaceOwnGhosts(transaction, rooms);
   if (changedGhostIds.length === 0) return { rooms, ownGhostRoomIds: [] };
 
@@ -111,14 +118,15 @@ export async function classifySnapshots(
   return { rooms, ownGhostRoomIds };
 }
 
-/** Like `classifySnapshots`, from the rooms' stored state. */
+/** Classifies rooms from their stored state. */
 export async function reclassifyRooms(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<Reclassification> {
-  return classifySnapshots(
+  const rooms = await classifySnapshots(
     transaction,
     await readAccountContext(transaction),
     await readRoomSnapshots(transaction, roomIds)
   );
+  return completeClassification(transaction, rooms);
 }

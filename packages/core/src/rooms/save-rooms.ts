@@ -4,6 +4,7 @@ import {
   type StateEvent,
   type SyncedRoom
 } from "../matrix";
+import { splitIntoBatches } from "../runtime";
 import {
   insertRows,
   JSON_LIST,
@@ -14,11 +15,14 @@ import {
 } from "../storage";
 import { createMemberRow, isMemberEvent } from "./members";
 import {
+  CLASSIFIED_ROOMS_PER_STATEMENT,
   classifySnapshots,
+  completeClassification,
   readAccountContext,
   type Reclassification
 } from "./reclassify-rooms";
 import { createRoomSnapshot, readRoomSnapshots } from "./room-snapshot";
+import type { ClassifiedRoom } from "./types";
 
 /** The inviter's server can forge stripped state, so only what describes the invite is read. */
 const INVITE_STATE_TYPES = [
@@ -202,7 +206,6 @@ export async function saveRooms(
   const updates = rooms.map(createRoomUpdate);
   const memberships = await readMemberships(transaction, rooms);
   const knownUpdates = updates.filter(({ roomId }) => memberships.has(roomId));
-  const newUpdates = updates.filter(({ roomId }) => !memberships.has(roomId));
   const changedRoomIds = await findChangedRooms(
     transaction,
     knownUpdates,
@@ -210,7 +213,7 @@ export async function saveRooms(
   );
   // Read first, so that the rooms are classified while SQLite stores their state.
   const account =
-    newUpdates.length > 0 || changedRoomIds.length > 0
+    knownUpdates.length < updates.length || changedRoomIds.length > 0
       ? await readAccountContext(transaction)
       : null;
 
@@ -220,10 +223,28 @@ export async function saveRooms(
       roomId => memberships.get(roomId) === "invite"
     )
   );
-  await writeUpdates(transaction, updates);
-  if (!account) return null;
-  return classifySnapshots(transaction, account, [
-    ...newUpdates.map(createNewRoomSnapshot),
-    ...(await readRoomSnapshots(transaction, changedRoomIds))
-  ]);
+  if (!account) {
+    await writeUpdates(transaction, updates);
+    return null;
+  }
+
+  const newRooms: ClassifiedRoom[] = [];
+  for (const batch of splitIntoBatches(
+    updates,
+    CLASSIFIED_ROOMS_PER_STATEMENT
+  )) {
+    await writeUpdates(transaction, batch);
+    const snapshots = batch
+      .filter(({ roomId }) => !memberships.has(roomId))
+      .map(createNewRoomSnapshot);
+    newRooms.push(
+      ...(await classifySnapshots(transaction, account, snapshots))
+    );
+  }
+  const changedRooms = await classifySnapshots(
+    transaction,
+    account,
+    await readRoomSnapshots(transaction, changedRoomIds)
+  );
+  return completeClassification(transaction, [...newRooms, ...changedRooms]);
 }

@@ -1,3 +1,6 @@
+/** Background work waits about one frame after a commit, so that the screens read it first. */
+export const SCREEN_READ_DELAY_MS = 20;
+
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTime(): number;

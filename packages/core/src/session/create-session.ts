@@ -103,7 +103,8 @@ export function createSession(
   const syncLoop = startSyncLoop({
     ...dependencies,
     syncToken,
-    applyResponse: response => applySyncResponse(response, dependencies)
+    applyResponse: (response, isFirstSync) =>
+      applySyncResponse(response, dependencies, isFirstSync)
   });
   const { syncNow } = syncLoop;
   const media = createMediaService(dependencies);

@@ -1,5 +1,5 @@
 import type { SyncedRoom } from "../matrix";
-import type { TimelineEvent } from "../messages";
+import type { PositionRange, TimelineEvent } from "../messages";
 import { insertRows, type Reader, type Transaction } from "../storage";
 import type { Gap } from "./gaps";
 import { storeTimelineSegments } from "./store-timeline-events";
@@ -68,18 +68,18 @@ async function readTails(reader: Reader, rooms: readonly SyncedRoom[]) {
   return new Map(tails.map(tail => [tail.roomId, tail]));
 }
 
-/** Stores each room's new events after its last stored one, and records any gap between them. */
+/** Stores each room's new events after its last stored one, and records any gap between them. Returns the ranges of the new events. */
 export async function appendTimelines(
   transaction: Transaction,
   userId: string,
   rooms: readonly SyncedRoom[],
   nowTs: number
-): Promise<void> {
+): Promise<PositionRange[]> {
   const tails = await readTails(transaction, rooms);
   const segments = rooms.map(room =>
     createSegment(room, tails.get(room.roomId), nowTs)
   );
-  await storeTimelineSegments(
+  const ranges = await storeTimelineSegments(
     transaction,
     userId,
     segments.map(segment => segment.events)
@@ -89,4 +89,5 @@ export async function appendTimelines(
     "gaps",
     segments.flatMap(segment => segment.gap ?? [])
   );
+  return ranges;
 }

@@ -12,7 +12,7 @@ import {
   saveAccountData,
   saveRooms
 } from "../rooms";
-import type { Clock } from "../runtime";
+import { SCREEN_READ_DELAY_MS, type Clock } from "../runtime";
 import type { Store, Transaction } from "../storage";
 import {
   applySyncedMutes,
@@ -82,26 +82,18 @@ async function applyGlobalAccountData(
   );
 }
 
-/** Returns the rooms whose threads changed. */
-async function applyRoomState(
-  transaction: Transaction,
-  rooms: readonly SyncedRoom[]
-): Promise<string[]> {
-  if (rooms.length === 0) return [];
-  const classification = await saveRooms(transaction, rooms);
-  return classification
-    ? assignRoomsToThreads(transaction, classification)
-    : [];
-}
-
-/** Follows `applyRoomState`, because a room's kind decides how its events are stored and indexed. */
-async function applyRoomActivity(
+async function applyRooms(
   transaction: Transaction,
   rooms: readonly SyncedRoom[],
-  regroupedRoomIds: readonly string[],
   { userId, clock, client }: ApplySyncDependencies
 ) {
   if (rooms.length === 0) return;
+  // First, because a room's kind decides how its events are stored and indexed.
+  const classification = await saveRooms(transaction, rooms);
+  const regroupedRoomIds = classification
+    ? await assignRoomsToThreads(transaction, classification)
+    : [];
+
   await saveAccountData(
     transaction,
     rooms.flatMap(({ roomId, account_data }) =>
@@ -109,13 +101,13 @@ async function applyRoomActivity(
     )
   );
   await saveSyncedFlags(transaction, rooms);
-  await queueNotificationEvents(transaction, rooms);
-  await appendTimelines(
+  const ranges = await appendTimelines(
     transaction,
     userId,
     rooms,
     getMaxEventTs(clock, client)
   );
+  await queueNotificationEvents(transaction, ranges);
   await saveReceipts(transaction, userId, rooms);
   await saveTypingStates(transaction, rooms, clock.getTime());
 
@@ -139,11 +131,14 @@ async function completeSync(transaction: Transaction, syncToken: string) {
  */
 export async function applySyncResponse(
   response: SyncResponse,
-  dependencies: ApplySyncDependencies
+  dependencies: ApplySyncDependencies,
+  isFirstSync = false
 ): Promise<void> {
   const { store, decryptor, clock } = dependencies;
   const batches = await planRoomBatches(response, dependencies);
-  await decryptor.receiveKeys(response);
+  // Such a response has no room keys, and nothing is sent before it is stored.
+  const canDeferKeys = isFirstSync && response.to_device.length === 0;
+  if (!canDeferKeys) await decryptor.receiveKeys(response);
   if (response.account_data.length > 0) {
     await store.write(transaction =>
       applyGlobalAccountData(transaction, response.account_data)
@@ -153,20 +148,25 @@ export async function applySyncResponse(
   let parsedRooms = parseRooms(batches[0] ?? [], clock);
   for (const nextBatch of [...batches.slice(1), null]) {
     const rooms = await parsedRooms;
+    if (canDeferKeys && !nextBatch) await decryptor.receiveKeys(response);
     await decryptTimelines(rooms, decryptor);
-    await store.write(async transaction => {
-      const regroupedRoomIds = await applyRoomState(transaction, rooms);
-      // Not awaited: it runs while SQLite stores the events.
-      if (nextBatch) parsedRooms = parseRooms(nextBatch, clock);
-      await applyRoomActivity(
-        transaction,
-        rooms,
-        regroupedRoomIds,
-        dependencies
-      );
-      if (!nextBatch) await completeSync(transaction, response.next_batch);
-    });
+    await store.write(
+      async transaction => {
+        await applyRooms(transaction, rooms, dependencies);
+        if (nextBatch) {
+          // Not awaited: it runs while SQLite commits.
+          parsedRooms = clock
+            .waitFor(0)
+            .then(() => parseRooms(nextBatch, clock));
+        } else {
+          await completeSync(transaction, response.next_batch);
+        }
+      },
+      { isDurable: false }
+    );
     // Lets the screens queue their reads ahead of the next batch.
     if (nextBatch) await clock.waitFor(0);
   }
+  // The end of a catch-up wakes every job.
+  if (batches.length > 1) await clock.waitFor(SCREEN_READ_DELAY_MS);
 }

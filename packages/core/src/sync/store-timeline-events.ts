@@ -1,5 +1,9 @@
 import { applyBotEvents, removeManagementInputs } from "../bridges";
-import { saveEvents, type TimelineEvent } from "../messages";
+import {
+  saveEvents,
+  type PositionRange,
+  type TimelineEvent
+} from "../messages";
 import { deleteEchoedEntries } from "../outbox";
 import type { Transaction } from "../storage";
 import { countNewMessages, rebuildThreads } from "../threads";
@@ -22,20 +26,39 @@ async function saveTimelineEvents(
   return applyBotEvents(transaction, timelineEvents);
 }
 
-/** Stores events from sync or history. Each of `segments` holds consecutive events of one room. */
+function listRanges(
+  segments: readonly (readonly TimelineEvent[])[]
+): PositionRange[] {
+  return segments.flatMap(events => {
+    const [first, last] = [events.at(0), events.at(-1)];
+    if (!first || !last) return [];
+    return {
+      roomId: first.roomId,
+      from: Math.min(first.position, last.position),
+      to: Math.max(first.position, last.position)
+    };
+  });
+}
+
+/**
+ * Stores events from sync or history. Each of `segments` holds consecutive events of one
+ * room. Returns the ranges that hold those events that were not stored before.
+ */
 export async function storeTimelineSegments(
   transaction: Transaction,
   userId: string,
   segments: readonly (readonly TimelineEvent[])[]
-): Promise<void> {
+): Promise<PositionRange[]> {
+  const ranges = listRanges(segments);
   const roomIds = await saveTimelineEvents(
     transaction,
     userId,
     segments.flat()
   );
   // A rebuild counts every stored message, so the new ones must not be added after it.
-  await countNewMessages(transaction, segments);
+  await countNewMessages(transaction, ranges);
   await rebuildThreads(transaction, roomIds);
+  return ranges;
 }
 
 /** Stores events without adding them to the unread counts, as when they replace their stored ciphertext. */

@@ -31,7 +31,10 @@ interface SyncLoopDependencies {
   client: MatrixClient;
   syncToken: string | null;
   /** Must have stored `response.next_batch` when it resolves. */
-  applyResponse: (response: SyncResponse) => Promise<void>;
+  applyResponse: (
+    response: SyncResponse,
+    isFirstSync: boolean
+  ) => Promise<void>;
   connectivity: Observable<boolean>;
   /** Set while the device is connected and the last sync succeeded. */
   isOnline: MutableObservable<boolean>;
@@ -111,7 +114,7 @@ export function startSyncLoop(dependencies: SyncLoopDependencies): SyncLoop {
         isLongPoll,
         signal: attempt.signal
       });
-      await applyResponse(response);
+      await applyResponse(response, since === null);
       since = response.next_batch;
       lastSyncTs = clock.getTime();
       setStatus(connectivity.getValue() ? LIVE : OFFLINE);

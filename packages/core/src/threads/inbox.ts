@@ -1,5 +1,9 @@
 import type { Network } from "../bridges";
-import { readLatestSnippets, type RoomSnippet } from "../messages";
+import {
+  readLatestSnippets,
+  THREAD_ID_SQL,
+  type RoomSnippet
+} from "../messages";
 import { groupByKey } from "../runtime";
 import { selectValues, type Reader } from "../storage";
 import { joinDrafts } from "./drafts";
@@ -41,7 +45,10 @@ const FILTER_CONDITIONS: Record<InboxFilter["kind"], string> = {
 export const COUNTED_UNREAD_SQL = `${FILTER_CONDITIONS.unread} AND (markedUnread OR NOT muted)`;
 
 type FlagColumns = Record<ThreadFlag, number>;
-type ThreadRow = InboxCursor & FlagColumns;
+interface ThreadRow extends InboxCursor, FlagColumns {
+  /** A JSON array. */
+  roomIds: string;
+}
 
 function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
   return {
@@ -83,37 +90,48 @@ export async function readInboxPage(
   const filterParameters = filter.kind === "network" ? [filter.network] : [];
   // One extra row shows whether another page exists.
   const rows = await reader.selectRows<ThreadRow>(
-    `SELECT * FROM threads WHERE (pinned, lastActivityTs, id) < (?, ?, ?) AND ${FILTER_CONDITIONS[filter.kind]}
+    `SELECT id, lastActivityTs, pinned, muted, archived, markedUnread,
+       (SELECT json_group_array(roomId) FROM rooms WHERE threadId = id) AS roomIds
+     FROM threads WHERE (pinned, lastActivityTs, id) < (?, ?, ?) AND ${FILTER_CONDITIONS[filter.kind]}
      ORDER BY pinned DESC, lastActivityTs DESC, id DESC LIMIT ${INBOX_PAGE_SIZE + 1}`,
     [pinned, lastActivityTs, id, ...filterParameters]
   );
   const pageRows = rows.slice(0, INBOX_PAGE_SIZE);
 
-  const rooms = await readThreadRooms(
-    reader,
-    pageRows.map(row => row.id)
-  );
-  const roomIds = rooms.map(room => room.roomId);
+  const roomIds = pageRows.flatMap(row => JSON.parse(row.roomIds) as string[]);
+  const [rooms, snippets] = await Promise.all([
+    readThreadRooms(
+      reader,
+      pageRows.map(row => row.id)
+    ),
+    readLatestSnippets(reader, roomIds)
+  ]);
   const roomsByThreadId = groupByKey(rooms, room => room.threadId);
-  const snippets = await readLatestSnippets(reader, roomIds);
+
+  const lastRow = rows.length > INBOX_PAGE_SIZE ? pageRows.at(-1) : undefined;
 
   return {
     threads: pageRows.flatMap(row => {
       const threadRooms = roomsByThreadId.get(row.id) ?? [];
       return assembleInboxThread(row, threadRooms, snippets) ?? [];
     }),
-    nextCursor: rows.length > INBOX_PAGE_SIZE ? (pageRows.at(-1) ?? null) : null
+    nextCursor: lastRow
+      ? {
+          pinned: lastRow.pinned,
+          lastActivityTs: lastRow.lastActivityTs,
+          id: lastRow.id
+        }
+      : null
   };
 }
 
-/** `id` is the thread's own ID, not that of any of its rooms. */
 export async function readThreadFlags(
   reader: Reader,
-  id: string
+  threadId: string
 ): Promise<ThreadFlags> {
   const [row] = await reader.selectRows<FlagColumns>(
-    "SELECT * FROM threads WHERE id = ?",
-    [id]
+    `SELECT * FROM threads WHERE id = ${THREAD_ID_SQL}`,
+    [threadId]
   );
   return convertFlagColumns(row);
 }

@@ -1,7 +1,11 @@
+import { splitIntoBatches } from "../runtime";
 import { insertRows, JSON_LIST, type Transaction } from "../storage";
 import { listMatchKeys, type IdentityFacts } from "./match-keys";
 import { NICKNAME_SQL } from "./preference-record";
 import { listSearchTokens } from "./search-tokens";
+
+/** Each statement's rows are built while SQLite stores those of the previous one. */
+const ROOMS_PER_STATEMENT = 50;
 
 interface RoomFacts extends IdentityFacts {
   isDirect: number;
@@ -66,6 +70,7 @@ export async function indexRooms(
     `DELETE FROM indexed_rooms WHERE roomId IN ${JSON_LIST}`,
     [JSON.stringify(rows.map(row => row.roomId))]
   );
-  await insertRows(transaction, "indexed_rooms", rows.map(createIndexRow));
+  for (const batch of splitIntoBatches(rows, ROOMS_PER_STATEMENT))
+    await insertRows(transaction, "indexed_rooms", batch.map(createIndexRow));
   transaction.markChanged("contacts");
 }

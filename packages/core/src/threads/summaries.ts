@@ -61,9 +61,8 @@ export async function updateThreadSummaries(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<void> {
-  const inAffectedThread = `threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST})`;
-  const parameters = [JSON.stringify(roomIds)];
-  await transaction.execute(
+  const roomIdLists = await selectValues<string>(
+    transaction,
     `INSERT OR REPLACE INTO threads (id, unread, lastActivityTs, pinned, muted, markedUnread, archived)
      SELECT threadId, sum(unread),
        max(max(lastEventTs, coalesce((SELECT max(ts) FROM outbox WHERE roomId = rooms.roomId AND outbox.kind IS NOT NULL), 0))),
@@ -71,13 +70,12 @@ export async function updateThreadSummaries(
        max(${buildHasFlagSql("muted")}),
        max(${buildHasFlagSql("markedUnread")}),
        min(${buildHasFlagSql("archived")} AND NOT ${buildHasFlagSql("pinned")})
-     FROM rooms WHERE ${inAffectedThread} GROUP BY threadId`,
-    parameters
+     FROM rooms WHERE threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST}) GROUP BY threadId
+     RETURNING (SELECT json_group_array(roomId) FROM rooms WHERE threadId = id)`,
+    [JSON.stringify(roomIds)]
   );
-  const threadRoomIds = await selectValues<string>(
-    transaction,
-    `SELECT roomId FROM rooms WHERE ${inAffectedThread}`,
-    parameters
+  const threadRoomIds = roomIdLists.flatMap(
+    list => JSON.parse(list) as string[]
   );
   transaction.markChanged("inbox");
   transaction.markChanged("thread", [...roomIds, ...threadRoomIds]);

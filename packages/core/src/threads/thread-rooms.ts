@@ -1,6 +1,11 @@
 import { ROOM_BRIDGE_STATE_SQL } from "../bridges";
 import { findMaxBy, groupByKey } from "../runtime";
-import { JSON_LIST, type Reader } from "../storage";
+import {
+  JSON_LIST,
+  selectWideRows,
+  type ColumnExpressions,
+  type Reader
+} from "../storage";
 import { NICKNAME_SQL } from "./preference-record";
 import { findLastInboundRoom, selectReplyNetwork } from "./reply-network";
 import type { Thread, ThreadKind, ThreadRoom } from "./types";
@@ -20,18 +25,36 @@ export interface ThreadRoomRow extends Omit<ThreadRoom, "encrypted"> {
   draft: string | null;
 }
 
+const THREAD_ROOM_COLUMNS: ColumnExpressions<ThreadRoomRow> = {
+  roomId: "roomId",
+  threadId: "threadId",
+  kind: "kind",
+  network: "network",
+  displayName: "displayName",
+  avatarUrl: "avatarUrl",
+  botUserId: "botUserId",
+  encrypted: "encrypted",
+  lastEventTs: "lastEventTs",
+  lastInboundTs: "lastInboundTs",
+  unread: "unread",
+  pinnedTs: "pinnedTs",
+  draft: "drafts.text",
+  nickname: NICKNAME_SQL,
+  addressBookName: "addressBookName",
+  photoUri: "photoUri",
+  handle: "iif(botUserId IS NULL, peerUserId, normalizedPhone)",
+  bridgeState: `iif(membership = 'join', ${ROOM_BRIDGE_STATE_SQL}, 'error')`
+};
+
 /** The rooms of the given threads. A room that the user has left counts as disconnected. */
 export function readThreadRooms(
   reader: Reader,
   threadIds: readonly string[]
 ): Promise<ThreadRoomRow[]> {
-  return reader.selectRows<ThreadRoomRow>(
-    `SELECT roomId, threadId, kind, network, displayName, avatarUrl, botUserId, encrypted,
-       lastEventTs, lastInboundTs, unread, pinnedTs, drafts.text AS draft,
-       ${NICKNAME_SQL} AS nickname, addressBookName, photoUri,
-       iif(botUserId IS NULL, peerUserId, normalizedPhone) AS handle,
-       iif(membership = 'join', ${ROOM_BRIDGE_STATE_SQL}, 'error') AS bridgeState
-     FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN drafts USING (roomId)
+  return selectWideRows(
+    reader,
+    THREAD_ROOM_COLUMNS,
+    `FROM rooms LEFT JOIN identities USING (roomId) LEFT JOIN drafts USING (roomId)
        LEFT JOIN room_preferences USING (roomId)
      WHERE threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST})
      ORDER BY threadId, roomId`,

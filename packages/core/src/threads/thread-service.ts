@@ -47,16 +47,13 @@ export function createThreadService(
 
     getThread: threadId =>
       store.read(async reader => {
-        const thread = assembleThread(
-          await readThreadRooms(reader, [threadId])
-        );
-        return (
-          thread && {
-            ...thread,
-            flags: await readThreadFlags(reader, thread.id),
-            firstUnreadKey: await readFirstUnreadKey(reader, threadId)
-          }
-        );
+        const [rooms, flags, firstUnreadKey] = await Promise.all([
+          readThreadRooms(reader, [threadId]),
+          readThreadFlags(reader, threadId),
+          readFirstUnreadKey(reader, threadId)
+        ]);
+        const thread = assembleThread(rooms);
+        return thread && { ...thread, flags, firstUnreadKey };
       }),
 
     pinNetwork: (threadId, network) =>

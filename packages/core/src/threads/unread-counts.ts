@@ -1,4 +1,4 @@
-import type { TimelineEvent } from "../messages";
+import type { PositionRange } from "../messages";
 import { JSON_LIST, type Transaction } from "../storage";
 
 // Each condition selects rows of `messages` for the current row of `rooms`.
@@ -53,22 +53,13 @@ export async function invalidateUnreadCounts(
 
 /**
  * Adds new messages to the counts, so that their cost does not depend on how many are
- * unread. Each of `segments` holds consecutive events of one room, whose positions
- * were free until now. A new answer of the user invalidates the count instead.
+ * unread. The positions of `ranges` were free until now. A new answer of the user
+ * invalidates the count instead.
  */
 export async function countNewMessages(
   transaction: Transaction,
-  segments: readonly (readonly TimelineEvent[])[]
+  ranges: readonly PositionRange[]
 ): Promise<void> {
-  const ranges = segments.flatMap(events => {
-    const [first, last] = [events.at(0), events.at(-1)];
-    if (!first || !last) return [];
-    return {
-      roomId: first.roomId,
-      from: Math.min(first.position, last.position),
-      to: Math.max(first.position, last.position)
-    };
-  });
   if (ranges.length === 0) return;
   await transaction.execute(
     `UPDATE rooms SET storedUnread = storedUnread + (

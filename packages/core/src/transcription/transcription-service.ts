@@ -1,5 +1,10 @@
 import type { OnlineJobFactory } from "../matrix";
-import { createTaskQueue, type Clock, type Observable } from "../runtime";
+import {
+  createTaskQueue,
+  SCREEN_READ_DELAY_MS,
+  type Clock,
+  type Observable
+} from "../runtime";
 import {
   downloadAudio,
   downloadQueuedAudio,
@@ -80,8 +85,8 @@ export function createTranscriptionService(
   }
 
   store.changes.subscribe(changes => {
-    // In a later task, so that the screens read first.
-    if (changes.has("thread")) void clock.waitFor(0).then(requestRun);
+    if (changes.has("thread"))
+      void clock.waitFor(SCREEN_READ_DELAY_MS).then(requestRun);
   });
   signal.addEventListener("abort", isForeground.subscribe(requestRun));
   requestRun();
