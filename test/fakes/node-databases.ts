@@ -2,8 +2,7 @@ import { rm } from "node:fs/promises";
 import path from "node:path";
 import type { SynchronousDatabase } from "@sheaf/core/crypto/store";
 import type { Database, DatabaseProvider, SqlRow } from "@sheaf/core/storage";
-import Libsql from "libsql";
-import { getLoadablePath } from "sqlite-vec";
+import { openSqliteConnection } from "./sqlite-connection";
 
 /** No test simulates a power loss, so commits skip fsync under Jest. Benchmarks keep it. */
 function disableFsyncInTests(sql: string): string {
@@ -18,39 +17,30 @@ export function openSynchronousDatabase(
   filePath: string,
   onStatement?: (sql: string) => void
 ): SynchronousDatabase {
-  const connection = new Libsql(filePath);
-  connection.loadExtension(getLoadablePath());
-  const preparedStatements = new Map<
-    string,
-    ReturnType<typeof prepareStatement>
-  >();
-
-  function prepareStatement(sql: string) {
-    const statement = connection.prepare(disableFsyncInTests(sql));
-    return { statement, returnsRows: statement.columns().length > 0 };
-  }
+  const connection = openSqliteConnection(filePath);
+  const statements = new Map<string, ReturnType<typeof connection.prepare>>();
 
   return {
     execute(sql, parameters = []) {
       onStatement?.(sql);
-      const prepared = preparedStatements.get(sql) ?? prepareStatement(sql);
-      preparedStatements.set(sql, prepared);
-      if (prepared.returnsRows)
-        return prepared.statement.all(parameters) as SqlRow[];
-      prepared.statement.run(parameters);
-      return [];
+      const statement =
+        statements.get(sql) ?? connection.prepare(disableFsyncInTests(sql));
+      statements.set(sql, statement);
+      return statement.all(...parameters) as SqlRow[];
     },
     close: () => connection.close()
   };
 }
 
-/** libsql returns a blob as an ArrayBuffer, the only object that a row can hold. */
-function convertBlobs(row: SqlRow): SqlRow {
-  for (const column in row) {
-    const value = row[column];
-    if (value && typeof value === "object") row[column] = new Uint8Array(value);
+/** The driver's rows have no prototype, and its blobs belong to another realm under Jest. */
+function copyRow(row: SqlRow): SqlRow {
+  const copy = { ...row };
+  for (const column in copy) {
+    const value = copy[column];
+    if (value && typeof value === "object")
+      copy[column] = new Uint8Array(value);
   }
-  return row;
+  return copy;
 }
 
 export function openNodeDatabase(
@@ -60,7 +50,7 @@ export function openNodeDatabase(
   const database = openSynchronousDatabase(filePath, onStatement);
   return {
     execute: async (sql, parameters = []) =>
-      database.execute(sql, [...parameters]).map(convertBlobs),
+      database.execute(sql, [...parameters]).map(copyRow),
     close: async () => database.close()
   };
 }

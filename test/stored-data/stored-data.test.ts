@@ -108,7 +108,11 @@ describe.each(listReleaseVersions())("the data of version %s", version => {
   });
 
   test("keeps the search index", async () => {
-    const page = await device.session.search.searchMessages({ text: "gate" });
+    const page = await device.session.search.searchMessages({
+      text: "gate",
+      network: null,
+      threadId: null
+    });
 
     expect(page.results[0].message.body).toBe("The gate code is 4821");
   });

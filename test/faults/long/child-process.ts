@@ -24,7 +24,11 @@ export function bundleScript(entryPath: string): string {
     define: {
       __dirname: JSON.stringify(path.join(ROOT_DIRECTORY, "dev/demo/voice"))
     },
-    external: ["libsql", "sqlite-vec", "@matrix-org/matrix-sdk-crypto-wasm"]
+    external: [
+      "@photostructure/sqlite",
+      "sqlite-vec",
+      "@matrix-org/matrix-sdk-crypto-wasm"
+    ]
   });
   return outfile;
 }
