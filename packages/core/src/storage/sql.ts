@@ -50,14 +50,13 @@ function buildRowQuery(
     rows[0]?.[column] instanceof Uint8Array;
   const expressions = columns.map(column => {
     if (!sentColumns.includes(column)) return "NULL";
-    const expression = `fields ->> '$[${sentColumns.indexOf(column)}]'`;
+    const expression = `value ->> '$[${sentColumns.indexOf(column)}]'`;
     return isBlobColumn(column) ? `unhex(${expression})` : expression;
   });
   const tuples = rows.map(row => sentColumns.map(column => row[column]));
   return {
-    // OFFSET prevents flattening, which would parse each row once per column. An upsert requires WHERE.
-    sql: `SELECT ${expressions.join()}
-      FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`,
+    // An upsert requires WHERE.
+    sql: `SELECT ${expressions.join()} FROM jsonb_each(?) WHERE true`,
     parameter: stringifyWellFormed(
       columns.some(isBlobColumn)
         ? tuples.map(tuple => tuple.map(encodeBlob))
@@ -104,7 +103,7 @@ export function upsertRows(
   );
 }
 
-/** The SQL expression of each field of `Row`. None may be a blob or the result of a JSON function. */
+/** The SQL expression of each field of `Row`. None may be a blob or a JSON value, as `->` returns. */
 export type ColumnExpressions<Row> = Record<keyof Row, string>;
 
 /**
