@@ -8,6 +8,7 @@ export interface Reader {
   /**
    * `Row` must describe the statement's result columns; nothing checks it at run time.
    * Start independent queries together, so that SQLite does not wait for JavaScript between them.
+   * After one has failed, the others can outlast their read, so they must change nothing.
    */
   selectRows<Row>(
     sql: string,
@@ -44,6 +45,8 @@ export interface Store {
     callback: (transaction: Transaction) => Promise<Result>,
     options?: WriteOptions
   ): Promise<Result>;
+  /** Resolves once the reads and writes that are queued now have ended. */
+  waitUntilIdle(): Promise<void>;
   changes: Subscribable<ChangeSet>;
   /** Waits for queued work. Later calls reject with `StoreClosedError`. */
   close(): Promise<void>;
@@ -157,6 +160,7 @@ export function createStore(database: Database): Store {
         return runTransaction(callback);
       });
     },
+    waitUntilIdle: () => enqueueExclusive(async () => {}),
     changes,
     async close() {
       if (isClosed) return;

@@ -81,7 +81,7 @@ export function startBackupDownloader(
     for (const batch of splitIntoBatches(keys, KEYS_PER_BATCH)) {
       await clock.waitFor(0);
       // Otherwise each statement of a screen's read would wait for another batch.
-      await store.read(async () => {});
+      await store.waitUntilIdle();
       restoredCount += await importBackedUpKeys(batch, backup, dependencies);
       // The engine does not announce the keys that an interrupted restore has already imported.
       lateDecryption.retrySessions(batch.map(key => key.sessionId));
