@@ -89,7 +89,8 @@ export async function createSyntheticAccount(
   function syncRooms(join: Record<string, JsonObject>) {
     return applySyncResponse(
       syncResponseSchema.parse({ next_batch: "token", rooms: { join } }),
-      dependencies
+      dependencies,
+      { isFirstSync: false }
     );
   }
 

@@ -9,19 +9,23 @@ import {
 /** The end of the reply in which a bot quotes a cookie that it rejects. */
 const QUOTED_INPUT_PATTERN = /: `.*` doesn't match regex .*$/s;
 
-function removeInput(event: RoomEvent, userId: string): RoomEvent {
-  if (event.type !== "m.room.message" || isStateEvent(event)) return event;
-  if (event.sender === userId) return { ...event, content: {} };
+function readBody(event: RoomEvent): string {
+  return readString(event.content, "body") ?? "";
+}
 
-  const body = readString(event.content, "body") ?? "";
-  if (!QUOTED_INPUT_PATTERN.test(body)) return event;
-  return {
-    ...event,
-    content: {
-      msgtype: "m.notice",
-      body: body.replace(QUOTED_INPUT_PATTERN, "")
-    }
-  };
+function mayContainInput(event: RoomEvent, userId: string): boolean {
+  return (
+    event.type === "m.room.message" &&
+    !isStateEvent(event) &&
+    (event.sender === userId || QUOTED_INPUT_PATTERN.test(readBody(event)))
+  );
+}
+
+function removeInput(event: RoomEvent, userId: string): RoomEvent {
+  if (!mayContainInput(event, userId)) return event;
+  if (event.sender === userId) return { ...event, content: {} };
+  const body = readBody(event).replace(QUOTED_INPUT_PATTERN, "");
+  return { ...event, content: { msgtype: "m.notice", body } };
 }
 
 /** Empties what the user wrote to a bot, on any device, because it can be a password. */
@@ -33,7 +37,7 @@ export async function removeManagementInputs<
   items: readonly Item[]
 ): Promise<readonly Item[]> {
   const inputRoomIds = items
-    .filter(({ event }) => removeInput(event, userId) !== event)
+    .filter(({ event }) => mayContainInput(event, userId))
     .map(item => item.roomId);
   if (inputRoomIds.length === 0) return items;
   const managementRoomIds = await selectValues<string>(

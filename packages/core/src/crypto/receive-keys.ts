@@ -1,4 +1,4 @@
-import type { SyncResponse } from "../matrix";
+import { hasKeyChanges, type SyncResponse } from "../matrix";
 import { insertRows } from "../storage";
 import type { CryptoDependencies } from "./dependencies";
 import type { MachineContext } from "./engine/crypto-engine";
@@ -82,7 +82,6 @@ export function createSyncKeyCommitter(
   });
 
   return async response => {
-    const { changed, left } = response.device_lists;
     const keyCounts = JSON.stringify([
       response.device_one_time_keys_count,
       response.device_unused_fallback_key_types
@@ -90,7 +89,7 @@ export function createSyncKeyCommitter(
     const isRoutine =
       Object.keys(response.rooms.join).length > 0 &&
       keyCounts === committedKeyCounts &&
-      [response.to_device, changed, left].every(list => list.length === 0);
+      !hasKeyChanges(response);
     routineResponse = isRoutine ? response : null;
     if (isRoutine) return routineJob.requestRun();
     await commitSyncKeys(response, dependencies);

@@ -26,13 +26,15 @@ function peekEvents(
 
 /** The timestamp of the last timeline event, or 0. Skips state, which a bridge can update in all of its rooms at once. */
 export function peekLastEventTs(data: unknown): number {
-  const lastEvent = peekEvents(data, "timeline")
-    .filter(event => isJsonObject(event) && event.state_key === undefined)
-    .at(-1);
-  return isJsonObject(lastEvent) &&
-    typeof lastEvent.origin_server_ts === "number"
-    ? lastEvent.origin_server_ts
-    : 0;
+  const events = peekEvents(data, "timeline");
+  for (let index = events.length - 1; index >= 0; index--) {
+    const event = events[index];
+    if (!isJsonObject(event) || event.state_key !== undefined) continue;
+    return typeof event.origin_server_ts === "number"
+      ? event.origin_server_ts
+      : 0;
+  }
+  return 0;
 }
 
 function findEventOfType(events: unknown[], type: string): unknown {

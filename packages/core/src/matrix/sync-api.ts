@@ -85,6 +85,16 @@ export const syncResponseSchema = z.object({
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 export type Membership = keyof SyncResponse["rooms"];
 
+/** Whether `response` has to-device messages or changed device lists. */
+export function hasKeyChanges({
+  to_device,
+  device_lists
+}: SyncResponse): boolean {
+  return [to_device, device_lists.changed, device_lists.left].some(
+    list => list.length > 0
+  );
+}
+
 export interface SyncedRoom extends z.infer<typeof syncedRoomSchema> {
   roomId: string;
   membership: Membership;

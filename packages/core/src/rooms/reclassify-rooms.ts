@@ -73,26 +73,19 @@ export async function readAccountContext(
   };
 }
 
-/** Classifies rooms, and stores the result. Call `completeClassification` with it. */
-export async function classifySnapshots(
+/** Classifies up to `CLASSIFIED_ROOMS_PER_STATEMENT` rooms, and stores the result. */
+export async function classifyBatch(
   transaction: Transaction,
   account: AccountContext,
   snapshots: readonly RoomSnapshot[]
 ): Promise<ClassifiedRoom[]> {
-  const rooms: ClassifiedRoom[] = [];
-  for (const batch of splitIntoBatches(
-    snapshots,
-    CLASSIFIED_ROOMS_PER_STATEMENT
-  )) {
-    const batchRooms = batch.map(snapshot => classifyRoom(snapshot, account));
-    await upsertRows(
-      transaction,
-      "rooms",
-      ["roomId"],
-      batchRooms.map(({ peer, ownGhostIds, ...columns }) => columns)
-    );
-    rooms.push(...batchRooms);
-  }
+  const rooms = snapshots.map(snapshot => classifyRoom(snapshot, account));
+  await upsertRows(
+    transaction,
+    "rooms",
+    ["roomId"],
+    rooms.map(({ peer, ownGhostIds, ...columns }) => columns)
+  );
   if (rooms.some(room => room.botUserId) || snapshots.some(claimsToBePortal))
     transaction.markChanged("bridges");
   return rooms;
@@ -123,10 +116,13 @@ export async function reclassifyRooms(
   transaction: Transaction,
   roomIds: readonly string[]
 ): Promise<Reclassification> {
-  const rooms = await classifySnapshots(
-    transaction,
-    await readAccountContext(transaction),
-    await readRoomSnapshots(transaction, roomIds)
-  );
+  const account = await readAccountContext(transaction);
+  const snapshots = await readRoomSnapshots(transaction, roomIds);
+  const rooms: ClassifiedRoom[] = [];
+  for (const batch of splitIntoBatches(
+    snapshots,
+    CLASSIFIED_ROOMS_PER_STATEMENT
+  ))
+    rooms.push(...(await classifyBatch(transaction, account, batch)));
   return completeClassification(transaction, rooms);
 }

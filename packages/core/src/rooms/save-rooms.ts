@@ -16,7 +16,7 @@ import {
 import { createMemberRow, isMemberEvent } from "./members";
 import {
   CLASSIFIED_ROOMS_PER_STATEMENT,
-  classifySnapshots,
+  classifyBatch,
   completeClassification,
   readAccountContext,
   type Reclassification
@@ -137,7 +137,7 @@ async function findChangedRooms(
   reader: Reader,
   updates: readonly RoomUpdate[],
   storedMemberships: ReadonlyMap<string, Membership>
-): Promise<string[]> {
+): Promise<Set<string>> {
   const roomIds = updates
     .filter(
       ({ roomId, row, stateEvents }) =>
@@ -147,7 +147,10 @@ async function findChangedRooms(
         stateEvents.length > 0
     )
     .map(update => update.roomId);
-  return [...roomIds, ...(await findRoomsWithMemberChanges(reader, updates))];
+  return new Set([
+    ...roomIds,
+    ...(await findRoomsWithMemberChanges(reader, updates))
+  ]);
 }
 
 /** The real state of a joined room replaces the stripped state of its invite. */
@@ -213,7 +216,7 @@ export async function saveRooms(
   );
   // Read first, so that the rooms are classified while SQLite stores their state.
   const account =
-    knownUpdates.length < updates.length || changedRoomIds.length > 0
+    knownUpdates.length < updates.length || changedRoomIds.size > 0
       ? await readAccountContext(transaction)
       : null;
 
@@ -228,23 +231,26 @@ export async function saveRooms(
     return null;
   }
 
-  const newRooms: ClassifiedRoom[] = [];
+  const classifiedRooms: ClassifiedRoom[] = [];
   for (const batch of splitIntoBatches(
     updates,
     CLASSIFIED_ROOMS_PER_STATEMENT
   )) {
     await writeUpdates(transaction, batch);
-    const snapshots = batch
-      .filter(({ roomId }) => !memberships.has(roomId))
-      .map(createNewRoomSnapshot);
-    newRooms.push(
-      ...(await classifySnapshots(transaction, account, snapshots))
+    const snapshots = [
+      ...batch
+        .filter(({ roomId }) => !memberships.has(roomId))
+        .map(createNewRoomSnapshot),
+      ...(await readRoomSnapshots(
+        transaction,
+        batch
+          .map(update => update.roomId)
+          .filter(roomId => changedRoomIds.has(roomId))
+      ))
+    ];
+    classifiedRooms.push(
+      ...(await classifyBatch(transaction, account, snapshots))
     );
   }
-  const changedRooms = await classifySnapshots(
-    transaction,
-    account,
-    await readRoomSnapshots(transaction, changedRoomIds)
-  );
-  return completeClassification(transaction, [...newRooms, ...changedRooms]);
+  return completeClassification(transaction, classifiedRooms);
 }

@@ -103,8 +103,8 @@ export function createSession(
   const syncLoop = startSyncLoop({
     ...dependencies,
     syncToken,
-    applyResponse: (response, isFirstSync) =>
-      applySyncResponse(response, dependencies, isFirstSync)
+    applyResponse: (response, options) =>
+      applySyncResponse(response, dependencies, options)
   });
   const { syncNow } = syncLoop;
   const media = createMediaService(dependencies);

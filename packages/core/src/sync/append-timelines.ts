@@ -68,7 +68,10 @@ async function readTails(reader: Reader, rooms: readonly SyncedRoom[]) {
   return new Map(tails.map(tail => [tail.roomId, tail]));
 }
 
-/** Stores each room's new events after its last stored one, and records any gap between them. Returns the ranges of the new events. */
+/**
+ * Stores each room's new events after its last stored one, and records any gap between
+ * them. Returns the ranges of the new events.
+ */
 export async function appendTimelines(
   transaction: Transaction,
   userId: string,

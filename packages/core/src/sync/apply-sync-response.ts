@@ -1,4 +1,5 @@
 import {
+  hasKeyChanges,
   parseSyncedRoom,
   type BasicEvent,
   type MatrixClient,
@@ -82,18 +83,26 @@ async function applyGlobalAccountData(
   );
 }
 
-async function applyRooms(
+/** Returns the rooms whose threads changed. */
+async function applyRoomState(
+  transaction: Transaction,
+  rooms: readonly SyncedRoom[]
+): Promise<string[]> {
+  if (rooms.length === 0) return [];
+  const classification = await saveRooms(transaction, rooms);
+  return classification
+    ? assignRoomsToThreads(transaction, classification)
+    : [];
+}
+
+/** Follows `applyRoomState`, because a room's kind decides how its events are stored and indexed. */
+async function applyRoomActivity(
   transaction: Transaction,
   rooms: readonly SyncedRoom[],
+  regroupedRoomIds: readonly string[],
   { userId, clock, client }: ApplySyncDependencies
 ) {
   if (rooms.length === 0) return;
-  // First, because a room's kind decides how its events are stored and indexed.
-  const classification = await saveRooms(transaction, rooms);
-  const regroupedRoomIds = classification
-    ? await assignRoomsToThreads(transaction, classification)
-    : [];
-
   await saveAccountData(
     transaction,
     rooms.flatMap(({ roomId, account_data }) =>
@@ -126,19 +135,15 @@ async function completeSync(transaction: Transaction, syncToken: string) {
 }
 
 /**
- * Commits the keys, then the rooms from the top of the inbox, and the sync token with the last.
- * Applying a batch twice changes nothing, so a crash in between is harmless.
+ * Commits the account data, then the rooms from the top of the inbox, and the sync token
+ * with the last. Applying a batch twice changes nothing, so a crash in between is harmless.
  */
-export async function applySyncResponse(
+async function storeResponse(
   response: SyncResponse,
-  dependencies: ApplySyncDependencies,
-  isFirstSync = false
-): Promise<void> {
+  dependencies: ApplySyncDependencies
+) {
   const { store, decryptor, clock } = dependencies;
   const batches = await planRoomBatches(response, dependencies);
-  // Such a response has no room keys, and nothing is sent before it is stored.
-  const canDeferKeys = isFirstSync && response.to_device.length === 0;
-  if (!canDeferKeys) await decryptor.receiveKeys(response);
   if (response.account_data.length > 0) {
     await store.write(transaction =>
       applyGlobalAccountData(transaction, response.account_data)
@@ -148,25 +153,41 @@ export async function applySyncResponse(
   let parsedRooms = parseRooms(batches[0] ?? [], clock);
   for (const nextBatch of [...batches.slice(1), null]) {
     const rooms = await parsedRooms;
-    if (canDeferKeys && !nextBatch) await decryptor.receiveKeys(response);
     await decryptTimelines(rooms, decryptor);
     await store.write(
       async transaction => {
-        await applyRooms(transaction, rooms, dependencies);
-        if (nextBatch) {
-          // Not awaited: it runs while SQLite commits.
+        const regroupedRoomIds = await applyRoomState(transaction, rooms);
+        // Not awaited: it runs while SQLite stores the events.
+        if (nextBatch)
           parsedRooms = clock
             .waitFor(0)
             .then(() => parseRooms(nextBatch, clock));
-        } else {
-          await completeSync(transaction, response.next_batch);
-        }
+        await applyRoomActivity(
+          transaction,
+          rooms,
+          regroupedRoomIds,
+          dependencies
+        );
+        if (!nextBatch) await completeSync(transaction, response.next_batch);
       },
       { isDurable: false }
     );
     // Lets the screens queue their reads ahead of the next batch.
     if (nextBatch) await clock.waitFor(0);
   }
-  // The end of a catch-up wakes every job.
+  // Lets the screens read the last batch before the jobs start, which wait for the end of a catch-up.
   if (batches.length > 1) await clock.waitFor(SCREEN_READ_DELAY_MS);
+}
+
+/** Keys are committed first, because the sync token makes the homeserver delete them. */
+export async function applySyncResponse(
+  response: SyncResponse,
+  dependencies: ApplySyncDependencies,
+  { isFirstSync }: { isFirstSync: boolean }
+): Promise<void> {
+  // Without news of keys it has only key counts, which every response repeats.
+  const canDeferKeys = isFirstSync && !hasKeyChanges(response);
+  if (!canDeferKeys) await dependencies.decryptor.receiveKeys(response);
+  await storeResponse(response, dependencies);
+  if (canDeferKeys) await dependencies.decryptor.receiveKeys(response);
 }

@@ -131,8 +131,8 @@ export async function planRoomBatches(
   const trustedBotIds = await store.read(readTrustedBotIds);
   const predictedRooms: PredictedRoom[] = [];
   for (const batch of splitIntoBatches(rooms, PEEKED_ROOMS_PER_TASK)) {
+    if (predictedRooms.length > 0) await clock.waitFor(0);
     predictedRooms.push(...batch.map(room => predictRoom(room, trustedBotIds)));
-    await clock.waitFor(0);
   }
   return splitThreads(partitionRooms(predictedRooms));
 }

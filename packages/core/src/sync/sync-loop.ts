@@ -33,7 +33,7 @@ interface SyncLoopDependencies {
   /** Must have stored `response.next_batch` when it resolves. */
   applyResponse: (
     response: SyncResponse,
-    isFirstSync: boolean
+    options: { isFirstSync: boolean }
   ) => Promise<void>;
   connectivity: Observable<boolean>;
   /** Set while the device is connected and the last sync succeeded. */
@@ -114,7 +114,7 @@ export function startSyncLoop(dependencies: SyncLoopDependencies): SyncLoop {
         isLongPoll,
         signal: attempt.signal
       });
-      await applyResponse(response, since === null);
+      await applyResponse(response, { isFirstSync: since === null });
       since = response.next_batch;
       lastSyncTs = clock.getTime();
       setStatus(connectivity.getValue() ? LIVE : OFFLINE);

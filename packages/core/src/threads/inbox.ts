@@ -9,7 +9,9 @@ import { selectValues, type Reader } from "../storage";
 import { joinDrafts } from "./drafts";
 import {
   assembleThread,
+  parseRoomIdList,
   readThreadRooms,
+  ROOM_ID_LIST_SQL,
   type ThreadRoomRow
 } from "./thread-rooms";
 import type {
@@ -46,8 +48,7 @@ export const COUNTED_UNREAD_SQL = `${FILTER_CONDITIONS.unread} AND (markedUnread
 
 type FlagColumns = Record<ThreadFlag, number>;
 interface ThreadRow extends InboxCursor, FlagColumns {
-  /** A JSON array. */
-  roomIds: string;
+  roomIdList: string;
 }
 
 function convertFlagColumns(row: FlagColumns | undefined): ThreadFlags {
@@ -91,14 +92,14 @@ export async function readInboxPage(
   // One extra row shows whether another page exists.
   const rows = await reader.selectRows<ThreadRow>(
     `SELECT id, lastActivityTs, pinned, muted, archived, markedUnread,
-       (SELECT json_group_array(roomId) FROM rooms WHERE threadId = id) AS roomIds
+       ${ROOM_ID_LIST_SQL} AS roomIdList
      FROM threads WHERE (pinned, lastActivityTs, id) < (?, ?, ?) AND ${FILTER_CONDITIONS[filter.kind]}
      ORDER BY pinned DESC, lastActivityTs DESC, id DESC LIMIT ${INBOX_PAGE_SIZE + 1}`,
     [pinned, lastActivityTs, id, ...filterParameters]
   );
   const pageRows = rows.slice(0, INBOX_PAGE_SIZE);
 
-  const roomIds = pageRows.flatMap(row => JSON.parse(row.roomIds) as string[]);
+  const roomIds = pageRows.flatMap(row => parseRoomIdList(row.roomIdList));
   const [rooms, snippets] = await Promise.all([
     readThreadRooms(
       reader,

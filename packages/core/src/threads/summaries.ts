@@ -1,4 +1,5 @@
 import { JSON_LIST, selectValues, type Transaction } from "../storage";
+import { parseRoomIdList, ROOM_ID_LIST_SQL } from "./thread-rooms";
 import type { ThreadFlag } from "./types";
 import { RECOUNT_ASSIGNMENTS } from "./unread-counts";
 
@@ -71,12 +72,10 @@ export async function updateThreadSummaries(
        max(${buildHasFlagSql("markedUnread")}),
        min(${buildHasFlagSql("archived")} AND NOT ${buildHasFlagSql("pinned")})
      FROM rooms WHERE threadId IN (SELECT threadId FROM rooms WHERE roomId IN ${JSON_LIST}) GROUP BY threadId
-     RETURNING (SELECT json_group_array(roomId) FROM rooms WHERE threadId = id)`,
+     RETURNING ${ROOM_ID_LIST_SQL}`,
     [JSON.stringify(roomIds)]
   );
-  const threadRoomIds = roomIdLists.flatMap(
-    list => JSON.parse(list) as string[]
-  );
+  const threadRoomIds = roomIdLists.flatMap(parseRoomIdList);
   transaction.markChanged("inbox");
   transaction.markChanged("thread", [...roomIds, ...threadRoomIds]);
 }

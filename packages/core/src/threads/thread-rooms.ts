@@ -25,6 +25,14 @@ export interface ThreadRoomRow extends Omit<ThreadRoom, "encrypted"> {
   draft: string | null;
 }
 
+/** A JSON array of the IDs of the rooms of the current row of `threads`. */
+export const ROOM_ID_LIST_SQL =
+  "(SELECT json_group_array(roomId) FROM rooms WHERE threadId = threads.id)";
+
+export function parseRoomIdList(json: string): string[] {
+  return JSON.parse(json) as string[];
+}
+
 const THREAD_ROOM_COLUMNS: ColumnExpressions<ThreadRoomRow> = {
   roomId: "roomId",
   threadId: "threadId",
