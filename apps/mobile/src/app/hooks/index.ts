@@ -6,3 +6,4 @@ export * from "./useIsServerReachable";
 export * from "./useIsUnlocked";
 export * from "./useObservable";
 export * from "./useSession";
+export * from "./useSingleMutation";

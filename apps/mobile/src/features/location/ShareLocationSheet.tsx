@@ -1,8 +1,8 @@
 import type { Position } from "@sheaf/core/location";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { usePlatform, useSession } from "../../app/hooks";
+import { usePlatform, useSession, useSingleMutation } from "../../app/hooks";
 import { getNetworkName } from "../../components/network";
 import { PermissionRefusedSheet } from "../../components/PermissionRefusedSheet";
 import {
@@ -63,7 +63,7 @@ function PositionSheet({
     queryFn: () => getCurrentPosition(),
     gcTime: 0
   });
-  const sendMutation = useMutation({
+  const sendMutation = useSingleMutation({
     mutationFn: (shownPosition: Position) =>
       location.sendLocation(destination, shownPosition),
     onSuccess: () => {

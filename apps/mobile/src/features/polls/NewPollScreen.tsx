@@ -3,10 +3,9 @@ import {
   getMaxOptionCount,
   type PollDraft
 } from "@sheaf/core/polls";
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePlatform, useSession } from "../../app/hooks";
+import { usePlatform, useSession, useSingleMutation } from "../../app/hooks";
 import { DiscardGuard } from "../../components/DiscardGuard";
 import { getNetworkName } from "../../components/network";
 import {
@@ -47,7 +46,7 @@ export function NewPollScreen({
   const maxOptionCount = getMaxOptionCount(useRoomFeatures(destination.roomId));
   const errors = findDraftErrors(draft, maxOptionCount);
   const shownErrors = showsErrors ? errors : [];
-  const sendMutation = useMutation({
+  const sendMutation = useSingleMutation({
     mutationFn: () => polls.createPoll(destination, draft)
   });
 
