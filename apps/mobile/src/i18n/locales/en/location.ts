@@ -13,7 +13,7 @@ export const location = {
     failed: "Couldn't find your location",
     failedHint: "Check that location is turned on, or move closer to a window.",
     approximate: "This is only approximate",
-    hint: "Sent on {{network}}. It won't update as you move.",
+    hint: "Will be sent on {{network}}. It won't update as you move.",
     send: "Send my location"
   }
 } as const;
