@@ -68,12 +68,11 @@ export async function requestCredentials(
     return await postLogin(baseUrl, body);
   } catch (error) {
     if (!isRequestError(error)) throw error;
+    const reason = classifyLoginError(error, body.type);
     const retryAfterMs =
-      error instanceof MatrixError ? error.retryAfterMs : null;
-    throw new SignInError(
-      classifyLoginError(error, body.type),
-      error.message,
-      retryAfterMs
-    );
+      reason === "rateLimited" && error instanceof MatrixError
+        ? error.retryAfterMs
+        : null;
+    throw new SignInError(reason, error.message, retryAfterMs);
   }
 }

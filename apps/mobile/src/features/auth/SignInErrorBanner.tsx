@@ -1,9 +1,9 @@
-import { SignInError, type SignInFailure } from "@sheaf/core/session";
+import type { SignInFailure } from "@sheaf/core/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner, DetailsDisclosure } from "../../components/ui";
-import { formatDuration } from "../../i18n";
-import { getSignInFailure } from "./useSignIn";
+import { i18n } from "../../i18n";
+import { getRetryAfterMs, getSignInFailure } from "./useSignIn";
 
 /** The failures whose message cannot name the exact cause. */
 const FAILURES_WITH_DETAILS: SignInFailure[] = [
@@ -12,15 +12,24 @@ const FAILURES_WITH_DETAILS: SignInFailure[] = [
   "serverError"
 ];
 
+/** Rounds up, so that an attempt after the named time is not refused again. */
+function describeRetryDelay(retryAfterMs: number): string {
+  const seconds = Math.ceil(retryAfterMs / 1000);
+  return seconds < 60
+    ? i18n.t("auth.retryDelay.seconds", { count: seconds })
+    : i18n.t("auth.retryDelay.minutes", { count: Math.ceil(seconds / 60) });
+}
+
 export function SignInErrorBanner({ error }: { error: Error }) {
   const { t } = useTranslation();
   const failure = getSignInFailure(error);
   // The first is shown under the password field, and the second is the user's own choice.
   if (failure === "wrongCredentials" || failure === "ssoCancelled") return null;
 
+  const retryAfterMs = getRetryAfterMs(error);
   const message =
-    error instanceof SignInError && error.retryAfterMs !== null
-      ? t("auth.retryDelay", { duration: formatDuration(error.retryAfterMs) })
+    retryAfterMs !== null
+      ? describeRetryDelay(retryAfterMs)
       : t(`auth.signInFailures.${failure}`);
   return (
     <View>

@@ -6,7 +6,7 @@ import { Banner, Button, Text } from "../../components/ui";
 import { createThemedStyles, spacing } from "../../theme";
 import { PasswordForm } from "./PasswordForm";
 import { SignInErrorBanner } from "./SignInErrorBanner";
-import { getSignInFailure, useSignIn } from "./useSignIn";
+import { getRetryAfterMs, getSignInFailure, useSignIn } from "./useSignIn";
 
 interface SignInMethodsProps {
   homeserver: Homeserver;
@@ -23,6 +23,8 @@ export function SignInMethods({
   const signIn = useSignIn(homeserver);
   const { supportsPassword, supportsSso } = homeserver;
   const pendingMethod = signIn.isPending ? signIn.variables.method : null;
+  const rateLimitedMethod =
+    getRetryAfterMs(signIn.error) === null ? null : signIn.variables?.method;
   const failure = signIn.error && getSignInFailure(signIn.error);
 
   function clearError() {
@@ -49,7 +51,11 @@ export function SignInMethods({
               : undefined
           }
           busy={pendingMethod === "password"}
-          disabled={!isOnline || pendingMethod === "sso"}
+          disabled={
+            !isOnline ||
+            pendingMethod === "sso" ||
+            rateLimitedMethod === "password"
+          }
           onEdit={clearError}
           onSubmit={(username, password) =>
             signIn.mutate({ method: "password", username, password })
@@ -67,7 +73,11 @@ export function SignInMethods({
           icon="key-outline"
           variant={supportsPassword ? "secondary" : "primary"}
           busy={pendingMethod === "sso"}
-          disabled={!isOnline || pendingMethod === "password"}
+          disabled={
+            !isOnline ||
+            pendingMethod === "password" ||
+            rateLimitedMethod === "sso"
+          }
           onPress={() => signIn.mutate({ method: "sso" })}
         />
       )}

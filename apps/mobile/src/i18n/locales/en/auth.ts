@@ -97,7 +97,12 @@ export const auth = {
       "This device holds another account's messages. Sign out first to switch accounts.",
     serverError: "Couldn't sign you in. Try again in a moment."
   },
-  retryDelay: "Too many attempts. Try again in {{duration}}.",
+  retryDelay: {
+    seconds_one: "Too many attempts. Try again in {{count}} second.",
+    seconds_other: "Too many attempts. Try again in {{count}} seconds.",
+    minutes_one: "Too many attempts. Try again in {{count}} minute.",
+    minutes_other: "Too many attempts. Try again in {{count, number}} minutes."
+  },
   expired: {
     message: "Your session ended. Sign in again.",
     signOut: "Sign out instead"
