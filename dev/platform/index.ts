@@ -27,7 +27,7 @@ import { createRandomHex } from "./random";
 import { loadSearchModel } from "./search-model";
 import { secretStore } from "./secret-store";
 import { settingsStore } from "./settings-store";
-import { browserTranscription } from "./transcription";
+import { createBrowserTranscription } from "./transcription";
 import { authenticateUser } from "./user-authentication";
 import { createBrowserWidgets } from "./widgets";
 
@@ -37,7 +37,7 @@ export function createBrowserPlatform(): AppPlatform {
     ...location,
     ...media,
     ...createBrowserAudio(media.mediaStore),
-    ...browserTranscription,
+    ...createBrowserTranscription(),
     databases: createDatabaseProvider(),
     cryptoRuntime: createBrowserCryptoRuntime(),
     subtleCrypto: crypto.subtle,

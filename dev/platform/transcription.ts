@@ -15,24 +15,33 @@ async function readPackets(uri: string): Promise<string> {
   return parseOggOpus(new Uint8Array(content)).packets.join();
 }
 
+async function loadTextsByPackets(): Promise<Map<string, string>> {
+  const entries = KNOWN_RECORDINGS.map(
+    async ({ fileName, text }) =>
+      [await readPackets(getRecordingUrl(fileName)), text] as const
+  );
+  return new Map(await Promise.all(entries));
+}
+
 /** The preview has no speech engine. It knows the text of the demo's recordings, and discards an imported model's files. */
-export const browserTranscription: TranscriptionPlatform = {
-  transcriber: {
-    loadModel: async () => {},
-    unloadModel: async () => {},
-    async transcribeFile(uri) {
-      const packets = await readPackets(uri);
-      for (const { fileName, text } of KNOWN_RECORDINGS) {
-        if (packets === (await readPackets(getRecordingUrl(fileName))))
-          return text;
+export function createBrowserTranscription(): TranscriptionPlatform {
+  // Loaded in advance, so that transcription works offline, as it does on a phone.
+  const textsByPackets = loadTextsByPackets();
+  return {
+    transcriber: {
+      loadModel: async () => {},
+      unloadModel: async () => {},
+      async transcribeFile(uri) {
+        const text = (await textsByPackets).get(await readPackets(uri));
+        if (text !== undefined) return text;
+        throw new Error(
+          `${uri} is not a demo recording, so the preview cannot transcribe it`
+        );
       }
-      throw new Error(
-        `${uri} is not a demo recording, so the preview cannot transcribe it`
-      );
+    },
+    speechModelStore: {
+      appendBytes: async () => {},
+      deleteModelsExcept: async () => {}
     }
-  },
-  speechModelStore: {
-    appendBytes: async () => {},
-    deleteModelsExcept: async () => {}
-  }
-};
+  };
+}
