@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { splitIntoBatches } from "../runtime";
 import type { SqlValue } from "./database";
 import type { Reader, Transaction } from "./store";
@@ -24,15 +25,12 @@ function stringifyWellFormed(value: unknown): string {
   );
 }
 
-const HEX_BYTES = Array.from({ length: 256 }, (_, byte) =>
-  byte.toString(16).padStart(2, "0")
-);
-
-/** JSON cannot hold a blob, so it travels as hexadecimal text. */
+/**
+ * JSON cannot hold a blob, so it travels as hexadecimal text.
+ * Without a JIT compiler, the encoder of `@scure/base` takes four times as long.
+ */
 function encodeBlob(value: unknown): unknown {
-  return value instanceof Uint8Array
-    ? Array.from(value, byte => HEX_BYTES[byte]).join("")
-    : value;
+  return value instanceof Uint8Array ? z.util.uint8ArrayToHex(value) : value;
 }
 
 /**
