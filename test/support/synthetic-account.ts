@@ -86,12 +86,16 @@ export async function createSyntheticAccount(
     }
   };
 
-  function syncRooms(join: Record<string, JsonObject>) {
+  function applyResponse(body: JsonObject, options = { isFirstSync: false }) {
     return applySyncResponse(
-      syncResponseSchema.parse({ next_batch: "token", rooms: { join } }),
+      syncResponseSchema.parse({ next_batch: "token", ...body }),
       dependencies,
-      { isFirstSync: false }
+      options
     );
+  }
+
+  function syncRooms(join: Record<string, JsonObject>) {
+    return applyResponse({ rooms: { join } });
   }
 
   /** The stored decisions, as the rooms of the sync response that would echo them. */
@@ -114,6 +118,8 @@ export async function createSyntheticAccount(
 
   return {
     store,
+    decryptor: dependencies.decryptor,
+    applyResponse,
     exportAccountData,
     decisions: createDecisionService({
       ...dependencies,

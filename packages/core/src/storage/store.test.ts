@@ -84,6 +84,19 @@ test.each([
   }
 );
 
+test("insertRows stores every byte value of a blob", async () => {
+  const bytes = Uint8Array.from({ length: 256 }, (_, index) => index);
+
+  await store.write(async transaction => {
+    await transaction.execute("CREATE TABLE files (bytes BLOB) STRICT");
+    await insertRows(transaction, "files", [{ bytes }]);
+  });
+
+  expect(
+    await store.read(reader => selectValues(reader, "SELECT bytes FROM files"))
+  ).toEqual([bytes]);
+});
+
 test.each([
   "",
   '{ "a": [1] }',
@@ -116,15 +129,52 @@ test("a read does not wait for an earlier read", async () => {
   expect(order).toEqual(["fast", "slow"]);
 });
 
-test("a write waits for every earlier read", async () => {
-  const slowRead = store.read(async reader => {
+function startSlowRead() {
+  return store.read(async reader => {
     await setImmediate();
     return selectValues(reader, "SELECT text FROM notes");
   });
+}
+
+test("a write waits for every earlier read", async () => {
+  const slowRead = startSlowRead();
 
   await Promise.all([readNotes(), writeNote("later")]);
 
   expect(await slowRead).toEqual([]);
+});
+
+test("a rejected read does not block a write", async () => {
+  const read = store.read(reader => reader.selectRows("NOT SQL"));
+
+  await Promise.allSettled([read, writeNote("kept")]);
+
+  await expect(read).rejects.toMatchObject({ sqliteCodeName: "SQLITE_ERROR" });
+  expect(await readNotes()).toEqual(["kept"]);
+});
+
+test("close waits for every earlier read", async () => {
+  await writeNote("kept");
+  const slowRead = startSlowRead();
+
+  await Promise.all([readNotes(), store.close()]);
+
+  expect(await slowRead).toEqual(["kept"]);
+});
+
+test("waitUntilIdle waits for every earlier read", async () => {
+  const order: string[] = [];
+
+  await Promise.all([
+    store.read(async () => {
+      await setImmediate();
+      order.push("slow");
+    }),
+    store.read(async () => order.push("fast")),
+    store.waitUntilIdle().then(() => order.push("idle"))
+  ]);
+
+  expect(order).toEqual(["fast", "slow", "idle"]);
 });
 
 test("a read waits for an earlier write", async () => {
