@@ -57,13 +57,14 @@ test("after the homeserver has lost its data, signing in again shows only its ne
   await signInToDeployment(page, deployment);
   await expect(getInboxRow(page, "Lena")).toBeVisible();
 
-  await deployment.close();
   const restartedDeployment = await startDeployment({
-    account: deployment.account,
-    homeserver: { port: Number(new URL(deployment.homeserver.baseUrl).port) }
+    account: deployment.account
   });
   try {
     await receiveMessage(restartedDeployment, "Noor");
+    deployment.homeserver.replaceUpstream(
+      restartedDeployment.homeserver.internalUrl
+    );
     await page.reload();
     await waitForText(page, "Your session ended");
     await getField(page, "Password").fill(deployment.account.password);

@@ -4,6 +4,8 @@ import { matchesRoute, type Route } from "./route";
 export interface FaultRoute extends Route {
   /** How many of the next matching requests are affected. Defaults to 1; `Infinity` lasts until `clear`. */
   times?: number;
+  /** Called for each affected request. */
+  onMatch?: () => void;
 }
 
 /** One request on its way through the proxy. */
@@ -35,7 +37,7 @@ function createDeferred<Value>() {
 export class Faults {
   private isReachable = true;
   private rules: {
-    route: Route;
+    route: FaultRoute;
     remainingCount: number;
     handleExchange: ExchangeHandler;
   }[] = [];
@@ -96,6 +98,7 @@ export class Faults {
     );
     if (rule) {
       rule.remainingCount -= 1;
+      rule.route.onMatch?.();
       return rule.handleExchange(exchange);
     }
     const deliverResponse = await exchange.forward();

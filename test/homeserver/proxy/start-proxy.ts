@@ -30,6 +30,10 @@ export interface FaultProxy {
   faults: Faults;
   /** Every request to `baseUrl` in order of arrival, including those that a fault stopped. */
   findRequests(route?: Route): LoggedRequest[];
+  /** The number of requests that still wait for their response. */
+  getOpenRequestCount(): number;
+  /** Resets every connection, and forwards later requests to `url`. `baseUrl` stays bound. */
+  replaceUpstream(url: string): void;
   close(): Promise<void>;
 }
 
@@ -123,6 +127,7 @@ export async function startFaultProxy(
 ): Promise<FaultProxy> {
   const upstream = { url: upstreamUrl, agent: new Agent({ keepAlive: true }) };
   const requests: LoggedRequest[] = [];
+  let openRequestCount = 0;
   const faults = new Faults(() => listener.closeConnections());
 
   const app = express().disable("etag");
@@ -130,6 +135,8 @@ export async function startFaultProxy(
   app.use(async (request, response) => {
     const loggedRequest = describeRequest(request);
     requests.push(loggedRequest);
+    openRequestCount += 1;
+    response.on("close", () => (openRequestCount -= 1));
     await faults.handleExchange(
       loggedRequest,
       createExchange(upstream, request, response)
@@ -143,6 +150,11 @@ export async function startFaultProxy(
     faults,
     findRequests: (route = {}) =>
       requests.filter(request => matchesRoute(route, request)),
+    getOpenRequestCount: () => openRequestCount,
+    replaceUpstream(url) {
+      upstream.url = url;
+      listener.closeConnections();
+    },
     async close() {
       await listener.close();
       upstream.agent.destroy();
