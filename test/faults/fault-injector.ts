@@ -6,6 +6,7 @@ import { CHAT_COUNT } from "./chats";
 import { MAX_SEND_ATTEMPTS, type Fault } from "./simulation-plan";
 
 const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|COMMIT)/;
+const GAP_STATEMENT_PATTERN = /^INSERT INTO gaps/;
 const RETRY_AFTER_MS = 20;
 
 export class DiskFullError extends Error {
@@ -38,52 +39,72 @@ export function createFaultInjector(
   const { faults } = homeserver;
   /** One element per upcoming write statement; true makes it fail. */
   let writeFailures: boolean[] = [];
+  let hasBeenOffline = false;
+  /** The kinds of fault that have affected the device. An injected one can be cleared before that. */
+  const firedKinds = new Set<Fault["kind"]>();
 
   device.platform.databases = createNodeDatabaseProvider(
     device.platform.dataDirectory,
     sql => {
-      if (WRITE_STATEMENT_PATTERN.test(sql) && writeFailures.shift())
+      if (WRITE_STATEMENT_PATTERN.test(sql) && writeFailures.shift()) {
+        firedKinds.add("fullDisk");
         throw new DiskFullError();
+      }
+      // An offline period counts once it has led to a limited sync.
+      if (hasBeenOffline && GAP_STATEMENT_PATTERN.test(sql))
+        firedKinds.add("offline");
     }
   );
 
+  /** Waits for an open request first. An offline device has none. */
+  async function resetConnections() {
+    if (!device.platform.connectivity.getValue()) return;
+    await device.waitThroughBackoff(() =>
+      expect(homeserver.getOpenRequestCount()).toBeGreaterThan(0)
+    );
+    faults.setReachable(false);
+    faults.setReachable(true);
+    firedKinds.add("connectionReset");
+  }
+
   async function injectFault({ kind, path, size }: Fault): Promise<void> {
+    const onMatch = () => firedKinds.add(kind);
     switch (kind) {
       case "droppedRequest":
-        return faults.dropRequest({ path });
+        return faults.dropRequest({ path, onMatch });
       case "lostResponse":
-        return faults.dropResponse({ path });
+        return faults.dropResponse({ path, onMatch });
       case "connectionReset":
-        faults.setReachable(false);
-        return faults.setReachable(true);
+        return resetConnections();
       case "rateLimit":
         return faults.respond(
-          { path, times: size },
+          { path, times: size, onMatch },
           errorResponses.rateLimited(RETRY_AFTER_MS)
         );
       case "internalError":
-        return faults.respond({ path }, errorResponses.internalError);
+        return faults.respond({ path, onMatch }, errorResponses.internalError);
       case "sendOutage":
         return faults.respond(
-          { path: "/send/", times: MAX_SEND_ATTEMPTS * CHAT_COUNT },
+          { path: "/send/", times: MAX_SEND_ATTEMPTS * CHAT_COUNT, onMatch },
           errorResponses.badGateway
         );
       case "duplicatedSync":
         faults.respond(
-          { path: "/sync" },
+          { path: "/sync", onMatch },
           await fetchOverlappingSync(homeserver, size + 1)
         );
         return device.syncNow();
       case "offline":
+        hasBeenOffline = true;
         return device.setConnected(false);
       case "fullDisk":
-        writeFailures = Array.from(
-          { length: 2 * size },
-          (_, index) => index >= size
+        writeFailures.push(
+          ...Array.from({ length: 2 * size }, (_, index) => index >= size)
         );
         return;
       case "restart":
-        return device.restartApp();
+        await device.restartApp();
+        firedKinds.add(kind);
     }
   }
 
@@ -92,5 +113,5 @@ export function createFaultInjector(
     writeFailures = [];
   }
 
-  return { injectFault, clearFaults };
+  return { injectFault, clearFaults, firedKinds };
 }

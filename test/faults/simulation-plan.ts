@@ -4,7 +4,7 @@ import { CHAT_COUNT } from "./chats";
 /** After this many failures the outbox marks a message as failed, and sends later ones before it. */
 export const MAX_SEND_ATTEMPTS = 3;
 
-const FAULT_KINDS = [
+export const FAULT_KINDS = [
   "droppedRequest",
   "lostResponse",
   "connectionReset",
@@ -49,13 +49,27 @@ interface PlanOptions {
   offlineBurstLength: number;
 }
 
+interface Burst {
+  isOutbound: boolean;
+  length: number;
+}
+
+interface RoundParameters {
+  bursts: Burst[];
+  firstFault: Fault;
+  secondFault: Fault;
+  secondFaultPosition: number;
+}
+
 const faultArbitrary = fc.record({
   kind: fc.constantFrom(...FAULT_KINDS),
   path: fc.constantFrom("/send/", "/sync", "/messages", "/sendToDevice/"),
   size: fc.integer({ min: 1, max: 8 })
 });
 
-function createRoundArbitrary(maxBurstLength: number) {
+function createRoundArbitrary(
+  maxBurstLength: number
+): fc.Arbitrary<RoundParameters> {
   const burstArbitrary = fc.record({
     isOutbound: fc.boolean(),
     length: fc.integer({
@@ -75,7 +89,7 @@ function createRoundArbitrary(maxBurstLength: number) {
 }
 
 function getBurstLength(
-  { isOutbound, length }: { isOutbound: boolean; length: number },
+  { isOutbound, length }: Burst,
   faultKinds: Fault["kind"][],
   offlineBurstLength: number
 ): number {
@@ -84,24 +98,35 @@ function getBurstLength(
   return faultKinds.includes("offline") ? offlineBurstLength : length;
 }
 
+/** Changes `parameters` so that the first fault fires, whatever the timing of requests. */
+function forceFirstFault(parameters: RoundParameters) {
+  const { bursts, firstFault } = parameters;
+  if (firstFault.kind === "offline") {
+    bursts[0]!.isOutbound = false;
+    // A later duplicated sync would deliver a part of the burst, which could leave no gap.
+    parameters.secondFaultPosition = 0;
+    return;
+  }
+  // Sending a message takes a request to this path, and more write statements than this size.
+  bursts[0]!.isOutbound = true;
+  firstFault.path = "/send/";
+  firstFault.size = 3;
+}
+
 function createRound(
   seed: number,
   roundIndex: number,
   { maxBurstLength, offlineBurstLength }: PlanOptions
 ): Round {
-  const [parameters] = fc.sample(
+  const parameters = fc.sample(
     fc.noBias(createRoundArbitrary(maxBurstLength)),
-    {
-      seed,
-      numRuns: 1
-    }
-  );
-  const { bursts, firstFault, secondFault, secondFaultPosition } = parameters!;
+    { seed, numRuns: 1 }
+  )[0]!;
   // Cycling the first fault puts every kind into a short plan too.
-  firstFault.kind = FAULT_KINDS[roundIndex % FAULT_KINDS.length]!;
+  parameters.firstFault.kind = FAULT_KINDS[roundIndex % FAULT_KINDS.length]!;
+  if (roundIndex < FAULT_KINDS.length) forceFirstFault(parameters);
+  const { bursts, firstFault, secondFault, secondFaultPosition } = parameters;
   const faultKinds = [firstFault.kind, secondFault.kind];
-  // An outage needs an outbound message to fail.
-  if (firstFault.kind === "sendOutage") bursts[0]!.isOutbound = true;
 
   const steps: Step[] = [];
   for (const [chatIndex, burst] of bursts.entries()) {

@@ -3,7 +3,11 @@ import { startTestDeployment, TestDevice } from "../support";
 import { waitForUploadedKeys } from "../support/encryption";
 import { createChats, readDeviceState, type BridgedChat } from "./chats";
 import { createFaultInjector, DiskFullError } from "./fault-injector";
-import type { PlannedMessage, Round } from "./simulation-plan";
+import {
+  FAULT_KINDS,
+  type PlannedMessage,
+  type Round
+} from "./simulation-plan";
 
 /** Below the timeline limit, so that no sync of the fault-free run is limited. */
 const STEPS_PER_SYNC = 15;
@@ -70,7 +74,10 @@ async function startSimulation() {
   const deployment = await startTestDeployment();
   const chats = await createChats(deployment, MESSAGES_PER_ROOM_KEY);
   const device = new TestDevice();
-  const { injectFault, clearFaults } = createFaultInjector(deployment, device);
+  const { injectFault, clearFaults, firedKinds } = createFaultInjector(
+    deployment,
+    device
+  );
   await device.restartApp();
   await device.signIn(deployment);
   await waitForUploadedKeys(device, deployment.user);
@@ -95,18 +102,19 @@ async function startSimulation() {
     return retryCount;
   }
 
-  return { chats, device, runRound };
+  return { chats, device, firedKinds, runRound };
 }
 
-/** Resolves with the device's final state. Rejects unless every room ends as planned. */
+/** Resolves with the device's final state. Rejects unless every kind of fault fires and every room ends as planned. */
 export async function runWithFaults(rounds: Round[]) {
-  const { chats, device, runRound } = await startSimulation();
+  const { chats, device, firedKinds, runRound } = await startSimulation();
   let retryCount = 0;
   for (const round of rounds) retryCount += await runRound(round);
   await device.syncNow();
 
-  expect(retryCount).toBeGreaterThan(0);
   await assertPlannedTimelines(rounds, chats, device);
+  expect(firedKinds).toEqual(new Set(FAULT_KINDS));
+  expect(retryCount).toBeGreaterThan(0);
   return readDeviceState(device);
 }
 
