@@ -1,9 +1,4 @@
-import {
-  EventType,
-  MsgType,
-  RelationType,
-  type MatrixClient
-} from "matrix-js-sdk";
+import { EventType, MsgType, RelationType } from "matrix-js-sdk";
 import { createMatrixDirectChat } from "../bridges";
 import { enableEncryption } from "../bridges/encryption-device";
 import { waitUntil } from "../support";
@@ -23,88 +18,170 @@ async function createClients(isEncrypted: boolean) {
   return { device, client, roomId: chat.roomId };
 }
 
-function listReactionKeys(client: MatrixClient, roomId: string, id: string) {
-  const reactions = client
-    .getRoom(roomId)
-    ?.relations.getChildEventsForEvent(
-      id,
-      RelationType.Annotation,
-      EventType.Reaction
+/** Our reply "Friday" to a message of matrix-js-sdk, once both clients have it. */
+async function createOwnReply(isEncrypted: boolean) {
+  const { device, client, roomId } = await createClients(isEncrypted);
+  const question = await client.sendTextMessage(roomId, "When?");
+  await waitUntil(async () =>
+    expect(await device.getTexts(roomId)).toEqual(["When?"])
+  );
+  await device.session.outbox.sendText(roomId, "Friday", {
+    replyToEventId: question.event_id
+  });
+  const reply = await waitUntil(() => {
+    const event = client.getRoom(roomId)?.getLastLiveEvent();
+    if (event?.getContent().body !== "Friday") throw new Error("No reply");
+    return event;
+  });
+  await device.syncNow();
+  const target = { roomId, eventId: reply.getId() ?? "" };
+
+  function listReactionKeys() {
+    const reactions = client
+      .getRoom(roomId)
+      ?.relations.getChildEventsForEvent(
+        target.eventId,
+        RelationType.Annotation,
+        EventType.Reaction
+      );
+    return reactions?.getRelations().map(event => event.getRelation()?.key);
+  }
+
+  const { messageActions } = device.session;
+  return { messageActions, question, reply, target, listReactionKeys };
+}
+
+/** The reply "Friday" of matrix-js-sdk to its own message, once we have it. */
+async function createPeerReply(isEncrypted: boolean) {
+  const { device, client, roomId } = await createClients(isEncrypted);
+  const question = await client.sendTextMessage(roomId, "When?");
+  const { event_id: eventId } = await client.sendMessage(roomId, {
+    msgtype: MsgType.Text,
+    body: "Friday",
+    "m.relates_to": { "m.in_reply_to": { event_id: question.event_id } }
+  });
+
+  function waitForReply(expectedFields: object) {
+    return waitUntil(async () =>
+      expect(await device.session.timeline.getMessage(eventId)).toMatchObject(
+        expectedFields
+      )
     );
-  return reactions?.getRelations().map(event => event.getRelation()?.key);
+  }
+
+  function sendReaction(key: string) {
+    return client.sendEvent(roomId, EventType.Reaction, {
+      "m.relates_to": {
+        rel_type: RelationType.Annotation,
+        event_id: eventId,
+        key
+      }
+    });
+  }
+
+  await waitForReply({ body: "Friday" });
+  return { client, roomId, eventId, waitForReply, sendReaction };
 }
 
 describe.each([
   ["an unencrypted", false],
   ["an encrypted", true]
 ])("in %s room", (_description, isEncrypted) => {
-  test("matrix-js-sdk follows our message from reply to deletion", async () => {
-    const { device, client, roomId } = await createClients(isEncrypted);
-    const { outbox, messageActions } = device.session;
-    const question = await client.sendTextMessage(roomId, "When?");
-    await waitUntil(async () =>
-      expect(await device.getTexts(roomId)).toEqual(["When?"])
-    );
+  describe("matrix-js-sdk reads our", () => {
+    test("reply", async () => {
+      const { question, reply } = await createOwnReply(isEncrypted);
 
-    await outbox.sendText(roomId, "Friday", {
-      replyToEventId: question.event_id
+      expect(reply.replyEventId).toBe(question.event_id);
+      expect(reply.isEncrypted()).toBe(isEncrypted);
     });
-    const reply = await waitUntil(() => {
-      const event = client.getRoom(roomId)?.getLastLiveEvent();
-      if (event?.getContent().body !== "Friday") throw new Error("No reply");
-      return event;
+
+    test("edit", async () => {
+      const { messageActions, reply, target } =
+        await createOwnReply(isEncrypted);
+
+      await messageActions.editMessage(target, "Saturday");
+
+      await waitUntil(() => expect(reply.getContent().body).toBe("Saturday"));
+      expect(reply.replacingEvent()?.isEncrypted()).toBe(isEncrypted);
     });
-    expect(reply.replyEventId).toBe(question.event_id);
-    expect(reply.isEncrypted()).toBe(isEncrypted);
 
-    const target = { roomId, eventId: reply.getId() ?? "" };
-    const getKeys = () => listReactionKeys(client, roomId, target.eventId);
-    await device.syncNow();
-    await messageActions.editMessage(target, "Saturday");
-    await waitUntil(() => expect(reply.getContent().body).toBe("Saturday"));
-    expect(reply.replacingEvent()?.isEncrypted()).toBe(isEncrypted);
+    test("reaction", async () => {
+      const { messageActions, target, listReactionKeys } =
+        await createOwnReply(isEncrypted);
 
-    await messageActions.toggleReaction(target, "👍");
-    await waitUntil(() => expect(getKeys()).toEqual(["👍"]));
-    await messageActions.toggleReaction(target, "👍");
-    await waitUntil(() => expect(getKeys()).toEqual([]));
+      await messageActions.toggleReaction(target, "👍");
 
-    await messageActions.deleteMessage(target);
-    await waitUntil(() => expect(reply.isRedacted()).toBe(true));
+      await waitUntil(() => expect(listReactionKeys()).toEqual(["👍"]));
+    });
+
+    test("removal of a reaction", async () => {
+      const { messageActions, target, listReactionKeys } =
+        await createOwnReply(isEncrypted);
+      await messageActions.toggleReaction(target, "👍");
+      await waitUntil(() => expect(listReactionKeys()).toHaveLength(1));
+
+      await messageActions.toggleReaction(target, "👍");
+
+      await waitUntil(() => expect(listReactionKeys()).toEqual([]));
+    });
+
+    test("deletion", async () => {
+      const { messageActions, reply, target } =
+        await createOwnReply(isEncrypted);
+
+      await messageActions.deleteMessage(target);
+
+      await waitUntil(() => expect(reply.isRedacted()).toBe(true));
+    });
   });
 
-  test("we follow a message of matrix-js-sdk from reply to deletion", async () => {
-    const { device, client, roomId } = await createClients(isEncrypted);
-    const question = await client.sendTextMessage(roomId, "When?");
-    const { event_id } = await client.sendMessage(roomId, {
-      msgtype: MsgType.Text,
-      body: "Friday",
-      "m.relates_to": { "m.in_reply_to": { event_id: question.event_id } }
-    });
-    const waitForMessage = (expectedFields: object) =>
-      waitUntil(async () =>
-        expect(
-          await device.session.timeline.getMessage(event_id)
-        ).toMatchObject(expectedFields)
-      );
-    await waitForMessage({ replyTo: { message: { body: "When?" } } });
+  describe("we read matrix-js-sdk's", () => {
+    test("reply", async () => {
+      const { waitForReply } = await createPeerReply(isEncrypted);
 
-    await client.sendMessage(roomId, {
-      msgtype: MsgType.Text,
-      body: "* Saturday",
-      "m.new_content": { msgtype: MsgType.Text, body: "Saturday" },
-      "m.relates_to": { rel_type: RelationType.Replace, event_id }
+      await waitForReply({ replyTo: { message: { body: "When?" } } });
     });
-    await waitForMessage({ body: "Saturday", editCount: 1 });
 
-    const reaction = await client.sendEvent(roomId, EventType.Reaction, {
-      "m.relates_to": { rel_type: RelationType.Annotation, event_id, key: "👍" }
+    test("edit", async () => {
+      const { client, roomId, eventId, waitForReply } =
+        await createPeerReply(isEncrypted);
+
+      await client.sendMessage(roomId, {
+        msgtype: MsgType.Text,
+        body: "* Saturday",
+        "m.new_content": { msgtype: MsgType.Text, body: "Saturday" },
+        "m.relates_to": { rel_type: RelationType.Replace, event_id: eventId }
+      });
+
+      await waitForReply({ body: "Saturday", editCount: 1 });
     });
-    await waitForMessage({ reactions: [{ key: "👍", count: 1 }] });
-    await client.redactEvent(roomId, reaction.event_id);
-    await waitForMessage({ reactions: [] });
 
-    await client.redactEvent(roomId, event_id);
-    await waitForMessage({ kind: "deleted", body: "" });
+    test("reaction", async () => {
+      const { sendReaction, waitForReply } = await createPeerReply(isEncrypted);
+
+      await sendReaction("👍");
+
+      await waitForReply({ reactions: [{ key: "👍", count: 1 }] });
+    });
+
+    test("removal of a reaction", async () => {
+      const { client, roomId, sendReaction, waitForReply } =
+        await createPeerReply(isEncrypted);
+      const reaction = await sendReaction("👍");
+      await waitForReply({ reactions: [{ key: "👍" }] });
+
+      await client.redactEvent(roomId, reaction.event_id);
+
+      await waitForReply({ reactions: [] });
+    });
+
+    test("deletion", async () => {
+      const { client, roomId, eventId, waitForReply } =
+        await createPeerReply(isEncrypted);
+
+      await client.redactEvent(roomId, eventId);
+
+      await waitForReply({ kind: "deleted", body: "" });
+    });
   });
 });

@@ -219,13 +219,23 @@ describe("in a group", () => {
     expect(await screen.findByText("Mira is typing…")).toBeVisible();
   });
 
-  test("members who leave share one line, and the founding members have none", async () => {
+  test("members who leave share one line", async () => {
     const group = await openGroup();
 
     await group.getMember("Mira").leave();
     await group.getMember("Tomás Ribeiro").leave();
 
-    await screen.findByText("Mira and Tomás Ribeiro left");
+    expect(
+      await screen.findByText("Mira and Tomás Ribeiro left")
+    ).toBeOnTheScreen();
+  });
+
+  test("the founding members have no line for joining", async () => {
+    const group = await openGroup();
+
+    await group.getMember("Mira").leave();
+
+    await screen.findByText("Mira left");
     expect(screen.queryByText(/joined/)).toBeNull();
   });
 });

@@ -100,19 +100,24 @@ describe("search", () => {
     ).toBeOnTheScreen();
   });
 
-  test("opens a thread at an old message, and a reply returns to its end", async () => {
-    await sendNumberedTexts(mira, 60);
-    await signIn();
-    await enterSearchText("friday");
+  describe("a result beyond the thread's first page", () => {
+    beforeEach(async () => {
+      await sendNumberedTexts(mira, 60);
+      await signIn();
+      await enterSearchText("friday");
+      await pressButton(/^Mira, Signal, Pizza on Friday/);
+      await screen.findByLabelText(/^Mira, Pizza on Friday/);
+    });
 
-    await pressButton(/^Mira, Signal, Pizza on Friday/);
+    test("opens the thread without its latest messages", () => {
+      expect(screen.queryByLabelText(/^Mira, Message 60/)).toBeNull();
+    });
 
-    expect(
-      await screen.findByLabelText(/^Mira, Pizza on Friday/)
-    ).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^Mira, Message 60/)).toBeNull();
-    await sendMessage("Yes");
-    expect(await findOwnMessage("Yes", "Sent")).toBeOnTheScreen();
+    test("is replaced by the thread's end after a reply", async () => {
+      await sendMessage("Yes");
+
+      expect(await findOwnMessage("Yes", "Sent")).toBeOnTheScreen();
+    });
   });
 });
 
@@ -128,15 +133,28 @@ describe("AI suggestions", () => {
 
   afterEach(() => aiServer.close());
 
-  test("a chip from the chosen model fills the composer and sends nothing", async () => {
-    await fillField("Server address", aiServer.url);
-    await pressButton(/Model/);
-    await chooseSheetOption("qwen2.5:7b");
+  async function enableSuggestionsAndOpenThread() {
     fireEvent.press(screen.getByRole("switch"));
     await screen.findByText("Server saved");
     await pressButton("Back");
     await openTab(/Inbox/);
     await openThread("Mira");
+  }
+
+  test("a request names the chosen model", async () => {
+    await fillField("Server address", aiServer.url);
+    await pressButton(/Model/);
+    await chooseSheetOption("qwen2.5:7b");
+
+    await enableSuggestionsAndOpenThread();
+
+    await screen.findByLabelText("Suggested reply: What time?");
+    expect(aiServer.requests.at(-1)?.body?.model).toBe("qwen2.5:7b");
+  });
+
+  test("a chip fills the composer instead of sending its text", async () => {
+    await fillField("Server address", aiServer.url);
+    await enableSuggestionsAndOpenThread();
 
     await pressButton("Suggested reply: What time?");
 
@@ -144,7 +162,6 @@ describe("AI suggestions", () => {
       expect(screen.getByLabelText("Message")).toHaveDisplayValue("What time?")
     );
     expect(screen.queryByLabelText(/^Suggested reply/)).toBeNull();
-    expect(aiServer.requests.at(-1)?.body?.model).toBe("qwen2.5:7b");
     expect(
       deployment.homeserver.findRequests({
         ...SEND_ROUTE,

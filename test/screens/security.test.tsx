@@ -72,20 +72,32 @@ test("a mistyped recovery key is explained and stays in the field", async () => 
   );
 });
 
-test("a reset needs an acknowledgement and the password", async () => {
-  const { account } = await renderSecondDevice();
-  await pressButton("Verify");
-  await pressButton("Lost your key and devices?");
-  expect(
-    await screen.findByRole("button", { name: "Reset identity" })
-  ).toBeDisabled();
+describe("an identity reset", () => {
+  async function openIdentityReset() {
+    const { account } = await renderSecondDevice();
+    await pressButton("Verify");
+    await pressButton("Lost your key and devices?");
+    return account;
+  }
 
-  await toggleCheckbox("I understand this can't be undone");
-  await pressButton("Reset identity");
-  await fillField("Account password", account.password);
-  await pressButton("Reset identity");
+  test("is disabled without an acknowledgement", async () => {
+    await openIdentityReset();
 
-  expect(await screen.findByText("Save your recovery key")).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Reset identity" })
+    ).toBeDisabled();
+  });
+
+  test("shows a new recovery key after the password is entered", async () => {
+    const account = await openIdentityReset();
+    await toggleCheckbox("I understand this can't be undone");
+    await pressButton("Reset identity");
+
+    await fillField("Account password", account.password);
+    await pressButton("Reset identity");
+
+    expect(await screen.findByText("Save your recovery key")).toBeOnTheScreen();
+  });
 });
 
 describe("Devices", () => {
@@ -133,21 +145,37 @@ test("a thread says that its encryption ends at the bridge", async () => {
   ).toBeOnTheScreen();
 });
 
-test("Sign out warns about keys without a backup and about unsent messages", async () => {
-  const { connectivity } = await renderNewAccount();
-  await openThread("Mira");
-  await sendMessage("Sent");
-  await findOwnMessage("Sent", "Sent");
-  act(() => connectivity.setValue(false));
-  await sendMessage("Unsent");
-  await findOwnMessage("Unsent", "Queued");
-  await pressButton("Back");
-  await openTab("Settings");
+describe("Sign out warns about", () => {
+  async function pressSignOut() {
+    await pressButton("Back");
+    await openTab("Settings");
+    await pressButton("Sign out");
+  }
 
-  await pressButton("Sign out");
+  test("keys without a backup", async () => {
+    await renderNewAccount();
+    await openThread("Mira");
+    await sendMessage("Hello");
+    await findOwnMessage("Hello", "Sent");
 
-  expect(
-    await screen.findByText(/^1 message key isn't backed up/)
-  ).toBeOnTheScreen();
-  expect(screen.getByText("1 message hasn't been sent.")).toBeOnTheScreen();
+    await pressSignOut();
+
+    expect(
+      await screen.findByText(/^1 message key isn't backed up/)
+    ).toBeOnTheScreen();
+  });
+
+  test("unsent messages", async () => {
+    const { connectivity } = await renderNewAccount();
+    await openThread("Mira");
+    act(() => connectivity.setValue(false));
+    await sendMessage("Hello");
+    await findOwnMessage("Hello", "Queued");
+
+    await pressSignOut();
+
+    expect(
+      await screen.findByText("1 message hasn't been sent.")
+    ).toBeOnTheScreen();
+  });
 });
