@@ -6,6 +6,7 @@ import { useMemo, useState } from "react";
 import { useSession, useSyncStatus } from "../../app/hooks";
 import { buildTimelineItems } from "./timeline-items";
 import { useNextPage } from "./useNextPage";
+import { useOpeningUnreadState } from "./useOpeningUnreadState";
 import { useTimelinePages } from "./useTimelinePages";
 
 /** The most pages that opening a thread reads in search of its first unread message. */
@@ -48,25 +49,6 @@ function useRemoteHistory(
   }
 
   return { status: getStatus(), retry: () => void query.refetch() };
-}
-
-/**
- * The unread messages that `thread` was opened with. Downloaded history can reveal
- * an earlier one, but once the thread is marked read the result no longer changes.
- */
-function useOpeningUnreadState({ firstUnreadKey, unread }: Thread) {
-  const [state, setState] = useState({
-    firstUnreadKey,
-    unread,
-    isFinal: false
-  });
-  if (state.isFinal) return state;
-  if (unread === 0) {
-    setState({ ...state, isFinal: true });
-  } else if (firstUnreadKey !== state.firstUnreadKey) {
-    setState({ firstUnreadKey, unread, isFinal: false });
-  }
-  return state;
 }
 
 /** Unlike `thread.id`, it changes only when its room leaves the thread, so a merge does not reload the list. */
