@@ -9,6 +9,8 @@ import { ConfirmationSheet } from "./ui";
 
 interface DiscardGuardProps {
   hasInput: boolean;
+  /** Prevents going back without asking. */
+  isBusy?: boolean;
   onDiscard?: () => void;
   /** The default texts describe typed input. */
   title?: string;
@@ -19,6 +21,7 @@ interface DiscardGuardProps {
 /** Asks before the user goes back from a form with unsaved input. */
 export function DiscardGuard({
   hasInput,
+  isBusy = false,
   onDiscard,
   ...texts
 }: DiscardGuardProps) {
@@ -27,7 +30,9 @@ export function DiscardGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
   );
-  usePreventRemove(hasInput, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasInput || isBusy, ({ data }) => {
+    if (!isBusy) setBlockedAction(data.action);
+  });
   if (!blockedAction) return null;
   return (
     <ConfirmationSheet

@@ -1,15 +1,12 @@
-import {
-  usePreventRemove,
-  type NavigationAction
-} from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSession } from "../../../app/hooks";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import { getNetworkName } from "../../../components/network";
-import { Banner, ConfirmationSheet, IconButton } from "../../../components/ui";
+import { Banner, IconButton } from "../../../components/ui";
 import type { RootScreenProps } from "../../../navigation/routes";
 import { spacing } from "../../../theme";
 import { useCommandWarning } from "../../bridges/thread/useCommandWarning";
@@ -48,9 +45,6 @@ export function SendAttachmentsScreen({
     thread ?? { rooms: [] }
   );
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null
-  );
   const selectedIndex = Math.min(requestedIndex, drafts.length - 1);
   const draft = drafts[selectedIndex];
   const isSending = sendStatus === "pending";
@@ -63,9 +57,6 @@ export function SendAttachmentsScreen({
   const hasTypedCaption = drafts.some(
     ({ caption }) => caption.trim() !== "" && caption !== sharedText
   );
-  usePreventRemove(hasTypedCaption || isSending, ({ data }) => {
-    if (!isSending) setBlockedAction(data.action);
-  });
 
   const leaveScreen = useEffectEvent(() => {
     if (!isIncomingShare || sendStatus !== "success")
@@ -100,19 +91,15 @@ export function SendAttachmentsScreen({
         )
       }
       sheet={
-        warningSheet ??
-        (blockedAction && (
-          <ConfirmationSheet
-            visible
-            destructive
+        <>
+          <DiscardGuard
+            hasInput={hasTypedCaption}
+            isBusy={isSending}
             title={t("media.compose.discardTitle")}
             message={t("media.compose.discardMessage")}
-            confirmLabel={t("media.compose.discard")}
-            cancelLabel={t("media.compose.keepEditing")}
-            onConfirm={() => navigation.dispatch(blockedAction)}
-            onClose={() => setBlockedAction(null)}
           />
-        ))
+          {warningSheet}
+        </>
       }
       onClose={() => navigation.goBack()}
     >
