@@ -73,6 +73,24 @@ test("bubbles, viewer and shared media", async ({
   await screenshots.captureState("shared-files");
 });
 
+test("paging in the viewer", async ({ page, demo, screenshots }) => {
+  await signIn(page, demo);
+  await openThread(page, THREAD_TITLE);
+  await getButton(page, "Open photo").first().click();
+  await expect(page.getByAltText(/terrace/)).toBeAttached();
+
+  await page.mouse.move(60, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 8 });
+  await screenshots.captureState("viewer-paging", ["phone"]);
+  await page.mouse.up();
+  await expect(getButton(page, "Next photo or video")).toBeEnabled();
+  await screenshots.captureState("viewer-video-paused");
+
+  await getButton(page, "Previous photo or video").click();
+  await expect(page.getByAltText(/Research/)).toBeAttached();
+});
+
 test("sending", async ({ page, demo, homeserver, screenshots }) => {
   homeserver.settings.maxUploadBytes = 5 * 1024 * 1024;
   await signIn(page, demo);

@@ -272,6 +272,30 @@ describe("shared media", () => {
     ]);
   });
 
+  test("the media adjacent to a photo come from all merged rooms, and exclude files", async () => {
+    const { bridges, chat, device, url } = await startScenario();
+    const signalChat = await bridges.signal.createDirectChat(MIRA);
+    const sendAttachment = (
+      { contact }: typeof chat,
+      msgtype: string,
+      body: string
+    ) => contact.sendEvent("m.room.message", { msgtype, body, url });
+    await sendAttachment(chat, "m.image", "oldest.png");
+    await sendAttachment(signalChat, "m.video", "older.mp4");
+    const eventId = await sendAttachment(chat, "m.image", "current.png");
+    await sendAttachment(chat, "m.file", "notes.txt");
+    await sendAttachment(chat, "m.image", "newer.png");
+    await sendAttachment(chat, "m.image", "newest.png");
+    await waitForAttachments(device, chat.roomId, 6);
+
+    expect(
+      await device.session.attachments.getAdjacentMedia(chat.roomId, eventId)
+    ).toMatchObject({
+      previous: { details: { fileName: "older.mp4" } },
+      next: { details: { fileName: "newer.png" } }
+    });
+  });
+
   test("continues on the next page", async () => {
     const { chat, device, url } = await startScenario();
     for (let index = 0; index < 61; index++)

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { errorResponses, type JsonObject } from "../homeserver";
 import { MIRA, startTestDeployment } from "../support";
 import {
@@ -229,6 +230,83 @@ describe("receiving", () => {
     fireEvent.press(await screen.findByText("Files"));
 
     expect(await screen.findByText("lease.pdf")).toBeOnTheScreen();
+  });
+});
+
+describe("paging in the viewer", () => {
+  const PREVIOUS_LABEL = "Previous photo or video";
+  const NEXT_LABEL = "Next photo or video";
+
+  /** Opens the second of two photos, which a video follows. */
+  async function startInViewer() {
+    const app = await startInThread();
+    for (const caption of ["Tram", "Harbour"])
+      await app.receiveAttachment({
+        ...PHOTO,
+        filename: "photo.jpg",
+        body: caption
+      });
+    await app.receiveAttachment({ msgtype: "m.video", body: "clip.mp4" });
+    await screen.findByRole("button", { name: "Play video" });
+    fireEvent.press(screen.getAllByRole("button", { name: "Open photo" })[1]!);
+    await screen.findByLabelText("Harbour");
+    return app;
+  }
+
+  test("Previous shows the older photo", async () => {
+    await startInViewer();
+
+    await pressButton(PREVIOUS_LABEL);
+
+    expect(await screen.findByLabelText("Tram")).toBeOnTheScreen();
+  });
+
+  test("a swipe to the right shows the older photo", async () => {
+    await startInViewer();
+    const gesture = createGestureController("viewer-paging");
+
+    act(() => {
+      gesture.begin();
+      gesture.activate();
+      gesture.end({ translationX: 250, velocityX: 0 });
+    });
+
+    expect(await screen.findByLabelText("Tram")).toBeOnTheScreen();
+  });
+
+  test("Previous is disabled on the oldest photo", async () => {
+    await startInViewer();
+
+    await pressButton(PREVIOUS_LABEL);
+    await screen.findByLabelText("Tram");
+
+    expect(screen.getByRole("button", { name: PREVIOUS_LABEL })).toBeDisabled();
+  });
+
+  test("a video downloads only on a tap", async () => {
+    const { homeserver } = await startInViewer();
+    await pressButton(NEXT_LABEL);
+    await screen.findByRole("button", { name: "Play video" });
+    const photoDownloadCount = homeserver.findRequests(DOWNLOAD_ROUTE).length;
+
+    await pressButton("Play video");
+    await screen.findByTestId("video-player");
+
+    expect(homeserver.findRequests(DOWNLOAD_ROUTE)).toHaveLength(
+      photoDownloadCount + 1
+    );
+  });
+
+  test("leaving a video stops it", async () => {
+    await startInViewer();
+    await pressButton(NEXT_LABEL);
+    await pressButton("Play video");
+    await screen.findByTestId("video-player");
+
+    await pressButton(PREVIOUS_LABEL);
+    await screen.findByLabelText("Harbour");
+
+    expect(screen.queryByTestId("video-player", { hidden: true })).toBeNull();
   });
 });
 

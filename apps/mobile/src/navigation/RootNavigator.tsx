@@ -79,7 +79,12 @@ export function RootNavigator() {
             name="SendAttachments"
             component={SendAttachmentsScreen}
           />
-          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen
+            name="MediaViewer"
+            component={MediaViewerScreen}
+            // A swipe to the right shows the previous photo.
+            options={{ fullScreenGestureEnabled: false }}
+          />
         </Stack.Group>
         <Stack.Screen name="Bridge" component={BridgeScreen} />
         <Stack.Screen name="AddBridge" component={AddBridgeScreen} />

@@ -9,7 +9,11 @@ import { createEmitter } from "../runtime";
 import { startFileCleanup, type CleanupDependencies } from "./file-cleanup";
 import { LocationNotErasedError } from "./location/errors";
 import { buildAttachmentContent, getPhotoEncoding } from "./outgoing-content";
-import { readAttachmentMessage, readSharedMedia } from "./shared-media";
+import {
+  readAdjacentMedia,
+  readAttachmentMessage,
+  readSharedMedia
+} from "./shared-media";
 import { stageAttachment, type StagingDependencies } from "./stage-attachment";
 import type { AttachmentService, OutgoingAttachment } from "./types";
 
@@ -82,6 +86,9 @@ export function createAttachmentService(
 
     getMessage: (roomId, messageKey) =>
       store.read(reader => readAttachmentMessage(reader, roomId, messageKey)),
+
+    getAdjacentMedia: (roomId, messageKey) =>
+      store.read(reader => readAdjacentMedia(reader, roomId, messageKey)),
 
     getSharedMedia: (threadId, category, cursor) =>
       store.read(reader => readSharedMedia(reader, threadId, category, cursor))

@@ -9,6 +9,7 @@ import {
 } from "../messages";
 import { JSON_LIST, type Reader } from "../storage";
 import type {
+  AdjacentMedia,
   AttachmentMessage,
   SharedMediaCategory,
   SharedMediaPage
@@ -26,6 +27,14 @@ const KINDS_BY_CATEGORY: Record<SharedMediaCategory, MessageKind[]> = {
   files: ["file", "audio"]
 };
 
+/** Parameters: a room of the thread, and a JSON list of kinds. */
+const THREAD_ATTACHMENTS_SQL = `events
+  WHERE roomId IN (SELECT roomId FROM rooms WHERE threadId = ${THREAD_ID_SQL})
+    AND mediaUrl IS NOT NULL AND kind IN ${JSON_LIST}`;
+
+/** Parameters: the room ID and the message key. */
+const ATTACHMENT_BY_KEY_SQL = `events WHERE roomId = ? AND mediaUrl IS NOT NULL AND ${MESSAGE_KEY_SQL} = ?`;
+
 export async function readSharedMedia(
   reader: Reader,
   threadId: string,
@@ -34,9 +43,7 @@ export async function readSharedMedia(
 ): Promise<SharedMediaPage> {
   const { ts, position, id } = cursor ?? FIRST_CURSOR;
   const rows = await reader.selectRows<TimelineCursor>(
-    `SELECT ts, position, id FROM events
-     WHERE roomId IN (SELECT roomId FROM rooms WHERE threadId = ${THREAD_ID_SQL})
-       AND mediaUrl IS NOT NULL AND kind IN ${JSON_LIST} AND (ts, position, id) < (?, ?, ?)
+    `SELECT ts, position, id FROM ${THREAD_ATTACHMENTS_SQL} AND (ts, position, id) < (?, ?, ?)
      ORDER BY ts DESC, position DESC, id DESC LIMIT ?`,
     [
       threadId,
@@ -66,7 +73,7 @@ export async function readAttachmentMessage(
   const messages = [
     ...(await readMessagesById(
       reader,
-      `SELECT id FROM events WHERE roomId = ? AND mediaUrl IS NOT NULL AND ${MESSAGE_KEY_SQL} = ?`,
+      `SELECT id FROM ${ATTACHMENT_BY_KEY_SQL}`,
       [roomId, messageKey]
     )),
     ...(await readOutboxMessages(reader, [roomId]))
@@ -76,6 +83,28 @@ export async function readAttachmentMessage(
       .filter(isAttachmentMessage)
       .find(message => message.key === messageKey) ?? null
   );
+}
+
+export async function readAdjacentMedia(
+  reader: Reader,
+  roomId: string,
+  messageKey: string
+): Promise<AdjacentMedia> {
+  async function readNearest(operator: "<" | ">", order: "ASC" | "DESC") {
+    const messages = await readMessagesById(
+      reader,
+      `SELECT id FROM ${THREAD_ATTACHMENTS_SQL}
+         AND (ts, position, id) ${operator} (SELECT ts, position, id FROM ${ATTACHMENT_BY_KEY_SQL})
+       ORDER BY ts ${order}, position ${order}, id ${order} LIMIT 1`,
+      [roomId, JSON.stringify(KINDS_BY_CATEGORY.media), roomId, messageKey]
+    );
+    return messages.find(isAttachmentMessage) ?? null;
+  }
+
+  return {
+    previous: await readNearest("<", "DESC"),
+    next: await readNearest(">", "ASC")
+  };
 }
 
 export function isAttachmentMessage(

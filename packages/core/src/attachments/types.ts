@@ -25,6 +25,12 @@ export interface SharedMediaPage {
   nextCursor: TimelineCursor | null;
 }
 
+export interface AdjacentMedia {
+  /** The next older photo or video. */
+  previous: AttachmentMessage | null;
+  next: AttachmentMessage | null;
+}
+
 export interface AttachmentService {
   /** Why the room or the homeserver would not take `attachment`, as far as is known before it is encoded. */
   findRefusal(attachment: OutgoingAttachment): Promise<SendRefusal | null>;
@@ -40,6 +46,8 @@ export interface AttachmentService {
     roomId: string,
     messageKey: string
   ): Promise<AttachmentMessage | null>;
+  /** Searches all rooms of the message's thread. A message in the outbox has no adjacent media. */
+  getAdjacentMedia(roomId: string, messageKey: string): Promise<AdjacentMedia>;
   /** The stored attachments of all of a thread's rooms. */
   getSharedMedia(
     threadId: string,

@@ -3,18 +3,13 @@ import type { AttachmentMessage } from "@sheaf/core/attachments";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, Pressable, StyleSheet, View } from "react-native";
-import { Icon, Spinner } from "../../../components/ui";
-import {
-  createThemedStyles,
-  iconSizes,
-  pressedStyle,
-  radii,
-  spacing
-} from "../../../theme";
+import { Spinner } from "../../../components/ui";
+import { createThemedStyles, pressedStyle, radii } from "../../../theme";
 import { LONG_PRESS_DELAY_MS } from "../../thread/message-handlers";
 import type { Size } from "../media-layout";
 import { VideoPill } from "../MediaPill";
 import { MediaProblemView } from "../MediaProblemView";
+import { PlayCircle } from "../PlayCircle";
 import { useDownloadProblem } from "../useDownloadProblem";
 import { usePreviewFile } from "../useMediaFile";
 import { CancelUploadButton, isUploading } from "./UploadControls";
@@ -60,13 +55,7 @@ export function PictureFrame({
 
   function renderStatus() {
     if (isUploading(message)) return null;
-    if (isVideo) {
-      return (
-        <View style={styles.playCircle}>
-          <Icon name="play" size={iconSizes.tile} color="onMedia" />
-        </View>
-      );
-    }
+    if (isVideo) return <PlayCircle />;
     if (problem) return <MediaProblemView problem={problem} />;
     return isLoading && <Spinner />;
   }
@@ -116,15 +105,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.bubble
   },
   placeholder: { backgroundColor: colors.controlBackground },
-  picture: { alignItems: "center", justifyContent: "center" },
-  playCircle: {
-    width: 52,
-    height: 52,
-    alignItems: "center",
-    justifyContent: "center",
-    // Centres the triangle optically.
-    paddingLeft: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.mediaScrim
-  }
+  picture: { alignItems: "center", justifyContent: "center" }
 }));

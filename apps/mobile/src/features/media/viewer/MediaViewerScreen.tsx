@@ -1,49 +1,46 @@
-import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { useCurrentTime, useSession } from "../../../app/hooks";
+import { useCurrentTime } from "../../../app/hooks";
 import { getNetworkName } from "../../../components/network";
 import { PermissionRefusedSheet } from "../../../components/PermissionRefusedSheet";
 import {
   IconButton,
   LoadErrorView,
   ScreenStateView,
-  Text
+  useAnnouncement
 } from "../../../components/ui";
 import { formatDayLabel, formatMessageTime } from "../../../i18n";
 import type { RootScreenProps } from "../../../navigation/routes";
-import { spacing } from "../../../theme";
-import { getSenderName } from "../../thread/message-summary";
+import { getSenderName, summarizeMessage } from "../../thread/message-summary";
 import { MediaScreen } from "../MediaScreen";
 import { useShareMessage } from "../useShareMessage";
+import { MediaPager } from "./MediaPager";
 import { useSaveToLibrary } from "./useSaveToLibrary";
-import { ViewerContent } from "./ViewerContent";
+import { useViewerPage } from "./useViewerPage";
 
 export function MediaViewerScreen({
   route,
   navigation
 }: RootScreenProps<"MediaViewer">) {
-  const { roomId, messageKey } = route.params;
   const { t } = useTranslation();
-  const { attachments } = useSession();
   const nowTs = useCurrentTime();
   const shareMessage = useShareMessage();
   const saveMutation = useSaveToLibrary();
-  const {
-    data: message,
-    isError,
-    refetch
-  } = useQuery({
-    queryKey: ["thread", roomId, "attachment", messageKey],
-    queryFn: () => attachments.getMessage(roomId, messageKey),
-    gcTime: 0
-  });
+  const { page, isError, refetch, changePage } = useViewerPage(route.params);
+  const message = page?.message;
+  useAnnouncement(
+    message &&
+      t("media.viewer.announcement", {
+        summary: summarizeMessage(message).text,
+        sender: getSenderName(message),
+        time: formatMessageTime(message.ts)
+      })
+  );
   const goBack = () => navigation.goBack();
 
   if (!message) {
     return (
       <MediaScreen onClose={goBack}>
-        {message === null && (
+        {page === null && (
           <ScreenStateView
             icon="image-outline"
             title={t("media.viewer.missing")}
@@ -88,19 +85,7 @@ export function MediaViewerScreen({
       }
       onClose={goBack}
     >
-      <ViewerContent message={message} onDismiss={goBack} />
-      {message.details.hasCaption && (
-        <ScrollView style={styles.caption}>
-          <Text color="onMedia" align="center" style={styles.captionText}>
-            {message.body}
-          </Text>
-        </ScrollView>
-      )}
+      <MediaPager page={page} onChangePage={changePage} onDismiss={goBack} />
     </MediaScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { flexGrow: 0, maxHeight: "20%" },
-  captionText: { padding: spacing.lg }
-});

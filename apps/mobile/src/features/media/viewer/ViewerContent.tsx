@@ -1,91 +1,75 @@
 import type { AttachmentMessage } from "@sheaf/core/attachments";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, Pressable, StyleSheet, View } from "react-native";
-import { useIsUnlocked, usePlatform, useSession } from "../../../app/hooks";
-import { createThemedStyles, radii } from "../../../theme";
-import { MediaProblemView } from "../MediaProblemView";
-import { TransferButton } from "../TransferButton";
-import { useDownloadProblem } from "../useDownloadProblem";
-import { useMediaFile, usePreviewFile } from "../useMediaFile";
-import { ZoomableImage } from "./ZoomableImage";
+import { Image, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "../../../components/ui";
+import { pressedStyle, spacing } from "../../../theme";
+import { PlayCircle } from "../PlayCircle";
+import { usePreviewFile } from "../useMediaFile";
+import { OriginalMedia } from "./OriginalMedia";
+import type { ImageGestureProps } from "./ZoomableImage";
 
-interface ViewerContentProps {
+interface ViewerContentProps extends ImageGestureProps {
   message: AttachmentMessage;
-  onDismiss: () => void;
+  isCurrent: boolean;
 }
 
-/** Shows the preview until the original has been downloaded. */
-export function ViewerContent({ message, onDismiss }: ViewerContentProps) {
+/** A preview and its caption. On the current page, the original covers the preview. */
+export function ViewerContent({
+  message,
+  isCurrent,
+  ...gestureProps
+}: ViewerContentProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { VideoPlayer } = usePlatform();
-  const { media } = useSession();
-  const { source, preview, width, height } = message.details;
-  const { data: previewUri } = usePreviewFile(preview);
-  const { data: uri, error, refetch } = useMediaFile(source);
-  const isUnlocked = useIsUnlocked();
-  const problem = useDownloadProblem(error);
-  const [undecodableUri, setUndecodableUri] = useState<string>();
+  const { data: previewUri } = usePreviewFile(message.details.preview);
+  // Paging past a video must not download it, so only the one that the user opened starts by itself.
+  const [isPlayRequested, setIsPlayRequested] = useState(isCurrent);
+  const needsPlayRequest = message.kind === "video" && !isPlayRequested;
 
-  function renderOriginal(fileUri: string) {
-    const handleError = () => setUndecodableUri(fileUri);
-    if (fileUri === undecodableUri)
-      return <MediaProblemView problem="undecodable" />;
-    if (message.kind === "video")
-      return (
-        <VideoPlayer
-          uri={fileUri}
-          autoplay={isUnlocked}
-          onError={handleError}
-        />
-      );
-    return (
-      <ZoomableImage
-        uri={fileUri}
-        imageSize={width && height ? { width, height } : null}
-        label={message.body || t("media.photo")}
-        onError={handleError}
-        onDismiss={onDismiss}
-      />
-    );
-  }
-
-  if (uri) return <View style={styles.stage}>{renderOriginal(uri)}</View>;
   return (
-    <View style={styles.stage}>
-      {previewUri && (
-        <Image
-          source={{ uri: previewUri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
+    <>
+      <View style={styles.stage}>
+        {previewUri && (
+          <Image
+            source={{ uri: previewUri }}
+            resizeMode="contain"
+            accessibilityIgnoresInvertColors
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {needsPlayRequest && (
+          <Pressable
+            role="button"
+            aria-label={t("media.playVideo")}
+            disabled={!isCurrent}
+            onPress={() => setIsPlayRequested(true)}
+            style={({ pressed }) => pressed && pressedStyle}
+          >
+            <PlayCircle />
+          </Pressable>
+        )}
+        {isCurrent && !needsPlayRequest && (
+          <OriginalMedia message={message} {...gestureProps} />
+        )}
+      </View>
+      {message.details.hasCaption && (
+        <ScrollView style={styles.caption}>
+          <Text color="onMedia" align="center" style={styles.captionText}>
+            {message.body}
+          </Text>
+        </ScrollView>
       )}
-      {problem ? (
-        <Pressable
-          role="button"
-          onPress={() => void refetch()}
-          style={styles.problem}
-        >
-          <MediaProblemView problem={problem} />
-        </Pressable>
-      ) : (
-        <TransferButton
-          source={source}
-          label={t("media.transfer.cancelDownload")}
-          onCancel={() => media.cancelDownload(source)}
-        />
-      )}
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stage: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden"
   },
-  problem: { borderRadius: radii.card, backgroundColor: colors.cardBackground }
-}));
+  caption: { flexGrow: 0, maxHeight: "20%" },
+  captionText: { padding: spacing.lg }
+});

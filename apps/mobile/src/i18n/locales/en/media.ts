@@ -20,9 +20,7 @@ export const media = {
     remove: "Remove this attachment",
     refusal: "{{fileName}}: {{reason}}",
     discardTitle: "Discard your caption?",
-    discardMessage: "Nothing will be sent, and what you typed will be lost.",
-    discard: "Discard",
-    keepEditing: "Keep editing"
+    discardMessage: "Nothing will be sent, and what you typed will be lost."
   },
   transfer: {
     cancelUpload: "Cancel sending",
@@ -46,6 +44,9 @@ export const media = {
   saved: "Saved to your photos",
   saveFailed: "Couldn't save to your photos",
   viewer: {
+    previous: "Previous photo or video",
+    next: "Next photo or video",
+    announcement: "{{summary}}, from {{sender}}, {{time}}",
     missing: "This message is no longer available",
     error: "Couldn't open this message"
   },
