@@ -2,7 +2,7 @@ import type { Network } from "@sheaf/core/bridges";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatNetworkNames, NetworkBadges } from "./network";
-import { Icon, PressableRow, Text } from "./ui";
+import { Icon, RowButton, Text } from "./ui";
 import { disabledStyle, iconSizes, spacing } from "../theme";
 
 export interface CompactRowProps {
@@ -58,7 +58,7 @@ export function CompactRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <PressableRow
+    <RowButton
       role={selected === undefined ? "button" : "radio"}
       aria-label={[title, networks && formatNetworkNames(networks), subtitle]
         .filter(Boolean)
@@ -76,7 +76,7 @@ export function CompactRow({
           color={selected ? "linkText" : "controlOutline"}
         />
       )}
-    </PressableRow>
+    </RowButton>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { Icon } from "./Icon";
-import { PressableRow } from "./PressableRow";
+import { RowButton } from "./RowButton";
 import { Text } from "./Text";
 
 interface SettingsRowProps {
@@ -41,10 +41,10 @@ export function SettingsRow({
       </View>
     );
   return (
-    <PressableRow selected={selected} onPress={onPress} style={styles.row}>
+    <RowButton selected={selected} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" color="textTertiary" />
-    </PressableRow>
+    </RowButton>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { iconSizes, spacing } from "../../theme";
 import { Icon } from "./Icon";
-import { PressableRow } from "./PressableRow";
+import { RowButton } from "./RowButton";
 import { Text } from "./Text";
 
 interface SheetOptionProps {
@@ -32,7 +32,7 @@ export function SheetOption({
   const labelColor = destructive ? "error" : "textPrimary";
   return (
     <View style={styles.row}>
-      <PressableRow
+      <RowButton
         role={selected === undefined ? "button" : "radio"}
         aria-checked={selected}
         disabled={disabled}
@@ -56,7 +56,7 @@ export function SheetOption({
         {selected && (
           <Icon name="checkmark" size={iconSizes.bar} color="linkText" />
         )}
-      </PressableRow>
+      </RowButton>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );

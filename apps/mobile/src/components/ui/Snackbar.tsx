@@ -58,7 +58,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [content, actionDurationMs]);
 
-  function runAction() {
+  function handleActionPress() {
     setContent(null);
     content?.action?.onPress();
   }
@@ -90,7 +90,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
                 align="right"
                 color="inverseLink"
                 label={content.action.label}
-                onPress={runAction}
+                onPress={handleActionPress}
               />
             )}
           </Animated.View>

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { createThemedStyles, radii, spacing, useTheme } from "../../theme";
-import { PressableRow } from "./PressableRow";
+import { RowButton } from "./RowButton";
 import { Text } from "./Text";
 
-const TRACK_WIDTH = 48;
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * spacing.xxs;
+const SWITCH_WIDTH = 48;
+const THUMB_DIAMETER = 24;
+const CHECKED_THUMB_OFFSET = SWITCH_WIDTH - THUMB_DIAMETER - 2 * spacing.xxs;
 const TRANSITION_DURATION_MS = 180;
 
 interface SwitchRowProps {
@@ -30,7 +30,7 @@ export function SwitchRow({
   const { colors } = useTheme();
   const transitionDuration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (
-    <PressableRow
+    <RowButton
       role="switch"
       aria-label={title}
       accessibilityHint={description}
@@ -61,14 +61,14 @@ export function SwitchRow({
           style={[
             styles.thumb,
             {
-              transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+              transform: [{ translateX: value ? CHECKED_THUMB_OFFSET : 0 }],
               transitionProperty: "transform",
               transitionDuration
             }
           ]}
         />
       </Animated.View>
-    </PressableRow>
+    </RowButton>
   );
 }
 
@@ -82,10 +82,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md
   },
   text: { flex: 1, gap: spacing.xxs },
-  track: { width: TRACK_WIDTH, padding: spacing.xxs, borderRadius: radii.full },
+  track: {
+    width: SWITCH_WIDTH,
+    padding: spacing.xxs,
+    borderRadius: radii.full
+  },
   thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
     borderRadius: radii.full,
     backgroundColor: colors.onBrand
   }

@@ -24,7 +24,7 @@ export * from "./Logo";
 export * from "./ModalSheet";
 export * from "./PageContent";
 export * from "./pane";
-export * from "./PressableRow";
+export * from "./RowButton";
 export * from "./ProgressBar";
 export * from "./Screen";
 export * from "./ScreenStateView";

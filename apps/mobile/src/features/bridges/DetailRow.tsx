@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, PressableRow, Text } from "../../components/ui";
+import { Icon, RowButton, Text } from "../../components/ui";
 import { spacing, type ColorToken } from "../../theme";
 
 interface DetailRowProps {
@@ -61,14 +61,14 @@ export function DetailRow({
     </>
   );
   return onPress ? (
-    <PressableRow
+    <RowButton
       aria-expanded={expanded}
       selected={selected}
       onPress={onPress}
       style={styles.row}
     >
       {content}
-    </PressableRow>
+    </RowButton>
   ) : (
     <View accessible style={styles.row}>
       {content}

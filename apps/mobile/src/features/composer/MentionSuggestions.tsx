@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useIsServerReachable, useSession } from "../../app/hooks";
-import { Avatar, PressableRow, Text } from "../../components/ui";
+import { Avatar, RowButton, Text } from "../../components/ui";
 import {
   avatarSizes,
   createThemedStyles,
@@ -56,7 +56,7 @@ export function MentionSuggestions({
     <View style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
         {matches.slice(0, MAX_SUGGESTION_COUNT).map(candidate => (
-          <PressableRow
+          <RowButton
             key={candidate.userId}
             aria-label={t("composer.mention", { name: candidate.name })}
             onPress={() => onSelect(candidate)}
@@ -82,7 +82,7 @@ export function MentionSuggestions({
                 </Text>
               )}
             </View>
-          </PressableRow>
+          </RowButton>
         ))}
       </ScrollView>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, PressableRow, Text, type IconName } from "../../components/ui";
+import { Icon, RowButton, Text, type IconName } from "../../components/ui";
 import { avatarSizes, iconSizes, spacing } from "../../theme";
 
 interface InboxLinkRowProps {
@@ -26,7 +26,7 @@ export function InboxLinkRow({
   children
 }: InboxLinkRowProps) {
   return (
-    <PressableRow
+    <RowButton
       aria-label={label}
       selected={selected}
       onPress={onPress}
@@ -42,7 +42,7 @@ export function InboxLinkRow({
         {children}
       </View>
       {trailing}
-    </PressableRow>
+    </RowButton>
   );
 }
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatNetworkNames, NetworkBadges } from "../../components/network";
-import { Icon, PressableRow, Separator, Text } from "../../components/ui";
+import { Icon, RowButton, Separator, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { avatarSizes, iconSizes, spacing } from "../../theme";
 import { ThreadAvatar } from "../../components/ThreadAvatar";
@@ -53,7 +53,7 @@ export const InboxRow = memo(function InboxRow({
     .join(", ");
 
   return (
-    <PressableRow
+    <RowButton
       aria-label={accessibilityLabel}
       selected={isSelected}
       onPress={() => onOpen(thread.id)}
@@ -91,7 +91,7 @@ export const InboxRow = memo(function InboxRow({
           <RowIndicators thread={thread} />
         </View>
       </View>
-    </PressableRow>
+    </RowButton>
   );
 });
 

@@ -28,7 +28,7 @@ export function ThreadList(listProps: ThreadListProps) {
   const navigation = useNavigation();
   const platform = usePlatform();
   const nowTs = useCurrentTime();
-  const runAction = useThreadActions();
+  const performThreadAction = useThreadActions();
   const selectedThreadId = useSelectedThreadId();
   const clearSelection = useClearSelection();
   const [swipedThreadId, setSwipedThreadId] = useState<string | null>(null);
@@ -62,9 +62,9 @@ export function ThreadList(listProps: ThreadListProps) {
         request.thread.id === selectedThreadId
       )
         clearSelection();
-      runAction(request);
+      performThreadAction(request);
     },
-    [runAction, selectedThreadId, clearSelection]
+    [performThreadAction, selectedThreadId, clearSelection]
   );
 
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
   Icon,
-  PressableRow,
+  RowButton,
   ScreenStateView,
   SEARCH_LIST_PROPS,
   SectionHeading,
@@ -71,7 +71,7 @@ function LicenseRow({ component }: { component: LicensedComponent }) {
   const { name, license } = component;
   return (
     <>
-      <PressableRow
+      <RowButton
         aria-label={`${name}, ${license}`}
         onPress={() => navigation.navigate("License", { name })}
         style={styles.row}
@@ -83,7 +83,7 @@ function LicenseRow({ component }: { component: LicensedComponent }) {
           </Text>
         </View>
         <Icon name="chevron-forward" color="textTertiary" />
-      </PressableRow>
+      </RowButton>
       <Separator inset={spacing.lg} />
     </>
   );

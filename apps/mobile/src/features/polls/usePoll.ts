@@ -13,7 +13,7 @@ export function usePoll({ roomId, eventId, network }: Message) {
     queryKey: ["thread", roomId, "poll", eventId],
     queryFn: eventId === null ? skipToken : () => polls.getPollState(eventId)
   });
-  const { mutate: runAction } = useMutation({
+  const { mutate: submitPollChange } = useMutation({
     mutationFn: (queueEvent: () => Promise<void>) => queueEvent(),
     onError: error => {
       platform.triggerHaptic("error");
@@ -26,10 +26,10 @@ export function usePoll({ roomId, eventId, network }: Message) {
       ? null
       : {
           toggleVote: (optionId: string) =>
-            runAction(() => polls.toggleVote(eventId, optionId)),
-          endPoll: () => runAction(() => polls.endPoll(eventId)),
+            submitPollChange(() => polls.toggleVote(eventId, optionId)),
+          endPoll: () => submitPollChange(() => polls.endPoll(eventId)),
           retryAction: (txnId: string) =>
-            runAction(() => outbox.retryMessage(txnId))
+            submitPollChange(() => outbox.retryMessage(txnId))
         };
   return { query, actions };
 }

@@ -44,7 +44,7 @@ export function useServerForm(initialServer: AiServer | null) {
     setOutcome(null);
   }
 
-  async function runAction(action: FormAction, server: AiServer) {
+  async function submitServer(action: FormAction, server: AiServer) {
     const { models, model, failure } =
       await replySuggestions.testConnection(server);
     const testedServer = { ...server, model };
@@ -63,7 +63,7 @@ export function useServerForm(initialServer: AiServer | null) {
 
   const actionMutation = useMutation({
     mutationFn: (request: { action: FormAction; server: AiServer }) =>
-      runAction(request.action, request.server),
+      submitServer(request.action, request.server),
     onError: showSaveError
   });
   const deleteMutation = useMutation({

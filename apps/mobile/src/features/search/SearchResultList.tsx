@@ -16,7 +16,7 @@ import { CompactRow } from "../../components/CompactRow";
 import { formatThreadHandles } from "../contacts/thread-handles";
 import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getThreadTitle } from "../thread/thread-title";
-import { SearchResultRow } from "./SearchResultRow";
+import { SearchHitRow } from "./SearchHitRow";
 import type { Search } from "./useSearch";
 
 function ResultSeparator() {
@@ -40,7 +40,7 @@ export function SearchResultList({
   // A new function would render every row again with each keystroke.
   const renderItem = useCallback<ListRenderItem<SearchResult>>(
     ({ item }) => (
-      <SearchResultRow
+      <SearchHitRow
         result={item}
         nowTs={nowTs}
         onPress={() =>

@@ -2,7 +2,7 @@ import type { AccountDevice } from "@sheaf/core/crypto";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useCurrentTime } from "../../app/hooks";
-import { Icon, PressableRow, Text } from "../../components/ui";
+import { Icon, RowButton, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { useCardStyles } from "./card-styles";
 import { StatusIcon } from "./StatusIcon";
@@ -57,10 +57,10 @@ export function DeviceCard({ device, onPress }: DeviceCardProps) {
   return (
     <View style={styles.card}>
       {onPress ? (
-        <PressableRow onPress={onPress} style={styles.row}>
+        <RowButton onPress={onPress} style={styles.row}>
           {summary}
           <Icon name="chevron-forward" color="textTertiary" />
-        </PressableRow>
+        </RowButton>
       ) : (
         <View accessible style={styles.row}>
           {summary}

@@ -7,7 +7,7 @@ import {
   Icon,
   IconTile,
   InlineButton,
-  PressableRow,
+  RowButton,
   SettingsGroup,
   Text,
   type IconName
@@ -32,7 +32,7 @@ function MethodRow({
   onPress
 }: MethodRowProps) {
   return (
-    <PressableRow
+    <RowButton
       aria-label={title}
       accessibilityHint={hint}
       disabled={disabled}
@@ -51,7 +51,7 @@ function MethodRow({
         </Text>
       </View>
       {!disabled && <Icon name="chevron-forward" color="textTertiary" />}
-    </PressableRow>
+    </RowButton>
   );
 }
 

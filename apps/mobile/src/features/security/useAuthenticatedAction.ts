@@ -15,12 +15,12 @@ export interface AuthenticatedAction {
 
 /** Runs an action for which the homeserver may ask for the account's password. */
 export function useAuthenticatedAction<Result>(
-  runAction: (password?: string) => Promise<Result>,
+  sendRequest: (password?: string) => Promise<Result>,
   onSuccess: (result: Result) => void
 ): AuthenticatedAction {
   const [password, setPassword] = useState<string>();
   const mutation = useMutation({
-    mutationFn: () => runAction(password),
+    mutationFn: () => sendRequest(password),
     onSuccess: result => onSuccess(result),
     onError(error) {
       if (isPasswordError(error)) setPassword(current => current ?? "");

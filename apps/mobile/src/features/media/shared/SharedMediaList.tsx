@@ -22,7 +22,7 @@ import { useSharedMedia } from "./useSharedMedia";
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_TILE_WIDTH = 160;
 
-function FileRow({ message }: { message: AttachmentMessage }) {
+function SharedFileItem({ message }: { message: AttachmentMessage }) {
   const nowTs = useCurrentTime();
   return (
     <View style={styles.fileRow}>
@@ -75,7 +75,7 @@ export function SharedMediaList({ threadId, category }: SharedMediaListProps) {
     );
   }
 
-  const Item = isGrid ? MediaTile : FileRow;
+  const Item = isGrid ? MediaTile : SharedFileItem;
   return (
     <FlashList
       data={messages}

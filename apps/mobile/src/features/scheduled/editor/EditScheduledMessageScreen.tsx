@@ -79,7 +79,7 @@ export function EditScheduledMessageScreen({
           variant="destructive"
           label={t("scheduled.editor.cancel")}
           disabled={isDisabled}
-          onPress={() => form.runAction(cancelMessage)}
+          onPress={() => form.submitChange(cancelMessage)}
         />
       </View>
     </EditorPage>

@@ -43,8 +43,8 @@ export function useScheduleForm(initialValues: ScheduleFormValues) {
       if (error) reset();
       setChanges({ ...changes, ...newChanges });
     },
-    runAction: mutate,
-    /** Like `runAction`, but asks first if the bridge would take the text as a command. */
+    submitChange: mutate,
+    /** Like `submitChange`, but asks first if the bridge would take the text as a command. */
     submitText: (action: () => Promise<void>) =>
       guardText(values.roomId, values.body, () => mutate(action))
   };

@@ -28,7 +28,7 @@ export function ReminderSheet({
   const [isChangingTime, setIsChangingTime] = useState(false);
   const { message, thread, remindAt } = reminder;
 
-  function runAction(action: () => void) {
+  function closeAndCall(action: () => void) {
     onClose();
     action();
   }
@@ -58,7 +58,7 @@ export function ReminderSheet({
         label={t("scheduled.reminder.openChat")}
         leading={<Icon name="chatbubble-outline" color="textPrimary" />}
         disabled={!thread}
-        onPress={() => runAction(onOpenChat)}
+        onPress={() => closeAndCall(onOpenChat)}
       />
       <SheetOption
         label={t("scheduled.reminder.changeTime")}
@@ -70,7 +70,7 @@ export function ReminderSheet({
         destructive
         label={t("scheduled.reminder.cancel")}
         leading={<Icon name="trash-outline" color="error" />}
-        onPress={() => runAction(onCancelReminder)}
+        onPress={() => closeAndCall(onCancelReminder)}
       />
     </ModalSheet>
   );

@@ -2,7 +2,7 @@ import type { ScheduledMessage } from "@sheaf/core/scheduling";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getNetworkName, NetworkBadges } from "../../../components/network";
-import { Avatar, PressableRow, Text } from "../../../components/ui";
+import { Avatar, RowButton, Text } from "../../../components/ui";
 import { formatMessageTime, formatRowTime } from "../../../i18n";
 import { formatDateTime } from "../../../i18n/date-formats";
 import { avatarSizes, spacing } from "../../../theme";
@@ -45,7 +45,7 @@ export function ScheduleRow({
   return (
     <View>
       <View style={styles.line}>
-        <PressableRow
+        <RowButton
           aria-label={label}
           selected={selected}
           onPress={onPress}
@@ -82,7 +82,7 @@ export function ScheduleRow({
               {text}
             </Text>
           </View>
-        </PressableRow>
+        </RowButton>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {status ? <View style={styles.status}>{status}</View> : null}

@@ -3,18 +3,18 @@ import { Pressable, StyleSheet, View, type PressableProps } from "react-native";
 import Animated from "react-native-reanimated";
 import { createThemedStyles, durationsMs, radii, spacing } from "../../theme";
 
-interface PressableRowProps extends Omit<PressableProps, "children"> {
+interface RowButtonProps extends Omit<PressableProps, "children"> {
   /** Marks the row whose screen is open beside the list. */
   selected?: boolean;
   children: ReactNode;
 }
 
 /** A list row whose background fades in while it is pressed. */
-export function PressableRow({
+export function RowButton({
   selected = false,
   children,
   ...pressableProps
-}: PressableRowProps) {
+}: RowButtonProps) {
   const styles = useStyles();
   return (
     <Pressable role="button" aria-selected={selected} {...pressableProps}>

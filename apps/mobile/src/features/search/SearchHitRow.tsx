@@ -2,7 +2,7 @@ import type { SearchResult } from "@sheaf/core/search";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getNetworkName, NetworkBadges } from "../../components/network";
-import { Icon, PressableRow, Text } from "../../components/ui";
+import { Icon, RowButton, Text } from "../../components/ui";
 import { formatRowTime } from "../../i18n";
 import { useSelectedRoute } from "../../navigation/split/selection";
 import {
@@ -15,17 +15,13 @@ import { ThreadAvatar } from "../../components/ThreadAvatar";
 import { getSenderName, summarizeMessage } from "../thread/message-summary";
 import { getThreadTitle } from "../thread/thread-title";
 
-interface SearchResultRowProps {
+interface SearchHitRowProps {
   result: SearchResult;
   nowTs: number;
   onPress: () => void;
 }
 
-export function SearchResultRow({
-  result,
-  nowTs,
-  onPress
-}: SearchResultRowProps) {
+export function SearchHitRow({ result, nowTs, onPress }: SearchHitRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { message, thread, snippet } = result;
@@ -48,7 +44,7 @@ export function SearchResultRow({
   ];
 
   return (
-    <PressableRow
+    <RowButton
       aria-label={labelParts.filter(Boolean).join(", ")}
       selected={isSelected}
       onPress={onPress}
@@ -95,7 +91,7 @@ export function SearchResultRow({
           </Text>
         )}
       </View>
-    </PressableRow>
+    </RowButton>
   );
 }
 
