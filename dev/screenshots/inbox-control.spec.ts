@@ -8,8 +8,7 @@ import {
   waitForText
 } from "../../test/e2e/support";
 import { test } from "./fixtures";
-
-const LONG_PRESS = { delay: 700 };
+import { openSheetByLongPress } from "./long-press";
 
 async function swipeRow(row: Locator, deltaX: number) {
   const box = await row.boundingBox();
@@ -41,7 +40,7 @@ test("actions, filters and the archive", async ({
 
   await getButton(page, /^Archived,/).click();
   await screenshots.captureState("archived");
-  await getButton(page, /^Weekend hikers,/).click(LONG_PRESS);
+  await openSheetByLongPress(getButton(page, /^Weekend hikers,/));
   await screenshots.captureState("sheet");
   await getButton(page, "Move to inbox").click();
   await getButton(page, "Back").click();
@@ -70,15 +69,15 @@ test("empty lists", async ({ page, demo, screenshots }) => {
   await getButton(page, "Unread").click();
   await screenshots.captureState("no-unread");
   await getButton(page, "Show all chats").click();
-  await row.click(LONG_PRESS);
+  await openSheetByLongPress(row);
   await getButton(page, "Mark as unread").click();
   await screenshots.captureState("marked-unread");
 
-  await row.click(LONG_PRESS);
+  await openSheetByLongPress(row);
   await getButton(page, "Archive").click();
   await screenshots.captureState("all-archived");
   await getButton(page, /^Archived,/).click();
-  await row.click(LONG_PRESS);
+  await openSheetByLongPress(row);
   await getButton(page, "Move to inbox").click();
   await screenshots.captureState("archived-empty");
 });

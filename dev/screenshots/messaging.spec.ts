@@ -12,12 +12,10 @@ import {
 } from "../../test/e2e/support";
 import { errorResponses } from "../../test/homeserver";
 import { test } from "./fixtures";
+import { openSheetByLongPress } from "./long-press";
 
 async function holdMessage(page: Page, text: string) {
-  await getMessage(page, text).first().hover();
-  await page.mouse.down();
-  await expect(page.getByTestId("modal-sheet")).toBeVisible();
-  await page.mouse.up();
+  await openSheetByLongPress(getMessage(page, text).first());
 }
 
 async function chooseAction(page: Page, name: string) {

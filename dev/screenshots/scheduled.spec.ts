@@ -8,6 +8,7 @@ import {
   waitForText
 } from "../../test/e2e/support";
 import { test } from "./fixtures";
+import { openSheetByLongPress } from "./long-press";
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -79,7 +80,7 @@ test("from a thread", async ({ page, demo, screenshots }) => {
   await getButton(page, "Schedule").click();
   await waitForText(page, "2 scheduled");
 
-  await getMessage(page, "The ramen place").click({ delay: 600 });
+  await openSheetByLongPress(getMessage(page, "The ramen place"));
   await getButton(page, "Remind me").click();
   await getButton(page, /^In 1 hour/).click();
 
