@@ -17,7 +17,7 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: "plain" | "primary" | "floating";
+  variant?: "plain" | "tinted" | "primary" | "floating";
   size?: number;
   iconSize?: number;
   color?: ColorToken;
@@ -35,6 +35,7 @@ export function IconButton({
   disabled
 }: IconButtonProps) {
   const styles = useStyles();
+  const isFilled = variant === "primary" || variant === "tinted";
   return (
     <Pressable
       role="button"
@@ -46,7 +47,7 @@ export function IconButton({
         styles.button,
         { width: size, height: size },
         variant !== "plain" && styles[variant],
-        pressed && (variant === "primary" ? pressedStyle : styles.pressed),
+        pressed && (isFilled ? pressedStyle : styles.pressed),
         disabled && disabledStyle
       ]}
     >
@@ -61,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     borderRadius: radii.full
   },
+  tinted: { backgroundColor: colors.controlBackground },
   primary: { backgroundColor: colors.primary },
   floating: {
     backgroundColor: colors.cardBackground,

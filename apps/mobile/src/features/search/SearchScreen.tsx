@@ -124,6 +124,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<"Search">) {
         </View>
         <IconButton
           icon="close"
+          variant="tinted"
           color="textPrimary"
           label={t("search.close")}
           onPress={() => navigation.goBack()}
@@ -153,9 +154,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xsPlus,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xsPlus
   },
   fill: { flex: 1 }

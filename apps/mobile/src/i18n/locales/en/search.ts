@@ -41,14 +41,14 @@ export const search = {
     history: {
       downloading_one: "Downloading the history of 1 chat",
       downloading_other: "Downloading the history of {{count}} chats",
-      metered_one: "History of 1 chat downloads on Wi-Fi",
-      metered_other: "History of {{count}} chats downloads on Wi-Fi",
-      offline_one: "History of 1 chat downloads when online",
-      offline_other: "History of {{count}} chats downloads when online"
+      metered_one: "Waiting for Wi-Fi to download 1 chat",
+      metered_other: "Waiting for Wi-Fi to download {{count}} chats",
+      offline_one: "Waiting for a connection to download 1 chat",
+      offline_other: "Waiting for a connection to download {{count}} chats"
     },
     explanation:
       "You can search by words as soon as a message arrives, in any language. Search by meaning works in English, and is prepared while your device is idle and charging. Both stay on this device.",
-    dataNote: "“Index now” also uses battery and mobile data.",
+    dataNote: "Indexing now also uses battery and mobile data.",
     error: "Couldn't read the index",
     rebuild: "Rebuild index",
     rebuildTitle: "Rebuild the index?",
