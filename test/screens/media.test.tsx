@@ -248,6 +248,9 @@ describe("paging in the viewer", () => {
       });
     await app.receiveAttachment({ msgtype: "m.video", body: "clip.mp4" });
     await screen.findByRole("button", { name: "Play video" });
+    await waitFor(() =>
+      expect(screen.getAllByTestId("attachment-preview")).toHaveLength(2)
+    );
     fireEvent.press(screen.getAllByRole("button", { name: "Open photo" })[1]!);
     await screen.findByLabelText("Harbour");
     return app;
