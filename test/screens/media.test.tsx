@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { errorResponses, type JsonObject } from "../homeserver";
 import { MIRA, startTestDeployment } from "../support";
@@ -251,7 +257,8 @@ describe("paging in the viewer", () => {
     await waitFor(() =>
       expect(screen.getAllByTestId("attachment-preview")).toHaveLength(2)
     );
-    fireEvent.press(screen.getAllByRole("button", { name: "Open photo" })[1]!);
+    const bubble = within(screen.getByLabelText(/Photo: Harbour/));
+    fireEvent.press(bubble.getByRole("button", { name: "Open photo" }));
     await screen.findByLabelText("Harbour");
     return app;
   }
