@@ -1,5 +1,5 @@
 import { THREAD_ID_SQL } from "../messages";
-import { insertRows, type Store } from "../storage";
+import type { Store } from "../storage";
 
 /** A stopped recording that is neither sent nor discarded. */
 export type VoiceDraft = {
@@ -14,9 +14,16 @@ export type VoiceDraft = {
 
 type VoiceDraftRow = Omit<VoiceDraft, "levels"> & { levels: string };
 
-export function saveVoiceDraft(store: Store, draft: VoiceDraft): Promise<void> {
+/** Binds the audio directly, because `insertRows` would encode megabytes as text. */
+export function saveVoiceDraft(
+  store: Store,
+  { id, roomId, durationMs, levels, audio }: VoiceDraft
+): Promise<void> {
   return store.write(transaction =>
-    insertRows(transaction, "voice_drafts", [draft])
+    transaction.execute(
+      "INSERT INTO voice_drafts (id, roomId, durationMs, levels, audio) VALUES (?, ?, ?, ?, ?) ON CONFLICT DO NOTHING",
+      [id, roomId, durationMs, JSON.stringify(levels), audio]
+    )
   );
 }
 
