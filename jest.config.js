@@ -7,7 +7,7 @@ module.exports = {
   ],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: "100%",
-  // A worker that has grown larger needs more time to exit than Jest allows.
+  // A worker grows with each file that it runs.
   workerIdleMemoryLimit: "512MB",
   // On a cold cache, the first screen test also compiles the modules that it loads.
   testTimeout: 120_000
