@@ -1,3 +1,4 @@
+import { SCREEN_READ_DELAY_MS } from "@sheaf/core/runtime";
 import { screen, waitFor } from "@testing-library/react-native";
 import { errorResponses, type InjectedResponse } from "../homeserver";
 import {
@@ -20,7 +21,7 @@ async function renderWithFailingSync(response: InjectedResponse) {
   jest.spyOn(platform.clock, "getTime").mockReturnValue(Date.now());
   const { waitFor: waitForDuration } = platform.clock;
   platform.clock.waitFor = (durationMs, signal) =>
-    waitForDuration(durationMs > 0 ? HOUR_MS : 0, signal);
+    waitForDuration(durationMs > SCREEN_READ_DELAY_MS ? HOUR_MS : 0, signal);
   await renderSignedInApp(server, ACCOUNT, platform);
   return server;
 }
